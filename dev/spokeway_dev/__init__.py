@@ -1,0 +1,1 @@
+"""Development tooling. A release works with this package deleted."""

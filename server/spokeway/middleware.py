@@ -1,0 +1,42 @@
+"""Behaviour that applies to every request: JSON encoding, compression, CORS and headers."""
+
+from typing import Any
+
+import orjson
+from flask import Flask, Response, abort, request
+from flask.json.provider import JSONProvider
+from flask_compress import Compress
+from flask_cors import CORS
+
+JSON_OPTIONS = orjson.OPT_SERIALIZE_NUMPY | orjson.OPT_NON_STR_KEYS | orjson.OPT_UTC_Z
+CORS_MAX_AGE_S = 7200
+
+
+class OrjsonProvider(JSONProvider):
+    """Serializes numpy arrays, dataclasses, enums and datetimes natively."""
+
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return orjson.dumps(obj, option=JSON_OPTIONS).decode()
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return orjson.loads(s)
+
+
+def init_middleware(app: Flask) -> None:
+    app.json = OrjsonProvider(app)
+    app.config.update(COMPRESS_ALGORITHM=["zstd", "gzip"], COMPRESS_LEVEL=2)
+    Compress(app)
+    CORS(app, supports_credentials=True, max_age=CORS_MAX_AGE_S)
+    app.before_request(reject_nul_in_path)
+    app.after_request(add_security_headers)
+
+
+def reject_nul_in_path() -> None:
+    # No id contains NUL, and psycopg raises when one is bound as a parameter.
+    if "\x00" in request.path:
+        abort(404)
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

@@ -1,0 +1,7 @@
+from flask import Flask
+
+from spokeway.api import SpokewayApi
+
+
+def init_app(app: Flask, api: SpokewayApi) -> None:
+    """Register this package's blueprints and commands."""
