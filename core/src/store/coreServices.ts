@@ -1,0 +1,13 @@
+import type { AxiosInstance } from 'axios';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** What each client hands to the store. Thunks and listeners receive it as `extra`. */
+export interface CoreServices {
+  httpClient: AxiosInstance;
+  keyValueStorage: KeyValueStorage;
+}

@@ -1,0 +1,37 @@
+import {
+  combineReducers,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { api } from '../api/generated';
+import { settingsSlice } from '../settings/settingsSlice';
+import type { CoreServices, KeyValueStorage } from './coreServices';
+import { persistSlice } from './persistSlice';
+
+function createRootReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    [api.reducerPath]: api.reducer,
+    settings: persistSlice(settingsSlice, storage),
+  });
+}
+
+/** The caller starts rehydration with redux-persist's `persistStore`. */
+export function createStore(services: CoreServices) {
+  return configureStore({
+    reducer: createRootReducer(services.keyValueStorage),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks traverse every route coordinate on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, CoreServices, UnknownAction>;
