@@ -1,7 +1,12 @@
+"""The routing graph, its import, and the routes and network nodes served from it."""
+
 from flask import Flask
 
 from spokeway.api import SpokewayApi
 
 
 def init_app(app: Flask, api: SpokewayApi) -> None:
-    """Register this package's blueprints and commands."""
+    from spokeway.routing import views
+
+    api.register_blueprint(views.blueprint)
+    api.register_blueprint(views.node_blueprint)
