@@ -1,0 +1,23 @@
+import { execFileSync } from 'node:child_process';
+
+const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 5150);
+
+export const API_PORT = BASE_PORT;
+export const PREVIEW_PORT = BASE_PORT + 1;
+export const WEB_PORT = BASE_PORT + 2;
+
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
+
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) {
+    return process.env.CHROMIUM_PATH;
+  }
+  try {
+    const command = 'command -v chromium || command -v chromium-browser';
+    return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
+  } catch {
+    throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+}
