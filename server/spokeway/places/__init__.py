@@ -1,7 +1,11 @@
+"""Sights, transit stops, amenities and cities."""
+
 from flask import Flask
 
 from spokeway.api import SpokewayApi
 
 
 def init_app(app: Flask, api: SpokewayApi) -> None:
-    """Register this package's blueprints and commands."""
+    from spokeway.places import views
+
+    api.register_blueprint(views.blueprint)

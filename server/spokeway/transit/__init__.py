@@ -1,7 +1,11 @@
+"""Live departures from the region's EFA service."""
+
 from flask import Flask
 
 from spokeway.api import SpokewayApi
 
 
 def init_app(app: Flask, api: SpokewayApi) -> None:
-    """Register this package's blueprints and commands."""
+    from spokeway.transit import views
+
+    api.register_blueprint(views.blueprint)

@@ -1,0 +1,115 @@
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import Any
+
+import orjson
+from geoalchemy2 import Geography
+from sqlalchemy import ColumnElement, Float, func, null, select
+
+from spokeway.database import db
+from spokeway.pagination import Page, fetch_page
+from spokeway.places.categories import Category, Subcategory
+from spokeway.places.errors import PlaceNotFoundError
+from spokeway.places.models import Place
+
+# Plaques, minor artworks and neighbourhood parks rank below this.
+MIN_ROUTE_SIGHT_RANK = 40
+
+PLACE_COLUMNS = (
+    Place.id,
+    Place.name,
+    Place.category,
+    Place.subcategory,
+    Place.rank,
+    Place.lat,
+    Place.lon,
+    Place.city,
+    Place.description,
+    Place.opening_notes,
+    Place.image_url,
+    Place.image_credit,
+    Place.is_featured,
+    Place.stop_id,
+    Place.vehicle_types,
+)
+
+
+@dataclass(frozen=True)
+class Sight:
+    id: str
+    name: str
+    subcategory: str
+    rank: int
+    lat: float
+    lon: float
+
+
+@dataclass(frozen=True)
+class PlaceFilter:
+    category: Category | None = None
+    subcategory: Subcategory | None = None
+    q: str = ""
+    lat: float | None = None
+    lon: float | None = None
+
+
+def load_sights() -> list[Sight]:
+    """Return the visible sights that are worth listing along a route."""
+    rows = db.session.execute(
+        select(Place.id, Place.name, Place.subcategory, Place.rank, Place.lat, Place.lon)
+        .where(Place.category == Category.SIGHT, ~Place.is_hidden)
+        .where((Place.rank >= MIN_ROUTE_SIGHT_RANK) | Place.is_featured)
+        .order_by(Place.id)
+    )
+    return [Sight(*row) for row in rows]
+
+
+def get_visible_place(place_id: str) -> Place:
+    place = db.session.get(Place, place_id)
+    if place is None or place.is_hidden:
+        raise PlaceNotFoundError(place_id)
+    return place
+
+
+def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Page[Any]:
+    """Return one page, nearest first if the filter has a position, otherwise best first."""
+    if place_filter.lat is None or place_filter.lon is None:
+        query = select(*PLACE_COLUMNS, null().label("distance_m")).order_by(
+            Place.is_featured.desc(), Place.rank.desc(), Place.name, Place.id
+        )
+    else:
+        distance_m = build_distance_m(lat=place_filter.lat, lon=place_filter.lon)
+        query = select(*PLACE_COLUMNS, distance_m.label("distance_m")).order_by(
+            distance_m, Place.id
+        )
+    query = query.where(~Place.is_hidden)
+    if place_filter.category:
+        query = query.where(Place.category == place_filter.category)
+    if place_filter.subcategory:
+        query = query.where(Place.subcategory == place_filter.subcategory)
+    if place_filter.q:
+        query = query.where(build_text_condition(place_filter.q))
+    return fetch_page(query, cursor, limit)
+
+
+def build_distance_m(*, lat: float, lon: float) -> ColumnElement[float]:
+    """The distance from a place to a position. Ordering by it uses the spatial index."""
+    position = func.ST_Point(lon, lat).cast(Geography("POINT"))
+    return Place.location.op("<->", return_type=Float)(position)
+
+
+def build_text_condition(search_text: str) -> ColumnElement[bool]:
+    key = func.to_search_key(search_text)
+    return (func.strpos(Place.search_name, key) > 0) & (key != "")
+
+
+@lru_cache(maxsize=len(Category) + 1)
+def encode_markers(content_key: str, category: Category | None) -> bytes:
+    """Return the marker list as JSON. `content_key` changes whenever a place does."""
+    query = select(
+        Place.id, Place.name, Place.category, Place.subcategory, Place.rank, Place.lat, Place.lon
+    ).where(~Place.is_hidden)
+    if category:
+        query = query.where(Place.category == category)
+    markers = [row._asdict() for row in db.session.execute(query.order_by(Place.id))]
+    return orjson.dumps({"items": markers, "nextCursor": None})
