@@ -1,5 +1,12 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['region', 'routing', 'nodes'] as const;
+export const addTagTypes = [
+  'region',
+  'places',
+  'geocoding',
+  'routing',
+  'nodes',
+  'transit',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -14,6 +21,55 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ['region'],
       }),
+      listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
+        query: queryArg => ({
+          url: `/places`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+            category: queryArg.category,
+            subcategory: queryArg.subcategory,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['places'],
+      }),
+      listPlaceMarkers: build.query<ListPlaceMarkersApiResponse, ListPlaceMarkersApiArg>({
+        query: queryArg => ({
+          url: `/places/markers`,
+          params: {
+            category: queryArg,
+          },
+        }),
+        providesTags: ['places'],
+      }),
+      getPlace: build.query<GetPlaceApiResponse, GetPlaceApiArg>({
+        query: queryArg => ({ url: `/places/${encodeURIComponent(String(queryArg))}` }),
+        providesTags: ['places'],
+      }),
+      geocode: build.query<GeocodeApiResponse, GeocodeApiArg>({
+        query: queryArg => ({
+          url: `/geocode`,
+          params: {
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['geocoding'],
+      }),
+      reverseGeocode: build.query<ReverseGeocodeApiResponse, ReverseGeocodeApiArg>({
+        query: queryArg => ({
+          url: `/geocode/reverse`,
+          params: {
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+          },
+        }),
+        providesTags: ['geocoding'],
+      }),
       computeRoute: build.query<ComputeRouteApiResponse, ComputeRouteApiArg>({
         query: queryArg => ({ url: `/route`, method: 'POST', body: queryArg }),
         providesTags: ['routing'],
@@ -21,6 +77,23 @@ const injectedRtkApi = api
       listNodes: build.query<ListNodesApiResponse, ListNodesApiArg>({
         query: () => ({ url: `/nodes` }),
         providesTags: ['nodes'],
+      }),
+      listDepartures: build.query<ListDeparturesApiResponse, ListDeparturesApiArg>({
+        query: queryArg => ({ url: `/stops/${encodeURIComponent(String(queryArg))}/departures` }),
+        providesTags: ['transit'],
+      }),
+      listReachableStations: build.query<
+        ListReachableStationsApiResponse,
+        ListReachableStationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/stations/reachable`,
+          params: {
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+          },
+        }),
+        providesTags: ['transit'],
       }),
     }),
     overrideExisting: false,
@@ -30,10 +103,64 @@ export type GetRegionApiResponse = /** status 200 OK */ Region;
 export type GetRegionApiArg = void;
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
+export type ListPlacesApiResponse = /** status 200 OK */ PlacePage;
+export type ListPlacesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  lat?: number;
+  lon?: number;
+  category?: 'sight' | 'transitStop' | 'other';
+  subcategory?:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  q?: string;
+};
+export type ListPlaceMarkersApiResponse = /** status 200 OK */ PlaceMarkerList;
+export type ListPlaceMarkersApiArg = ('sight' | 'transitStop' | 'other') | undefined;
+export type GetPlaceApiResponse = /** status 200 OK */ PlaceDetail;
+export type GetPlaceApiArg = string;
+export type GeocodeApiResponse = /** status 200 OK */ GeocodeResultList;
+export type GeocodeApiArg = {
+  lat?: number;
+  lon?: number;
+  q: string;
+};
+export type ReverseGeocodeApiResponse = /** status 200 OK */ PositionLabel;
+export type ReverseGeocodeApiArg = {
+  lat: number;
+  lon: number;
+};
 export type ComputeRouteApiResponse = /** status 200 OK */ Route;
 export type ComputeRouteApiArg = RouteRequest;
 export type ListNodesApiResponse = /** status 200 OK */ NetworkNodePage;
 export type ListNodesApiArg = void;
+export type ListDeparturesApiResponse = /** status 200 OK */ DepartureBoard;
+export type ListDeparturesApiArg = string;
+export type ListReachableStationsApiResponse = /** status 200 OK */ ReachableStationList;
+export type ListReachableStationsApiArg = {
+  lat: number;
+  lon: number;
+};
 export type BoundingBox = {
   west: number;
   south: number;
@@ -66,6 +193,212 @@ export type Error = {
 };
 export type Health = {
   importId: string;
+};
+export type PlaceListItem = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+  city: string;
+  description: string;
+  openingNotes: string | null;
+  imageUrl: string | null;
+  imageCredit: string | null;
+  isFeatured: boolean;
+  stopId: string | null;
+  vehicleTypes: ('train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other')[];
+  /** Straight line from the query's position. */
+  distanceM: number | null;
+};
+export type PlacePage = {
+  nextCursor: string | null;
+  items: PlaceListItem[];
+};
+export type PlaceMarker = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+};
+export type PlaceMarkerList = {
+  nextCursor: string | null;
+  items: PlaceMarker[];
+};
+export type NearestNode = {
+  id: string;
+  number: number;
+  lat: number;
+  lon: number;
+  /** Straight line from the place. */
+  distanceM: number;
+};
+export type PlaceDetail = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+  city: string;
+  description: string;
+  openingNotes: string | null;
+  imageUrl: string | null;
+  imageCredit: string | null;
+  isFeatured: boolean;
+  stopId: string | null;
+  vehicleTypes: ('train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other')[];
+  nearestNode: NearestNode | null;
+};
+export type GeocodeResult = {
+  kind: 'address' | 'street' | 'sight' | 'stop' | 'amenity' | 'city' | 'node';
+  /** Language-neutral; a node's is its number. */
+  label: string;
+  /** Postcode and city, as far as known. */
+  detail: string;
+  lat: number;
+  lon: number;
+  placeId: string | null;
+  subcategory:
+    | (
+        | 'attraction'
+        | 'museum'
+        | 'castle'
+        | 'industrialHeritage'
+        | 'viewpoint'
+        | 'church'
+        | 'mill'
+        | 'monument'
+        | 'historicSite'
+        | 'park'
+        | 'nature'
+        | 'zoo'
+        | 'artwork'
+        | 'trainStation'
+        | 'tramStop'
+        | 'busStop'
+        | 'ferryTerminal'
+        | 'drinkingWater'
+        | 'toilets'
+        | 'bikeRepair'
+        | 'cafe'
+        | 'shelter'
+        | null
+      )
+    | (
+        | 'attraction'
+        | 'museum'
+        | 'castle'
+        | 'industrialHeritage'
+        | 'viewpoint'
+        | 'church'
+        | 'mill'
+        | 'monument'
+        | 'historicSite'
+        | 'park'
+        | 'nature'
+        | 'zoo'
+        | 'artwork'
+        | 'trainStation'
+        | 'tramStop'
+        | 'busStop'
+        | 'ferryTerminal'
+        | 'drinkingWater'
+        | 'toilets'
+        | 'bikeRepair'
+        | 'cafe'
+        | 'shelter'
+        | null
+      );
+  nodeId: string | null;
+  nodeNumber: number | null;
+};
+export type GeocodeResultList = {
+  nextCursor: string | null;
+  items: GeocodeResult[];
+};
+export type PositionLabel = {
+  /** An address or a street; empty if none is near. */
+  label: string;
+  city: string;
 };
 export type LineString = {
   type: 'LineString';
@@ -212,13 +545,101 @@ export type NetworkNodePage = {
   nextCursor: string | null;
   items: NetworkNode[];
 };
+export type Departure = {
+  stopId: string;
+  line: string;
+  direction: string;
+  plannedAt: string;
+  /** Null: no live data. */
+  delayMin: number | null;
+  platform: string | null;
+  cancelled: boolean;
+  vehicleType: 'train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other';
+};
+export type Place = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+  city: string;
+  description: string;
+  openingNotes: string | null;
+  imageUrl: string | null;
+  imageCredit: string | null;
+  isFeatured: boolean;
+  stopId: string | null;
+  vehicleTypes: ('train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other')[];
+};
+export type DepartureBoard = {
+  nextCursor: string | null;
+  items: Departure[];
+  stop: Place;
+  /** The IANA zone in which to show times. */
+  timezone: string;
+  updatedAt: string;
+};
+export type ReachableStation = {
+  stop: Place;
+  /** By bike. */
+  distanceM: number;
+  durationS: number;
+  /** The first trains after arrival. Null: live data unavailable. */
+  departures: Departure[] | null;
+};
+export type ReachableStationList = {
+  nextCursor: string | null;
+  items: ReachableStation[];
+  timezone: string;
+  updatedAt: string;
+};
 export const {
   useGetRegionQuery,
   useLazyGetRegionQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListPlacesQuery,
+  useLazyListPlacesQuery,
+  useListPlaceMarkersQuery,
+  useLazyListPlaceMarkersQuery,
+  useGetPlaceQuery,
+  useLazyGetPlaceQuery,
+  useGeocodeQuery,
+  useLazyGeocodeQuery,
+  useReverseGeocodeQuery,
+  useLazyReverseGeocodeQuery,
   useComputeRouteQuery,
   useLazyComputeRouteQuery,
   useListNodesQuery,
   useLazyListNodesQuery,
+  useListDeparturesQuery,
+  useLazyListDeparturesQuery,
+  useListReachableStationsQuery,
+  useLazyListReachableStationsQuery,
 } = injectedRtkApi;

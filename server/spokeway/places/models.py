@@ -27,14 +27,18 @@ class Place(Model):
     lat: Mapped[float]
     lon: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT"), Computed("ST_Point(lon, lat)::geography"), deferred=True
+        Geography("POINT", srid=4326),
+        Computed("ST_Point(lon, lat)::geography", persisted=True),
+        deferred=True,
     )
     city: Mapped[str] = mapped_column(server_default="")
     description: Mapped[str] = mapped_column(server_default="")
     opening_notes: Mapped[str | None]
     stop_id: Mapped[str | None] = mapped_column(index=True)
     vehicle_types: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
-    search_name: Mapped[str] = mapped_column(Computed("to_search_key(name)"), deferred=True)
+    search_name: Mapped[str] = mapped_column(
+        Computed("to_search_key(name)", persisted=True), deferred=True
+    )
 
     # Editorial columns.
     image_url: Mapped[str | None]

@@ -94,7 +94,7 @@ def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Pa
 
 def build_distance_m(*, lat: float, lon: float) -> ColumnElement[float]:
     """The distance from a place to a position. Ordering by it uses the spatial index."""
-    position = func.ST_Point(lon, lat).cast(Geography("POINT"))
+    position = func.ST_Point(lon, lat).cast(Geography("POINT", srid=4326))
     return Place.location.op("<->", return_type=Float)(position)
 
 
