@@ -8,7 +8,9 @@ from spokeway import accounts, geocoding, maps, places, region, routing, tours, 
 from spokeway.api import SpokewayApi
 from spokeway.config import load_config
 from spokeway.database import init_database
+from spokeway.live_updates import init_live_updates
 from spokeway.middleware import init_middleware
+from spokeway.rate_limits import init_rate_limits
 
 DOMAINS = (region, maps, places, geocoding, routing, transit, accounts, tours)
 
@@ -19,6 +21,8 @@ def create_app(config_overrides: Mapping[str, object] | None = None) -> Flask:
     app.config.update(load_config(config_overrides or {}))
     init_database(app)
     init_middleware(app)
+    init_rate_limits(app)
+    init_live_updates(app)
     api = SpokewayApi(app)
     for domain in DOMAINS:
         domain.init_app(app, api)

@@ -10,6 +10,27 @@ from sqlalchemy import make_url
 MAX_JSON_BODY_BYTES = 2_000_000
 DATABASE_CONNECT_TIMEOUT_S = 5
 REQUIRED_SETTINGS = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "DATA_DIRECTORY")
+OPTIONAL_SETTINGS = (
+    "APPLE_BUNDLE_ID",
+    "APPLE_KEY_ID",
+    "APPLE_PRIVATE_KEY",
+    "APPLE_SERVICES_ID",
+    "APPLE_TEAM_ID",
+    "CONTACT_EMAIL",
+    "GOOGLE_IOS_CLIENT_ID",
+    "GOOGLE_WEB_CLIENT_ID",
+    "MAIL_DEFAULT_SENDER",
+    "MAIL_PASSWORD",
+    "MAIL_SERVER",
+    "MAIL_USERNAME",
+    "PRIVACY_URL",
+    "TERMS_URL",
+)
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+REDIS_TIMEOUT_S = 1
+SMTP_STARTTLS_PORT = 587
+SMTP_TLS_PORT = 465
 
 
 class ConfigurationError(SystemExit):
@@ -22,13 +43,26 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
     missing_names = [name for name in REQUIRED_SETTINGS if not settings.get(name)]
     if missing_names:
         raise ConfigurationError(f"Missing required settings: {', '.join(missing_names)}")
+    check_secret_key(settings["SECRET_KEY"])
+    mail_port = read_integer(settings, "MAIL_PORT", default=SMTP_STARTTLS_PORT)
 
     return {
+        **{name: settings.get(name) or None for name in OPTIONAL_SETTINGS},
         "API_TITLE": "Spokeway API",
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.1.0",
         "CORS_ORIGINS": split_list(settings.get("CORS_ORIGINS", "")),
+        "JWT_COOKIE_SECURE": True,
+        "LIVE_UPDATES_QUEUE_URL": settings["REDIS_URL"],
+        "MAIL_PORT": mail_port,
+        "MAIL_USE_SSL": mail_port == SMTP_TLS_PORT,
+        "MAIL_USE_TLS": mail_port != SMTP_TLS_PORT,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "socket_connect_timeout": REDIS_TIMEOUT_S,
+            "socket_timeout": REDIS_TIMEOUT_S,
+        },
+        "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
         "REDIS_URL": settings["REDIS_URL"],
         "SECRET_KEY": settings["SECRET_KEY"],
         "SQLALCHEMY_DATABASE_URI": make_url(settings["DATABASE_URL"]).set(
@@ -43,9 +77,28 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
                 "options": "-c timezone=UTC -c jit=off",
             },
         },
+        "TRUSTED_PROXY_COUNT": read_integer(settings, "TRUSTED_PROXY_COUNT", default=0),
         **overrides,
         "DATA_DIRECTORY": Path(settings["DATA_DIRECTORY"]).resolve(),
     }
+
+
+def check_secret_key(secret_key: str) -> None:
+    if (
+        len(secret_key) < MIN_SECRET_KEY_LENGTH
+        or len(set(secret_key)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+    ):
+        raise ConfigurationError(
+            f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters. "
+            "Generate one with: openssl rand -hex 32"
+        )
+
+
+def read_integer(settings: Mapping[str, object], name: str, default: int) -> int:
+    value = str(settings.get(name) or default)
+    if not value.isdecimal():
+        raise ConfigurationError(f"{name}={value!r} is not a non-negative integer")
+    return int(value)
 
 
 def split_list(comma_separated: str) -> list[str]:

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import text
 
 from spokeway.database import db
+from spokeway.rate_limits import limiter
 from tests.support.application import (
     create_temporary_database,
     create_test_app,
@@ -54,6 +55,12 @@ def app(shared_app):
             db.session.execute(text(f'DELETE FROM "{table.name}"'))
         db.session.commit()
     return shared_app
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits():
+    if limiter.initialized:
+        limiter.reset()
 
 
 @pytest.fixture

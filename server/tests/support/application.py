@@ -40,6 +40,7 @@ def create_test_app(database_url, data_directory, **config_overrides):
             "TESTING": True,
             "DATABASE_URL": database_url,
             "DATA_DIRECTORY": data_directory,
+            "LIVE_UPDATES_QUEUE_URL": None,
             "REDIS_URL": "memory://",
             "SECRET_KEY": "test-secret-key-with-at-least-32-characters",
             **config_overrides,
