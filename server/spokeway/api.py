@@ -5,16 +5,33 @@ from http import HTTPStatus
 from typing import Any
 
 import flask_smorest
-from flask import Flask, Response, current_app, jsonify, request
+from flask import Flask, Request, Response, current_app, jsonify, request
+from marshmallow import Schema, missing
 from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, UnsupportedMediaType
 
-from spokeway.errors import ApiError
+from spokeway.errors import ApiError, MalformedJsonError
 from spokeway.schemas import ErrorSchema, to_camel_case
+
+
+class ArgumentsParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        # webargs' own decoder bypasses the app's orjson and overflows the stack on deep nesting.
+        if not req.get_data():
+            return missing
+        if not req.is_json:
+            raise UnsupportedMediaType("Content-Type must be application/json")
+        try:
+            return current_app.json.loads(req.get_data())
+        except ValueError as error:
+            raise MalformedJsonError(f"The request body is not valid JSON: {error}") from error
 
 
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
     """Uses each view function's name as its operationId, which names the generated client hook."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
 
     def add_url_rule(
         self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any

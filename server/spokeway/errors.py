@@ -18,6 +18,11 @@ class ApiError(Exception):
         self.details = details
 
 
+class MalformedJsonError(ApiError):
+    status = HTTPStatus.BAD_REQUEST
+    code = "invalid_request"
+
+
 class OutsidePlanningAreaError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "outside_planning_area"
