@@ -1,8 +1,10 @@
 module.exports = {
   displayName: 'core',
   testMatch: ['<rootDir>/**/*.test.ts'],
+  // @exodus/bytes ships ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       {
         presets: [

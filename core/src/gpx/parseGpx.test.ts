@@ -1,0 +1,119 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import fc from 'fast-check';
+
+import { GpxError } from './gpxError';
+import { checkGpxSize, MAX_GPX_BYTES, parseGpx } from './parseGpx';
+
+const NAMESPACE = 'xmlns="http://www.topografix.com/GPX/1/1"';
+const SEGMENT = '<trkseg><trkpt lat="51.5" lon="7"/><trkpt lat="51.501" lon="7"/></trkseg>';
+const ROUTE = '<rte><rtept lat="50" lon="6"/><rtept lat="50.01" lon="6"/></rte>';
+const TRACK = `<trk><name>Süd</name>${SEGMENT}</trk>`;
+const CLEAN_FILE = `<?xml version="1.0" encoding="UTF-8"?><gpx version="1.1" ${NAMESPACE}>${TRACK}</gpx>`;
+
+const parseText = text => parseGpx(Buffer.from(text));
+
+test('a clean file gives its name, points and length', () => {
+  expect(parseText(CLEAN_FILE)).toEqual({
+    name: 'Süd',
+    segments: [
+      [
+        { lat: 51.5, lon: 7, eleM: null },
+        { lat: 51.501, lon: 7, eleM: null },
+      ],
+    ],
+    lengthM: expect.closeTo(111.2, 1),
+  });
+});
+
+test.each([
+  ['GPX 1.0', Buffer.from(CLEAN_FILE.replace('1/1', '1/0').replace('"1.1"', '"1.0"'))],
+  ['a byte order mark', Buffer.from(`\uFEFF${CLEAN_FILE}`)],
+  ['a leading blank line', Buffer.from(`\r\n${CLEAN_FILE}`)],
+  ['Latin-1', Buffer.from(CLEAN_FILE.replace('UTF-8', 'ISO-8859-1'), 'latin1')],
+  ['UTF-16', Buffer.from(`\uFEFF${CLEAN_FILE.replace('UTF-8', 'UTF-16')}`, 'utf16le')],
+  ['no namespace', Buffer.from(CLEAN_FILE.replace(NAMESPACE, ''))],
+  [
+    'prefixes',
+    Buffer.from(CLEAN_FILE.replace(/<(\/?)(\w)/g, '<$1g:$2').replace('xmlns', 'xmlns:g')),
+  ],
+  ['an empty ele', Buffer.from(CLEAN_FILE.replace('"7"/>', '"7"><ele></ele></trkpt>'))],
+  ['a route beside the track', Buffer.from(CLEAN_FILE.replace('<trk>', `${ROUTE}<trk>`))],
+])('a file with %s equals the clean file', (_, bytes) => {
+  expect(parseGpx(bytes)).toEqual(parseText(CLEAN_FILE));
+});
+
+test('routes are read when no track has a point', () => {
+  expect(parseText(`<gpx>${ROUTE}<trk><trkseg/></trk></gpx>`).lengthM).toBeCloseTo(1112, 0);
+});
+
+test('the gap between two tracks adds no length', () => {
+  const distantTrack = TRACK.replaceAll('lon="7"', 'lon="8"');
+
+  expect(parseText(`<gpx>${TRACK}${distantTrack}</gpx>`).lengthM).toBeCloseTo(222.4, 1);
+});
+
+test.each([
+  ['empty', ' \n'],
+  ['not_xml', 'lat,lon\n51.5,7'],
+  ['malformed', CLEAN_FILE.slice(0, -20)],
+  ['malformed', CLEAN_FILE.replace('</gpx>', '')],
+  ['not_gpx', '<kml></kml>'],
+  ['waypoints_only', '<gpx><wpt lat="51.5" lon="7"/></gpx>'],
+  ['no_track', '<gpx/>'],
+  ['invalid_point', CLEAN_FILE.replace('51.501', '51,501')],
+  ['invalid_point', CLEAN_FILE.replace('51.501', '91')],
+  ['invalid_point', CLEAN_FILE.replace('51.501', '')],
+])('code %s refuses %j', (code, text) => {
+  expect(() => parseText(text)).toThrow(expect.objectContaining({ code }));
+});
+
+test('the size limit is inclusive', () => {
+  expect(() => checkGpxSize(MAX_GPX_BYTES)).not.toThrow();
+  expect(() => checkGpxSize(MAX_GPX_BYTES + 1)).toThrow(GpxError);
+});
+
+test('a mutated file gives a finite track or a GpxError', () => {
+  const bytes = Buffer.from(CLEAN_FILE);
+  const mutations = [fc.nat(bytes.length), fc.nat(20), fc.uint8Array({ maxLength: 5 })] as const;
+  const property = fc.property(...mutations, (start, deleteCount, inserted) => {
+    const parts = [bytes.subarray(0, start), inserted, bytes.subarray(start + deleteCount)];
+    try {
+      return Number.isFinite(parseGpx(Buffer.concat(parts)).lengthM);
+    } catch (error) {
+      return error instanceof GpxError;
+    }
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+const { TEST_DATA_DIRECTORY } = process.env;
+
+(TEST_DATA_DIRECTORY ? describe : describe.skip)('real files (need TEST_DATA_DIRECTORY)', () => {
+  const parseFile = name => parseGpx(readFileSync(path.join(TEST_DATA_DIRECTORY, 'gpx', name)));
+
+  test.each([
+    ['brouter-track.gpx', 1, 169, 3655],
+    ['empty-segment.gpx', 1, 9, 86],
+    ['gaiagps-two-routes.gpx', 2, 166, 4690],
+    ['garmin-mapsource-multi-track.gpx', 3, 117, 1744],
+    ['garmin-oregon-multi-segment.gpx', 3, 16, 62],
+    ['gpsbabel-10-multi-track.gpx', 3, 871, 14_897],
+    ['gpsbabel-10-no-elevation.gpx', 7, 296, 4575],
+    ['osmand-empty-ele.gpx', 1, 2, 0],
+    ['ridewithgps-track-waypoints.gpx', 1, 1352, 48_251],
+    ['route-10-no-elevation.gpx', 1, 55, 6683],
+  ])('%s has %d segments, %d points and %d m', (name, ...expected) => {
+    const { segments, lengthM } = parseFile(name);
+
+    expect([segments.length, segments.flat().length, Math.round(lengthM)]).toEqual(expected);
+  });
+
+  test('a file with one waypoint only is refused for that cause', () => {
+    expect(() => parseFile('bom-no-encoding.gpx')).toThrow(
+      expect.objectContaining({ code: 'waypoints_only' }),
+    );
+  });
+});
