@@ -2,6 +2,7 @@ export type ColorScheme = 'light' | 'dark';
 
 const light = {
   background: '#FFFFFF',
+  raised: '#FFFFFF',
   surface: '#F6F8F8',
   surfaceStrong: '#E8EDED',
   divider: '#DDE3E4',
@@ -28,6 +29,7 @@ export type Palette = typeof light;
 
 const dark: Palette = {
   background: '#101214',
+  raised: '#1A1F23',
   surface: '#1A1F23',
   surfaceStrong: '#252C31',
   divider: '#2B3137',

@@ -1,0 +1,49 @@
+import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../theme/theme';
+import { Icon } from './Icon';
+import { NOTICE_TONES, type NoticeTone } from './Notice';
+import { Text } from './Text';
+
+interface BannerProps {
+  message: string;
+  tone: NoticeTone;
+  actionLabel?: string;
+}
+
+/** The content of a react-native-notifier notification. Show it with `useBanner`. */
+export function Banner({ message, tone, actionLabel }: BannerProps) {
+  const { floatingStyle } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { foreground, icon } = NOTICE_TONES[tone];
+
+  return (
+    <View style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}>
+      <View accessible role="alert" style={[styles.banner, floatingStyle]}>
+        <Icon name={icon} color={foreground} />
+        <Text variant="labelStrong" style={styles.message}>
+          {message}
+        </Text>
+        {!!actionLabel && (
+          <Text variant="labelStrong" color="accent">
+            {actionLabel}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: SPACING.md },
+  banner: {
+    alignItems: 'center',
+    borderRadius: RADII.lg,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { Icon, type IconName } from './Icon';
+import { RouteIllustration } from './RouteIllustration';
+import { Text } from './Text';
+
+const MAX_ILLUSTRATION_SIZE = 148;
+
+interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  /** Replaces the route illustration. */
+  icon?: IconName;
+}
+
+/** Fills its parent. `children` are the buttons that say what to do next. */
+export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
+  const styles = useThemedStyles(createStyles);
+  const size = Math.min(useWindowDimensions().height / 6, MAX_ILLUSTRATION_SIZE);
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.circle, { height: size, width: size }]}>
+        {icon ? (
+          <Icon name={icon} size={size * 0.42} color="accent" />
+        ) : (
+          <RouteIllustration size={size * 0.66} />
+        )}
+      </View>
+      <Text variant="heading" role="heading" style={styles.text}>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="textSecondary" style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: {
+      alignItems: 'center',
+      flexGrow: 1,
+      gap: SPACING.sm,
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.xl,
+    },
+    circle: {
+      alignItems: 'center',
+      backgroundColor: colors.accentContainer,
+      borderRadius: RADII.pill,
+      justifyContent: 'center',
+      marginBottom: SPACING.md,
+    },
+    text: { maxWidth: 300, textAlign: 'center' },
+    actions: { gap: 10, marginTop: SPACING.lg, maxWidth: '100%', minWidth: 238 },
+  });

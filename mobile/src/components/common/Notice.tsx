@@ -1,0 +1,55 @@
+import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../theme/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export const NOTICE_TONES = {
+  info: { background: 'accentContainer', foreground: 'accent', icon: 'information-outline' },
+  success: { background: 'accentContainer', foreground: 'accent', icon: 'check-circle-outline' },
+  warning: { background: 'warningContainer', foreground: 'warning', icon: 'alert-outline' },
+  error: { background: 'errorContainer', foreground: 'error', icon: 'alert-circle-outline' },
+} as const;
+
+export type NoticeTone = keyof typeof NOTICE_TONES;
+
+interface NoticeProps {
+  message: string;
+  tone?: NoticeTone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A message inside the layout that stays while its cause lasts. */
+export function Notice({ message, tone = 'warning', icon, action, style }: NoticeProps) {
+  const { colors } = useTheme();
+  const { background, foreground, icon: toneIcon } = NOTICE_TONES[tone];
+
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon ?? toneIcon} size={20} color={foreground} />
+      <Text variant="labelStrong" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: 'center',
+    borderRadius: RADII.md,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,55 @@
+import type { PropsWithChildren } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { useTheme } from '../../theme/theme';
+
+interface OverlayProps extends PropsWithChildren {
+  /** The accessible name. */
+  label: string;
+  isVisible: boolean;
+  /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
+  onClose(): void;
+  /** Positions `children` in the window. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** The modal layer beneath dialogs and sheets. */
+export function Overlay({ label, isVisible, onClose, style, children }: OverlayProps) {
+  const { colors } = useTheme();
+
+  // Without an exit animation, iOS can present the next modal or the share sheet at once.
+  return (
+    <Modal
+      aria-label={label}
+      animationType={isVisible ? 'fade' : 'none'}
+      navigationBarTranslucent
+      statusBarTranslucent
+      transparent
+      visible={isVisible}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.window, style]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1 } });

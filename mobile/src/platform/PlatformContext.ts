@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { Platform } from './platform';
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = use(PlatformContext);
+  if (!platform) {
+    throw new Error('usePlatform requires an enclosing PlatformContext');
+  }
+  return platform;
+}

@@ -1,0 +1,27 @@
+import type { Position } from '@spokeway/core/geometry/position';
+
+export interface LocationFix extends Position {
+  accuracyM: number;
+  /** Null while the device is stationary or does not know it. */
+  headingDeg: number | null;
+  speedMps: number | null;
+  timestampMs: number;
+}
+
+export type LocationPermission = 'granted' | 'denied';
+
+export type LocationFailure = 'denied' | 'unavailable';
+
+export interface LocationService {
+  /** Prompts only while the system still allows it, so it also serves to read the state. */
+  requestPermission(): Promise<LocationPermission>;
+  /** Requests the permission, then waits for one fix. Never rejects. */
+  getCurrentFix(): Promise<{ fix: LocationFix } | { failure: LocationFailure }>;
+  /** Delivers about one fix per second, given the permission. Returns the function that stops. */
+  watchFixes(
+    onFix: (fix: LocationFix) => void,
+    onFailure: (failure: LocationFailure) => void,
+  ): () => void;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+}

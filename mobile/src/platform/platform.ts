@@ -1,0 +1,28 @@
+import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
+import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
+import type { ComponentType } from 'react';
+
+import type { LocationService } from './location/locationService';
+
+export interface BuildSettings {
+  apiUrl: string;
+  mapboxAccessToken: string | null;
+}
+
+export interface Connectivity {
+  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** Everything that the app needs from the device. The entry point passes it to `App`. */
+export interface Platform {
+  buildSettings: BuildSettings;
+  connectivity: Connectivity;
+  /** BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): readonly string[];
+  keyValueStorage: KeyValueStorage;
+  location: LocationService;
+  MapView: ComponentType<MapViewProps>;
+  /** Encrypted by the operating system. For tokens. */
+  secureStorage: KeyValueStorage;
+}

@@ -1,0 +1,31 @@
+import { FONT_SIZES } from '@spokeway/core/design/dimensions';
+import { StyleSheet } from 'react-native';
+
+// The file name, which Android resolves, equals the PostScript name, which iOS resolves.
+const BRAND_FONT = 'Comfortaa-Bold';
+
+/** Text that has the screen's width may grow this far with the system font size. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for headings, and for labels that share a row of fixed width. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+export const TEXT_STYLES = StyleSheet.create({
+  display: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.display, lineHeight: 36 },
+  title: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.title, lineHeight: 30 },
+  heading: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.heading, lineHeight: 26 },
+  subheading: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.body, lineHeight: 22 },
+  figure: {
+    fontSize: FONT_SIZES.title,
+    lineHeight: 28,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  body: { fontSize: FONT_SIZES.body, lineHeight: 23 },
+  bodyStrong: { fontSize: FONT_SIZES.body, lineHeight: 22, fontWeight: '600' },
+  label: { fontSize: FONT_SIZES.label, lineHeight: 19 },
+  labelStrong: { fontSize: FONT_SIZES.label, lineHeight: 19, fontWeight: '600' },
+  caption: { fontSize: FONT_SIZES.caption, lineHeight: 16 },
+  captionStrong: { fontSize: FONT_SIZES.caption, lineHeight: 16, fontWeight: '600' },
+});
+
+export type TextVariant = keyof typeof TEXT_STYLES;
