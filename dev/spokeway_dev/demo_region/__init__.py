@@ -1,0 +1,1 @@
+"""A seeded generator of a fictional region, as ordinary OSM and GeoTIFF files."""

@@ -1,0 +1,75 @@
+"""Woods, fields, parks and built-up areas."""
+
+import numpy as np
+import shapely
+from numpy.random import Generator
+
+from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region.geometry import Geometries, Noise, Tags
+from spokeway_dev.demo_region.landscape import Landscape
+from spokeway_dev.demo_region.osm_dataset import OsmDataset
+from spokeway_dev.demo_region.settlements import Settlements
+from spokeway_dev.demo_region.terrain import Terrain
+
+LAND_USE_TAGS: dict[str, Tags] = {
+    "residential": {"landuse": "residential"},
+    "industrial": {"landuse": "industrial"},
+    "park": {"leisure": "park"},
+    "allotments": {"landuse": "allotments"},
+    "cemetery": {"landuse": "cemetery"},
+    "forest": {"landuse": "forest"},
+    "meadow": {"landuse": "meadow"},
+    "farmland": {"landuse": "farmland"},
+}
+
+
+def classify_blocks(
+    rng: Generator,
+    blocks: Geometries,
+    landscape: Landscape,
+    settlements: Settlements,
+    terrain: Terrain,
+) -> Geometries:
+    """Return a key of LAND_USE_TAGS for each block."""
+    centers = shapely.get_coordinates(shapely.centroid(blocks))
+    settlement_indices, relative_distances = settlements.locate(centers)
+    is_built_up = (relative_distances < 1.04) & (shapely.area(blocks) < 60_000)
+    is_suburb = is_built_up & (settlement_indices < len(settlements.towns))
+    is_suburb &= ~settlements.is_in_old_town(centers)
+    freight_lines = geo.split_into_segments(np.concatenate([landscape.railways, landscape.canals]))
+    industry_scores = Noise(rng, 700).sample(centers) + geo.is_near(blocks, freight_lines, 250)
+    forest_scores = Noise(rng, 1_900, octave_count=3).sample(centers)
+    forest_scores += np.minimum(terrain.get_heights_m(centers), 130) / 85
+    draws = rng.random(len(blocks))
+    conditions = {
+        "industrial": is_suburb & (relative_distances > 0.5) & (industry_scores > 1.25),
+        "park": is_suburb & ((Noise(rng, 260).sample(centers) > 1.45) | (draws < 0.015)),
+        "allotments": is_suburb & (relative_distances > 0.7) & (draws < 0.05),
+        "cemetery": is_suburb & (draws > 0.99),
+        "residential": is_built_up,
+        "forest": (forest_scores > 1.2) | (draws < 0.03),
+        "meadow": draws > 0.86,
+    }
+    return np.select(list(conditions.values()), list(conditions), "farmland")
+
+
+def add_land_use(
+    rng: Generator, dataset: OsmDataset, blocks: Geometries, land_uses: Geometries
+) -> None:
+    for land_use, tags in LAND_USE_TAGS.items():
+        areas = blocks[land_uses == land_use]
+        if land_use == "forest":
+            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=55), 330, 26)
+            areas = shapely.buffer(areas, 0)
+        elif land_use in ("residential", "industrial", "park"):
+            areas = merge_blocks(areas, rounding_m=8)
+        for area in shapely.simplify(areas, 4):
+            dataset.add_area(area, tags)
+
+
+def merge_blocks(blocks: Geometries, rounding_m: float) -> Geometries:
+    # Growing the blocks first closes the slivers between them.
+    grown_blocks = shapely.buffer(shapely.simplify(blocks, 2), 3, join_style="bevel")
+    areas = shapely.get_parts(shapely.disjoint_subset_union_all(grown_blocks))
+    cores = shapely.buffer(areas, -rounding_m, quad_segs=3)
+    return shapely.get_parts(shapely.buffer(cores, rounding_m - 3, quad_segs=3))

@@ -1,0 +1,59 @@
+"""OSM objects for the landscape's water, railways and motorways."""
+
+import numpy as np
+import shapely
+from numpy.random import Generator
+
+from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region import names
+from spokeway_dev.demo_region.geometry import Geometries, Tags, Zone
+from spokeway_dev.demo_region.landscape import CANAL_HALF_WIDTH_M, RIVER_HALF_WIDTH_M, Landscape
+from spokeway_dev.demo_region.osm_dataset import OsmDataset
+
+CARRIAGEWAY_OFFSET_M = 8
+
+
+def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None:
+    for waterway, lines, stems, suffix, half_width_m in (
+        ("river", landscape.rivers, names.WATER_STEMS, "e", RIVER_HALF_WIDTH_M),
+        ("canal", landscape.canals, names.WATER_STEMS, "e-Kanal", CANAL_HALF_WIDTH_M),
+        ("stream", landscape.streams, names.PLACE_STEMS, "bach", 0),
+    ):
+        line_names = names.iterate_names(rng, stems, suffix)
+        # Water flows westward, and streams already run from spring to mouth.
+        flow_lines = shapely.reverse(lines) if half_width_m else lines
+        dataset.add_ways(
+            flow_lines, [{"waterway": waterway, "name": next(line_names)} for _ in lines]
+        )
+        for surface in shapely.buffer(lines, half_width_m, quad_segs=3, cap_style="flat"):
+            dataset.add_area(surface, {"natural": "water", "water": waterway})
+    lake_names = names.iterate_names(rng, names.PLACE_STEMS, "see")
+    for lake in shapely.simplify(landscape.lakes, 1.5):
+        dataset.add_area(lake, {"natural": "water", "water": "lake", "name": next(lake_names)})
+    for floodplain in shapely.intersection(landscape.floodplains, landscape.frame):
+        dataset.add_area(floodplain, {"landuse": "meadow"})
+
+
+def add_railways_and_motorways(dataset: OsmDataset, landscape: Landscape) -> None:
+    rail_bridge_zone = Zone(
+        np.concatenate([landscape.water_zone.polygons, geo.buffer_lines(landscape.motorways, 32)])
+    )
+    rail_tags = {"railway": "rail", "usage": "main"}
+    add_lines_with_bridges(dataset, landscape.railways, rail_tags, rail_bridge_zone)
+    for index, motorway in enumerate(landscape.motorways):
+        directions = geo.to_array([motorway, motorway.reverse()])
+        add_lines_with_bridges(
+            dataset,
+            shapely.offset_curve(directions, -CARRIAGEWAY_OFFSET_M),
+            {"highway": "motorway", "oneway": "yes", "ref": f"A {408 + 3 * index}"},
+            landscape.water_zone,
+        )
+
+
+def add_lines_with_bridges(
+    dataset: OsmDataset, lines: Geometries, tags: Tags, bridge_zone: Zone
+) -> None:
+    ground_lines, _ = geo.extract_lines(bridge_zone.subtract_from(lines))
+    dataset.add_ways(ground_lines, [tags] * len(ground_lines))
+    bridges, _ = geo.extract_lines(bridge_zone.intersect_with(lines))
+    dataset.add_ways(bridges, [{**tags, "bridge": "yes", "layer": "1"}] * len(bridges))

@@ -1,0 +1,154 @@
+"""OSM tags for the edges of the street graph."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+
+import numpy as np
+from numpy.random import Generator
+
+from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region import names
+from spokeway_dev.demo_region.geometry import Tags
+from spokeway_dev.demo_region.landscape import Landscape
+from spokeway_dev.demo_region.settlements import Settlements
+from spokeway_dev.demo_region.street_graph import StreetGraph
+from spokeway_dev.demo_region.terrain import Terrain
+
+MAIN_ROAD_KINDS = ("primary", "secondary", "tertiary")
+SHARED_PATH = {"bicycle": "designated", "foot": "designated"}
+CONTRAFLOW = {"oneway": "yes", "oneway:bicycle": "no"}
+
+# Each road takes one variant of its kind, with the given weight.
+VARIANTS: dict[str, list[tuple[int, Tags]]] = {
+    "primary": [(3, {"highway": "primary", "cycleway": "track"}), (2, {"highway": "primary"})],
+    "secondary": [(1, {"highway": "secondary", "cycleway": "lane"}), (1, {"highway": "secondary"})],
+    "tertiary": [(1, {"highway": "tertiary", "cycleway": "track"}), (3, {"highway": "tertiary"})],
+    "ring": [(1, {"highway": "tertiary", "cycleway": "lane"})],
+    "lane": [
+        (14, {"highway": "unclassified"}),
+        (3, {"highway": "track", "tracktype": "grade1"}),
+        (1, {"highway": "cycleway", **SHARED_PATH}),
+    ],
+    "waterside": [
+        (4, {"highway": "cycleway", **SHARED_PATH}),
+        (1, {"highway": "cycleway", "surface": "fine_gravel", **SHARED_PATH}),
+    ],
+    "rail_trail": [(1, {"highway": "cycleway", "railway": "abandoned", **SHARED_PATH})],
+    "track": [
+        (4, {"highway": "track", "tracktype": "grade1"}),
+        (5, {"highway": "track", "tracktype": "grade2", "surface": "compacted"}),
+        (3, {"highway": "track", "tracktype": "grade3", "surface": "gravel"}),
+        (1, {"highway": "track", "tracktype": "grade4", "surface": "dirt"}),
+        (2, {"highway": "path", "surface": "ground"}),
+    ],
+    "street": [
+        (32, {"highway": "residential"}),
+        (3, {"highway": "living_street", "surface": "paving_stones"}),
+        (1, {"highway": "residential", **CONTRAFLOW}),
+        (1, {"highway": "cycleway", **SHARED_PATH}),
+    ],
+    "old_town": [
+        (3, {"highway": "residential", "surface": "sett"}),
+        (3, {"highway": "living_street", "surface": "paving_stones"}),
+        (2, {"highway": "residential", **CONTRAFLOW}),
+        (2, {"highway": "pedestrian", "surface": "sett", "bicycle": "yes"}),
+    ],
+}
+
+
+def create_street_tags(
+    rng: Generator,
+    graph: StreetGraph,
+    landscape: Landscape,
+    settlements: Settlements,
+    terrain: Terrain,
+) -> list[Tags]:
+    is_old_town = settlements.is_in_old_town(graph.midpoints) & (graph.kinds != "ring")
+    kinds = np.where(is_old_town, "old_town", graph.kinds)
+    kinds[(kinds == "lane") & graph.is_built_up] = "street"
+    choices = {
+        kind: [tags for weight, tags in variants for _ in range(weight)]
+        for kind, variants in VARIANTS.items()
+    }
+    draws = rng.random(graph.road_indices.max() + 1)[graph.road_indices]
+    street_tags = [
+        {"surface": "asphalt", **choices[kind][int(draw * len(choices[kind]))]}
+        for kind, draw in zip(kinds, draws, strict=True)
+    ]
+    add_names(rng, street_tags, graph, kinds, settlements)
+    for index in np.flatnonzero(graph.is_bridge):
+        street_tags[index] |= {"bridge": "yes", "layer": "1"}
+    add_ferries(street_tags, graph, landscape)
+    add_tunnels(street_tags, graph, terrain)
+    add_restrictions(rng, street_tags, graph)
+    return street_tags
+
+
+def add_names(
+    rng: Generator,
+    street_tags: list[Tags],
+    graph: StreetGraph,
+    kinds: geo.Geometries,
+    settlements: Settlements,
+) -> None:
+    """Name each road once per municipality, and main roads after a nearby settlement."""
+    pools: dict[bool, dict[int, Iterator[str]]] = {
+        True: defaultdict(lambda: names.iterate_old_town_street_names(rng)),
+        False: defaultdict(lambda: names.iterate_street_names(rng)),
+    }
+    towns = settlements.find_municipalities(graph.midpoints).tolist()
+    neighbors = np.asarray(settlements.tree.query(graph.midpoints, k=2)[1])[:, 1]
+    road_names: dict[tuple[int, int, bool], str] = {}
+    for index, (kind, town) in enumerate(zip(kinds, towns, strict=True)):
+        is_old_town = kind == "old_town"
+        key = (graph.road_indices[index], town, is_old_town)
+        if kind in ("track", "waterside") or key in road_names:
+            pass
+        elif kind == "ring":
+            road_names[key] = "Stadtring"
+        elif kind == "rail_trail":
+            road_names[key] = "Alte Kohlenbahn"
+        elif kind in MAIN_ROAD_KINDS:
+            neighbor = settlements.items[neighbors[index]]
+            road_names[key] = f"{names.to_adjective(neighbor.name)} Straße"
+        else:
+            road_names[key] = next(pools[is_old_town][town])
+        if kind != "track" and key in road_names:
+            street_tags[index]["name"] = road_names[key]
+
+
+def add_ferries(street_tags: list[Tags], graph: StreetGraph, landscape: Landscape) -> None:
+    """Replace the minor bridge closest to the middle of each river with a ferry."""
+    candidates = np.flatnonzero(graph.is_bridge & (graph.kinds == "lane"))
+    for river in landscape.rivers:
+        crossings = candidates[geo.is_near(graph.lines[candidates], geo.to_array([river]), 0)]
+        if len(crossings):
+            offsets = graph.midpoints[crossings] - river.centroid.coords[0]
+            street_tags[crossings[np.linalg.norm(offsets, axis=1).argmin()]] = {
+                "route": "ferry",
+                "name": "Fahrradfähre",
+                "bicycle": "yes",
+                "foot": "yes",
+                "motor_vehicle": "no",
+            }
+
+
+def add_tunnels(street_tags: list[Tags], graph: StreetGraph, terrain: Terrain) -> None:
+    """Lead the rail trail through the highest hill on its line."""
+    is_long = (graph.kinds == "rail_trail") & ~graph.is_bridge & (graph.lengths_m > 250)
+    candidates = np.flatnonzero(is_long)
+    if len(candidates):
+        index = candidates[terrain.get_heights_m(graph.midpoints[candidates]).argmax()]
+        street_tags[index] |= {"tunnel": "yes", "layer": "-1", "lit": "yes"}
+
+
+def add_restrictions(rng: Generator, street_tags: list[Tags], graph: StreetGraph) -> None:
+    """Turn a few short streets between two junctions into steps or strict one-ways."""
+    is_between_junctions = (np.bincount(graph.endpoints.ravel())[graph.endpoints] > 2).all(axis=1)
+    is_short = (graph.kinds == "street") & (graph.lengths_m > 40) & (graph.lengths_m < 90)
+    candidates = rng.permutation(np.flatnonzero(is_short & is_between_junctions))
+    selected = candidates[geo.select_spaced_points(graph.midpoints[candidates], 600)]
+    for index in selected[::4]:
+        street_tags[index] = {"highway": "steps", "surface": "paving_stones"}
+    for index in selected[1::4]:
+        street_tags[index]["oneway"] = "yes"
