@@ -10,7 +10,7 @@ import {
   selectRouteFailure,
   selectRouteStatus,
 } from './plannerSelectors';
-import { receiveRoute, receiveRouteFailure, retryRoute, type RouteFailure } from './plannerSlice';
+import { labelWaypoint, receiveRoute, receiveRouteFailure, retryRoute, type RouteFailure } from './plannerSlice';
 
 export const RECOMPUTE_DEBOUNCE_MS = 500;
 
@@ -66,9 +66,31 @@ function retryOnReconnect(startListening: StartListening): void {
   });
 }
 
+/** A lookup that fails is repeated when the next route arrives. */
+function labelMapPoints(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previous) =>
+      receiveRoute.match(action) ||
+      (!labelWaypoint.match(action) && selectPlan(state) !== selectPlan(previous)),
+    effect: async (_, { dispatch, getState }) => {
+      const unlabeled = selectPlan(getState()).waypoints.filter(({ label }) => label === null);
+      const lookups = unlabeled.map(async ({ key, lat, lon }) => {
+        const { data } = await dispatch(
+          api.endpoints.reverseGeocode.initiate({ lat, lon }, { subscribe: false }),
+        );
+        if (data) {
+          dispatch(labelWaypoint({ key, label: data.label || data.city }));
+        }
+      });
+      await Promise.all(lookups);
+    },
+  });
+}
+
 export function createPlannerMiddleware(): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
   recomputeOnChange(startListening);
   retryOnReconnect(startListening);
+  labelMapPoints(startListening);
   return middleware;
 }

@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+
+import { NETWORK_ERROR_CODE } from '../api/apiError';
+import { getMissingPointCount, type Plan, type PlanPoint } from './plan';
+import type { RouteFailure } from './plannerSlice';
+
+export function getPointName(t: TFunction, { nodeNumber, label }: PlanPoint): string {
+  return nodeNumber === null
+    ? label || t('planner.mapPoint')
+    : t('route.node', { number: nodeNumber });
+}
+
+/** What to do next in a plan that has too few points. */
+export function getPlanPrompt(t: TFunction, plan: Plan): { title: string; hint: string } {
+  const hint = t(`planner.prompt.${plan.planMode}`);
+  if (plan.waypoints.length === 0) {
+    return { title: t('planner.prompt.empty'), hint };
+  }
+  if (plan.roundTrip) {
+    return { title: t('planner.prompt.roundTrip', { count: getMissingPointCount(plan) }), hint };
+  }
+  return { title: t(`planner.prompt.${plan.isStartMissing ? 'start' : 'destination'}`), hint };
+}
+
+export interface FailureText {
+  message: string;
+  detail?: string;
+  canRetry: boolean;
+}
+
+const WAYPOINT_FAILURE_KEYS = {
+  outside_planning_area: 'planner.rejection.outsideArea',
+  no_node_nearby: 'planner.rejection.noNodeNearby',
+  place_required: 'planner.rejection.placeRequired',
+  no_way_nearby: 'planner.failure.noWayNearby',
+} as const;
+
+export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure): FailureText {
+  const { code, waypointIndex } = failure;
+  if (code === 'no_route') {
+    return { message: t('planner.failure.noRoute'), canRetry: false };
+  }
+  const message = t('planner.failure.notUpdated');
+  const waypoint = waypointIndex === undefined ? undefined : plan.waypoints[waypointIndex];
+  if (waypoint && code in WAYPOINT_FAILURE_KEYS) {
+    const cause = t(WAYPOINT_FAILURE_KEYS[code as keyof typeof WAYPOINT_FAILURE_KEYS]);
+    return { message, detail: `${getPointName(t, waypoint)}: ${cause}`, canRetry: false };
+  }
+  const detail = code === NETWORK_ERROR_CODE ? t('planner.failure.offline') : undefined;
+  return { message, detail, canRetry: true };
+}

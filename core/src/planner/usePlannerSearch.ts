@@ -1,0 +1,48 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+
+import { useGeocodeQuery } from '../api/generated';
+import type { Position } from '../geometry/position';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { createSearchCandidate, type WaypointCandidate } from './waypointCandidates';
+
+export const MAX_SEARCH_LENGTH = 200;
+const SEARCH_DEBOUNCE_MS = 150;
+
+export interface PlannerSearch {
+  status: 'idle' | 'loading' | 'results' | 'noMatch' | 'failed';
+  candidates: WaypointCandidate[];
+  error: unknown;
+  retry(): void;
+}
+
+/** Searches as the rider types. Previous results stay until the next ones arrive. */
+export function usePlannerSearch(text: string, origin: Position | undefined): PlannerSearch {
+  const { t } = useTranslation();
+  const typedQuery = text.trim();
+  const query = useDebouncedValue(typedQuery, SEARCH_DEBOUNCE_MS);
+  const { data, error, isFetching, refetch } = useGeocodeQuery(
+    query ? { q: query, lat: origin?.lat, lon: origin?.lon } : skipToken,
+  );
+  const results = typedQuery && query && !error ? (data?.items ?? []) : [];
+
+  function getStatus(): PlannerSearch['status'] {
+    if (!typedQuery) {
+      return 'idle';
+    }
+    if (results.length > 0) {
+      return 'results';
+    }
+    if (isFetching || query !== typedQuery) {
+      return 'loading';
+    }
+    return error ? 'failed' : 'noMatch';
+  }
+
+  return {
+    status: getStatus(),
+    candidates: results.map(result => createSearchCandidate(t, result)),
+    error,
+    retry: () => void refetch(),
+  };
+}
