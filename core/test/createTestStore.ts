@@ -1,0 +1,23 @@
+import axios from 'axios';
+import { persistStore } from 'redux-persist';
+
+import type { KeyValueStorage } from '../src/store/coreServices';
+import { createStore } from '../src/store/createStore';
+import type { FakeServer } from './fakeServer';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+  };
+}
+
+/** Resolves once the store has rehydrated from `keyValueStorage`. */
+export async function createTestStore(server: FakeServer, keyValueStorage = createMemoryStorage()) {
+  const httpClient = axios.create({ adapter: server.adapter });
+  const store = createStore({ httpClient, keyValueStorage });
+  await new Promise<void>(resolve => persistStore(store, null, resolve));
+  return store;
+}
