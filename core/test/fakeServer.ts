@@ -21,7 +21,11 @@ export function createFakeServer(handlers: Record<string, Handler> = {}) {
 
   const adapter: AxiosAdapter = async (config: InternalAxiosRequestConfig) => {
     const endpoint = `${config.method?.toUpperCase()} ${config.url}`;
-    const request = { endpoint, params: config.params, body: config.data && JSON.parse(config.data) };
+    const request = {
+      endpoint,
+      params: config.params,
+      body: config.data && JSON.parse(config.data),
+    };
     requests.push(request);
     const handler = handlers[endpoint];
     if (!handler) {

@@ -54,7 +54,21 @@ const dark: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light, dark };
 
-export const WAY_TYPE_COLORS = { bikePath: '#00707A', quietRoad: '#40E0D0', busyRoad: '#D9A441' };
+export const WAY_TYPE_COLORS = {
+  bikePath: '#00707A',
+  quietRoad: '#40E0D0',
+  busyRoad: '#D9A441',
+  pushing: '#9B7FD1',
+  steps: '#C62F3B',
+  ferry: '#5C9EC9',
+};
+
+export const SURFACE_COLORS = {
+  paved: '#4A7BA6',
+  cobbles: '#9B7FD1',
+  unpaved: '#B9772E',
+  unknown: '#A9B6BD',
+};
 
 export const TRANSIT_COLORS = { rail: '#28527A', bus: '#6B4FA0', label: '#FFFFFF' };
 

@@ -71,7 +71,12 @@ export function getNextRole({ waypoints, isStartMissing }: Plan): WaypointRole {
   return waypoints.length === 0 || isStartMissing ? 'start' : 'destination';
 }
 
-export function getRouteRequest({ waypoints, planMode, routingMode, roundTrip }: Plan): RouteRequest {
+export function getRouteRequest({
+  waypoints,
+  planMode,
+  routingMode,
+  roundTrip,
+}: Plan): RouteRequest {
   return {
     waypoints: waypoints.map(({ lat, lon, nodeId, placeId }) => ({ lat, lon, nodeId, placeId })),
     planMode,

@@ -10,7 +10,13 @@ import {
   selectRouteFailure,
   selectRouteStatus,
 } from './plannerSelectors';
-import { labelWaypoint, receiveRoute, receiveRouteFailure, retryRoute, type RouteFailure } from './plannerSlice';
+import {
+  labelWaypoint,
+  receiveRoute,
+  receiveRouteFailure,
+  retryRoute,
+  type RouteFailure,
+} from './plannerSlice';
 
 export const RECOMPUTE_DEBOUNCE_MS = 500;
 

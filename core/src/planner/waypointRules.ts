@@ -44,7 +44,9 @@ export function admitPoint(point: PlanPoint, planMode: PlanMode, area: PlanningA
   if (planMode === 'node') {
     return snapToNode(point, area.nodes);
   }
-  return planMode === 'sight' && point.placeId === null ? { rejection: 'placeRequired' } : { point };
+  return planMode === 'sight' && point.placeId === null
+    ? { rejection: 'placeRequired' }
+    : { point };
 }
 
 /** The waypoints that `planMode` accepts, snapped where it requires that. */

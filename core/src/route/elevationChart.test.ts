@@ -23,13 +23,19 @@ test.each([
   [14_900, [0, 5000, 10_000]],
   [800, [0, 200, 400, 600]],
 ])('a route of %d m has round ticks with room for their labels', (lengthM, expectedTicksM) => {
-  const { ticks } = getChartGeometry(createProfile(lengthM, () => 0), SIZE);
+  const { ticks } = getChartGeometry(
+    createProfile(lengthM, () => 0),
+    SIZE,
+  );
 
   expect(ticks.map(tick => tick.distM)).toEqual(expectedTicksM);
 });
 
 test('a long profile is reduced to the pixel width', () => {
-  const { linePath } = getChartGeometry(createProfile(150_000, () => 0), SIZE);
+  const { linePath } = getChartGeometry(
+    createProfile(150_000, () => 0),
+    SIZE,
+  );
 
   expect(linePath.split('L').length).toBeLessThanOrEqual(SIZE.width + 1);
 });

@@ -21,6 +21,7 @@ export function truncateSequence<Item>(
   items: Item[],
   slotCount: number,
 ): { visibleItems: Item[]; hiddenCount: number } {
-  const visibleItems = items.length > slotCount ? items.slice(0, Math.max(slotCount - 1, 0)) : items;
+  const visibleItems =
+    items.length > slotCount ? items.slice(0, Math.max(slotCount - 1, 0)) : items;
   return { visibleItems, hiddenCount: items.length - visibleItems.length };
 }

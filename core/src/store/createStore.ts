@@ -6,6 +6,8 @@ import {
 } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
+import { createPlannerMiddleware } from '../planner/plannerListeners';
+import { PERSISTED_PLANNER_KEYS, plannerSlice } from '../planner/plannerSlice';
 import { settingsSlice } from '../settings/settingsSlice';
 import type { CoreServices, KeyValueStorage } from './coreServices';
 import { persistSlice } from './persistSlice';
@@ -13,6 +15,7 @@ import { persistSlice } from './persistSlice';
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
+    planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
     settings: persistSlice(settingsSlice, storage),
   });
 }
@@ -27,7 +30,9 @@ export function createStore(services: CoreServices) {
         // Both development checks traverse every route coordinate on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      })
+        .prepend(createPlannerMiddleware())
+        .concat(api.middleware),
   });
 }
 
