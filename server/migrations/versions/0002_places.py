@@ -9,7 +9,8 @@ revision = "0002"
 down_revision = "0001"
 
 # Names and queries pass through this one function, so any spelling that it folds is equal:
-# case, accents and "ß" (unaccent), punctuation, "ue" and "ü", and abbreviated street suffixes.
+# case, accents and "ß" (unaccent), punctuation, "ue" and "ü", and a street suffix
+# that is abbreviated or partly typed.
 CREATE_SEARCH_KEY_FUNCTION = r"""
 CREATE FUNCTION to_search_key(name text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -19,7 +20,7 @@ RETURN trim(
         '''', '', 'g'),
         '[^[:alnum:]]+', ' ', 'g'),
         '([aou])e', '\1', 'g'),
-        ' ?str(asse|aat)?\M', 'str', 'g'),
+        ' ?str(a|as|ass|asse|aa|aat)?\M', 'str', 'g'),
         '\mhbf\M', 'hauptbahnhof', 'g')
 )
 """

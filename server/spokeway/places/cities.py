@@ -1,63 +1,58 @@
 """Which city a position belongs to."""
 
-from dataclasses import dataclass
+import math
 from functools import lru_cache
 
 import numpy as np
 import shapely
-from numpy.typing import ArrayLike, NDArray
-from sqlalchemy import func, select
+from geoalchemy2.shape import to_shape
+from numpy.typing import ArrayLike
+from sqlalchemy import select
 
 from spokeway.database import db
 from spokeway.places.models import City
-from spokeway.region.bounding_box import METERS_PER_DEGREE
 from spokeway.region.service import get_current_region
 
 
-@dataclass(frozen=True)
-class IndexedCity:
-    name: str
-    lat: float
-    lon: float
-    radius_m: int
-    boundary: shapely.Geometry | None
-
-
-@dataclass(frozen=True)
 class CityIndex:
-    cities: list[IndexedCity]
+    def __init__(self, cities: list[City]) -> None:
+        municipalities = [city for city in cities if city.boundary is not None]
+        self.municipality_names = np.array([city.name for city in municipalities], dtype=object)
+        self.boundaries = np.array([to_shape(city.boundary) for city in cities if city.boundary])
+        shapely.prepare(self.boundaries)
+        self.boundary_tree = shapely.STRtree(self.boundaries)
+
+        towns = [city for city in cities if city.boundary is None]
+        self.town_names = [town.name for town in towns]
+        self.town_lats, self.town_lons, self.town_radii_m = (
+            np.array([(town.lat, town.lon, town.radius_m) for town in towns]).reshape(-1, 3).T
+        )
 
     def get_names(self, lats: ArrayLike, lons: ArrayLike) -> list[str]:
         """Return each position's municipality, else its nearest town, else ""."""
         lats, lons = np.asarray(lats, dtype=float), np.asarray(lons, dtype=float)
-        names = np.full(len(lats), "", dtype=object)
-        best_scores = np.full(len(lats), np.inf)
-        meters_per_degree_lon = METERS_PER_DEGREE * np.cos(np.radians(lats))
-        for city in self.cities:
-            distances_m = np.hypot(
-                (lats - city.lat) * METERS_PER_DEGREE, (lons - city.lon) * meters_per_degree_lon
-            )
-            # A city's outskirts are often nearer to a village's centre than to its own.
-            scores: NDArray[np.float64] = distances_m / city.radius_m
-            if city.boundary:
-                scores = np.where(shapely.contains_xy(city.boundary, lons, lats), -1, np.inf)
-            is_better = scores < best_scores
-            names[is_better], best_scores[is_better] = city.name, scores[is_better]
-        return list(names)
+        points = np.asarray(shapely.points(lons, lats))
+        point_indexes, boundary_indexes = self.boundary_tree.query(points)
+        is_inside = shapely.contains(self.boundaries[boundary_indexes], points[point_indexes])
+        names = np.full(len(points), "", dtype=object)
+        names[point_indexes[is_inside]] = self.municipality_names[boundary_indexes[is_inside]]
+        return [
+            name or self.find_nearest_town(lat, lon)
+            for name, lat, lon in zip(names, lats, lons, strict=True)
+        ]
+
+    def find_nearest_town(self, lat: float, lon: float) -> str:
+        if not self.town_names:
+            return ""
+        lon_scale = math.cos(math.radians(lat))
+        distances = np.hypot(self.town_lats - lat, (self.town_lons - lon) * lon_scale)
+        # A city's outskirts are often nearer to a village's centre than to its own.
+        return self.town_names[np.argmin(distances / self.town_radii_m)]
 
 
 def load_city_index() -> CityIndex:
     """Read the cities as the current transaction sees them, which suits an import step."""
-    rows = db.session.execute(
-        select(
-            City.name, City.lat, City.lon, City.radius_m, func.ST_AsBinary(City.boundary)
-        ).order_by(City.id)
-    )
-    cities = [
-        IndexedCity(name, lat, lon, radius_m, shapely.from_wkb(boundary))
-        for name, lat, lon, radius_m, boundary in rows
-    ]
-    return CityIndex(cities)
+    return CityIndex(list(db.session.scalars(select(City).order_by(City.id))))
 
 
 def get_city_name(*, lat: float, lon: float) -> str:

@@ -1,11 +1,30 @@
 import uuid
 
 from geoalchemy2 import Geography, Geometry, WKBElement
-from sqlalchemy import Computed, Text, false
+from sqlalchemy import Computed, Index, Text, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeway.database import Model
+
+
+def build_search_name_indexes(table_name: str) -> tuple[Index, Index]:
+    """The prefix index and the trigram index of a table's `search_name` column."""
+    return (
+        Index(
+            f"ix_{table_name}_name_prefix",
+            "search_name",
+            postgresql_ops={"search_name": "text_pattern_ops"},
+        ),
+        Index(
+            f"ix_{table_name}_name_trigrams",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+            # Every search would scan the pending list that an import leaves.
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
 
 
 class Place(Model):
@@ -16,6 +35,7 @@ class Place(Model):
     """
 
     __tablename__ = "places"
+    __table_args__ = build_search_name_indexes("places")
 
     id: Mapped[str] = mapped_column(primary_key=True, default=lambda: uuid.uuid4().hex)
     # Empty for an unnamed amenity, which clients label by its subcategory.
@@ -63,5 +83,5 @@ class City(Model):
     radius_m: Mapped[int]
     # Null for a part of a municipality, and where the extract cuts the boundary.
     boundary: Mapped[WKBElement | None] = mapped_column(
-        Geometry("MULTIPOLYGON", srid=4326, spatial_index=False), deferred=True
+        Geometry("MULTIPOLYGON", srid=4326, spatial_index=False)
     )

@@ -4,13 +4,15 @@ from typing import Any
 
 import orjson
 from geoalchemy2 import Geography
-from sqlalchemy import ColumnElement, Float, func, null, select
+from sqlalchemy import ColumnElement, Float, Row, func, null, select
 
 from spokeway.database import db
 from spokeway.pagination import Page, fetch_page
 from spokeway.places.categories import Category, Subcategory
+from spokeway.places.distance import build_sql_distance_m
 from spokeway.places.errors import PlaceNotFoundError
 from spokeway.places.models import Place
+from spokeway.routing.models import NetworkNode
 
 # Plaques, minor artworks and neighbourhood parks rank below this.
 MIN_ROUTE_SIGHT_RANK = 40
@@ -69,6 +71,18 @@ def get_visible_place(place_id: str) -> Place:
     if place is None or place.is_hidden:
         raise PlaceNotFoundError(place_id)
     return place
+
+
+def get_place_detail(place_id: str) -> dict[str, object]:
+    place = get_visible_place(place_id)
+    values = {column.key: getattr(place, column.key) for column in PLACE_COLUMNS}
+    return {**values, "nearest_node": find_nearest_node(place)}
+
+
+def find_nearest_node(place: Place) -> Row[*tuple[Any, ...]] | None:
+    distance_m = build_sql_distance_m(NetworkNode.lat, NetworkNode.lon, place).label("distance_m")
+    query = select(NetworkNode.id, NetworkNode.number, NetworkNode.lat, NetworkNode.lon, distance_m)
+    return db.session.execute(query.order_by(distance_m, NetworkNode.id).limit(1)).first()
 
 
 def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Page[Any]:

@@ -7,7 +7,6 @@ from spokeway.api import Blueprint
 from spokeway.pagination import Page
 from spokeway.places import schemas, service
 from spokeway.places.categories import Category
-from spokeway.places.models import Place
 from spokeway.region.service import get_current_region
 
 blueprint = Blueprint("places", __name__)
@@ -37,6 +36,6 @@ def list_place_markers(category: Category | None = None) -> Response:
 
 @blueprint.get("/places/<place_id>")
 @blueprint.response(HTTPStatus.OK, schemas.PlaceDetailSchema)
-def get_place(place_id: str) -> Place:
+def get_place(place_id: str) -> dict[str, object]:
     """One place with its nearest network node."""
-    return service.get_visible_place(place_id)
+    return service.get_place_detail(place_id)

@@ -1,0 +1,1 @@
+"""The parts of the places import step."""
