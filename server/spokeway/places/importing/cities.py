@@ -50,7 +50,9 @@ def select_municipal_boundaries(
         and feature.name
         and clip_area.intersects(feature.outline)
     ]
-    municipalities = [b for b in boundaries if b.tags.get("admin_level") == MUNICIPALITY_ADMIN_LEVEL]
+    municipalities = [
+        b for b in boundaries if b.tags.get("admin_level") == MUNICIPALITY_ADMIN_LEVEL
+    ]
     # A district or a province can share its seat's name, but it contains municipalities.
     independent_cities = [
         boundary

@@ -50,14 +50,20 @@ def read_features(context: ImportContext) -> Iterator[Feature]:
     """Yield the candidates inside the clip box, and every complete administrative boundary."""
     clip_box = context.clip_box
     key_filter = osmium.filter.KeyFilter(*FEATURE_KEYS)
-    processor = osmium.FileProcessor(context.osm_path).with_areas(key_filter).with_filter(key_filter)
+    processor = (
+        osmium.FileProcessor(context.osm_path).with_areas(key_filter).with_filter(key_filter)
+    )
     # "highway" is too common a key to pass to Python, and a bus stop may have no other.
     bus_stops = osmium.FileProcessor(context.osm_path, osmium.osm.NODE).with_filter(
         osmium.filter.TagFilter(("highway", "bus_stop"))
     )
     features = chain(
         map(build_feature, processor),
-        (build_feature(stop) for stop in bus_stops if not any(k in stop.tags for k in FEATURE_KEYS)),
+        (
+            build_feature(stop)
+            for stop in bus_stops
+            if not any(k in stop.tags for k in FEATURE_KEYS)
+        ),
     )
     for feature in filter(None, features):
         if clip_box.contains(lat=feature.lat, lon=feature.lon) or (

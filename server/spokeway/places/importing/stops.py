@@ -52,7 +52,8 @@ def parse_vehicle_types(tags: dict[str, str]) -> set[VehicleType]:
     is_served = {
         VehicleType.TRAIN: is_railway_station and ("train" in modes or not is_urban_rail),
         VehicleType.METRO: "subway" in modes,
-        VehicleType.TRAM: tags.get("railway") == "tram_stop" or bool(modes & {"tram", "light_rail"}),
+        VehicleType.TRAM: tags.get("railway") == "tram_stop"
+        or bool(modes & {"tram", "light_rail"}),
         VehicleType.FERRY: tags.get("amenity") == "ferry_terminal" or "ferry" in modes,
         VehicleType.BUS: tags.get("highway") == "bus_stop"
         or tags.get("amenity") == "bus_station"
