@@ -1,1 +1,1 @@
-module.exports = { projects: ['<rootDir>/core'] };
+module.exports = { projects: ['<rootDir>/core', '<rootDir>/mobile'] };

@@ -1,0 +1,38 @@
+import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
+
+import { createLocationService } from '../../mobile/src/platform/location/createLocationService';
+import { BlankMapView } from '../../mobile/src/platform/BlankMapView';
+import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
+import { browserLocationSource } from './browserLocationSource';
+
+function createBrowserStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: async key => localStorage.removeItem(keyPrefix + key),
+  };
+}
+
+const browserConnectivity: Connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+export const browserPlatform: Platform = {
+  buildSettings: {
+    apiUrl: import.meta.env.API_URL,
+    mapboxAccessToken: import.meta.env.MAPBOX_ACCESS_TOKEN || null,
+  },
+  connectivity: browserConnectivity,
+  getLanguageTags: () => navigator.languages,
+  keyValueStorage: createBrowserStorage(''),
+  location: createLocationService(browserLocationSource),
+  MapView: BlankMapView,
+  secureStorage: createBrowserStorage('keychain:'),
+};

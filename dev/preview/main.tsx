@@ -1,0 +1,20 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../mobile/src/App';
+import { browserPlatform } from './browserPlatform';
+import { SimulatedSafeArea } from './SimulatedSafeArea';
+
+const MAX_PHONE_WIDTH = 600;
+
+// An iframe gives the app a phone-sized window, so that modals and window dimensions match it.
+createRoot(document.getElementById('root')!).render(
+  window.innerWidth > MAX_PHONE_WIDTH ? (
+    <div className="desk">
+      <iframe className="phone" title="Spokeway" src={window.location.href} />
+    </div>
+  ) : (
+    <SimulatedSafeArea>
+      <App platform={browserPlatform} />
+    </SimulatedSafeArea>
+  ),
+);

@@ -1,0 +1,54 @@
+@font-face {
+  font-family: Comfortaa-Bold;
+  src: url('../../mobile/src/assets/fonts/Comfortaa-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+/* Inter takes the first name of react-native-web's system font stack. */
+@font-face {
+  font-family: '-apple-system';
+  font-weight: 100 900;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws no focus ring and no scroll bar track. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.desk {
+  background: #dde3e4;
+  display: grid;
+  flex: 1;
+  place-items: center;
+}
+
+.phone {
+  border: 10px solid #14201f;
+  border-radius: 54px;
+  box-shadow: 0 24px 60px #14201f40;
+  height: min(844px, 100vh - 52px);
+  width: 390px;
+}

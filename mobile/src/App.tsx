@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Platform } from './platform/platform';
+import { createPhoneStore } from './store/createPhoneStore';
+
+/** The entry point supplies `platform` and the safe-area context. */
+export function App({ platform }: { platform: Platform }) {
+  const [phoneStore] = useState(() => createPhoneStore(platform));
+  return (
+    <AppProviders platform={platform} {...phoneStore}>
+      <RootNavigator />
+    </AppProviders>
+  );
+}

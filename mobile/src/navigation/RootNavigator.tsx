@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { Theme } from '../theme/theme';
+import { useThemedStyles } from '../theme/useThemedStyles';
+import type { RootStackParamList } from './paramLists';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const navigationTheme = useThemedStyles(createNavigationTheme);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function createNavigationTheme({ colors, colorScheme }: Theme) {
+  return {
+    dark: colorScheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      background: colors.background,
+      border: colors.divider,
+      card: colors.background,
+      notification: colors.nodeBadge,
+      primary: colors.accent,
+      text: colors.text,
+    },
+  };
+}

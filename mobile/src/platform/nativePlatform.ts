@@ -1,0 +1,25 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'react-native-localize';
+
+import { buildSettings } from './buildSettings';
+import { keychainStorage } from './keychainStorage';
+import { createLocationService } from './location/createLocationService';
+import { nativeLocationSource } from './location/nativeLocationSource';
+import { BlankMapView } from './BlankMapView';
+import type { Platform } from './platform';
+
+// The default reachability check would contact a third party's server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const nativePlatform: Platform = {
+  buildSettings,
+  connectivity: {
+    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  },
+  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  keyValueStorage: createAsyncStorage('spokeway'),
+  location: createLocationService(nativeLocationSource),
+  MapView: BlankMapView,
+  secureStorage: keychainStorage,
+};

@@ -1,0 +1,32 @@
+import { createMemoryStorage } from '../../core/test/createTestStore';
+import type { Platform } from '../src/platform/platform';
+import { createFakeLocation } from './fakeLocation';
+import { FakeMapView } from './FakeMapView';
+
+function createFakeConnectivity() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    subscribe(listener: (isOnline: boolean) => void) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    setIsOnline(value: boolean) {
+      isOnline = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+export function createFakePlatform() {
+  return {
+    buildSettings: { apiUrl: 'https://api.spokeway.test', mapboxAccessToken: null },
+    connectivity: createFakeConnectivity(),
+    getLanguageTags: () => ['en-GB'],
+    keyValueStorage: createMemoryStorage(),
+    location: createFakeLocation(),
+    MapView: FakeMapView,
+    secureStorage: createMemoryStorage(),
+  } satisfies Platform;
+}
