@@ -8,7 +8,9 @@ from spokeway import accounts, geocoding, maps, places, region, routing, tours, 
 from spokeway.api import SpokewayApi
 from spokeway.config import load_config
 from spokeway.database import init_database
+from spokeway.jobs import init_jobs
 from spokeway.live_updates import init_live_updates
+from spokeway.mail import init_mail
 from spokeway.middleware import init_middleware
 from spokeway.rate_limits import init_rate_limits
 
@@ -23,6 +25,8 @@ def create_app(config_overrides: Mapping[str, object] | None = None) -> Flask:
     init_middleware(app)
     init_rate_limits(app)
     init_live_updates(app)
+    init_jobs(app)
+    init_mail(app)
     api = SpokewayApi(app)
     for domain in DOMAINS:
         domain.init_app(app, api)

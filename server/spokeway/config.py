@@ -26,6 +26,13 @@ OPTIONAL_SETTINGS = (
     "PRIVACY_URL",
     "TERMS_URL",
 )
+# Each key enables a feature that also requires the listed settings.
+DEPENDENT_SETTINGS = {
+    "APPLE_BUNDLE_ID": ("APPLE_KEY_ID", "APPLE_PRIVATE_KEY", "APPLE_TEAM_ID"),
+    "APPLE_SERVICES_ID": ("APPLE_BUNDLE_ID",),
+    "GOOGLE_IOS_CLIENT_ID": ("GOOGLE_WEB_CLIENT_ID",),
+    "MAIL_SERVER": ("MAIL_DEFAULT_SENDER",),
+}
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 REDIS_TIMEOUT_S = 1
@@ -40,9 +47,7 @@ class ConfigurationError(SystemExit):
 def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
     """Return the Flask config. `overrides` may hold setting names and Flask config keys."""
     settings: dict[str, Any] = {**os.environ, **overrides}
-    missing_names = [name for name in REQUIRED_SETTINGS if not settings.get(name)]
-    if missing_names:
-        raise ConfigurationError(f"Missing required settings: {', '.join(missing_names)}")
+    check_required_settings(settings)
     check_secret_key(settings["SECRET_KEY"])
     mail_port = read_integer(settings, "MAIL_PORT", default=SMTP_STARTTLS_PORT)
 
@@ -51,12 +56,14 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         "API_TITLE": "Spokeway API",
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.1.0",
+        "APPLE_BASE_URL": "https://appleid.apple.com",
+        "BCRYPT_ROUNDS": 12,
         "CORS_ORIGINS": split_list(settings.get("CORS_ORIGINS", "")),
+        "GOOGLE_KEY_SET_URL": "https://www.googleapis.com/oauth2/v3/certs",
         "JWT_COOKIE_SECURE": True,
         "LIVE_UPDATES_QUEUE_URL": settings["REDIS_URL"],
         "MAIL_PORT": mail_port,
         "MAIL_USE_SSL": mail_port == SMTP_TLS_PORT,
-        "MAIL_USE_TLS": mail_port != SMTP_TLS_PORT,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "RATELIMIT_STORAGE_OPTIONS": {
             "socket_connect_timeout": REDIS_TIMEOUT_S,
@@ -81,6 +88,15 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         **overrides,
         "DATA_DIRECTORY": Path(settings["DATA_DIRECTORY"]).resolve(),
     }
+
+
+def check_required_settings(settings: Mapping[str, object]) -> None:
+    required_names = list(REQUIRED_SETTINGS)
+    for name, dependent_names in DEPENDENT_SETTINGS.items():
+        if settings.get(name):
+            required_names.extend(dependent_names)
+    if missing_names := [name for name in required_names if not settings.get(name)]:
+        raise ConfigurationError(f"Missing required settings: {', '.join(missing_names)}")
 
 
 def check_secret_key(secret_key: str) -> None:

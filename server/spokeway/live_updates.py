@@ -45,15 +45,10 @@ def notify_user(user_id: str, event: str) -> None:
 
     Delivery is best effort. With Redis down, the failure is logged and the request succeeds.
     """
-    notify_sessions(list_other_session_ids(user_id), event)
-
-
-def list_other_session_ids(user_id: str) -> Sequence[str]:
-    return db.session.scalars(
-        select(DeviceSession.id).where(
-            DeviceSession.user_id == user_id, DeviceSession.id != get_current_session_id()
-        )
-    ).all()
+    other_sessions = select(DeviceSession.id).where(
+        DeviceSession.user_id == user_id, DeviceSession.id != get_current_session_id()
+    )
+    notify_sessions(db.session.scalars(other_sessions).all(), event)
 
 
 def notify_sessions(session_ids: Sequence[str], event: str) -> None:

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from spokeway.database import Model
 
+MAX_DISPLAY_NAME_LENGTH = 50
+
 
 class Role(StrEnum):
     RIDER = "rider"

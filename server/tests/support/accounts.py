@@ -3,7 +3,7 @@
 import uuid
 from dataclasses import dataclass
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from spokeway.accounts.models import DeviceSession, User
 from spokeway.accounts.tokens import create_access_token
@@ -42,6 +42,15 @@ def update_user(app, user_id, **columns):
     with app.app_context():
         db.session.execute(update(User).where(User.id == user_id).values(**columns))
         db.session.commit()
+
+
+def list_user_ids(app):
+    with app.app_context():
+        return db.session.scalars(select(User.id)).all()
+
+
+def run_job(app, job):
+    app.extensions["celery"].tasks[job.name]()
 
 
 def connect_live_updates(app, access_token):

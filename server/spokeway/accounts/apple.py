@@ -1,0 +1,49 @@
+"""Apple's token endpoints. Apple requires that deleting an account revokes its token."""
+
+from datetime import UTC, datetime, timedelta
+
+import httpx
+import jwt
+from flask import current_app
+
+ISSUER = "https://appleid.apple.com"
+CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
+TIMEOUT_S = 5
+
+
+def exchange_authorization_code(client_id: str, authorization_code: str) -> str | None:
+    """Return Apple's refresh token, or None when the exchange fails."""
+    response = post_form(
+        "/auth/token", client_id, grant_type="authorization_code", code=authorization_code
+    )
+    return response.json().get("refresh_token") if response else None
+
+
+def revoke_refresh_token(client_id: str, refresh_token: str) -> bool:
+    response = post_form(
+        "/auth/revoke", client_id, token=refresh_token, token_type_hint="refresh_token"
+    )
+    return response is not None
+
+
+def post_form(path: str, client_id: str, **fields: str) -> httpx.Response | None:
+    form = {"client_id": client_id, "client_secret": create_client_secret(client_id), **fields}
+    url = current_app.config["APPLE_BASE_URL"] + path
+    try:
+        return httpx.post(url, data=form, timeout=TIMEOUT_S).raise_for_status()
+    except httpx.HTTPError as error:
+        current_app.logger.warning("Apple request %s failed: %s", path, error)
+        return None
+
+
+def create_client_secret(client_id: str) -> str:
+    config, now = current_app.config, datetime.now(UTC)
+    claims = {
+        "iss": config["APPLE_TEAM_ID"],
+        "sub": client_id,
+        "aud": ISSUER,
+        "iat": now,
+        "exp": now + CLIENT_SECRET_LIFETIME,
+    }
+    key = jwt.Key.load(config["APPLE_PRIVATE_KEY"], "ES256")
+    return jwt.encode(claims, key, "ES256", headers={"kid": config["APPLE_KEY_ID"]})

@@ -1,0 +1,66 @@
+"""Registration, password sign-in and the profile."""
+
+from datetime import UTC, datetime
+from typing import Any
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+
+from spokeway.accounts.errors import EmailTakenError, InvalidCredentialsError
+from spokeway.accounts.models import Language, MapStyle, User
+from spokeway.accounts.passwords import check_password, hash_password
+from spokeway.accounts.sessions import ACCOUNT_EVENT
+from spokeway.database import db
+from spokeway.live_updates import notify_user
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+def register_user(
+    email: str,
+    password: str,
+    display_name: str,
+    language: Language = Language.ENGLISH,
+    default_map_style: MapStyle = MapStyle.STREET,
+) -> User:
+    user = User(
+        email=normalize_email(email),
+        password_hash=hash_password(password),
+        display_name=display_name,
+        language=language,
+        default_map_style=default_map_style,
+    )
+    db.session.add(user)
+    try:
+        db.session.commit()
+    except IntegrityError:
+        db.session.rollback()
+        raise EmailTakenError("An account with this email exists") from None
+    return user
+
+
+def find_password_user(email: str) -> User | None:
+    return db.session.scalar(
+        select(User).where(User.email == normalize_email(email), User.password_hash.is_not(None))
+    )
+
+
+def authenticate_password(email: str, password: str) -> User:
+    user = find_password_user(email)
+    if not check_password(password, user.password_hash if user else None) or user is None:
+        raise InvalidCredentialsError("email or password is incorrect")
+    return user
+
+
+def update_profile(user: User, changes: dict[str, Any]) -> User:
+    for column_name, value in changes.items():
+        setattr(user, column_name, value)
+    db.session.commit()
+    notify_user(user.id, ACCOUNT_EVENT)
+    return user
+
+
+def accept_terms(user: User) -> User:
+    return update_profile(user, {"terms_accepted_at": user.terms_accepted_at or datetime.now(UTC)})

@@ -1,0 +1,15 @@
+import pytest
+
+from tests.accounts.api_calls import register
+
+
+@pytest.fixture
+def session(client):
+    """The reply to registering the default user."""
+    return register(client).json
+
+
+@pytest.fixture
+def outbox(app):
+    with app.extensions["mail"].record_messages() as messages:
+        yield messages

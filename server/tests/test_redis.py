@@ -1,0 +1,131 @@
+"""Separate processes with the production configuration, with Redis running and with it down."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+import uuid
+from contextlib import contextmanager
+from datetime import UTC, datetime
+from pathlib import Path
+
+import httpx
+import pytest
+import socketio
+
+from spokeway.accounts.deletion import erase_expired_data
+from spokeway.jobs import enqueue_job
+from tests.accounts.api_calls import EMAIL, build_headers, log_in, register
+from tests.support.accounts import create_user, list_user_ids, sign_in_device
+
+TIMEOUT_S = 90
+POLL_INTERVAL_S = 0.1
+
+
+@pytest.fixture(scope="module")
+def redis_url():
+    if "REDIS_URL" not in os.environ:
+        pytest.skip("REDIS_URL is unset")
+    return os.environ["REDIS_URL"]
+
+
+@pytest.fixture(scope="module")
+def client_without_redis(create_isolated_app):
+    with socket.socket() as closed_port:
+        closed_port.bind(("127.0.0.1", 0))
+        redis_url = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
+        with (
+            run_gunicorn(create_isolated_app(), redis_url) as url,
+            httpx.Client(base_url=url, timeout=TIMEOUT_S) as client,
+        ):
+            yield client
+
+
+@contextmanager
+def run_module(app, redis_url, command, pass_fds=()):
+    """Run `python -m COMMAND` on the database of `app`."""
+    settings = {
+        "DATABASE_URL": app.config["DATABASE_URL"],
+        "DATA_DIRECTORY": str(app.config["DATA_DIRECTORY"]),
+        "SECRET_KEY": app.config["SECRET_KEY"],
+        "MAIL_SERVER": app.config["MAIL_SERVER"],
+        "MAIL_DEFAULT_SENDER": app.config["MAIL_DEFAULT_SENDER"],
+        "REDIS_URL": redis_url,
+    }
+    with subprocess.Popen(
+        [sys.executable, "-m", *command.split()],
+        cwd=Path(__file__).parents[1],
+        env=os.environ | settings,
+        pass_fds=pass_fds,
+    ) as process:
+        try:
+            yield
+        finally:
+            process.terminate()
+
+
+@contextmanager
+def run_gunicorn(app, redis_url):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        options = f"--bind fd://{listener.fileno()} --threads 4 --graceful-timeout 1"
+        command = f"gunicorn {options} spokeway:create_app()"
+        with run_module(app, redis_url, command, pass_fds=[listener.fileno()]):
+            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+
+
+def wait_until(condition):
+    deadline = time.monotonic() + TIMEOUT_S
+    while not condition() and time.monotonic() < deadline:
+        time.sleep(POLL_INTERVAL_S)
+
+
+def test_a_worker_runs_the_erase_job(create_isolated_app, redis_url):
+    queue_name = f"test-{uuid.uuid4().hex}"
+    app = create_isolated_app(CELERY={"broker_url": redis_url, "task_default_queue": queue_name})
+    create_user(app, email=None, deletion_requested_at=datetime.now(UTC))
+    options = f"--queues {queue_name} --concurrency 1 --without-mingle --without-gossip"
+
+    with app.app_context():
+        enqueue_job(erase_expired_data)
+    with run_module(app, redis_url, f"celery --app spokeway.worker worker {options}"):
+        wait_until(lambda: not list_user_ids(app))
+
+    assert list_user_ids(app) == []
+
+
+def test_a_change_reaches_a_websocket_of_another_process(create_isolated_app, redis_url):
+    app = create_isolated_app(LIVE_UPDATES_QUEUE_URL=redis_url)
+    user = create_user(app)
+    auth = {"accessToken": sign_in_device(app, user.id).access_token}
+
+    with run_gunicorn(app, redis_url) as url, socketio.SimpleClient() as other_device:
+        httpx.get(f"{url}/config", timeout=TIMEOUT_S)
+        other_device.connect(url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_S)
+        app.test_client().patch("/me", json={"displayName": "Kim"}, headers=user.headers)
+
+        assert other_device.receive(TIMEOUT_S) == ["changed", "account"]
+
+
+def test_an_account_can_be_used_and_deleted_while_redis_is_down(client_without_redis):
+    register(client_without_redis)
+    headers = build_headers(log_in(client_without_redis).json())
+
+    update = client_without_redis.patch("/me", json={"displayName": "Kim"}, headers=headers)
+    deletion = client_without_redis.delete("/me", headers=headers)
+
+    assert (update.status_code, deletion.status_code) == (200, 204)
+
+
+def test_a_password_reset_reports_that_redis_is_down(client_without_redis):
+    response = client_without_redis.post("/auth/password-reset", json={"email": EMAIL})
+
+    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+def test_rate_limits_apply_while_redis_is_down(client_without_redis):
+    body = {"email": "kim@example.com"}
+
+    responses = [client_without_redis.post("/auth/password-reset", json=body) for _ in range(4)]
+
+    assert responses[-1].status_code == 429
