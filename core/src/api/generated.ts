@@ -6,6 +6,9 @@ export const addTagTypes = [
   'routing',
   'nodes',
   'transit',
+  'auth',
+  'account',
+  'config',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -95,6 +98,61 @@ const injectedRtkApi = api
         }),
         providesTags: ['transit'],
       }),
+      register: build.mutation<RegisterApiResponse, RegisterApiArg>({
+        query: queryArg => ({ url: `/auth/register`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: queryArg => ({ url: `/auth/login`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      logInWithProvider: build.mutation<LogInWithProviderApiResponse, LogInWithProviderApiArg>({
+        query: queryArg => ({ url: `/auth/social`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: queryArg => ({ url: `/auth/refresh`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: queryArg => ({ url: `/auth/logout`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: queryArg => ({ url: `/auth/password-reset`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['auth'],
+      }),
+      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+        query: queryArg => ({
+          url: `/auth/password-reset/confirm`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['account'],
+      }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg }),
+        invalidatesTags: ['account'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
+      }),
+      acceptTerms: build.mutation<AcceptTermsApiResponse, AcceptTermsApiArg>({
+        query: () => ({ url: `/me/terms`, method: 'POST' }),
+        invalidatesTags: ['account'],
+      }),
+      getClientConfig: build.query<GetClientConfigApiResponse, GetClientConfigApiArg>({
+        query: () => ({ url: `/config` }),
+        providesTags: ['config'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -161,6 +219,30 @@ export type ListReachableStationsApiArg = {
   lat: number;
   lon: number;
 };
+export type RegisterApiResponse = /** status 201 Created */ Session;
+export type RegisterApiArg = RegisterRequest;
+export type LogInApiResponse = /** status 200 OK */ Session;
+export type LogInApiArg = LoginRequest;
+export type LogInWithProviderApiResponse = /** status 200 OK */ Session;
+export type LogInWithProviderApiArg = SocialLoginRequest;
+export type RefreshSessionApiResponse = /** status 200 OK */ Session;
+export type RefreshSessionApiArg = RefreshCredential;
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = RefreshCredential;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = EmailRequest;
+export type ResetPasswordApiResponse = /** status 200 OK */ Session;
+export type ResetPasswordApiArg = ResetPasswordRequest;
+export type GetProfileApiResponse = /** status 200 OK */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ User;
+export type UpdateProfileApiArg = ProfileUpdate;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type AcceptTermsApiResponse = /** status 200 OK */ User;
+export type AcceptTermsApiArg = void;
+export type GetClientConfigApiResponse = /** status 200 OK */ ClientConfig;
+export type GetClientConfigApiArg = void;
 export type BoundingBox = {
   west: number;
   south: number;
@@ -619,6 +701,82 @@ export type ReachableStationList = {
   timezone: string;
   updatedAt: string;
 };
+export type User = {
+  id: string;
+  displayName: string;
+  email: string | null;
+  socialProvider: 'google' | 'apple' | null;
+  role: 'rider' | 'editor';
+  defaultMapStyle: 'street' | 'aerial' | 'city';
+  createdAt: string;
+  termsAcceptedAt: string | null;
+  deletionRequestedAt: string | null;
+};
+export type Session = {
+  accessToken: string;
+  refreshToken: string | null;
+  csrfToken: string | null;
+  user: User;
+};
+export type RegisterRequest = {
+  /** Send the refresh token as an HttpOnly cookie, for browsers. */
+  useCookie?: boolean;
+  email: string;
+  password: string;
+  displayName: string;
+  defaultMapStyle?: 'street' | 'aerial' | 'city';
+};
+export type LoginRequest = {
+  /** Send the refresh token as an HttpOnly cookie, for browsers. */
+  useCookie?: boolean;
+  email: string;
+  password: string;
+};
+export type SocialLoginRequest = {
+  /** Send the refresh token as an HttpOnly cookie, for browsers. */
+  useCookie?: boolean;
+  provider: 'google' | 'apple';
+  idToken: string;
+  /** Apple only: the nonce before hashing. */
+  nonce?: string;
+  /** Apple only. */
+  authorizationCode?: string;
+  /** Apple only: the name that Apple sends on the first sign-in. */
+  displayName?: string;
+  defaultMapStyle?: 'street' | 'aerial' | 'city';
+};
+export type RefreshCredential = {
+  refreshToken?: string;
+  csrfToken?: string;
+};
+export type EmailRequest = {
+  email: string;
+};
+export type ResetPasswordRequest = {
+  /** Send the refresh token as an HttpOnly cookie, for browsers. */
+  useCookie?: boolean;
+  email: string;
+  code: string;
+  password: string;
+};
+export type ProfileUpdate = {
+  displayName?: string;
+  defaultMapStyle?: 'street' | 'aerial' | 'city';
+};
+export type GoogleConfig = {
+  webClientId: string;
+  iosClientId: string | null;
+};
+export type AppleConfig = {
+  servicesId: string | null;
+};
+export type ClientConfig = {
+  google: GoogleConfig | null;
+  apple: AppleConfig | null;
+  contactEmail: string | null;
+  termsUrl: string | null;
+  privacyUrl: string | null;
+};
 export const {
   useGetRegionQuery,
   useLazyGetRegionQuery,
@@ -642,4 +800,18 @@ export const {
   useLazyListDeparturesQuery,
   useListReachableStationsQuery,
   useLazyListReachableStationsQuery,
+  useRegisterMutation,
+  useLogInMutation,
+  useLogInWithProviderMutation,
+  useRefreshSessionMutation,
+  useLogOutMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
+  useDeleteAccountMutation,
+  useAcceptTermsMutation,
+  useGetClientConfigQuery,
+  useLazyGetClientConfigQuery,
 } = injectedRtkApi;
