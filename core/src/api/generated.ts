@@ -9,6 +9,7 @@ export const addTagTypes = [
   'auth',
   'account',
   'config',
+  'tours',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -153,6 +154,189 @@ const injectedRtkApi = api
         query: () => ({ url: `/config` }),
         providesTags: ['config'],
       }),
+      listExperiences: build.query<ListExperiencesApiResponse, ListExperiencesApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg.tourId))}/experiences`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      createExperience: build.mutation<CreateExperienceApiResponse, CreateExperienceApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg.tourId))}/experience`,
+          method: 'POST',
+          body: queryArg.experienceContent,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      updateExperience: build.mutation<UpdateExperienceApiResponse, UpdateExperienceApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg.tourId))}/experience`,
+          method: 'PUT',
+          body: queryArg.experienceContent,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      deleteExperience: build.mutation<DeleteExperienceApiResponse, DeleteExperienceApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/experience`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+        query: queryArg => ({
+          url: `/feed`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      reportTour: build.mutation<ReportTourApiResponse, ReportTourApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg.tourId))}/report`,
+          method: 'POST',
+          body: queryArg.newReport,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      reportExperience: build.mutation<ReportExperienceApiResponse, ReportExperienceApiArg>({
+        query: queryArg => ({
+          url: `/experiences/${encodeURIComponent(String(queryArg.experienceId))}/report`,
+          method: 'POST',
+          body: queryArg.newReport,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: queryArg => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: queryArg => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: queryArg => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listTours: build.query<ListToursApiResponse, ListToursApiArg>({
+        query: queryArg => ({
+          url: `/tours`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            kind: queryArg.kind,
+            q: queryArg.q,
+            length: queryArg.length,
+            city: queryArg.city,
+            placeId: queryArg.placeId,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      createTour: build.mutation<CreateTourApiResponse, CreateTourApiArg>({
+        query: queryArg => ({ url: `/tours`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['tours'],
+      }),
+      listTourCities: build.query<ListTourCitiesApiResponse, ListTourCitiesApiArg>({
+        query: queryArg => ({
+          url: `/tours/cities`,
+          params: {
+            kind: queryArg,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      getTour: build.query<GetTourApiResponse, GetTourApiArg>({
+        query: queryArg => ({ url: `/tours/${encodeURIComponent(String(queryArg))}` }),
+        providesTags: ['tours'],
+      }),
+      updateTour: build.mutation<UpdateTourApiResponse, UpdateTourApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg.tourId))}`,
+          method: 'PUT',
+          body: queryArg.tourEdit,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      deleteTour: build.mutation<DeleteTourApiResponse, DeleteTourApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      previewPublication: build.query<PreviewPublicationApiResponse, PreviewPublicationApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/publication/preview`,
+        }),
+        providesTags: ['tours'],
+      }),
+      publishTour: build.mutation<PublishTourApiResponse, PublishTourApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/publication`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      unpublishTour: build.mutation<UnpublishTourApiResponse, UnpublishTourApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/publication`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/favorite`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      removeFavorite: build.mutation<RemoveFavoriteApiResponse, RemoveFavoriteApiArg>({
+        query: queryArg => ({
+          url: `/tours/${encodeURIComponent(String(queryArg))}/favorite`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listMyTours: build.query<ListMyToursApiResponse, ListMyToursApiArg>({
+        query: queryArg => ({
+          url: `/me/tours`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            collection: queryArg.collection,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      listSavedTourVersions: build.query<
+        ListSavedTourVersionsApiResponse,
+        ListSavedTourVersionsApiArg
+      >({
+        query: () => ({ url: `/me/tours/versions` }),
+        providesTags: ['tours'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -243,6 +427,91 @@ export type AcceptTermsApiResponse = /** status 200 OK */ User;
 export type AcceptTermsApiArg = void;
 export type GetClientConfigApiResponse = /** status 200 OK */ ClientConfig;
 export type GetClientConfigApiArg = void;
+export type ListExperiencesApiResponse = /** status 200 OK */ ExperiencePage;
+export type ListExperiencesApiArg = {
+  tourId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateExperienceApiResponse = /** status 201 Created */ Experience;
+export type CreateExperienceApiArg = {
+  tourId: string;
+  experienceContent: ExperienceContent;
+};
+export type UpdateExperienceApiResponse = /** status 200 OK */ Experience;
+export type UpdateExperienceApiArg = {
+  tourId: string;
+  experienceContent: ExperienceContent;
+};
+export type DeleteExperienceApiResponse = unknown;
+export type DeleteExperienceApiArg = string;
+export type ListFeedApiResponse = /** status 200 OK */ FeedPage;
+export type ListFeedApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  category?: 'officialRoute' | 'sight' | 'communityTip';
+};
+export type ReportTourApiResponse = unknown;
+export type ReportTourApiArg = {
+  tourId: string;
+  newReport: NewReport;
+};
+export type ReportExperienceApiResponse = unknown;
+export type ReportExperienceApiArg = {
+  experienceId: string;
+  newReport: NewReport;
+};
+export type ListBlockedUsersApiResponse = /** status 200 OK */ BlockedUserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = string;
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = string;
+export type ListToursApiResponse = /** status 200 OK */ TourPage;
+export type ListToursApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  kind?: 'official' | 'tip' | 'community';
+  q?: string;
+  /** medium is 25 to 50 km, inclusive. */
+  length?: 'short' | 'medium' | 'long';
+  city?: string;
+  placeId?: string;
+};
+export type CreateTourApiResponse = /** status 201 Created */ Tour;
+export type CreateTourApiArg = NewTour;
+export type ListTourCitiesApiResponse = /** status 200 OK */ TourCityList;
+export type ListTourCitiesApiArg = ('official' | 'tip' | 'community') | undefined;
+export type GetTourApiResponse = /** status 200 OK */ Tour;
+export type GetTourApiArg = string;
+export type UpdateTourApiResponse = /** status 200 OK */ Tour;
+export type UpdateTourApiArg = {
+  tourId: string;
+  tourEdit: TourEdit;
+};
+export type DeleteTourApiResponse = unknown;
+export type DeleteTourApiArg = string;
+export type PreviewPublicationApiResponse = /** status 200 OK */ Tour;
+export type PreviewPublicationApiArg = string;
+export type PublishTourApiResponse = /** status 200 OK */ Tour;
+export type PublishTourApiArg = string;
+export type UnpublishTourApiResponse = /** status 200 OK */ Tour;
+export type UnpublishTourApiArg = string;
+export type AddFavoriteApiResponse = unknown;
+export type AddFavoriteApiArg = string;
+export type RemoveFavoriteApiResponse = unknown;
+export type RemoveFavoriteApiArg = string;
+export type ListMyToursApiResponse = /** status 200 OK */ TourPage;
+export type ListMyToursApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  collection?: 'own' | 'favorites';
+};
+export type ListSavedTourVersionsApiResponse = /** status 200 OK */ SavedTourVersionList;
+export type ListSavedTourVersionsApiArg = void;
 export type BoundingBox = {
   west: number;
   south: number;
@@ -777,6 +1046,194 @@ export type ClientConfig = {
   termsUrl: string | null;
   privacyUrl: string | null;
 };
+export type Experience = {
+  id: string;
+  tourId: string;
+  authorId: string;
+  authorName: string;
+  isOwn: boolean;
+  rating: number;
+  text: string;
+  createdAt: string;
+};
+export type ExperiencePage = {
+  nextCursor: string | null;
+  items: Experience[];
+  /** The user's experience, whichever page lists it. */
+  ownExperience: Experience | null;
+};
+export type ExperienceContent = {
+  rating: number;
+  text?: string;
+};
+export type TourCard = {
+  id: string;
+  version: number;
+  kind: 'official' | 'tip' | 'community' | 'private';
+  status: 'draft' | 'saved' | 'published';
+  title: string;
+  ownerId: string | null;
+  ownerName: string | null;
+  isOwn: boolean;
+  isFavorite: boolean;
+  isFeatured: boolean;
+  isRoundTrip: boolean;
+  coverImageUrl: string | null;
+  coverImageCredit: string | null;
+  updatedAt: string;
+  rating: number | null;
+  ratingCount: number;
+  city: string | null;
+  distanceM: number;
+  durationS: number;
+  ascentM: number | null;
+  descentM: number | null;
+  nodeCount: number;
+  firstNodeNumbers: number[];
+  shape: LineString;
+};
+export type FeedSight = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+  city: string;
+  description: string;
+  openingNotes: string | null;
+  imageUrl: string | null;
+  imageCredit: string | null;
+  isFeatured: boolean;
+  stopId: string | null;
+  vehicleTypes: ('train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other')[];
+  nearestNodeNumber: number | null;
+};
+export type FeedItem = {
+  id: string;
+  category: 'officialRoute' | 'sight' | 'communityTip';
+  tour: TourCard | null;
+  sight: FeedSight | null;
+};
+export type FeedPage = {
+  nextCursor: string | null;
+  items: FeedItem[];
+};
+export type NewReport = {
+  reason: 'spam' | 'offensive' | 'dangerous' | 'privacy' | 'other';
+  comment?: string;
+};
+export type BlockedUser = {
+  id: string;
+  displayName: string;
+};
+export type BlockedUserPage = {
+  nextCursor: string | null;
+  items: BlockedUser[];
+};
+export type TourPage = {
+  nextCursor: string | null;
+  items: TourCard[];
+};
+export type Tour = {
+  geometry: LineString;
+  distanceM: number;
+  durationS: number;
+  ascentM: number | null;
+  descentM: number | null;
+  elevation: ElevationSample[];
+  waypoints: RouteWaypoint[];
+  nodes: RouteNode[];
+  maneuvers: Maneuver[];
+  sections: RouteSection[];
+  sights: RouteSight[];
+  id: string;
+  version: number;
+  kind: 'official' | 'tip' | 'community' | 'private';
+  status: 'draft' | 'saved' | 'published';
+  title: string;
+  ownerId: string | null;
+  ownerName: string | null;
+  isOwn: boolean;
+  isFavorite: boolean;
+  isFeatured: boolean;
+  isRoundTrip: boolean;
+  coverImageUrl: string | null;
+  coverImageCredit: string | null;
+  updatedAt: string;
+  rating: number | null;
+  ratingCount: number;
+  city: string | null;
+  nodeCount: number;
+  firstNodeNumbers: number[];
+  shape: LineString;
+  description: string;
+  planMode: 'sight' | 'door' | 'node';
+  routingMode: 'beautiful' | 'convenient' | 'shortest';
+  createdAt: string;
+  /** Whether this route omits a private start or destination. */
+  isTrimmed: boolean;
+};
+export type NewTour = {
+  waypoints: RequestedWaypoint[];
+  planMode: 'sight' | 'door' | 'node';
+  routingMode: 'beautiful' | 'convenient' | 'shortest';
+  roundTrip?: boolean;
+  title: string;
+  description?: string;
+  /** The copied tour. Its line is kept if the plan is unchanged. */
+  sourceTourId?: string | null;
+  /** A repeated key returns the tour that the first request saved. */
+  idempotencyKey?: string;
+};
+export type TourCityList = {
+  nextCursor: string | null;
+  items: string[];
+};
+export type TourEdit = {
+  waypoints?: RequestedWaypoint[];
+  planMode?: 'sight' | 'door' | 'node';
+  routingMode?: 'beautiful' | 'convenient' | 'shortest';
+  roundTrip?: boolean;
+  title?: string;
+  description?: string;
+  version: number;
+};
+export type SavedTourVersion = {
+  id: string;
+  version: number;
+  isOwn: boolean;
+  isFavorite: boolean;
+};
+export type SavedTourVersionList = {
+  nextCursor: string | null;
+  items: SavedTourVersion[];
+};
 export const {
   useGetRegionQuery,
   useLazyGetRegionQuery,
@@ -814,4 +1271,36 @@ export const {
   useAcceptTermsMutation,
   useGetClientConfigQuery,
   useLazyGetClientConfigQuery,
+  useListExperiencesQuery,
+  useLazyListExperiencesQuery,
+  useCreateExperienceMutation,
+  useUpdateExperienceMutation,
+  useDeleteExperienceMutation,
+  useListFeedQuery,
+  useLazyListFeedQuery,
+  useReportTourMutation,
+  useReportExperienceMutation,
+  useListBlockedUsersQuery,
+  useLazyListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useListToursQuery,
+  useLazyListToursQuery,
+  useCreateTourMutation,
+  useListTourCitiesQuery,
+  useLazyListTourCitiesQuery,
+  useGetTourQuery,
+  useLazyGetTourQuery,
+  useUpdateTourMutation,
+  useDeleteTourMutation,
+  usePreviewPublicationQuery,
+  useLazyPreviewPublicationQuery,
+  usePublishTourMutation,
+  useUnpublishTourMutation,
+  useAddFavoriteMutation,
+  useRemoveFavoriteMutation,
+  useListMyToursQuery,
+  useLazyListMyToursQuery,
+  useListSavedTourVersionsQuery,
+  useLazyListSavedTourVersionsQuery,
 } = injectedRtkApi;

@@ -1,0 +1,1 @@
+"""Riders' ratings and texts about a tour."""

@@ -1,0 +1,1 @@
+"""The tours and sights that Discover shows."""

@@ -1,0 +1,88 @@
+"""The public list of tours and its filters."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from enum import StrEnum
+
+from sqlalchemy import ColumnElement, and_, func, select, true
+
+from spokeway.database import db
+from spokeway.pagination import Page
+from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
+from spokeway.tours.models import Tour, TourKind, TourRoute
+
+MEDIUM_MIN_DISTANCE_M = 25_000
+MEDIUM_MAX_DISTANCE_M = 50_000
+
+
+class LengthBand(StrEnum):
+    SHORT = "short"
+    MEDIUM = "medium"
+    LONG = "long"
+
+
+LENGTH_CONDITIONS = {
+    LengthBand.SHORT: TourRoute.distance_m < MEDIUM_MIN_DISTANCE_M,
+    LengthBand.MEDIUM: TourRoute.distance_m.between(MEDIUM_MIN_DISTANCE_M, MEDIUM_MAX_DISTANCE_M),
+    LengthBand.LONG: TourRoute.distance_m > MEDIUM_MAX_DISTANCE_M,
+}
+
+# Descending by kind gives tips, official routes, community tours. ix_tours_listing has this order.
+LISTING_ORDER = (
+    Tour.kind.desc(),
+    Tour.is_featured.desc(),
+    Tour.published_at.desc(),
+    Tour.id.desc(),
+)
+
+
+@dataclass(frozen=True)
+class TourFilter:
+    kind: TourKind | None = None
+    q: str = ""
+    length: LengthBand | None = None
+    city: str = ""
+    place_id: str = ""
+
+
+def list_public_tours(
+    tour_filter: TourFilter, viewer_id: str | None, cursor: str | None, limit: int
+) -> Page[TourCard]:
+    query = select_public_cards(viewer_id).where(*build_conditions(tour_filter))
+    return fetch_card_page(query.order_by(*LISTING_ORDER), viewer_id, cursor, limit)
+
+
+def list_cities(kind: TourKind | None, viewer_id: str | None) -> list[str]:
+    """Return the cities for which the city filter finds a tour, in alphabetical order."""
+    cities = select(TourRoute.city).where(TourRoute.is_public).distinct().subquery()
+    first_match = (
+        select_public_cards(viewer_id)
+        .with_only_columns(TourRoute.city)
+        .where(TourRoute.city == cities.c.city, *build_conditions(TourFilter(kind=kind)))
+        .limit(1)
+        .lateral()
+    )
+    query = select(first_match.c.city).join_from(cities, first_match, true())
+    return list(db.session.scalars(query.order_by(func.unaccent(func.lower(first_match.c.city)))))
+
+
+def build_conditions(tour_filter: TourFilter) -> Iterator[ColumnElement[bool]]:
+    if tour_filter.kind:
+        yield Tour.kind == tour_filter.kind
+    if tour_filter.q:
+        yield build_title_condition(tour_filter.q)
+    if tour_filter.length:
+        yield LENGTH_CONDITIONS[tour_filter.length]
+    if tour_filter.city:
+        yield TourRoute.city == tour_filter.city
+    if tour_filter.place_id:
+        yield TourRoute.place_ids.contains([tour_filter.place_id])
+
+
+def build_title_condition(search_text: str) -> ColumnElement[bool]:
+    """Every word of `search_text` is part of the title, in any order."""
+    # A search key holds only letters, digits and spaces, so no word has a LIKE wildcard.
+    words = db.session.execute(select(func.to_search_key(search_text))).scalar_one().split()
+    if not words:
+        return Tour.title.contains(search_text, autoescape=True)
+    return and_(*(Tour.search_title.like(f"%{word}%") for word in words))

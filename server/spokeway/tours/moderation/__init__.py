@@ -1,0 +1,1 @@
+"""Reports of content, and blocks of its authors."""

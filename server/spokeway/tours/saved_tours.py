@@ -1,0 +1,73 @@
+"""A user's saved tours: own tours and favourites."""
+
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import delete, func, select, union
+from sqlalchemy.dialects.postgresql import insert
+
+from spokeway.database import db
+from spokeway.pagination import Page
+from spokeway.tours.blueprint import commit_and_notify
+from spokeway.tours.cards import TourCard, fetch_card_page, select_visible_cards
+from spokeway.tours.errors import FavoriteLimitReachedError
+from spokeway.tours.models import Favorite, Tour
+from spokeway.tours.service import lock_user
+from spokeway.tours.visibility import get_visible_tour, is_tour_visible
+
+MAX_FAVORITES_PER_USER = 2_000
+
+
+class Collection(StrEnum):
+    OWN = "own"
+    FAVORITES = "favorites"
+
+
+def add_favorite(tour_id: str, user_id: str) -> None:
+    lock_user(user_id)
+    get_visible_tour(tour_id, user_id, lock=True)
+    other_favorite_count = db.session.execute(
+        select(func.count())
+        .join_from(Favorite, Tour)
+        .where(Favorite.user_id == user_id, Tour.id != tour_id, is_tour_visible(user_id))
+    ).scalar_one()
+    if other_favorite_count >= MAX_FAVORITES_PER_USER:
+        raise FavoriteLimitReachedError(
+            f"The user has reached the limit of {MAX_FAVORITES_PER_USER} favorites"
+        )
+    db.session.execute(
+        insert(Favorite).values(user_id=user_id, tour_id=tour_id).on_conflict_do_nothing()
+    )
+    commit_and_notify(user_id)
+
+
+def remove_favorite(tour_id: str, user_id: str) -> None:
+    db.session.execute(delete(Favorite).filter_by(user_id=user_id, tour_id=tour_id))
+    commit_and_notify(user_id)
+
+
+def list_collection(
+    collection: Collection, user_id: str, cursor: str | None, limit: int
+) -> Page[TourCard]:
+    query = select_visible_cards(user_id)
+    if collection is Collection.OWN:
+        query = query.where(Tour.owner_id == user_id).order_by(Tour.updated_at.desc())
+    else:
+        query = query.join(Favorite, Favorite.tour_id == Tour.id)
+        query = query.where(Favorite.user_id == user_id).order_by(Favorite.created_at.desc())
+    return fetch_card_page(query.order_by(Tour.id), user_id, cursor, limit)
+
+
+def list_versions(user_id: str) -> list[dict[str, Any]]:
+    """Return every saved tour's entry as JSON-ready data, most recently changed first."""
+    favorite_ids = select(Favorite.tour_id).filter_by(user_id=user_id)
+    own_ids = select(Tour.id).filter_by(owner_id=user_id).correlate(None)
+    rows = db.session.execute(
+        select(Tour.id, Tour.version, Tour.owner_id, Tour.id.in_(favorite_ids))
+        .where(Tour.id.in_(union(own_ids, favorite_ids)), is_tour_visible(user_id))
+        .order_by(Tour.updated_at.desc(), Tour.id)
+    )
+    return [
+        {"id": tour_id, "version": version, "isOwn": owner_id == user_id, "isFavorite": is_favorite}
+        for tour_id, version, owner_id, is_favorite in rows
+    ]

@@ -1,0 +1,150 @@
+"""Saving, editing and deleting a user's own tours."""
+
+import dataclasses
+import math
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import func, select
+
+from spokeway.accounts.models import User
+from spokeway.database import db
+from spokeway.routing.request import RequestedWaypoint, RouteRequest
+from spokeway.routing.route import Route
+from spokeway.routing.service import compute_route
+from spokeway.tours.blueprint import commit_and_notify
+from spokeway.tours.errors import TourLimitReachedError, VersionConflictError
+from spokeway.tours.models import Tour
+from spokeway.tours.stored_routes import load_route, store_route
+from spokeway.tours.visibility import lock_own_tour, select_visible_tour
+
+MAX_TOURS_PER_USER = 2_000
+# About 1 m, which absorbs a client's rounding of coordinates.
+POSITION_TOLERANCE_DEGREES = 1e-5
+
+
+@dataclass(frozen=True)
+class NewTour:
+    title: str
+    request: RouteRequest
+    description: str = ""
+    source_tour_id: str | None = None
+    idempotency_key: str | None = None
+
+
+@dataclass(frozen=True)
+class TourEdit:
+    version: int
+    title: str | None
+    description: str | None
+    # The fields of `RouteRequest` that the edit sets.
+    request_fields: dict[str, Any]
+
+
+def create_tour(new_tour: NewTour, owner_id: str) -> str:
+    """Return the id of the new tour, or of the one that has the same idempotency key."""
+    lock_user(owner_id)
+    own_tour_ids = select(Tour.id).filter_by(owner_id=owner_id)
+    if key := new_tour.idempotency_key:
+        existing_id = db.session.scalar(own_tour_ids.filter_by(idempotency_key=key))
+        if existing_id:
+            return existing_id
+    tour_count = db.session.execute(
+        own_tour_ids.with_only_columns(func.count(Tour.id))
+    ).scalar_one()
+    if tour_count >= MAX_TOURS_PER_USER:
+        raise TourLimitReachedError(f"The user has reached the limit of {MAX_TOURS_PER_USER} tours")
+
+    route = find_source_route(new_tour, owner_id) or compute_route(new_tour.request)
+    tour = Tour(
+        owner_id=owner_id,
+        title=new_tour.title,
+        description=new_tour.description,
+        idempotency_key=new_tour.idempotency_key,
+    )
+    insert_tour(tour, new_tour.request, route)
+    tour_id = tour.id
+    commit_and_notify(owner_id)
+    return tour_id
+
+
+def insert_tour(tour: Tour, request: RouteRequest, route: Route) -> None:
+    """Add `tour` and its routes to the session, without committing."""
+    set_modes(tour, request)
+    db.session.add(tour)
+    db.session.flush()
+    store_route(tour, route)
+
+
+def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
+    tour = lock_own_tour(tour_id, user_id)
+    if edit.version != tour.version:
+        raise VersionConflictError(
+            f"version={edit.version} differs from the stored version={tour.version}"
+        )
+    if edit.request_fields:
+        stored_request = build_request(tour, load_route(tour, is_public=False))
+        request = dataclasses.replace(stored_request, **edit.request_fields)
+        if not is_same_request(request, stored_request):
+            set_modes(tour, request)
+            store_route(tour, compute_route(request))
+    if edit.title is not None:
+        tour.title = edit.title
+    if edit.description is not None:
+        tour.description = edit.description
+    tour.mark_changed()
+    commit_and_notify(user_id)
+
+
+def delete_tour(tour_id: str, user_id: str) -> None:
+    db.session.delete(lock_own_tour(tour_id, user_id))
+    commit_and_notify(user_id)
+
+
+def lock_user(user_id: str) -> None:
+    """Serialize the user's inserts, so that concurrent ones see each other."""
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+
+
+def find_source_route(new_tour: NewTour, user_id: str) -> Route | None:
+    """Return the source tour's route as the user sees it, if the request still describes it.
+
+    A source that was deleted or unpublished meanwhile is no error: the plan is still saved.
+    """
+    if not new_tour.source_tour_id:
+        return None
+    source = db.session.scalar(select_visible_tour(new_tour.source_tour_id, user_id))
+    if source is None:
+        return None
+    route = load_route(source, is_public=not source.is_owned_by(user_id))
+    return route if is_same_request(new_tour.request, build_request(source, route)) else None
+
+
+def set_modes(tour: Tour, request: RouteRequest) -> None:
+    tour.plan_mode = request.plan_mode
+    tour.routing_mode = request.routing_mode
+    tour.is_round_trip = request.round_trip
+
+
+def build_request(tour: Tour, route: Route) -> RouteRequest:
+    """Return the request that a planner holds after opening the tour."""
+    waypoints = [
+        RequestedWaypoint(waypoint["lat"], waypoint["lon"], waypoint["nodeId"], waypoint["placeId"])
+        for waypoint in route["waypoints"]
+    ]
+    return RouteRequest(waypoints, tour.plan_mode, tour.routing_mode, tour.is_round_trip)
+
+
+def is_same_request(first: RouteRequest, second: RouteRequest) -> bool:
+    return (
+        dataclasses.replace(first, waypoints=second.waypoints) == second
+        and len(first.waypoints) == len(second.waypoints)
+        and all(map(is_same_waypoint, first.waypoints, second.waypoints))
+    )
+
+
+def is_same_waypoint(first: RequestedWaypoint, second: RequestedWaypoint) -> bool:
+    if (first.node_id, first.place_id) != (second.node_id, second.place_id):
+        return False
+    offset_degrees = math.dist((first.lat, first.lon), (second.lat, second.lon))
+    return bool(first.node_id or first.place_id) or offset_degrees <= POSITION_TOLERANCE_DEGREES
