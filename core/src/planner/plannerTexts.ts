@@ -7,7 +7,7 @@ import type { RouteFailure } from './plannerSlice';
 export function getPointName(t: TFunction, { nodeNumber, label }: PlanPoint): string {
   return nodeNumber === null
     ? label || t('planner.mapPoint')
-    : t('route.node', { number: nodeNumber });
+    : t('common.node', { number: nodeNumber });
 }
 
 /** What to do next in a plan that has too few points. */
@@ -38,7 +38,7 @@ const WAYPOINT_FAILURE_KEYS = {
 export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure): FailureText {
   const { code, waypointIndex } = failure;
   if (code === 'no_route') {
-    return { message: t('planner.failure.noRoute'), canRetry: false };
+    return { message: t('errors.no_route'), canRetry: false };
   }
   const message = t('planner.failure.notUpdated');
   const waypoint = waypointIndex === undefined ? undefined : plan.waypoints[waypointIndex];

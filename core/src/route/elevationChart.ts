@@ -1,4 +1,5 @@
 import type { Route } from '../api/generated';
+import type { Formatters } from '../format/createFormatters';
 
 export type ElevationProfile = Route['elevation'];
 
@@ -104,4 +105,12 @@ export function findChartPoint(
     Math.abs(sample.distM - distM) < Math.abs(nearest.distM - distM) ? sample : nearest,
   );
   return projectSample(scale, nearestSample);
+}
+
+/** Ticks fall on round distances, so whole kilometres need no decimal. */
+export function formatTick({ formatDistance, formatInteger }: Formatters, distM: number): string {
+  if (distM === 0) {
+    return '0';
+  }
+  return distM % 1000 === 0 ? `${formatInteger(distM / 1000)} km` : formatDistance(distM);
 }

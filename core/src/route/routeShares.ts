@@ -1,4 +1,6 @@
 import type { Route } from '../api/generated';
+import { SURFACE_COLORS, WAY_TYPE_COLORS } from '../design/colors';
+import type { Formatters } from '../format/createFormatters';
 
 type Section = Route['sections'][number];
 
@@ -6,6 +8,8 @@ const WAY_TYPES = ['bikePath', 'quietRoad', 'busyRoad', 'pushing', 'steps', 'fer
 const SURFACES = ['paved', 'cobbles', 'unpaved', 'unknown'] as const;
 
 export type ShareKind = Section['wayType'] | Section['surface'];
+
+export const SHARE_COLORS: Record<ShareKind, string> = { ...WAY_TYPE_COLORS, ...SURFACE_COLORS };
 
 export interface Share {
   kind: ShareKind;
@@ -44,4 +48,11 @@ export function getSurfaceShares(sections: Section[]): Share[] {
 export function getSignpostedFraction(sections: Section[]): number {
   const signpostedM = sumLengthM(sections.filter(section => section.network !== 'none'));
   return signpostedM === 0 ? 0 : signpostedM / sumLengthM(sections);
+}
+
+/** A share under 1 % appears as its length, since 30 m of steps matter and "0 %" would hide them. */
+export function formatShare(formatters: Formatters, { fraction, lengthM }: Share): string {
+  return fraction < 0.01
+    ? formatters.formatDistance(Math.max(lengthM, 10))
+    : formatters.formatPercent(fraction);
 }

@@ -58,7 +58,6 @@ export const planner = defineTranslations(
       duplicate: 'This point is already there.',
     },
     failure: {
-      noRoute: 'No route between these points',
       notUpdated: 'Route could not be updated',
       offline: 'Check your connection.',
       noWayNearby: 'There is no way to cycle on near this point. Move or remove it.',
@@ -151,7 +150,6 @@ export const planner = defineTranslations(
       duplicate: 'Diesen Punkt gibt es dort schon.',
     },
     failure: {
-      noRoute: 'Keine Route zwischen diesen Punkten',
       notUpdated: 'Route konnte nicht aktualisiert werden',
       offline: 'Prüfe deine Verbindung.',
       noWayNearby: 'Nahe diesem Punkt gibt es keinen befahrbaren Weg. Versetze oder entferne ihn.',

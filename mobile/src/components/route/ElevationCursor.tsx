@@ -1,0 +1,59 @@
+import { RADII } from '@spokeway/core/design/dimensions';
+import type { ChartPoint, ChartSize } from '@spokeway/core/route/elevationChart';
+import { StyleSheet, View } from 'react-native';
+
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { Text } from '../common/Text';
+import { AXIS_WIDTH } from './ElevationPlot';
+
+const DOT_SIZE = 12;
+const LABEL_WIDTH = 116;
+
+interface ElevationCursorProps {
+  chart: ChartSize;
+  point: ChartPoint;
+  text: string;
+}
+
+export function ElevationCursor({ chart, point: { x, y }, text }: ElevationCursorProps) {
+  const styles = useThemedStyles(createStyles);
+  const labelLeft = Math.min(Math.max(x - LABEL_WIDTH / 2, 0), chart.width - LABEL_WIDTH);
+
+  return (
+    <View style={styles.layer}>
+      <View style={[styles.line, { height: chart.height, left: x }]} />
+      <View style={[styles.dot, { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 }]} />
+      <View style={[styles.label, { left: labelLeft }]}>
+        <Text variant="captionStrong" color="background" allowFontScaling={false}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    layer: { left: AXIS_WIDTH, pointerEvents: 'none', position: 'absolute', right: 0, top: 0 },
+    line: { backgroundColor: colors.text, position: 'absolute', width: 1 },
+    dot: {
+      backgroundColor: colors.accent,
+      borderColor: colors.background,
+      borderRadius: RADII.pill,
+      borderWidth: 2,
+      height: DOT_SIZE,
+      position: 'absolute',
+      width: DOT_SIZE,
+    },
+    // Above the plot, where the finger does not cover it.
+    label: {
+      alignItems: 'center',
+      backgroundColor: colors.text,
+      borderRadius: RADII.pill,
+      paddingVertical: 2,
+      position: 'absolute',
+      top: -22,
+      width: LABEL_WIDTH,
+    },
+  });

@@ -1,0 +1,22 @@
+import { PLACE_TINTS } from '@spokeway/core/design/colors';
+import { RADII } from '@spokeway/core/design/dimensions';
+import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../common/Icon';
+
+/** A subcategory's icon on its tint. */
+export function PlaceBadge({ subcategory, size = 36 }: { subcategory: string; size?: number }) {
+  const { icon, tint } = getPlaceIcon(subcategory);
+  const { background: backgroundColor, icon: color } = PLACE_TINTS[tint];
+
+  return (
+    <View style={[styles.badge, { backgroundColor, height: size, width: size }]}>
+      <Icon name={icon} size={Math.round(size * 0.56)} style={{ color }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', borderRadius: RADII.md, justifyContent: 'center' },
+});

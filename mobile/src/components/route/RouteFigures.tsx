@@ -1,0 +1,70 @@
+import type { Route } from '@spokeway/core/api/generated';
+import { SPACING } from '@spokeway/core/design/dimensions';
+import type { Quantity } from '@spokeway/core/format/createFormatters';
+import { useFormatters } from '@spokeway/core/format/useFormatters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { Text } from '../common/Text';
+
+interface RouteFiguresProps {
+  route: Pick<Route, 'distanceM' | 'durationS' | 'ascentM' | 'descentM'>;
+  /** Mutes figures that belong to a previous plan. */
+  isStale?: boolean;
+}
+
+export function RouteFigures({ route, isStale }: RouteFiguresProps) {
+  const { t } = useTranslation();
+  const { getDistanceQuantity, getDurationQuantity, getElevationQuantity } = useFormatters();
+  const figures = {
+    distance: getDistanceQuantity(route.distanceM),
+    duration: getDurationQuantity(route.durationS),
+    ascent: route.ascentM === null ? null : getElevationQuantity(route.ascentM),
+    descent: route.descentM === null ? null : getElevationQuantity(route.descentM),
+  };
+
+  return (
+    <View style={styles.row}>
+      {(['distance', 'duration', 'ascent', 'descent'] as const).map(name => (
+        <Figure key={name} label={t(`route.${name}`)} quantity={figures[name]} isStale={isStale} />
+      ))}
+    </View>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  /** Null shows a dash. */
+  quantity: Quantity | null;
+  isStale?: boolean;
+}
+
+export function Figure({ label, quantity, isStale }: FigureProps) {
+  const { t } = useTranslation();
+  const color = isStale ? 'textSecondary' : 'text';
+  const valueText = quantity ? `${quantity.value} ${quantity.unit}` : t('route.unknownFigure');
+
+  return (
+    <View accessible role="group" aria-label={`${label} ${valueText}`}>
+      <Text variant="figure" color={color}>
+        {quantity?.value ?? '–'}
+        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {quantity && ` ${quantity.unit}`}
+        </Text>
+      </Text>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    columnGap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});
