@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { createWorkletsPlugin } from './workletsPlugin';
+import { createWorkletsPlugin } from './workletsPlugin.ts';
 
 const { API_URL = 'http://127.0.0.1:5050', MAPBOX_ACCESS_TOKEN = '' } = process.env;
 const outputDirectory = path.resolve(import.meta.dirname, '../.data/preview');
