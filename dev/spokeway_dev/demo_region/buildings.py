@@ -30,11 +30,11 @@ class BuildingStyle:
     setback_m: float
 
 
-OLD_TOWN_HOUSE = BuildingStyle("yes", "residential", 21, (19, 20.5), (12, 20), 5.5)
-APARTMENTS = BuildingStyle("apartments", "residential", 38, (27, 35), (11, 15), 8)
-HOUSE = BuildingStyle("house", "residential", 32, (12, 22), (10, 14), 10)
+OLD_TOWN_HOUSE = BuildingStyle("yes", "residential", 24, (22, 23.7), (13, 21), 5.5)
+APARTMENTS = BuildingStyle("apartments", "residential", 42, (30, 39), (11, 15), 8)
+HOUSE = BuildingStyle("house", "residential", 36, (13, 25), (10, 14), 10)
 FACTORY = BuildingStyle("industrial", "industrial", 62, (34, 56), (24, 52), 12)
-FARM = BuildingStyle("farm", "farmland", 560, (20, 34), (12, 18), 14)
+FARM = BuildingStyle("farm", "farmland", 330, (20, 34), (12, 18), 14)
 
 
 def add_buildings(
@@ -51,7 +51,8 @@ def add_buildings(
     batches = []
     for style, is_styled in select_styles(graph, settlements):
         footprints, edges, sides = line_streets(rng, graph, is_styled & has_frontage, style)
-        is_zoned = geo.is_near(shapely.centroid(footprints), areas_by_land_use[style.land_use], 0)
+        centers = shapely.get_coordinates(shapely.centroid(footprints))
+        is_zoned = geo.is_inside(centers, areas_by_land_use[style.land_use])
         building_types = np.full(len(edges), style.building, dtype=object)
         batches.append([column[is_zoned] for column in (footprints, edges, sides, building_types)])
     footprints, edges, sides, building_types = map(np.concatenate, zip(*batches, strict=True))
@@ -93,7 +94,7 @@ def line_streets(
     fractions = (plot_indices + 0.5) / plot_counts[edges]
     anchors = geo.interpolate_points(graph.lines[edges], fractions)
     tangents = geo.interpolate_points(graph.lines[edges], fractions + 0.001) - anchors
-    tangents /= np.linalg.norm(tangents, axis=1, keepdims=True)
+    tangents = geo.normalize_vectors(tangents)
 
     edges, anchors, tangents = (np.repeat(a, 2, axis=0) for a in (edges, anchors, tangents))
     sides = np.resize([1, -1], len(edges))

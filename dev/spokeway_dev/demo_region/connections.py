@@ -1,5 +1,6 @@
 """Paths between neighboring terminals of a graph, from a single Dijkstra search."""
 
+from collections import Counter
 from dataclasses import dataclass
 
 import numpy as np
@@ -28,20 +29,31 @@ def is_in_largest_component(endpoints: Indices) -> Mask:
 
 
 def connect_terminals(endpoints: Indices, costs: Floats, terminals: Indices) -> list[Connection]:
-    """Connect neighboring `terminals`, sharing an edge only where connectivity requires it.
+    """Connect neighboring `terminals`. Paths overlap only to avoid an island or a dead end.
 
     `endpoints` holds the two vertices of each edge. An infinite cost excludes an edge.
     """
-    candidates = find_neighbor_connections(endpoints, costs, terminals)
     components = DisjointSet(terminals.tolist())
+    degrees: Counter[int] = Counter()
     used_edges: set[int] = set()
     connections = []
-    for candidate in candidates:
-        if used_edges.isdisjoint(candidate.edge_indices):
-            used_edges.update(candidate.edge_indices)
-            components.merge(candidate.start_vertex, candidate.end_vertex)
-            connections.append(candidate)
-    return connections + [c for c in candidates if components.merge(c.start_vertex, c.end_vertex)]
+    candidates = find_neighbor_connections(endpoints, costs, terminals)
+    for is_overlap_allowed in (False, True):
+        rejected = []
+        for candidate in candidates:
+            ends = candidate.start_vertex, candidate.end_vertex
+            is_needed = not components.connected(*ends) or min(degrees[end] for end in ends) < 2
+            is_useful = is_needed or max(degrees[end] for end in ends) < 3
+            is_disjoint = used_edges.isdisjoint(candidate.edge_indices)
+            if (is_useful and is_disjoint) or (is_needed and is_overlap_allowed):
+                used_edges.update(candidate.edge_indices)
+                components.merge(*ends)
+                degrees.update(ends)
+                connections.append(candidate)
+            else:
+                rejected.append(candidate)
+        candidates = rejected
+    return connections
 
 
 def find_neighbor_connections(

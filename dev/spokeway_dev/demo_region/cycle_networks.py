@@ -11,10 +11,17 @@ from spokeway_dev.demo_region.osm_dataset import Member, OsmDataset
 from spokeway_dev.demo_region.settlements import Settlements
 from spokeway_dev.demo_region.street_graph import StreetGraph
 
-NODE_SPACING_M = 2_270
+NODE_SPACING_M = 2_150
 MAX_NODE_NUMBER = 99
 ROUTE_TAGS = {"type": "route", "route": "bicycle"}
-TOURIST_COST_FACTORS = {"cycleway": 0.6, "primary": 4.0, "secondary": 2.5, "tertiary": 1.5}
+TOURIST_COST_FACTORS = {
+    "cycleway": 0.6,
+    "primary": 3.0,
+    "secondary": 2.0,
+    "tertiary": 1.2,
+    "residential": 1.3,
+    "track": 1.2,
+}
 EVERYDAY_COST_FACTORS = {"cycleway": 0.8, "track": 1.6, "primary": 1.2}
 ROUGH_SURFACE_COST_FACTORS = {"compacted": 1.2, "gravel": 2.5, "dirt": 5.0, "ground": 5.0}
 
@@ -66,11 +73,13 @@ def compute_costs(graph: StreetGraph, street_tags: list[Tags], factors: dict[str
 
 def select_node_vertices(rng: Generator, graph: StreetGraph, costs: Floats) -> Indices:
     """Prefer junctions of many pleasant through roads, and those on cycleways."""
-    is_pleasant = (costs <= 1.5 * graph.lengths_m) & ~np.isin(graph.kinds, ["street", "track"])
+    is_pleasant = (costs <= 1.5 * graph.lengths_m) & (graph.kinds != "street")
     vertex_count = len(graph.vertices)
     degrees = np.bincount(graph.endpoints[is_pleasant].ravel(), minlength=vertex_count)
+    road_ends = graph.endpoints[is_pleasant & (graph.kinds != "track")].ravel()
     is_on_cycleway = np.isin(np.arange(vertex_count), graph.endpoints[costs < graph.lengths_m])
-    scores = degrees + 1.5 * is_on_cycleway + rng.random(vertex_count)
+    scores = degrees + np.bincount(road_ends, minlength=vertex_count) + 2 * is_on_cycleway
+    scores = scores + rng.random(vertex_count)
     candidates = np.flatnonzero(degrees >= 3)
     candidates = candidates[np.argsort(-scores[candidates])]
     return candidates[geo.select_spaced_points(graph.vertices[candidates], NODE_SPACING_M)]

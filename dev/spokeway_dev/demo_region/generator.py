@@ -14,11 +14,13 @@ from spokeway_dev.demo_region.land_use import LAND_USE_TAGS, add_land_use, class
 from spokeway_dev.demo_region.landscape import Landscape, create_landscape
 from spokeway_dev.demo_region.landscape_features import add_railways_and_motorways, add_water
 from spokeway_dev.demo_region.osm_dataset import OsmDataset, to_lon_lat
+from spokeway_dev.demo_region.places import add_places
 from spokeway_dev.demo_region.roads import create_roads
 from spokeway_dev.demo_region.settlements import add_settlements, create_settlements
 from spokeway_dev.demo_region.street_graph import build_street_graph
 from spokeway_dev.demo_region.street_tags import create_street_tags
 from spokeway_dev.demo_region.terrain import Terrain, create_terrain
+from spokeway_dev.demo_region.transit_stops import add_transit_stops
 
 REGION_NAME = "Talmerland"
 DEFAULT_SEED = 1
@@ -69,6 +71,8 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     add_land_use(rng, dataset, blocks, land_uses)
     areas_by_land_use = {land_use: blocks[land_uses == land_use] for land_use in LAND_USE_TAGS}
     add_buildings(rng, dataset, graph, street_tags, landscape, settlements, areas_by_land_use)
+    add_places(rng, dataset, graph, settlements, terrain, areas_by_land_use)
+    add_transit_stops(dataset, graph, street_tags, landscape, settlements)
     return dataset
 
 

@@ -60,6 +60,10 @@ def to_unit_vectors(angles: Floats) -> Floats:
     return np.column_stack([np.cos(angles), np.sin(angles)])
 
 
+def normalize_vectors(vectors: Floats) -> Floats:
+    return np.asarray(vectors / np.linalg.norm(vectors, axis=-1, keepdims=True))
+
+
 def rotate_left(vectors: Floats) -> Floats:
     return np.stack([-vectors[..., 1], vectors[..., 0]], axis=-1)
 
@@ -81,10 +85,15 @@ def select_spaced_points(points: Floats, spacing_m: float | Floats) -> Indices:
     return np.array(selected, dtype=int)
 
 
-def is_near(geometries: Geometries, obstacles: Geometries, distance_m: float | Floats) -> Mask:
+def is_near(geometries: Geometries, obstacles: Geometries, distance_m: float) -> Mask:
     """Return whether each of `geometries` is within `distance_m` of any of `obstacles`."""
-    matches = shapely.STRtree(obstacles).query(geometries, "dwithin", distance_m)
-    return np.isin(np.arange(len(geometries)), matches[0])
+    matches = shapely.STRtree(geometries).query(obstacles, "dwithin", distance_m)
+    return np.isin(np.arange(len(geometries)), matches[1])
+
+
+def is_inside(points: Floats, areas: Geometries) -> Mask:
+    matches = shapely.STRtree(to_points(points)).query(areas, "contains")
+    return np.isin(np.arange(len(points)), matches[1])
 
 
 def split_into_segments(lines: Geometries) -> Geometries:

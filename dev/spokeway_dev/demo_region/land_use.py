@@ -38,16 +38,17 @@ def classify_blocks(
     is_suburb &= ~settlements.is_in_old_town(centers)
     freight_lines = geo.split_into_segments(np.concatenate([landscape.railways, landscape.canals]))
     industry_scores = Noise(rng, 700).sample(centers) + geo.is_near(blocks, freight_lines, 250)
-    forest_scores = Noise(rng, 1_900, octave_count=3).sample(centers)
-    forest_scores += np.minimum(terrain.get_heights_m(centers), 130) / 85
+    forest_scores = Noise(rng, 1_500, octave_count=3).sample(centers)
+    forest_scores += np.minimum(terrain.get_heights_m(centers), 130) / 100
+    forest_scores[relative_distances < 1.5] -= 1
     draws = rng.random(len(blocks))
     conditions = {
-        "industrial": is_suburb & (relative_distances > 0.5) & (industry_scores > 1.25),
+        "industrial": is_suburb & (relative_distances > 0.5) & (industry_scores > 1.45),
         "park": is_suburb & ((Noise(rng, 260).sample(centers) > 1.45) | (draws < 0.015)),
         "allotments": is_suburb & (relative_distances > 0.7) & (draws < 0.05),
         "cemetery": is_suburb & (draws > 0.99),
         "residential": is_built_up,
-        "forest": (forest_scores > 1.2) | (draws < 0.03),
+        "forest": (forest_scores > 1.2) | (draws < 0.015),
         "meadow": draws > 0.86,
     }
     return np.select(list(conditions.values()), list(conditions), "farmland")
@@ -59,7 +60,7 @@ def add_land_use(
     for land_use, tags in LAND_USE_TAGS.items():
         areas = blocks[land_uses == land_use]
         if land_use == "forest":
-            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=55), 330, 26)
+            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=70), 420, 52)
             areas = shapely.buffer(areas, 0)
         elif land_use in ("residential", "industrial", "park"):
             areas = merge_blocks(areas, rounding_m=8)
@@ -69,7 +70,9 @@ def add_land_use(
 
 def merge_blocks(blocks: Geometries, rounding_m: float) -> Geometries:
     # Growing the blocks first closes the slivers between them.
-    grown_blocks = shapely.buffer(shapely.simplify(blocks, 2), 3, join_style="bevel")
+    grown_blocks = shapely.buffer(
+        shapely.simplify(blocks, 2, preserve_topology=False), 3, join_style="bevel"
+    )
     areas = shapely.get_parts(shapely.disjoint_subset_union_all(grown_blocks))
     cores = shapely.buffer(areas, -rounding_m, quad_segs=3)
     return shapely.get_parts(shapely.buffer(cores, rounding_m - 3, quad_segs=3))

@@ -9,7 +9,7 @@ import shapely
 from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
-from spokeway_dev.demo_region.geometry import Floats, Geometries, Noise, Zone
+from spokeway_dev.demo_region.geometry import Geometries, Noise, Zone
 
 RIVER_HALF_WIDTH_M = 30
 CANAL_HALF_WIDTH_M = 21
@@ -122,7 +122,7 @@ def add_meanders(rng: Generator, axis: shapely.LineString, amplitude_m: float) -
     tangents = np.stack(
         [np.convolve(np.pad(s, 10, "edge"), np.hanning(21), "valid") for s in steps.T], axis=1
     )
-    tangents /= np.linalg.norm(tangents, axis=1, keepdims=True)
+    tangents = geo.normalize_vectors(tangents)
     wavelengths_m = 7.5 * amplitude_m * np.exp(0.35 * Noise(rng, 5 * amplitude_m).sample(points))
     phases = np.cumsum(2 * np.pi * step_lengths_m / wavelengths_m)
     strengths = 0.5 + 0.5 * np.tanh(Noise(rng, 7 * amplitude_m).sample(points))
@@ -157,11 +157,10 @@ def create_streams(
 
 def create_lakes(rng: Generator, frame: shapely.Polygon, lines: Geometries) -> Geometries:
     centers = geo.sample_points(rng, frame.buffer(-1_500), 0.1)
-    radii_m = np.sort(120 + 850 * rng.random(len(centers)) ** 3)[::-1]
-    is_clear = ~geo.is_near(
-        geo.to_points(centers), geo.split_into_segments(lines), 2 * radii_m + 350
-    )
+    radii_m = np.sort(110 + 800 * rng.random(len(centers)) ** 9)[::-1]
+    surroundings = shapely.buffer(geo.to_points(centers), 2.2 * radii_m + 350)
+    is_clear = ~geo.is_near(surroundings, geo.split_into_segments(lines), 0)
     centers, radii_m = centers[is_clear], radii_m[is_clear]
-    indices = geo.select_spaced_points(centers, 7_000)
-    lakes = geo.to_array([geo.create_blob(rng, centers[i], radii_m[i], 0.3) for i in indices])
-    return geo.warp_geometries(rng, lakes, 450, 30)
+    indices = geo.select_spaced_points(centers, 7_500)
+    lakes = geo.to_array([geo.create_blob(rng, centers[i], radii_m[i], 0.42) for i in indices])
+    return geo.warp_geometries(rng, lakes, 380, 36)

@@ -15,9 +15,9 @@ CARRIAGEWAY_OFFSET_M = 8
 
 def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None:
     for waterway, lines, stems, suffix, half_width_m in (
-        ("river", landscape.rivers, names.WATER_STEMS, "e", RIVER_HALF_WIDTH_M),
-        ("canal", landscape.canals, names.WATER_STEMS, "e-Kanal", CANAL_HALF_WIDTH_M),
-        ("stream", landscape.streams, names.PLACE_STEMS, "bach", 0),
+        ("river", landscape.rivers, names.WORDS["water_stems"], "e", RIVER_HALF_WIDTH_M),
+        ("canal", landscape.canals, names.WORDS["water_stems"], "e-Kanal", CANAL_HALF_WIDTH_M),
+        ("stream", landscape.streams, names.WORDS["place_stems"], "bach", 0),
     ):
         line_names = names.iterate_names(rng, stems, suffix)
         # Water flows westward, and streams already run from spring to mouth.
@@ -27,7 +27,7 @@ def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None
         )
         for surface in shapely.buffer(lines, half_width_m, quad_segs=3, cap_style="flat"):
             dataset.add_area(surface, {"natural": "water", "water": waterway})
-    lake_names = names.iterate_names(rng, names.PLACE_STEMS, "see")
+    lake_names = names.iterate_names(rng, names.WORDS["place_stems"], "see")
     for lake in shapely.simplify(landscape.lakes, 1.5):
         dataset.add_area(lake, {"natural": "water", "water": "lake", "name": next(lake_names)})
     for floodplain in shapely.intersection(landscape.floodplains, landscape.frame):

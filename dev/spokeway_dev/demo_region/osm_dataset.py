@@ -74,9 +74,12 @@ class OsmDataset:
             tags_by_node_id.setdefault(node_id, {}).update(tags)
 
         with osmium.SimpleWriter(path, overwrite=True) as writer:
+            # The writer copies its argument, so one object serves every node.
+            node = mutable.Node()
             for node_id, (lon, lat) in enumerate(iterate_locations(points[first_indices]), 1):
-                node_tags = tags_by_node_id.get(node_id)
-                writer.add_node(mutable.Node(id=node_id, location=(lon, lat), tags=node_tags))
+                node.id, node.location = node_id, (lon, lat)
+                node.tags = tags_by_node_id.get(node_id)
+                writer.add_node(node)
             start = tagged_count
             for index, point_count in enumerate(self.way_point_counts):
                 way_nodes = node_ids[start : start + point_count].tolist()

@@ -11,7 +11,8 @@ from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.connections import connect_terminals
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Zone
 from spokeway_dev.demo_region.landscape import CANAL_HALF_WIDTH_M, Landscape
-from spokeway_dev.demo_region.settlements import OLD_TOWN_RADIUS_RATIO, Settlements
+from spokeway_dev.demo_region.road_curves import create_curves
+from spokeway_dev.demo_region.settlements import Settlements
 
 MAX_BRIDGE_LENGTH_M = 170
 MINOR_RIVER_CROSSING_PROBABILITY = 0.3
@@ -27,26 +28,29 @@ class Road:
 def create_roads(rng: Generator, landscape: Landscape, settlements: Settlements) -> list[Road]:
     junctions = create_junctions(rng, landscape, settlements)
     endpoints = link_junctions(rng, junctions, len(settlements.towns))
-    lines = create_curves(rng, junctions[endpoints])
-    bridge_lengths_m = shapely.length(landscape.bridge_zone.intersect_with(lines))
-    is_possible = (bridge_lengths_m < MAX_BRIDGE_LENGTH_M) & ~geo.is_near(
-        lines, landscape.lake_shores, 30
-    )
-    costs = np.where(is_possible, shapely.length(lines) + 5 * bridge_lengths_m, np.inf)
-    kinds = classify_links(endpoints, costs, settlements)
+    chords = np.asarray(shapely.linestrings(junctions[endpoints]))
+    kinds = classify_links(endpoints, compute_link_costs(chords, landscape), settlements)
+    lines = create_curves(rng, junctions, endpoints, kinds)
 
     waterways = geo.split_into_segments(np.concatenate([landscape.rivers, landscape.canals]))
-    is_dispensable = (kinds == "lane") & geo.is_near(lines, waterways, 0)
-    is_dispensable &= rng.random(len(lines)) > MINOR_RIVER_CROSSING_PROBABILITY
-    is_too_long = bridge_lengths_m >= MAX_BRIDGE_LENGTH_M
-    is_kept = ~is_dispensable & ~is_too_long
+    is_costly = geo.is_near(lines, waterways, 0)
+    is_costly &= rng.random(len(lines)) > MINOR_RIVER_CROSSING_PROBABILITY
+    is_costly |= shapely.length(landscape.bridge_zone.intersect_with(lines)) > MAX_BRIDGE_LENGTH_M
+    is_kept = (kinds != "lane") | ~is_costly
     parts, indices = geo.extract_lines(Zone(landscape.lake_shores).subtract_from(lines[is_kept]))
     return [
         *(Road(line, kind) for line, kind in zip(parts, kinds[is_kept][indices], strict=True)),
-        *(Road(line, "ring") for line in create_ring_roads(rng, settlements)),
+        *(Road(line, "ring") for line in shapely.boundary(settlements.old_towns)),
         *(Road(line, "waterside") for line in create_waterside_paths(landscape)),
         *(Road(line, "rail_trail") for line in split_long_lines(landscape.rail_trails)),
     ]
+
+
+def compute_link_costs(chords: Geometries, landscape: Landscape) -> Floats:
+    """Return the cost of a main road along each chord, which is infinite near a lake."""
+    bridge_lengths_m = shapely.length(landscape.bridge_zone.intersect_with(chords))
+    costs = shapely.length(chords) + bridge_lengths_m**2 / 15
+    return np.where(geo.is_near(chords, landscape.lake_shores, 250), np.inf, costs)
 
 
 def create_junctions(rng: Generator, landscape: Landscape, settlements: Settlements) -> Floats:
@@ -56,7 +60,7 @@ def create_junctions(rng: Generator, landscape: Landscape, settlements: Settleme
     is_blocked = geo.is_near(geo.to_points(points), lines, 230)
     is_blocked |= geo.is_near(geo.to_points(points), landscape.lakes, 200)
     points = np.concatenate([settlements.centers, points[~is_blocked]])
-    spacings_m = np.where(settlements.locate(points)[1] < 1.2, 800.0, 1_450.0)
+    spacings_m = np.where(settlements.locate(points)[1] < 1.2, 700.0, 1_350.0)
     return points[geo.select_spaced_points(points, spacings_m)]
 
 
@@ -74,20 +78,6 @@ def link_junctions(rng: Generator, junctions: Floats, town_count: int) -> Indice
     return np.asarray(pairs[clearances > required_clearances])
 
 
-def create_curves(rng: Generator, segments: Floats) -> Geometries:
-    """Return winding lines that keep the two end points of each of `segments`."""
-    fractions = np.linspace(0, 1, 25)
-    spans = segments[:, 1] - segments[:, 0]
-    bends = sum(
-        rng.normal(0, 0.05 / n**1.5, (len(segments), 1)) * np.sin(n * np.pi * fractions)
-        for n in range(1, 7)
-    )
-    points = segments[:, :1] + fractions[:, None] * spans[:, None]
-    points += np.asarray(bends)[..., None] * geo.rotate_left(spans)[:, None]
-    points[:, -1] = segments[:, 1]
-    return np.asarray(shapely.simplify(shapely.linestrings(points), 1.5))
-
-
 def classify_links(endpoints: Indices, costs: Floats, settlements: Settlements) -> Geometries:
     """Return each link's kind, from the size of the settlements that it connects."""
     kinds = np.full(len(endpoints), "lane", dtype=object)
@@ -96,15 +86,6 @@ def classify_links(endpoints: Indices, costs: Floats, settlements: Settlements) 
         for connection in connect_terminals(endpoints, costs, terminals):
             kinds[connection.edge_indices] = kind
     return kinds
-
-
-def create_ring_roads(rng: Generator, settlements: Settlements) -> list[shapely.LineString]:
-    """Return the streets that follow each old town's former wall."""
-    rings = (
-        geo.create_blob(rng, town.center, OLD_TOWN_RADIUS_RATIO * town.radius_m, 0.08).exterior
-        for town in settlements.towns
-    )
-    return [shapely.LineString(ring).simplify(1) for ring in rings]
 
 
 def create_waterside_paths(landscape: Landscape) -> Geometries:

@@ -14,8 +14,9 @@ from spokeway_dev.demo_region.names import iterate_place_names
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 
 RESIDENTS_PER_KM2 = 4_300
-TOWN_SPACING_M = 9_500
+TOWN_SPACING_M = 10_500
 OLD_TOWN_RADIUS_RATIO = 0.22
+LABEL_OFFSET_M = 20
 
 
 @dataclass(frozen=True)
@@ -41,6 +42,12 @@ class Settlements:
         self.radii_m = np.array([item.radius_m for item in items])
         self.tree = KDTree(self.centers)
         self.outline_noise = Noise(rng, 650, octave_count=2)
+        self.old_towns = geo.to_array(
+            [
+                geo.create_blob(rng, town.center, OLD_TOWN_RADIUS_RATIO * town.radius_m, 0.08)
+                for town in self.towns
+            ]
+        )
         seats = shapely.multipoints(self.centers[: len(self.towns)])
         extent = frame.buffer(2_500, join_style="mitre")
         cells = shapely.get_parts(shapely.voronoi_polygons(seats, extend_to=extent, ordered=True))
@@ -60,10 +67,7 @@ class Settlements:
         return indices[selection], ratios[selection] * distortion
 
     def is_in_old_town(self, points: Floats) -> geo.Mask:
-        indices, _ = self.locate(points)
-        distances_m = np.linalg.norm(points - self.centers[indices], axis=1)
-        is_central = distances_m < OLD_TOWN_RADIUS_RATIO * self.radii_m[indices]
-        return np.asarray(is_central & (indices < len(self.towns)))
+        return geo.is_inside(points, self.old_towns)
 
     def find_municipalities(self, points: Floats) -> Indices:
         tree = shapely.STRtree(geo.to_points(points))
@@ -121,7 +125,8 @@ def add_settlements(dataset: OsmDataset, settlements: Settlements) -> None:
     for settlement in settlements.items:
         population = round(np.pi * (settlement.radius_m / 1_000) ** 2 * RESIDENTS_PER_KM2)
         tags = {"place": settlement.kind, "name": settlement.name, "population": str(population)}
-        dataset.add_node(settlement.center, tags)
+        # The center itself is a junction, which may be a network node.
+        dataset.add_node(settlement.center + LABEL_OFFSET_M, tags)
     way_ids = dataset.add_ways(settlements.municipalities, [{}] * len(settlements.towns))
     for town, way_id in zip(settlements.towns, way_ids.tolist(), strict=True):
         dataset.add_relation(

@@ -17,9 +17,9 @@ from spokeway_dev.demo_region.roads import Road
 from spokeway_dev.demo_region.settlements import Settlements
 
 BUILT_UP_RELATIVE_DISTANCE = 1.04
-OMITTED_STREET_PROBABILITY = 0.09
+OMITTED_STREET_PROBABILITY = 0.02
 OMITTED_TRACK_PROBABILITY = 0.22
-DEAD_END_PROBABILITY = 0.16
+DEAD_END_PROBABILITY = 0.2
 MIN_DEAD_END_LENGTH_M = 30
 
 
@@ -43,6 +43,11 @@ class StreetGraph:
     def lengths_m(self) -> Floats:
         return np.asarray(shapely.length(self.lines))
 
+    def get_roadside_points(self, offset_m: float) -> Floats:
+        """Return a point `offset_m` to the left of each edge's midpoint."""
+        normals = geo.rotate_left(geo.interpolate_points(self.lines, 0.51) - self.midpoints)
+        return self.midpoints + offset_m * geo.normalize_vectors(normals)
+
 
 def build_street_graph(
     rng: Generator,
@@ -58,10 +63,12 @@ def build_street_graph(
 
     is_street = np.isin(kinds, ["street", "track"]) & is_built_up
     road_draws = rng.random(len(roads) + len(cuts))[road_indices]
-    is_omitted = is_street & (rng.random(len(lines)) < OMITTED_STREET_PROBABILITY)
+    is_omitted = (kinds == "street") & (rng.random(len(lines)) < OMITTED_STREET_PROBABILITY)
     is_omitted |= ~is_built_up & (kinds == "street")
     is_omitted |= ~is_built_up & (kinds == "track") & (road_draws < OMITTED_TRACK_PROBABILITY)
-    is_dead_end = is_street & (rng.random(len(lines)) < DEAD_END_PROBABILITY)
+    is_dead_end = (
+        is_built_up & (kinds == "street") & (rng.random(len(lines)) < DEAD_END_PROBABILITY)
+    )
     for index in np.flatnonzero(is_dead_end & (shapely.length(lines) > 110)):
         lines[index] = shapely.ops.substring(lines[index], 0, lines[index].length - 45)
 
@@ -69,12 +76,13 @@ def build_street_graph(
     _, endpoints = find_vertices(lines[edges])
     is_stub = (np.bincount(endpoints.ravel())[endpoints] == 1).any(axis=1)
     is_stub &= shapely.length(lines[edges]) < MIN_DEAD_END_LENGTH_M
-    edges = edges[is_in_largest_component(endpoints) & ~is_stub]
+    is_loop = endpoints[:, 0] == endpoints[:, 1]
+    edges = edges[is_in_largest_component(endpoints) & ~is_stub & ~is_loop]
     vertices, endpoints = find_vertices(lines[edges])
     return StreetGraph(
         vertices=vertices,
         endpoints=endpoints,
-        lines=shapely.simplify(lines[edges], 0.7),
+        lines=shapely.simplify(lines[edges], 1, preserve_topology=False),
         road_indices=road_indices[edges],
         kinds=np.where(is_street, "street", kinds)[edges],
         is_bridge=is_bridge[edges],
@@ -101,7 +109,7 @@ def split_into_edges(
     pieces = np.concatenate([land_lines, bridges])
     lines = shapely.get_parts(shapely.union_all(pieces, grid_size=NODE_PRECISION_M))
     midpoints = geo.to_points(geo.interpolate_points(lines, 0.5))
-    piece_indices = shapely.STRtree(pieces).query_nearest(midpoints, all_matches=False)[1]
+    piece_indices = shapely.STRtree(pieces).query_nearest(midpoints, 1, all_matches=False)[1]
     road_indices = np.concatenate([land_indices, bridge_indices])[piece_indices]
     return lines, road_indices, piece_indices >= len(land_lines)
 

@@ -23,7 +23,7 @@ VARIANTS: dict[str, list[tuple[int, Tags]]] = {
     "primary": [(3, {"highway": "primary", "cycleway": "track"}), (2, {"highway": "primary"})],
     "secondary": [(1, {"highway": "secondary", "cycleway": "lane"}), (1, {"highway": "secondary"})],
     "tertiary": [(1, {"highway": "tertiary", "cycleway": "track"}), (3, {"highway": "tertiary"})],
-    "ring": [(1, {"highway": "tertiary", "cycleway": "lane"})],
+    "ring": [(1, {"highway": "secondary", "cycleway": "lane"})],
     "lane": [
         (14, {"highway": "unclassified"}),
         (3, {"highway": "track", "tracktype": "grade1"}),
