@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from spokeway.errors import ApiError
+from spokeway.errors import ApiError, RegionNotImportedError
 
 
 class NoRouteError(ApiError):
@@ -26,3 +26,8 @@ class NoNodeNearbyError(ApiError):
 class PlaceRequiredError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "place_required"
+
+
+class GraphUnavailableError(RegionNotImportedError):
+    def __init__(self, cause: str) -> None:
+        ApiError.__init__(self, f"{cause}. Run: flask --app spokeway region import PATH")

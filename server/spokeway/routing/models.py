@@ -1,4 +1,5 @@
 from geoalchemy2 import Geometry, WKBElement
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeway.database import Model
@@ -17,6 +18,8 @@ class NetworkNode(Model):
     lat: Mapped[float]
     lon: Mapped[float]
     city: Mapped[str | None]
+    # [lon, lat] of each signpost. A large junction has several, of which lat and lon is one.
+    points: Mapped[list[list[float]]] = mapped_column(JSONB)
 
 
 class NetworkLine(Model):

@@ -1,12 +1,10 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Response, jsonify
+from flask import Response, jsonify, request
 
 from spokeway.api import Blueprint
-from spokeway.pagination import Page
 from spokeway.routing import service
-from spokeway.routing.models import NetworkNode
 from spokeway.routing.request import RouteRequest
 from spokeway.routing.schemas import NetworkNodePageSchema, RouteRequestSchema, RouteSchema
 
@@ -28,6 +26,10 @@ def compute_route(arguments: dict[str, Any]) -> Response:
 
 @node_blueprint.get("/nodes")
 @node_blueprint.response(HTTPStatus.OK, NetworkNodePageSchema)
-def list_nodes() -> Page[NetworkNode]:
-    """Every network node, in one page."""
-    return Page(service.list_nodes())
+def list_nodes() -> Response:
+    """Every network node, in one page that clients revalidate by its ETag."""
+    response = jsonify(items=service.list_nodes(), nextCursor=None)
+    response.cache_control.no_cache = True
+    response.add_etag()
+    response.make_conditional(request)
+    return response

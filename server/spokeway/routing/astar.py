@@ -1,0 +1,139 @@
+"""A* with landmarks (ALT), compiled by numba."""
+
+import heapq
+from typing import NamedTuple
+
+import numpy as np
+from numba import njit
+
+from spokeway.routing.arrays import Floats, Integers
+
+NONE = -1
+# A heap entry is one integer: the priority in the high bits and the vertex in the low bits.
+VERTEX_BITS = 27
+VERTEX_MASK = (1 << VERTEX_BITS) - 1
+
+
+class SearchGraph(NamedTuple):
+    vertex_first_arc: Integers
+    vertex_landmarks: Integers
+    arc_head: Integers
+    arc_edge: Integers
+    arc_cost: Integers
+    arc_network: Integers
+
+
+class Workspace(NamedTuple):
+    """Arrays that one search at a time may use. None needs clearing between searches."""
+
+    # A vertex's other entries are valid only while its stamp equals stamp_counter[0].
+    stamp_counter: Integers
+    vertex_stamp: Integers
+    vertex_cost: Integers
+    vertex_parent: Integers
+    vertex_parent_arc: Integers
+    # At least 1, which keeps the landmark bounds valid.
+    edge_factor: Floats
+
+
+class Terminals(NamedTuple):
+    """Vertices at which a path may start or end, and the added cost of doing so."""
+
+    vertices: Integers
+    costs: Integers
+
+
+def create_workspace(vertex_count: int, edge_count: int) -> Workspace:
+    return Workspace(
+        stamp_counter=np.zeros(1, dtype=np.int64),
+        vertex_stamp=np.zeros(vertex_count, dtype=np.int64),
+        vertex_cost=np.empty(vertex_count, dtype=np.int64),
+        vertex_parent=np.empty(vertex_count, dtype=np.int32),
+        vertex_parent_arc=np.empty(vertex_count, dtype=np.int32),
+        edge_factor=np.ones(edge_count, dtype=np.float32),
+    )
+
+
+@njit(cache=True, nogil=True)
+def search_path(
+    graph: SearchGraph,
+    space: Workspace,
+    sources: Terminals,
+    targets: Terminals,
+    min_network: int,
+    cost_limit: int,
+) -> tuple[int, int, int, Integers]:
+    """Return (cost, source vertex, target index, arcs) of the cheapest path below `cost_limit`.
+
+    The target index is NONE if no such path exists on arcs of at least `min_network`.
+    """
+    space.stamp_counter[0] += 1
+    goal = compute_goal_row(graph, targets)
+    heap = [0]
+    heap.clear()
+    for index, vertex in enumerate(sources.vertices):
+        if relax_vertex(space, vertex, sources.costs[index], NONE, NONE):
+            priority = sources.costs[index] + estimate_cost(graph.vertex_landmarks, vertex, goal)
+            heapq.heappush(heap, priority << VERTEX_BITS | vertex)
+
+    best_cost, best_target = cost_limit, NONE
+    while heap and heap[0] >> VERTEX_BITS < best_cost:
+        vertex = heapq.heappop(heap) & VERTEX_MASK
+        cost = space.vertex_cost[vertex]
+        for index in range(len(targets.vertices)):
+            if targets.vertices[index] == vertex and cost + targets.costs[index] < best_cost:
+                best_cost, best_target = cost + targets.costs[index], index
+        for arc in range(graph.vertex_first_arc[vertex], graph.vertex_first_arc[vertex + 1]):
+            head = graph.arc_head[arc]
+            head_cost = cost + int(graph.arc_cost[arc] * space.edge_factor[graph.arc_edge[arc]])
+            if graph.arc_network[arc] >= min_network and relax_vertex(
+                space, head, head_cost, vertex, arc
+            ):
+                priority = head_cost + estimate_cost(graph.vertex_landmarks, head, goal)
+                heapq.heappush(heap, priority << VERTEX_BITS | head)
+
+    if best_target == NONE:
+        return cost_limit, NONE, NONE, np.empty(0, dtype=np.int64)
+    source_vertex, arcs = trace_arcs(space, targets.vertices[best_target])
+    return best_cost, source_vertex, best_target, arcs
+
+
+@njit(cache=True)
+def compute_goal_row(graph: SearchGraph, targets: Terminals) -> Integers:
+    """Return a landmark row whose bounds hold for whichever target is cheapest."""
+    goal = np.full(graph.vertex_landmarks.shape[1], np.iinfo(np.int32).min, dtype=np.int64)
+    for index, vertex in enumerate(targets.vertices):
+        for column in range(len(goal)):
+            bound = graph.vertex_landmarks[vertex, column] - targets.costs[index]
+            goal[column] = max(goal[column], bound)
+    return goal
+
+
+@njit(cache=True, inline="always")
+def estimate_cost(vertex_landmarks: Integers, vertex: int, goal: Integers) -> int:
+    estimate = 0
+    for column in range(len(goal)):
+        estimate = max(estimate, vertex_landmarks[vertex, column] - goal[column])
+    return estimate
+
+
+@njit(cache=True, inline="always")
+def relax_vertex(space: Workspace, vertex: int, cost: int, parent: int, parent_arc: int) -> bool:
+    """Record the path to `vertex` and return True if it is the cheapest so far."""
+    if space.vertex_stamp[vertex] == space.stamp_counter[0] and space.vertex_cost[vertex] <= cost:
+        return False
+    space.vertex_stamp[vertex] = space.stamp_counter[0]
+    space.vertex_cost[vertex] = cost
+    space.vertex_parent[vertex] = parent
+    space.vertex_parent_arc[vertex] = parent_arc
+    return True
+
+
+@njit(cache=True)
+def trace_arcs(space: Workspace, vertex: int) -> tuple[int, Integers]:
+    """Return the source vertex and the arcs of the recorded path to `vertex`."""
+    arcs = []
+    while space.vertex_parent[vertex] != NONE:
+        arcs.append(np.int64(space.vertex_parent_arc[vertex]))
+        vertex = space.vertex_parent[vertex]
+    return vertex, np.array(arcs[::-1])

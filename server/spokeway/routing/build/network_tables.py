@@ -1,0 +1,109 @@
+"""The rows of the `network_nodes` and `network_lines` tables."""
+
+from collections import defaultdict
+
+import numpy as np
+import shapely
+from scipy.sparse.csgraph import connected_components
+from scipy.spatial.distance import cdist
+from sqlalchemy import delete, select
+
+from spokeway.database import copy_rows, db
+from spokeway.places.cities import load_city_index
+from spokeway.region.bounding_box import BoundingBox
+from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.attributes import Network
+from spokeway.routing.build.edges import Edges
+from spokeway.routing.build.osm_reader import NumberedPoint, OsmData
+from spokeway.routing.geometry import measure_distances_m, project_coordinates
+from spokeway.routing.graph import Streets
+from spokeway.routing.models import NetworkLine, NetworkNode
+
+# Points with one number within this distance are one node.
+SAME_NODE_DISTANCE_M = 500
+
+
+def replace_network_tables(data: OsmData, edges: Edges, streets: Streets, box: BoundingBox) -> None:
+    edge_networks = np.zeros(len(edges.ways), dtype=np.uint8)
+    np.maximum.at(edge_networks, streets.arc_edge, streets.arc_network)
+    point_networks = edge_networks[edges.point_edges]
+    replace_network_lines(edges, point_networks)
+
+    tourist_ids = set(edges.point_node_ids[point_networks == Network.TOURIST].tolist())
+    tourist_ids.update(data.tourist_member_node_ids)
+    points = [point for point in data.numbered_points if box.contains(lat=point.lat, lon=point.lon)]
+    replace_network_nodes([build_node(group, tourist_ids) for group in group_points(points, box)])
+
+
+def replace_network_lines(edges: Edges, point_networks: Integers) -> None:
+    db.session.execute(delete(NetworkLine))
+    for network in (Network.SIGNPOSTED, Network.TOURIST):
+        is_member = point_networks == network
+        if not is_member.any():
+            continue
+        _, line_indices = np.unique(edges.point_edges[is_member], return_inverse=True)
+        lines = shapely.linestrings(edges.point_coordinates[is_member], indices=line_indices)
+        merged = shapely.get_parts(shapely.line_merge(shapely.multilinestrings(lines)))
+        encoded = shapely.to_wkb(shapely.set_srid(merged, 4326), hex=True, include_srid=True)
+        rows = ((network.name.lower(), geometry) for geometry in encoded)
+        copy_rows(NetworkLine.__tablename__, ["network", "geometry"], rows)
+
+
+def group_points(points: list[NumberedPoint], box: BoundingBox) -> list[list[NumberedPoint]]:
+    points_by_number = defaultdict(list)
+    for point in points:
+        points_by_number[point.number].append(point)
+    groups = defaultdict(list)
+    for number, namesakes in points_by_number.items():
+        xy = project_coordinates(get_coordinates(namesakes), box)
+        _, labels = connected_components(cdist(xy, xy) <= SAME_NODE_DISTANCE_M)
+        for point, label in zip(namesakes, labels, strict=True):
+            groups[number, label].append(point)
+    return list(groups.values())
+
+
+def build_node(points: list[NumberedPoint], tourist_ids: set[int]) -> NetworkNode:
+    coordinates = get_coordinates(points)
+    marker = points[measure_distances_m(coordinates, coordinates.mean(axis=0)).argmin()]
+    is_tourist = any(point.osm_id in tourist_ids for point in points)
+    return NetworkNode(
+        id=f"{marker.number}-{min(point.osm_id for point in points)}",
+        number=marker.number,
+        network="tourist" if is_tourist else "signposted",
+        lat=marker.lat,
+        lon=marker.lon,
+        points=coordinates.tolist(),
+    )
+
+
+def replace_network_nodes(nodes: list[NetworkNode]) -> None:
+    inherit_previous_ids(nodes)
+    lats, lons = [node.lat for node in nodes], [node.lon for node in nodes]
+    for node, city in zip(nodes, load_city_index().get_names(lats, lons), strict=True):
+        node.city = city or None
+    db.session.execute(delete(NetworkNode))
+    db.session.add_all(nodes)
+    db.session.flush()
+
+
+def inherit_previous_ids(nodes: list[NetworkNode]) -> None:
+    """Keep a node's id when mappers have split, moved or redrawn its points."""
+    used_ids = {node.id for node in nodes}
+    previous_rows = db.session.execute(
+        select(NetworkNode.id, NetworkNode.number, NetworkNode.lon, NetworkNode.lat)
+    ).all()
+    new_ids = used_ids - {row.id for row in previous_rows}
+    for previous in (row for row in previous_rows if row.id not in used_ids):
+        for node in (
+            node for node in nodes if node.number == previous.number and node.id in new_ids
+        ):
+            distance_m = measure_distances_m(
+                np.array([node.lon, node.lat]), np.array([previous.lon, previous.lat])
+            )
+            if distance_m <= SAME_NODE_DISTANCE_M:
+                node.id = previous.id
+                break
+
+
+def get_coordinates(points: list[NumberedPoint]) -> Floats:
+    return np.array([(point.lon, point.lat) for point in points])

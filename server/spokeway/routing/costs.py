@@ -1,0 +1,62 @@
+"""Edge costs: length × penalty factor × network factor, raised further for restricted access."""
+
+from collections.abc import Mapping
+from typing import TypeVar
+
+import numpy as np
+
+from spokeway.routing.arrays import Booleans, Floats, Integers
+from spokeway.routing.attributes import Access, Network, Surface, WayClass
+from spokeway.routing.graph import Streets
+from spokeway.routing.request import RoutingMode
+
+COST_UNITS_PER_METER = 10
+
+# The factor table. An attribute value that is not listed has the factor 1.
+WAY_CLASS_FACTORS = {
+    WayClass.SERVICE_ROAD: 1.2,
+    WayClass.BUSY_ROAD_WITH_LANE: 1.15,
+    WayClass.BUSY_ROAD: 1.4,
+    WayClass.MAIN_ROAD: 2.0,
+    WayClass.TRUNK_ROAD: 4.0,
+    WayClass.PUSHING: 4.0,
+    WayClass.STEPS: 15.0,
+    WayClass.FERRY: 2.0,
+}
+SURFACE_FACTORS = {
+    Surface.COBBLES: 1.4,
+    Surface.COMPACTED: 1.15,
+    Surface.LOOSE: 2.2,
+    Surface.UNKNOWN: 1.3,
+}
+NO_SCENERY_FACTOR = 1.15
+NETWORK_FACTORS = {
+    RoutingMode.BEAUTIFUL: {Network.TOURIST: 0.6},
+    RoutingMode.CONVENIENT: {Network.TOURIST: 0.75, Network.SIGNPOSTED: 0.75},
+}
+LAST_RESORT_FACTORS = {Access.SIDEPATH: 10.0, Access.CONTRAFLOW: 20.0, Access.PRIVATE: 20.0}
+# Added per edge, so that a gate or a few meters of private way are no shortcut either.
+PRIVATE_SURCHARGE_M = 3000
+
+Attribute = TypeVar("Attribute", bound=int)
+
+
+def compute_arc_costs(streets: Streets, is_edge_scenic: Booleans, mode: RoutingMode) -> Integers:
+    edges = streets.arc_edge
+    factors = look_up_values(LAST_RESORT_FACTORS, streets.arc_access, default=1)
+    if mode is not RoutingMode.SHORTEST:
+        factors *= look_up_values(WAY_CLASS_FACTORS, streets.edge_way_class[edges], default=1)
+        factors *= look_up_values(SURFACE_FACTORS, streets.edge_surface[edges], default=1)
+        factors *= look_up_values(NETWORK_FACTORS[mode], streets.arc_network, default=1)
+    if mode is RoutingMode.BEAUTIFUL:
+        factors[~is_edge_scenic[edges]] *= NO_SCENERY_FACTOR
+    costs_m = streets.edge_length_m[edges] * factors
+    costs_m[streets.arc_access == Access.PRIVATE] += PRIVATE_SURCHARGE_M
+    return np.maximum(np.rint(costs_m * COST_UNITS_PER_METER), 1).astype(np.int32)
+
+
+def look_up_values(table: Mapping[Attribute, float], keys: Integers, default: float) -> Floats:
+    """Map an array of uint8 attribute values through `table`."""
+    values = np.full(256, default, dtype=float)
+    values[list(table)] = list(table.values())
+    return values[keys]

@@ -1,0 +1,145 @@
+"""Cheapest paths between positions on edges."""
+
+from collections import deque
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from typing import NamedTuple
+
+import numpy as np
+
+from spokeway.routing import astar
+from spokeway.routing.arrays import Integers
+from spokeway.routing.attributes import Network
+from spokeway.routing.graph import NO_ARC, Graph
+from spokeway.routing.path import EMPTY_PATH, EdgePosition, Path, create_traversal, join_paths
+from spokeway.routing.request import RoutingMode
+
+NO_COST_LIMIT = 2**35
+
+
+class Leg(NamedTuple):
+    source: EdgePosition
+    target: EdgePosition
+    path: Path
+    cost: int
+
+
+class Link(NamedTuple):
+    """The part of an edge between a position and one of the edge's vertices."""
+
+    position: EdgePosition
+    vertex: int
+    path: Path
+    cost: int
+
+
+class Search:
+    """Finds paths in one routing mode. Obtain it from `SearchPool`; it is not thread-safe."""
+
+    def __init__(self, graph: Graph, mode: RoutingMode, workspace: astar.Workspace) -> None:
+        self.streets = streets = graph.streets
+        self.workspace = workspace
+        self.search_graph = astar.SearchGraph(
+            vertex_first_arc=streets.vertex_first_arc,
+            vertex_landmarks=graph.profiles[mode].vertex_landmarks,
+            arc_head=streets.arc_head,
+            arc_edge=streets.arc_edge,
+            arc_cost=graph.profiles[mode].arc_cost,
+            arc_network=streets.arc_network,
+        )
+
+    @contextmanager
+    def raise_costs(self, edges: Integers, factor: float) -> Iterator[None]:
+        """Multiply the cost of `edges` by `factor`, which is at least 1, inside the block."""
+        previous_factors = self.workspace.edge_factor[edges]
+        self.workspace.edge_factor[edges] = previous_factors * factor
+        try:
+            yield
+        finally:
+            self.workspace.edge_factor[edges] = previous_factors
+
+    def find_leg(
+        self,
+        sources: Sequence[EdgePosition],
+        targets: Sequence[EdgePosition],
+        min_network: Network = Network.NONE,
+    ) -> Leg | None:
+        """Return the cheapest leg from any source to any target, or None if there is none."""
+        direct_legs = [self.find_direct_leg(s, t) for s in sources for t in targets]
+        direct_leg = min(filter(None, direct_legs), key=lambda leg: leg.cost, default=None)
+        starts = [link for source in sources for link in self.list_links(source, is_source=True)]
+        ends = [link for target in targets for link in self.list_links(target, is_source=False)]
+        if not self.get_components(starts) & self.get_components(ends):
+            return None
+        cost, source_vertex, end_index, arcs = astar.search_path(
+            self.search_graph,
+            self.workspace,
+            create_terminals(starts),
+            create_terminals(ends),
+            int(min_network),
+            direct_leg.cost if direct_leg else NO_COST_LIMIT,
+        )
+        if end_index == astar.NONE:
+            return direct_leg
+        start = min((s for s in starts if s.vertex == source_vertex), key=lambda link: link.cost)
+        end = ends[end_index]
+        path = join_paths(
+            [start.path, Path(arcs, *self.streets.get_arc_measures_m(arcs)), end.path]
+        )
+        return Leg(start.position, end.position, path, cost)
+
+    def find_direct_leg(self, source: EdgePosition, target: EdgePosition) -> Leg | None:
+        if source.edge != target.edge:
+            return None
+        traversal = self.traverse_edge(source.edge, source.measure_m, target.measure_m)
+        return Leg(source, target, *traversal) if traversal else None
+
+    def list_links(self, position: EdgePosition, *, is_source: bool) -> Iterator[Link]:
+        edge, measure_m = position
+        vertices = self.streets.edge_vertices[edge].tolist()
+        for vertex, vertex_m in zip(vertices, self.streets.edge_measures_m[edge], strict=True):
+            start_m, end_m = (measure_m, vertex_m) if is_source else (vertex_m, measure_m)
+            if traversal := self.traverse_edge(edge, start_m, end_m):
+                yield Link(position, vertex, *traversal)
+
+    def traverse_edge(self, edge: int, start_m: float, end_m: float) -> tuple[Path, int] | None:
+        """Return path and cost between two measures of `edge`; None in a forbidden direction."""
+        if start_m == end_m:
+            return EMPTY_PATH, 0
+        arc = self.streets.edge_arcs[edge, int(end_m < start_m)]
+        if arc == NO_ARC:
+            return None
+        arc_cost = self.search_graph.arc_cost[arc] * self.workspace.edge_factor[edge]
+        share = abs(end_m - start_m) / self.streets.edge_length_m[edge]
+        return create_traversal(arc, start_m, end_m), int(arc_cost * share)
+
+    def get_components(self, links: list[Link]) -> set[int]:
+        return {self.streets.vertex_component[link.vertex] for link in links}
+
+
+def create_terminals(links: list[Link]) -> astar.Terminals:
+    return astar.Terminals(
+        np.array([link.vertex for link in links]), np.array([link.cost for link in links])
+    )
+
+
+class SearchPool:
+    """Lends graph-sized workspaces to threads, so that no request allocates or clears one."""
+
+    def __init__(self, graph: Graph) -> None:
+        self.graph = graph
+        self.idle_workspaces: deque[astar.Workspace] = deque()
+
+    @contextmanager
+    def open_search(self, mode: RoutingMode) -> Iterator[Search]:
+        try:
+            workspace = self.idle_workspaces.pop()
+        except IndexError:
+            streets = self.graph.streets
+            workspace = astar.create_workspace(
+                len(streets.vertex_component), len(streets.edge_arcs)
+            )
+        try:
+            yield Search(self.graph, mode, workspace)
+        finally:
+            self.idle_workspaces.append(workspace)
