@@ -57,6 +57,9 @@ class OsmBuilder:
 
     def write_region(self, directory, extra_toml=""):
         """Write the OSM file, the raster and region.toml; return the path of region.toml."""
+        if not any("highway" in way.tags for way in self.ways):
+            # The import refuses a region without ways.
+            self.add_way([(-20_000, -20_000), (-19_900, -20_000)], {"highway": "residential"})
         directory.mkdir(parents=True, exist_ok=True)
         with osmium.SimpleWriter(directory / "map.osm.pbf", overwrite=True) as writer:
             for osm_object in [*self.nodes.values(), *self.ways, *self.relations]:
