@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { persistStore } from 'redux-persist';
 
+import { TokenStore } from '../src/account/tokenStore';
 import type { KeyValueStorage } from '../src/store/coreServices';
 import { createStore } from '../src/store/createStore';
 import type { FakeServer } from './fakeServer';
@@ -15,9 +16,13 @@ export function createMemoryStorage(): KeyValueStorage {
 }
 
 /** Resolves once the store has rehydrated from `keyValueStorage`. */
-export async function createTestStore(server: FakeServer, keyValueStorage = createMemoryStorage()) {
+export async function createTestStore(
+  server: FakeServer,
+  keyValueStorage = createMemoryStorage(),
+  tokenStore = new TokenStore(createMemoryStorage()),
+) {
   const httpClient = axios.create({ adapter: server.adapter });
-  const store = createStore({ httpClient, keyValueStorage });
+  const store = createStore({ httpClient, keyValueStorage, tokenStore });
   await new Promise<void>(resolve => persistStore(store, null, resolve));
   return store;
 }

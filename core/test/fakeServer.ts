@@ -5,6 +5,7 @@ export interface FakeRequest {
   endpoint: string;
   params: Record<string, unknown>;
   body: unknown;
+  authorization: unknown;
 }
 
 export interface FakeReply {
@@ -24,6 +25,7 @@ export function createFakeServer(handlers: Record<string, Handler> = {}) {
     const request = {
       endpoint,
       params: config.params,
+      authorization: config.headers.Authorization,
       body: config.data && JSON.parse(config.data),
     };
     requests.push(request);

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 from flask import Flask, current_app
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
 from sqlalchemy import select
 
@@ -17,7 +16,7 @@ MAX_MESSAGE_BYTES = 10_000
 
 
 def init_live_updates(app: Flask) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="threading",
         # Long polling would need sticky sessions.
@@ -31,13 +30,15 @@ def init_live_updates(app: Flask) -> None:
     socketio.on_event("connect", join_session_room)
 
 
-def join_session_room(auth: object = None) -> None:
+def join_session_room(auth: object = None) -> bool:
+    """Returning False refuses the connection."""
     access_token = auth.get("accessToken") if isinstance(auth, dict) else None
     try:
         authenticate_access_token(access_token if isinstance(access_token, str) else "")
-    except UnauthorizedError as error:
-        raise SocketRefusedError(error.code) from error
+    except UnauthorizedError:
+        return False
     join_room(str(get_current_session_id()))
+    return True
 
 
 def notify_user(user_id: str, event: str) -> None:

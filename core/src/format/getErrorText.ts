@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getErrorCode } from '../api/apiError';
+import { type ApiError, getErrorCode } from '../api/apiError';
 import { errors } from '../i18n/translations/errors';
 
 function isTranslatedCode(code: string | undefined): code is keyof typeof errors.en {
@@ -10,5 +10,9 @@ function isTranslatedCode(code: string | undefined): code is keyof typeof errors
 /** The user's text for any thrown value or API error. It never holds the technical message. */
 export function getErrorText(t: TFunction, error: unknown): string {
   const code = getErrorCode(error);
+  if (code === 'too_many_requests') {
+    const { retryAfterS = 1 } = error as ApiError;
+    return t('errors.too_many_requests', { minutes: Math.ceil(retryAfterS / 60) });
+  }
   return t(`errors.${isTranslatedCode(code) ? code : 'unknown'}`);
 }

@@ -1,5 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
+import type { TokenStore } from '../account/tokenStore';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -10,4 +12,5 @@ export interface KeyValueStorage {
 export interface CoreServices {
   httpClient: AxiosInstance;
   keyValueStorage: KeyValueStorage;
+  tokenStore: TokenStore;
 }

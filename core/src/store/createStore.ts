@@ -5,6 +5,9 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { createAccountMiddleware } from '../account/accountListeners';
+import { accountSlice, PERSISTED_ACCOUNT_KEYS } from '../account/accountSlice';
+import { authenticateRequests } from '../account/authenticateRequests';
 import { api } from '../api/generated';
 import { createPlannerMiddleware } from '../planner/plannerListeners';
 import { PERSISTED_PLANNER_KEYS, plannerSlice } from '../planner/plannerSlice';
@@ -15,6 +18,7 @@ import { persistSlice } from './persistSlice';
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
+    account: persistSlice(accountSlice, storage, { whitelist: PERSISTED_ACCOUNT_KEYS }),
     planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
     settings: persistSlice(settingsSlice, storage),
   });
@@ -22,7 +26,7 @@ function createRootReducer(storage: KeyValueStorage) {
 
 /** The caller starts rehydration with redux-persist's `persistStore`. */
 export function createStore(services: CoreServices) {
-  return configureStore({
+  const store = configureStore({
     reducer: createRootReducer(services.keyValueStorage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -31,9 +35,11 @@ export function createStore(services: CoreServices) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createPlannerMiddleware())
+        .prepend(createAccountMiddleware(), createPlannerMiddleware())
         .concat(api.middleware),
   });
+  store.dispatch(authenticateRequests());
+  return store;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

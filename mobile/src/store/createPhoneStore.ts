@@ -1,3 +1,4 @@
+import { TokenStore } from '@spokeway/core/account/tokenStore';
 import { createHttpClient } from '@spokeway/core/api/httpClient';
 import { createStore } from '@spokeway/core/store/createStore';
 import { persistStore } from 'redux-persist';
@@ -9,7 +10,11 @@ export function createPhoneStore(
   platform: Platform,
   httpClient = createHttpClient(platform.buildSettings.apiUrl),
 ) {
-  const store = createStore({ httpClient, keyValueStorage: platform.keyValueStorage });
+  const store = createStore({
+    httpClient,
+    keyValueStorage: platform.keyValueStorage,
+    tokenStore: new TokenStore(platform.secureStorage),
+  });
   return { store, persistor: persistStore(store) };
 }
 

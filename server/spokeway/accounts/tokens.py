@@ -23,19 +23,21 @@ class TokenClaims:
 
 
 def create_access_token(session: DeviceSession) -> str:
-    return flask_jwt_extended.create_access_token(
+    token: str = flask_jwt_extended.create_access_token(
         session.user_id,
         expires_delta=ACCESS_TOKEN_LIFETIME,
         additional_claims=build_session_claims(session),
     )
+    return token
 
 
 def create_refresh_token(session: DeviceSession) -> str:
-    return flask_jwt_extended.create_refresh_token(
+    token: str = flask_jwt_extended.create_refresh_token(
         session.user_id,
         expires_delta=REFRESH_TOKEN_LIFETIME,
         additional_claims=build_session_claims(session),
     )
+    return token
 
 
 def build_session_claims(session: DeviceSession) -> dict[str, Any]:
