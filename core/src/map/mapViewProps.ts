@@ -50,6 +50,10 @@ export interface MapContent {
   routeNodes?: MapNode[];
   routeMarkers?: MapRouteMarker[];
   waypoints?: MapWaypoint[];
+  /** Closed stretches of way. */
+  closureLines?: Coordinates[];
+  /** Draws a halo behind the marker at this position. */
+  selection?: Position | null;
 }
 
 /** Content that changes per location fix or pointer move, and so bypasses React props. */
@@ -81,6 +85,13 @@ export interface MapViewHandle {
   updateLiveContent(content: MapLiveContent): void;
 }
 
+export interface MapSettings {
+  apiUrl: string;
+  /** Empty when the operator has configured none. */
+  mapboxAccessToken: string;
+}
+
+/** A map fills its parent, and must be rendered inside the store's provider. */
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   accessibilityLabel: string;

@@ -1,0 +1,33 @@
+import { MAP_COLORS } from '@spokeway/core/design/mapColors';
+import { MAPBOX_CREDIT, type MapCredit } from '@spokeway/core/map/base/useBaseMap';
+import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
+import { useTranslation } from 'react-i18next';
+
+import styles from './MapView.module.css';
+
+const MAPBOX_FEEDBACK_URL = 'https://apps.mapbox.com/feedback/';
+
+interface MapAttributionProps extends Pick<MapViewProps, 'colorScheme' | 'insets'> {
+  credits: MapCredit[];
+}
+
+export function MapAttribution({ credits, colorScheme, insets }: MapAttributionProps) {
+  const { t } = useTranslation();
+  const { minorLabel: color, labelHalo: background } = MAP_COLORS[colorScheme];
+  const feedbackLinks = credits.includes(MAPBOX_CREDIT)
+    ? [{ text: t('map.improveMap'), url: MAPBOX_FEEDBACK_URL }]
+    : [];
+
+  return (
+    <div
+      className={styles.attribution}
+      style={{ right: insets.right, bottom: insets.bottom, color, background }}
+    >
+      {[...credits, ...feedbackLinks].map(({ text, url }) => (
+        <a key={text} href={url} target="_blank" rel="noreferrer">
+          {text}
+        </a>
+      ))}
+    </div>
+  );
+}

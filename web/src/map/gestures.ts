@@ -1,0 +1,122 @@
+import type { Position } from '@spokeway/core/geometry/position';
+import type { MapFeatureRef, MapViewProps } from '@spokeway/core/map/mapViewProps';
+import type { OverlayStore } from '@spokeway/core/map/overlay/overlayStore';
+import {
+  findPressedFeature,
+  HIT_BOX_PX,
+  PRESSABLE_OVERLAY_IDS,
+} from '@spokeway/core/map/overlay/pressedFeature';
+import type { LngLat, MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
+
+const LONG_PRESS_MS = 500;
+const MOVE_TOLERANCE_PX = 6;
+const PRIMARY_BUTTON = 0;
+
+type PressEvent = MapMouseEvent | MapTouchEvent;
+
+interface Press {
+  start: PressEvent;
+  /** Set when the press began on a draggable waypoint. */
+  waypointIndex: number | null;
+  draggedTo: Position | null;
+  longPressTimer?: number;
+}
+
+export function fromLngLat({ lat, lng }: LngLat): Position {
+  return { lat, lon: lng };
+}
+
+function findFeature(map: MapLibreMap, { point, lngLat }: PressEvent): MapFeatureRef | null {
+  const radius = HIT_BOX_PX / 2;
+  const layers = map
+    .getLayersOrder()
+    .filter(id => PRESSABLE_OVERLAY_IDS.some(source => source === map.getLayer(id)?.source));
+  const features = map.queryRenderedFeatures(
+    [
+      [point.x - radius, point.y - radius],
+      [point.x + radius, point.y + radius],
+    ],
+    { layers },
+  );
+  return findPressedFeature(features, fromLngLat(lngLat));
+}
+
+/** Reports presses, long presses and waypoint drags, from a mouse or a finger. */
+export function handlePresses(
+  map: MapLibreMap,
+  store: OverlayStore,
+  getProps: () => MapViewProps,
+): void {
+  let press: Press | null = null;
+  let shouldIgnoreClick = false;
+
+  function startPress(event: PressEvent) {
+    cancelPress();
+    shouldIgnoreClick = false;
+    const feature = getProps().onWaypointMove ? findFeature(map, event) : null;
+    const waypointIndex = feature?.kind === 'waypoint' ? feature.index : null;
+    press = { start: event, waypointIndex, draggedTo: null };
+    if (waypointIndex !== null) {
+      // Keeps the map from panning.
+      event.preventDefault();
+    } else if (getProps().onLongPress) {
+      press.longPressTimer = window.setTimeout(() => {
+        shouldIgnoreClick = true;
+        getProps().onLongPress?.(fromLngLat(event.lngLat));
+      }, LONG_PRESS_MS);
+    }
+  }
+
+  function movePress(event: PressEvent) {
+    if (!press || (!press.draggedTo && event.point.dist(press.start.point) < MOVE_TOLERANCE_PX)) {
+      return;
+    }
+    window.clearTimeout(press.longPressTimer);
+    if (press.waypointIndex !== null) {
+      press.draggedTo = fromLngLat(event.lngLat);
+      store.updateLiveContent({
+        draggedWaypoint: { index: press.waypointIndex, position: press.draggedTo },
+      });
+    }
+  }
+
+  function endPress() {
+    if (press?.draggedTo && press.waypointIndex !== null) {
+      shouldIgnoreClick = true;
+      getProps().onWaypointMove?.(press.waypointIndex, press.draggedTo);
+    }
+    cancelPress();
+  }
+
+  function cancelPress() {
+    window.clearTimeout(press?.longPressTimer);
+    if (press?.draggedTo) {
+      store.updateLiveContent({ draggedWaypoint: null });
+    }
+    press = null;
+  }
+
+  map.on('mousedown', event => event.originalEvent.button === PRIMARY_BUTTON && startPress(event));
+  map.on('touchstart', event => (event.points.length === 1 ? startPress(event) : cancelPress()));
+  map.on('mousemove', movePress);
+  map.on('touchmove', movePress);
+  map.on('mouseup', endPress);
+  map.on('touchend', endPress);
+  map.on('mouseout', cancelPress);
+  map.on('touchcancel', cancelPress);
+  map.on('dragstart', cancelPress);
+  map.on('remove', cancelPress);
+  map.on('click', event => {
+    if (!shouldIgnoreClick) {
+      getProps().onPress?.(fromLngLat(event.lngLat), findFeature(map, event));
+    }
+  });
+}
+
+export function showPointerOverMarkers(map: MapLibreMap): void {
+  map.on('mousemove', event => {
+    if (!map.isMoving()) {
+      map.getCanvas().style.cursor = findFeature(map, event) ? 'pointer' : '';
+    }
+  });
+}
