@@ -4,7 +4,7 @@ import type { MapStyle } from './mapViewProps';
 export const MAP_STYLES: MapStyle[] = ['street', 'aerial', 'city'];
 
 export interface MapStyleSources {
-  mapboxAccessToken: string;
+  mapboxAccessToken: string | null;
   cityMap: CityMap | null | undefined;
 }
 

@@ -87,8 +87,8 @@ export interface MapViewHandle {
 
 export interface MapSettings {
   apiUrl: string;
-  /** Empty when the operator has configured none. */
-  mapboxAccessToken: string;
+  /** Null when the operator has configured none. */
+  mapboxAccessToken: string | null;
 }
 
 /** A map fills its parent, and must be rendered inside the store's provider. */

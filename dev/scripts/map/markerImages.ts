@@ -1,7 +1,8 @@
 import * as icons from '@mdi/js';
 import { PALETTES, PLACE_TINTS } from '@spokeway/core/design/colors';
 import { MAP_COLORS } from '@spokeway/core/design/mapColors';
-import { PLACE_ICONS } from '@spokeway/core/map/placeIcons';
+import { route } from '@spokeway/core/i18n/translations/route';
+import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 
 const { accent, nodeBadge, onNodeBadge: white, shadow, error, warning } = PALETTES.light;
 const DIGITS = [...'0123456789'];
@@ -50,6 +51,11 @@ function drawRouteMarker(kind: string, iconName: string, color: string): MarkerI
   return drawDisc(`marker-${kind}`, 12, white, color, drawIcon(iconName, 15, color));
 }
 
+function drawPlace(subcategory: string): MarkerImage {
+  const { icon, tint } = getPlaceIcon(subcategory);
+  return drawDisc(`place-${icon}`, 12, PLACE_TINTS[tint].icon, white, drawIcon(icon, 13, white));
+}
+
 export const MARKER_IMAGES: MarkerImage[] = [
   drawDisc('node', 13, white, nodeBadge),
   drawDisc('route-node', 15, nodeBadge, white),
@@ -65,13 +71,5 @@ export const MARKER_IMAGES: MarkerImage[] = [
   ...Object.entries(MAP_COLORS).map(([colorScheme, colors]) =>
     drawDirectionArrow(colorScheme, colors.routeCasing),
   ),
-  ...Object.entries(PLACE_ICONS).map(([subcategory, { name, tint }]) =>
-    drawDisc(
-      `place-${subcategory.toLowerCase()}`,
-      12,
-      PLACE_TINTS[tint].icon,
-      white,
-      drawIcon(name, 13, white),
-    ),
-  ),
+  ...Object.keys(route.en.subcategory).map(drawPlace),
 ];

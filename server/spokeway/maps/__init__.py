@@ -1,7 +1,11 @@
+"""The street map: its import, vector tiles, styles and glyphs."""
+
 from flask import Flask
 
 from spokeway.api import SpokewayApi
 
 
 def init_app(app: Flask, api: SpokewayApi) -> None:
-    """Register this package's blueprints and commands."""
+    from spokeway.maps import views
+
+    app.register_blueprint(views.blueprint)

@@ -1,6 +1,7 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
 import type { Position } from '../../geometry/position';
+import { getPlaceIcon } from '../../places/placeIcons';
 import type {
   MapFeatureRef,
   MapNode,
@@ -105,7 +106,7 @@ export function buildPlaceFeatures(places: MapPlace[] = [], hasNodes: boolean): 
         kind: 'place',
         id: place.id,
         name: place.name,
-        image: `place-${place.subcategory.toLowerCase()}`,
+        image: `place-${getPlaceIcon(place.subcategory).icon}`,
         minZoom: Math.max(minZooms[index]!, hasNodes ? getMinZoomByRank(place.rank) : 0),
       }),
     ),

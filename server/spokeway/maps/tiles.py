@@ -1,0 +1,82 @@
+"""Renders vector tiles and caches them in the import's directory."""
+
+import gzip
+import math
+import uuid
+from dataclasses import dataclass
+from pathlib import Path
+
+from sqlalchemy import text
+
+from spokeway.database import db
+from spokeway.maps.models import MAX_TILE_ZOOM, MIN_TILE_ZOOM, STORED_ZOOMS
+from spokeway.region.bounding_box import BoundingBox
+from spokeway.region.context import CLIP_MARGIN_M
+from spokeway.region.models import Region
+
+# A wide line that runs just outside a tile still covers pixels in it.
+BUFFER_FRACTION = 1 / 128
+COMPRESSION_LEVEL = 4
+
+SELECT_LAYERS = text("""
+    SELECT ST_AsMVT(feature, layer, :extent, 'geometry')
+    FROM map_features, LATERAL (
+        SELECT kind, name,
+            ST_AsMVTGeom(geometry, ST_TileEnvelope(:z, :x, :y), :extent, :buffer) AS geometry
+    ) AS feature
+    WHERE zoom = :stored_zoom
+        AND map_features.geometry && ST_TileEnvelope(:z, :x, :y, margin => :margin)
+    GROUP BY layer
+""")
+
+
+@dataclass(frozen=True)
+class Tile:
+    z: int
+    x: int
+    y: int
+
+    @classmethod
+    def from_position(cls, z: int, *, lat: float, lon: float) -> "Tile":
+        row_fraction = 0.5 - math.asinh(math.tan(math.radians(lat))) / math.tau
+        return cls(z, int((lon / 360 + 0.5) * 2**z), int(row_fraction * 2**z))
+
+    def intersects(self, box: BoundingBox) -> bool:
+        first = Tile.from_position(self.z, lat=box.north, lon=box.west)
+        last = Tile.from_position(self.z, lat=box.south, lon=box.east)
+        return first.x <= self.x <= last.x and first.y <= self.y <= last.y
+
+
+def get_map_box(region: Region) -> BoundingBox:
+    return region.bounding_box.add_margin(CLIP_MARGIN_M)
+
+
+def load_compressed_tile(region: Region, tile: Tile) -> bytes | None:
+    """Return the gzipped tile, or None outside the map, which bounds the size of the cache."""
+    if not (MIN_TILE_ZOOM <= tile.z <= MAX_TILE_ZOOM and tile.intersects(get_map_box(region))):
+        return None
+    path = region.directory / "tiles" / f"{tile.z}/{tile.x}/{tile.y}.mvt.gz"
+    if not path.exists():
+        write_atomically(path, gzip.compress(render_tile(tile), COMPRESSION_LEVEL))
+    return path.read_bytes()
+
+
+def render_tile(tile: Tile) -> bytes:
+    # Clients magnify the last zoom, so it has a finer grid.
+    extent = 4096 if tile.z == MAX_TILE_ZOOM else 2048
+    parameters = {
+        **vars(tile),
+        "stored_zoom": max(tile.z, STORED_ZOOMS.start),
+        "extent": extent,
+        "buffer": int(extent * BUFFER_FRACTION),
+        "margin": BUFFER_FRACTION,
+    }
+    return b"".join(db.session.scalars(SELECT_LAYERS, parameters))
+
+
+def write_atomically(path: Path, content: bytes) -> None:
+    """Other workers see either no file or the whole file."""
+    path.parent.mkdir(parents=True, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid.uuid4().hex}.tmp")
+    temporary_path.write_bytes(content)
+    temporary_path.replace(path)

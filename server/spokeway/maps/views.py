@@ -1,0 +1,83 @@
+"""Resources that map libraries fetch themselves, and that the OpenAPI file therefore omits."""
+
+import gzip
+from http import HTTPStatus
+from pathlib import Path
+
+from flask import Blueprint, abort, jsonify, redirect, request, url_for
+from werkzeug import Response
+
+from spokeway.maps import tiles
+from spokeway.maps.models import MAX_TILE_ZOOM, MIN_TILE_ZOOM
+from spokeway.region.service import get_current_region
+
+STYLES_DIRECTORY = Path(__file__).parent / "styles"
+GLYPHS_DIRECTORY = Path(__file__).parent / "glyphs"
+FONT_NAMES = {path.name for path in GLYPHS_DIRECTORY.iterdir() if path.is_dir()}
+ATTRIBUTION = '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>'
+
+TILE_CACHE_CONTROL = "public, max-age=31536000, immutable"
+GLYPH_CACHE_CONTROL = "public, max-age=604800"
+METADATA_CACHE_CONTROL = "public, max-age=300"
+
+blueprint = Blueprint("maps", __name__, url_prefix="/map")
+
+
+@blueprint.get("/styles/<any(light, dark):color_scheme>.json")
+def get_style(color_scheme: str) -> Response:
+    """The street style, for offline packs, which take a style's URL."""
+    template = (STYLES_DIRECTORY / f"{color_scheme}.json").read_text()
+    return Response(
+        template.replace("{api_url}", request.url_root.rstrip("/")),
+        mimetype="application/json",
+        headers={"Cache-Control": METADATA_CACHE_CONTROL},
+    )
+
+
+@blueprint.get("/tiles.json")
+def get_tile_json() -> Response:
+    region = get_current_region()
+    box = tiles.get_map_box(region)
+    response = jsonify(
+        tilejson="2.2.0",
+        tiles=[f"{request.url_root}map/tiles/{region.import_id}/{{z}}/{{x}}/{{y}}.mvt"],
+        minzoom=MIN_TILE_ZOOM,
+        maxzoom=MAX_TILE_ZOOM,
+        bounds=[box.west, box.south, box.east, box.north],
+        attribution=ATTRIBUTION,
+    )
+    response.headers["Cache-Control"] = METADATA_CACHE_CONTROL
+    return response
+
+
+@blueprint.get("/tiles/<import_id>/<int:z>/<int:x>/<int:y>.mvt")
+def get_tile(import_id: str, z: int, x: int, y: int) -> Response:
+    region = get_current_region()
+    if import_id != region.import_id:
+        # A map that was opened before the last import still requests the previous id.
+        return redirect(url_for(".get_tile", import_id=region.import_id, z=z, x=x, y=y))
+    response = Response(mimetype="application/vnd.mapbox-vector-tile")
+    response.headers["Cache-Control"] = TILE_CACHE_CONTROL
+    response.vary.add("Accept-Encoding")
+    compressed_tile = tiles.load_compressed_tile(region, tiles.Tile(z, x, y))
+    if compressed_tile is None:
+        response.status_code = HTTPStatus.NO_CONTENT
+    elif request.accept_encodings["gzip"]:
+        response.content_encoding = "gzip"
+        response.data = compressed_tile
+    else:
+        response.data = gzip.decompress(compressed_tile)
+    return response
+
+
+@blueprint.get("/glyphs/<font_name>/<int(max=65535):first>-<int(max=65535):last>.pbf")
+def get_glyphs(font_name: str, first: int, last: int) -> Response:
+    if font_name not in FONT_NAMES:
+        abort(HTTPStatus.NOT_FOUND)
+    path = GLYPHS_DIRECTORY / font_name / f"{first}-{last}.pbf"
+    # An error for a range that is not bundled would hide every label of the tile that needs it.
+    return Response(
+        path.read_bytes() if path.exists() else b"",
+        mimetype="application/x-protobuf",
+        headers={"Cache-Control": GLYPH_CACHE_CONTROL},
+    )
