@@ -1,9 +1,10 @@
 import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
 
 import { createLocationService } from '../../mobile/src/platform/location/createLocationService';
-import { BlankMapView } from '../../mobile/src/platform/BlankMapView';
 import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
+import { createMapView } from '../../web/src/map/createMapView';
 import { browserLocationSource } from './browserLocationSource';
+import { exposeMap } from './previewMaps';
 
 function createBrowserStorage(keyPrefix: string): KeyValueStorage {
   return {
@@ -24,15 +25,17 @@ const browserConnectivity: Connectivity = {
   },
 };
 
+const buildSettings = {
+  apiUrl: import.meta.env.API_URL,
+  mapboxAccessToken: import.meta.env.MAPBOX_ACCESS_TOKEN || null,
+};
+
 export const browserPlatform: Platform = {
-  buildSettings: {
-    apiUrl: import.meta.env.API_URL,
-    mapboxAccessToken: import.meta.env.MAPBOX_ACCESS_TOKEN || null,
-  },
+  buildSettings,
   connectivity: browserConnectivity,
   getLanguageTags: () => navigator.languages,
   keyValueStorage: createBrowserStorage(''),
   location: createLocationService(browserLocationSource),
-  MapView: BlankMapView,
+  MapView: createMapView({ ...buildSettings, onMapCreated: exposeMap }),
   secureStorage: createBrowserStorage('keychain:'),
 };

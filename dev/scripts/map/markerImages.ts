@@ -23,7 +23,9 @@ function drawDisc(name: string, radius: number, fill: string, ring: string, cont
 }
 
 function drawIcon(iconName: string, size: number, color: string): string {
-  const exportName = `mdi-${iconName}`.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase());
+  const exportName = `mdi-${iconName}`.replace(/-(.)/g, (_, letter: string) =>
+    letter.toUpperCase(),
+  );
   const path = icons[exportName as keyof typeof icons];
   if (!path) {
     throw new Error(`@mdi/js has no icon named "${iconName}"`);

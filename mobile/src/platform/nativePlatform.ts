@@ -6,7 +6,7 @@ import { buildSettings } from './buildSettings';
 import { keychainStorage } from './keychainStorage';
 import { createLocationService } from './location/createLocationService';
 import { nativeLocationSource } from './location/nativeLocationSource';
-import { BlankMapView } from './BlankMapView';
+import { createMapView } from './map/createMapView';
 import type { Platform } from './platform';
 
 // The default reachability check would contact a third party's server.
@@ -20,6 +20,6 @@ export const nativePlatform: Platform = {
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   keyValueStorage: createAsyncStorage('spokeway'),
   location: createLocationService(nativeLocationSource),
-  MapView: BlankMapView,
+  MapView: createMapView(buildSettings),
   secureStorage: keychainStorage,
 };

@@ -14,7 +14,8 @@ import styles from './MapView.module.css';
 import { preloadMarkerImages } from './markerImages';
 import { addOverlays } from './overlays';
 
-const AERIAL_TILE_URL = 'https://api.mapbox.com/styles/v1/mapbox/satellite-v9/tiles/512/{z}/{x}/{y}';
+const AERIAL_TILE_URL =
+  'https://api.mapbox.com/styles/v1/mapbox/satellite-v9/tiles/512/{z}/{x}/{y}';
 
 export interface WebMapSettings extends MapSettings {
   /** Receives each MapLibre instance, for example to add controls. */

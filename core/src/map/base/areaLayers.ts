@@ -41,7 +41,10 @@ export function buildAreaLayers(colors: MapColors): LayerSpecification[] {
       ...selectTileLayer('building'),
       paint: {
         'fill-color': colors.building,
-        'fill-outline-color': interpolateByZoom({ 15: colors.building, 16: colors.buildingOutline }),
+        'fill-outline-color': interpolateByZoom({
+          15: colors.building,
+          16: colors.buildingOutline,
+        }),
         'fill-opacity': interpolateByZoom({ 14: 0.35, 15: 1 }),
       },
     },

@@ -22,7 +22,8 @@ export function getMinZooms(positions: Position[], rule: ThinningRule): number[]
     // Grids nest, so the cells of all lower zooms are occupied once one is.
     for (let zoom = rule.lastZoom - 1; zoom >= rule.firstZoom; zoom--) {
       const columnCount = (WORLD_SIZE_AT_ZOOM_0_PX * 2 ** zoom) / rule.cellSizePx;
-      const cell = Math.floor(y * columnCount) * Math.ceil(columnCount) + Math.floor(x * columnCount);
+      const cell =
+        Math.floor(y * columnCount) * Math.ceil(columnCount) + Math.floor(x * columnCount);
       const occupiedCells = (occupiedCellsByZoom[zoom] ??= new Set());
       if (occupiedCells.has(cell)) {
         break;

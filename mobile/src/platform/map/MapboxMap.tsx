@@ -18,7 +18,10 @@ import { WaypointHandle } from './WaypointHandle';
 const AERIAL_SOURCE = { type: 'raster', url: 'mapbox://mapbox.satellite', tileSize: 256 } as const;
 
 const IMAGES = Object.fromEntries(
-  Object.entries(MAP_IMAGE_ASSETS).map(([name, image]) => [name, { image, scale: MAP_IMAGE_SCALE }]),
+  Object.entries(MAP_IMAGE_ASSETS).map(([name, image]) => [
+    name,
+    { image, scale: MAP_IMAGE_SCALE },
+  ]),
 );
 
 interface MapboxMapProps extends MapViewProps {
@@ -35,7 +38,10 @@ export function MapboxMap({ ref, settings, isSdkReady, ...props }: MapboxMapProp
   const overlays = useMemo(() => buildOverlayLayers(colorScheme), [colorScheme]);
   const store = useOverlayStore(content);
   const { mapEvents, onSourcePress } = useMapEvents(props, mapRef);
-  const { cameraRef, initialStop, onLayout, fitBounds, moveCamera } = useMapCamera(props, isSdkReady);
+  const { cameraRef, initialStop, onLayout, fitBounds, moveCamera } = useMapCamera(
+    props,
+    isSdkReady,
+  );
 
   useImperativeHandle(
     ref,

@@ -11,7 +11,9 @@ export function createMapView(settings: MapSettings): ComponentType<MapViewProps
     return MissingTokenMessage;
   }
   // The order matters: on Android, setTelemetryEnabled creates a map.
-  const sdkSetup = setAccessToken(settings.mapboxAccessToken).then(() => setTelemetryEnabled(false));
+  const sdkSetup = setAccessToken(settings.mapboxAccessToken).then(() =>
+    setTelemetryEnabled(false),
+  );
 
   return function MapView(props) {
     const [isSdkReady, setIsSdkReady] = useState(false);

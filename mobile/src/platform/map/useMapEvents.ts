@@ -22,7 +22,8 @@ export function useMapEvents(props: MapViewProps, mapRef: RefObject<MapView | nu
   return useMemo(
     () => ({
       mapEvents: {
-        onPress: ({ geometry }) => propsRef.current.onPress?.(toPosition(geometry.coordinates), null),
+        onPress: ({ geometry }) =>
+          propsRef.current.onPress?.(toPosition(geometry.coordinates), null),
         async onLongPress({ geometry, properties }) {
           const position = toPosition(geometry.coordinates);
           const point = [properties.screenPointX, properties.screenPointY];
