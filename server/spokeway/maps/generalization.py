@@ -112,5 +112,10 @@ def insert_features(statement: str, zoom: int) -> None:
     tolerance_m = pixel_m / (6 if zoom == MAX_TILE_ZOOM else 2)
     db.session.execute(
         text(statement),
-        {"zoom": zoom, "tile_size": tile_size_m, "pixel_area": pixel_m**2, "tolerance": tolerance_m},
+        {
+            "zoom": zoom,
+            "tile_size": tile_size_m,
+            "pixel_area": pixel_m**2,
+            "tolerance": tolerance_m,
+        },
     )

@@ -73,7 +73,9 @@ def select_rows_in_box(
     while batch := list(islice(features, BATCH_SIZE)):
         geometries = shapely.from_wkb([bytes.fromhex(feature.wkb) for feature in batch])
         west, south, east, north = shapely.bounds(geometries).T
-        is_inside = (west <= box.east) & (east >= box.west) & (south <= box.north) & (north >= box.south)
+        is_inside = (
+            (west <= box.east) & (east >= box.west) & (south <= box.north) & (north >= box.south)
+        )
         for index in np.flatnonzero(is_inside).tolist():
             feature_class, name, wkb, is_area = batch[index]
             yield *feature_class, name, is_area, wkb

@@ -18,7 +18,9 @@ def assemble_multipolygon(
     parts = []
     for outer in outer_polygons:
         # An inner ring that covers this outer ring is the hole of an enclosing one.
-        holes = [inner for inner in inner_polygons[inner_tree.query(outer)] if not inner.covers(outer)]
+        holes = [
+            inner for inner in inner_polygons[inner_tree.query(outer)] if not inner.covers(outer)
+        ]
         parts.append(outer.difference(shapely.union_all(holes)) if holes else outer)
     return shapely.union_all(parts)
 
@@ -26,7 +28,9 @@ def assemble_multipolygon(
 def build_polygons(lines: list[shapely.LineString]) -> NDArray[np.object_]:
     chains = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(lines)))
     rings = [shapely.get_coordinates(chain) for chain in chains if chain.is_closed]
-    rings += close_chains([shapely.get_coordinates(chain) for chain in chains if not chain.is_closed])
+    rings += close_chains(
+        [shapely.get_coordinates(chain) for chain in chains if not chain.is_closed]
+    )
     polygons = [shapely.Polygon(ring) for ring in rings if len(ring) >= MIN_RING_POINT_COUNT]
     return shapely.make_valid(
         np.array(polygons, dtype=object), method="structure", keep_collapsed=False

@@ -8,8 +8,18 @@ import { selectTileLayer } from './streetSource';
 const REGULAR_FONT = ['noto-sans-regular'];
 export const BOLD_FONT = ['noto-sans-semibold'];
 
+type SymbolPaint = NonNullable<SymbolLayerSpecification['paint']>;
+
+interface SettlementStyle {
+  kind: string;
+  minzoom: number;
+  maxzoom: number;
+  isMinor: boolean;
+  sizes: Record<number, number>;
+}
+
 /** From the lowest placement priority to the highest. */
-const SETTLEMENTS = [
+const SETTLEMENTS: SettlementStyle[] = [
   { kind: 'hamlet', minzoom: 13, maxzoom: 17, isMinor: true, sizes: { 13: 11, 16: 13 } },
   { kind: 'suburb', minzoom: 12, maxzoom: 16, isMinor: true, sizes: { 12: 11, 15: 14 } },
   { kind: 'village', minzoom: 10, maxzoom: 16, isMinor: false, sizes: { 10: 10.5, 15: 15 } },
@@ -20,8 +30,6 @@ const SETTLEMENTS = [
 export function getLabelPaint(color: SymbolPaint['text-color'], colors: MapColors): SymbolPaint {
   return { 'text-color': color, 'text-halo-color': colors.labelHalo, 'text-halo-width': 1.4 };
 }
-
-type SymbolPaint = NonNullable<SymbolLayerSpecification['paint']>;
 
 /** The names of waterways, streets, lakes, parks and woods. */
 export function buildDetailLabelLayers(colors: MapColors): SymbolLayerSpecification[] {
@@ -81,7 +89,7 @@ export function buildSettlementLabelLayers(colors: MapColors): SymbolLayerSpecif
     layout: {
       'text-field': ['get', 'name'],
       'text-font': isMinor ? REGULAR_FONT : BOLD_FONT,
-      'text-size': interpolateByZoom(sizes as Record<number, number>),
+      'text-size': interpolateByZoom(sizes),
       'text-max-width': 8,
       'text-padding': 4,
       // The alternatives let a name move aside for a node badge.

@@ -21,7 +21,7 @@ export function WaypointHandle(props: WaypointHandleProps) {
 
   return (
     <PointAnnotation
-      key={mountCount}
+      key={String(mountCount)}
       id={`waypoint-${index}-${mountCount}`}
       coordinate={toCoordinate(position)}
       draggable
