@@ -15,6 +15,7 @@ from spokeway.places.importing.cities import replace_cities
 from spokeway.places.importing.features import Feature, read_features
 from spokeway.places.importing.records import PlaceRecord
 from spokeway.places.importing.stops import is_stop_part, merge_stops
+from spokeway.places.importing.tracks import is_track, tag_stations_by_track
 from spokeway.places.models import Place
 from spokeway.region.context import ImportContext
 
@@ -25,6 +26,7 @@ IMPORTED_COLUMN_NAMES = [field.name for field in dataclasses.fields(PlaceRecord)
 def import_places(context: ImportContext) -> None:
     features = [feature for feature in read_features(context) if is_relevant(feature)]
     replace_cities(features, context.clip_box)
+    tag_stations_by_track(features)
 
     # A place outside the bounding box could not be a waypoint.
     features = [f for f in features if context.bounding_box.contains(lat=f.lat, lon=f.lon)]
@@ -37,8 +39,8 @@ def import_places(context: ImportContext) -> None:
 
 def is_relevant(feature: Feature) -> bool:
     tags = feature.tags
-    is_city_part = "place" in tags or "admin_level" in tags
-    return is_city_part or is_stop_part(tags) or build_record(feature, city="") is not None
+    is_context = "place" in tags or "admin_level" in tags or is_track(feature)
+    return is_context or is_stop_part(tags) or build_record(feature, city="") is not None
 
 
 def build_record(feature: Feature, city: str) -> PlaceRecord | None:

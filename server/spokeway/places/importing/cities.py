@@ -36,7 +36,15 @@ def build_city_rows(features: list[Feature], clip_box: BoundingBox) -> list[City
             boundaries.remove(boundary)
         radius_m = SETTLEMENT_RADII_M[settlement.tags["place"]]
         rows.append(build_city_row(settlement, radius_m, boundary))
-    return rows + [build_city_row(b, SETTLEMENT_RADII_M["town"], b) for b in boundaries]
+    rows += [build_city_row(b, SETTLEMENT_RADII_M["town"], b) for b in boundaries]
+    return rows or build_rows_from_address_tags(features)
+
+
+def build_rows_from_address_tags(features: list[Feature]) -> list[CityRow]:
+    """Serve an extract that is too small to hold a town centre or a whole boundary."""
+    samples = {f.tags["addr:city"]: f for f in features if f.tags.get("addr:city")}
+    radius_m = SETTLEMENT_RADII_M["town"]
+    return [(f.id, name, f.lat, f.lon, radius_m, None) for name, f in samples.items()]
 
 
 def select_municipal_boundaries(

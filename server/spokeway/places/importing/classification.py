@@ -1,37 +1,40 @@
 """From OSM tags to a subcategory and a rank."""
 
+import re
+
 from spokeway.places.categories import Subcategory
 from spokeway.places.importing.features import Feature
 
 MAX_RANK = 100
 AMENITY_RANK = 10
 MIN_PARK_AREA_M2 = 50_000
+MIN_LANDMARK_HEIGHT_M = 50
 
 # (key, values, subcategory, base rank). The first matching rule applies.
 SIGHT_RULES: list[tuple[str, set[str], Subcategory, int]] = [
-    ("historic", {"castle", "palace", "fort"}, Subcategory.CASTLE, 55),
-    ("historic", {"manor"}, Subcategory.CASTLE, 42),
+    ("historic", {"castle", "palace"}, Subcategory.CASTLE, 52),
+    ("historic", {"fort", "manor"}, Subcategory.CASTLE, 40),
     (
         "historic",
         {"industrial", "mine", "mine_shaft", "factory", "smelter", "blast_furnace"},
         Subcategory.INDUSTRIAL_HERITAGE,
         45,
     ),
-    ("tourism", {"museum"}, Subcategory.MUSEUM, 50),
-    ("tourism", {"zoo", "aquarium"}, Subcategory.ZOO, 45),
+    ("tourism", {"museum"}, Subcategory.MUSEUM, 58),
+    ("tourism", {"zoo", "aquarium"}, Subcategory.ZOO, 50),
     ("tourism", {"viewpoint"}, Subcategory.VIEWPOINT, 45),
-    ("man_made", {"windmill", "watermill"}, Subcategory.MILL, 42),
-    ("amenity", {"place_of_worship", "monastery"}, Subcategory.CHURCH, 20),
-    ("historic", {"church", "monastery"}, Subcategory.CHURCH, 30),
+    ("man_made", {"windmill", "watermill"}, Subcategory.MILL, 40),
+    ("amenity", {"place_of_worship", "monastery"}, Subcategory.CHURCH, 35),
+    ("historic", {"church", "monastery"}, Subcategory.CHURCH, 35),
     ("historic", {"monument"}, Subcategory.MONUMENT, 30),
     ("historic", {"memorial"}, Subcategory.MONUMENT, 10),
-    ("historic", {"ruins", "city_gate", "tower", "aqueduct"}, Subcategory.HISTORIC_SITE, 40),
+    ("historic", {"ruins", "city_gate", "tower", "aqueduct"}, Subcategory.HISTORIC_SITE, 35),
     ("historic", {"archaeological_site", "building", "bridge"}, Subcategory.HISTORIC_SITE, 25),
     ("leisure", {"nature_reserve"}, Subcategory.NATURE, 25),
     ("leisure", {"park", "garden"}, Subcategory.PARK, 20),
     ("tourism", {"artwork"}, Subcategory.ARTWORK, 10),
     ("tourism", {"theme_park"}, Subcategory.ATTRACTION, 42),
-    ("tourism", {"attraction"}, Subcategory.ATTRACTION, 25),
+    ("tourism", {"attraction"}, Subcategory.ATTRACTION, 35),
 ]
 INDUSTRIAL_STRUCTURES = {"mineshaft", "gasometer", "works", "kiln", "spoil_heap", "water_tower"}
 # These are sights only with evidence that they are notable.
@@ -61,7 +64,7 @@ def classify_sight(feature: Feature) -> tuple[Subcategory, int] | None:
     notability = measure_notability(feature)
     if subcategory in COMMON_SUBCATEGORIES and notability < 10:
         return None
-    return subcategory, min(base_rank + notability, MAX_RANK)
+    return subcategory, max(0, min(base_rank + notability, MAX_RANK))
 
 
 def find_sight_rule(tags: dict[str, str]) -> tuple[Subcategory, int] | None:
@@ -79,16 +82,23 @@ def measure_notability(feature: Feature) -> int:
     tags = feature.tags
     translation_count = sum(key.startswith("name:") for key in tags)
     return (
-        20 * has_encyclopedia_entry(tags)
+        18 * has_encyclopedia_entry(tags)
         + 17 * (tags.get("tourism") == "attraction")
         + 15 * (tags.get("heritage") == "1")  # World heritage
         + 12 * (tags.get("building") == "cathedral")
         + 10 * (feature.area_m2 >= MIN_PARK_AREA_M2)
+        + 10 * (parse_height_m(tags) >= MIN_LANDMARK_HEIGHT_M)
+        - 12 * (tags.get("ruins") == "yes")
         + 4 * ("heritage" in tags)
         + 3 * ("website" in tags)
         + 2 * ("opening_hours" in tags)
         + 2 * min(translation_count, 6)
     )
+
+
+def parse_height_m(tags: dict[str, str]) -> int:
+    match = re.match("[0-9]+", tags.get("height", ""))
+    return int(match[0]) if match else 0
 
 
 def has_encyclopedia_entry(tags: dict[str, str]) -> bool:

@@ -35,6 +35,8 @@ class Feature:
     lat: float
     lon: float
     outline: shapely.Geometry | None = None
+    # Set for railway ways only.
+    line: shapely.Geometry | None = None
 
     @property
     def name(self) -> str:
@@ -76,13 +78,20 @@ def build_feature(osm_object: object) -> Feature | None:
     if isinstance(osm_object, Node):
         return Feature(f"n{osm_object.id}", dict(osm_object.tags), osm_object.lat, osm_object.lon)
     # A closed way arrives a second time, as an Area.
-    if isinstance(osm_object, Way) and len(osm_object.nodes) and not osm_object.is_closed():
-        middle = osm_object.nodes[len(osm_object.nodes) // 2].location
-        if middle.valid():
-            return Feature(f"w{osm_object.id}", dict(osm_object.tags), middle.lat, middle.lon)
+    if isinstance(osm_object, Way) and not osm_object.is_closed():
+        return build_way_feature(osm_object)
     if isinstance(osm_object, Area) and osm_object.num_rings()[0]:
         outline = shapely.from_wkb(WKBFactory().create_multipolygon(osm_object))
         point = outline.representative_point()
         feature_id = f"{'w' if osm_object.from_way() else 'r'}{osm_object.orig_id()}"
         return Feature(feature_id, dict(osm_object.tags), point.y, point.x, outline)
     return None
+
+
+def build_way_feature(way: Way) -> Feature | None:
+    coordinates = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
+    if len(coordinates) < 2:
+        return None
+    lon, lat = coordinates[len(coordinates) // 2]
+    line = shapely.LineString(coordinates) if "railway" in way.tags else None
+    return Feature(f"w{way.id}", dict(way.tags), lat, lon, line=line)

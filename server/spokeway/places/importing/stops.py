@@ -12,7 +12,8 @@ from spokeway.places.importing.records import PlaceRecord
 MERGE_DISTANCE_M = 400
 IFOPT_STOP_ID = re.compile(r"\b[a-z]{2}:\w+:\w+")
 PLATFORM_SUFFIX = re.compile(
-    r"[ ,(]+(gleis|steig|bussteig|bstg\.?|perron|spoor|platform)\s+\w{1,3}\)?$", re.IGNORECASE
+    r"[ ,(]+(gleis|steig|bussteig|bstg\.?|perron|spoor|platform)\s+\w{1,3}\)?$| \([a-z]?\d*\)$",
+    re.IGNORECASE,
 )
 STATION_WORDS = {"station", "bahnhof", "bf", "bhf", "s", "u"}
 
@@ -65,7 +66,11 @@ def parse_vehicle_types(tags: dict[str, str]) -> set[VehicleType]:
 def parse_ifopt_id(tags: dict[str, str]) -> str | None:
     """Return the first three parts of the first value; further parts name a platform."""
     match = IFOPT_STOP_ID.search(tags.get("ref:IFOPT", ""))
-    return match[0] if match else None
+    if match is None:
+        return None
+    country, district, stop = match[0].split(":")
+    # A German district key has five digits, and mappers often omit its leading zero.
+    return f"{country}:{district.zfill(5) if country == 'de' else district}:{stop}"
 
 
 def build_merge_key(name: str, city: str) -> str:
