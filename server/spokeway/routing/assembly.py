@@ -32,7 +32,7 @@ def assemble_route(router: Router, waypoints: list[ResolvedWaypoint], legs: list
     return Route(
         geometry={"type": "LineString", "coordinates": line.coordinates.tolist()},
         distanceM=round(line.length_m),
-        durationS=round(line.length_m / SPEED_M_PER_S),
+        durationS=compute_duration_s(round(line.length_m)),
         ascentM=profile.ascent_m,
         descentM=profile.descent_m,
         elevation=profile.samples,
@@ -42,6 +42,10 @@ def assemble_route(router: Router, waypoints: list[ResolvedWaypoint], legs: list
         sections=sections,
         sights=passes.list_sights(),
     )
+
+
+def compute_duration_s(distance_m: float) -> int:
+    return round(distance_m / SPEED_M_PER_S)
 
 
 def trace_legs(graph: Graph, legs: list[Leg]) -> tuple[RouteLine, list[int]]:

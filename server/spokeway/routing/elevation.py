@@ -37,14 +37,12 @@ def compute_elevation_profile(graph: Graph, line: RouteLine) -> ElevationProfile
     if not is_on_ground.any():
         is_on_ground[np.nanargmin(terrain_m)] = True
     elevations_m = np.interp(distances_m, distances_m[is_on_ground], terrain_m[is_on_ground])
-    ascent_m, descent_m = sum_deltas_m(elevations_m.tolist())
+    rounded_m = elevations_m.round(1).tolist()
     samples: list[ElevationSample] = [
         {"distM": distance_m, "eleM": elevation_m}
-        for distance_m, elevation_m in zip(
-            distances_m.tolist(), elevations_m.round(1).tolist(), strict=True
-        )
+        for distance_m, elevation_m in zip(distances_m.tolist(), rounded_m, strict=True)
     ]
-    return ElevationProfile(samples, round(ascent_m), round(descent_m))
+    return ElevationProfile(samples, *sum_ascent_and_descent_m(rounded_m))
 
 
 def find_structure_samples(graph: Graph, line: RouteLine, distances_m: Floats) -> Booleans:
@@ -59,8 +57,8 @@ def find_structure_samples(graph: Graph, line: RouteLine, distances_m: Floats) -
     return entered_counts > np.searchsorted(np.sort(ends_m + margins_m), distances_m)
 
 
-def sum_deltas_m(elevations_m: list[float]) -> tuple[float, float]:
-    """Return ascent and descent. Each delta is measured from the last counted sample."""
+def sum_ascent_and_descent_m(elevations_m: list[float]) -> tuple[int, int]:
+    """Each delta is measured from the last counted sample, and counted once it exceeds 1 m."""
     ascent_m = descent_m = 0.0
     counted_m = elevations_m[0]
     for elevation_m in elevations_m:
@@ -69,4 +67,4 @@ def sum_deltas_m(elevations_m: list[float]) -> tuple[float, float]:
             ascent_m += max(delta_m, 0)
             descent_m += max(-delta_m, 0)
             counted_m = elevation_m
-    return ascent_m, descent_m
+    return round(ascent_m), round(descent_m)

@@ -28,6 +28,11 @@ def measure_distances_m(starts: Floats, ends: Floats) -> Floats:
     return distances_m
 
 
+def measure_point_distances_m(coordinates: Floats) -> Floats:
+    """The haversine distance of each point along the line through `coordinates`."""
+    return np.append(0.0, np.cumsum(measure_distances_m(coordinates[:-1], coordinates[1:])))
+
+
 def measure_bearings(start_xy: Floats, end_xy: Floats) -> Floats:
     """Degrees clockwise from north."""
     east, north = (end_xy - start_xy).T

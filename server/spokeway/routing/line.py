@@ -8,7 +8,7 @@ from spokeway.routing.arrays import Floats, Integers, expand_ranges
 from spokeway.routing.geometry import (
     COORDINATE_DECIMALS,
     interpolate_points,
-    measure_distances_m,
+    measure_point_distances_m,
     project_coordinates,
 )
 from spokeway.routing.graph import Graph, Streets
@@ -38,11 +38,10 @@ def trace_line(graph: Graph, path: Path) -> RouteLine:
     """`path` must have at least one traversal."""
     measures_m, traversals = list_point_measures(graph.streets, path)
     coordinates = graph.streets.get_coordinates(measures_m).round(COORDINATE_DECIMALS)
-    steps_m = measure_distances_m(coordinates[:-1], coordinates[1:])
-    distances_m = np.concatenate([[0], np.cumsum(steps_m)])
+    distances_m = measure_point_distances_m(coordinates)
     boundaries_m = distances_m[np.searchsorted(traversals, np.arange(len(path) + 1))]
 
-    is_distinct = np.concatenate([[True], steps_m > 0])
+    is_distinct = np.append(True, np.diff(distances_m) > 0)
     # A LineString needs two points even when its length is zero.
     is_distinct[-1] |= distances_m[-1] == 0
     coordinates = coordinates[is_distinct]
