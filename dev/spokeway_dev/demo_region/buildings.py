@@ -44,15 +44,15 @@ def add_buildings(
     street_tags: list[Tags],
     landscape: Landscape,
     settlements: Settlements,
-    areas_by_land_use: dict[str, Geometries],
+    blocks_by_land_use: dict[str, Geometries],
 ) -> None:
     has_name = np.array(["name" in tags for tags in street_tags])
     has_frontage = has_name & ~graph.is_bridge & (graph.kinds != "rail_trail")
     batches = []
     for style, is_styled in select_styles(graph, settlements):
-        footprints, edges, sides = line_streets(rng, graph, is_styled & has_frontage, style)
+        footprints, edges, sides = create_footprints(rng, graph, is_styled & has_frontage, style)
         centers = shapely.get_coordinates(shapely.centroid(footprints))
-        is_zoned = geo.is_inside(centers, areas_by_land_use[style.land_use])
+        is_zoned = geo.is_inside(centers, blocks_by_land_use[style.land_use])
         building_types = np.full(len(edges), style.building, dtype=object)
         batches.append([column[is_zoned] for column in (footprints, edges, sides, building_types)])
     footprints, edges, sides, building_types = map(np.concatenate, zip(*batches, strict=True))
@@ -84,7 +84,7 @@ def select_styles(graph: StreetGraph, settlements: Settlements) -> list[tuple[Bu
     ]
 
 
-def line_streets(
+def create_footprints(
     rng: Generator, graph: StreetGraph, is_selected: Mask, style: BuildingStyle
 ) -> tuple[Geometries, Indices, Indices]:
     """Return footprints on both sides of the selected edges, each one's edge and side (±1)."""
@@ -93,10 +93,10 @@ def line_streets(
     plot_indices = np.arange(len(edges)) - (np.cumsum(plot_counts) - plot_counts)[edges]
     fractions = (plot_indices + 0.5) / plot_counts[edges]
     anchors = geo.interpolate_points(graph.lines[edges], fractions)
-    tangents = geo.interpolate_points(graph.lines[edges], fractions + 0.001) - anchors
-    tangents = geo.normalize_vectors(tangents)
+    steps = geo.interpolate_points(graph.lines[edges], fractions + 0.001) - anchors
 
-    edges, anchors, tangents = (np.repeat(a, 2, axis=0) for a in (edges, anchors, tangents))
+    edges, anchors = edges.repeat(2), anchors.repeat(2, axis=0)
+    tangents = geo.normalize_vectors(steps).repeat(2, axis=0)
     sides = np.resize([1, -1], len(edges))
     shape = (len(edges), 1)
     along_m = UNIT_RECTANGLE[:, 0] * rng.uniform(*style.width_range_m, shape)

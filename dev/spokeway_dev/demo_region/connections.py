@@ -28,6 +28,11 @@ def is_in_largest_component(endpoints: Indices) -> Mask:
     return np.asarray(labels == np.bincount(labels).argmax())
 
 
+def has_free_end(endpoints: Indices) -> Mask:
+    """Return whether each edge has a vertex that no other edge shares."""
+    return np.asarray((np.bincount(endpoints.ravel())[endpoints] == 1).any(axis=1))
+
+
 def connect_terminals(endpoints: Indices, costs: Floats, terminals: Indices) -> list[Connection]:
     """Connect neighboring `terminals`. Paths overlap only to avoid an island or a dead end.
 

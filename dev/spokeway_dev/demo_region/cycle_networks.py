@@ -5,13 +5,14 @@ from numpy.random import Generator
 from scipy.spatial import KDTree
 
 from spokeway_dev.demo_region import geometry as geo
-from spokeway_dev.demo_region.connections import Connection, connect_terminals
-from spokeway_dev.demo_region.geometry import Floats, Indices, Tags
+from spokeway_dev.demo_region.connections import Connection, connect_terminals, has_free_end
+from spokeway_dev.demo_region.geometry import Floats, Indices, Mask, Tags
 from spokeway_dev.demo_region.osm_dataset import Member, OsmDataset
 from spokeway_dev.demo_region.settlements import Settlements
 from spokeway_dev.demo_region.street_graph import StreetGraph
 
-NODE_SPACING_M = 2_150
+WAYPOINT_SPACING_M = 2_200
+MIN_NODE_DISTANCE_M = 450
 MAX_NODE_NUMBER = 99
 ROUTE_TAGS = {"type": "route", "route": "bicycle"}
 TOURIST_COST_FACTORS = {
@@ -30,7 +31,10 @@ def add_node_network(
     rng: Generator, dataset: OsmDataset, graph: StreetGraph, tags: list[Tags], way_ids: Indices
 ) -> None:
     costs = compute_costs(graph, tags, TOURIST_COST_FACTORS)
-    terminals = select_node_vertices(rng, graph, costs)
+    waypoints = select_waypoints(rng, graph, costs)
+    is_network = lay_out_network(graph, costs, waypoints)
+    costs = np.where(is_network, costs, np.inf)
+    terminals = select_node_vertices(graph, is_network, waypoints)
     node_numbers = assign_numbers(rng, graph.vertices[terminals])
     numbers = dict(zip(terminals.tolist(), node_numbers, strict=True))
     network_tags = {"network:type": "node_network"}
@@ -71,7 +75,7 @@ def compute_costs(graph: StreetGraph, street_tags: list[Tags], factors: dict[str
     return np.asarray(graph.lengths_m * [get_factor(tags) for tags in street_tags])
 
 
-def select_node_vertices(rng: Generator, graph: StreetGraph, costs: Floats) -> Indices:
+def select_waypoints(rng: Generator, graph: StreetGraph, costs: Floats) -> Indices:
     """Prefer junctions of many pleasant through roads, and those on cycleways."""
     is_pleasant = (costs <= 1.5 * graph.lengths_m) & (graph.kinds != "street")
     vertex_count = len(graph.vertices)
@@ -82,7 +86,24 @@ def select_node_vertices(rng: Generator, graph: StreetGraph, costs: Floats) -> I
     scores = scores + rng.random(vertex_count)
     candidates = np.flatnonzero(degrees >= 3)
     candidates = candidates[np.argsort(-scores[candidates])]
-    return candidates[geo.select_spaced_points(graph.vertices[candidates], NODE_SPACING_M)]
+    return candidates[geo.select_spaced_points(graph.vertices[candidates], WAYPOINT_SPACING_M)]
+
+
+def lay_out_network(graph: StreetGraph, costs: Floats, waypoints: Indices) -> Mask:
+    """Return whether each edge is on a path between `waypoints`, leaving out dead ends."""
+    connections = connect_terminals(graph.endpoints, costs, waypoints)
+    edges = np.unique([edge for connection in connections for edge in connection.edge_indices])
+    while (is_dead_end := has_free_end(graph.endpoints[edges])).any():
+        edges = edges[~is_dead_end]
+    return np.isin(np.arange(len(costs)), edges)
+
+
+def select_node_vertices(graph: StreetGraph, is_network: Mask, waypoints: Indices) -> Indices:
+    """Return the forks of the network, and the waypoints on the long stretches between them."""
+    degrees = np.bincount(graph.endpoints[is_network].ravel(), minlength=len(graph.vertices))
+    forks = np.flatnonzero(degrees > 2)
+    candidates = np.concatenate([forks, waypoints[degrees[waypoints] == 2]])
+    return candidates[geo.select_spaced_points(graph.vertices[candidates], MIN_NODE_DISTANCE_M)]
 
 
 def assign_numbers(rng: Generator, points: Floats) -> list[int]:

@@ -10,9 +10,9 @@ from numpy.random import Generator
 from spokeway_dev.demo_region.blocks import subdivide_land
 from spokeway_dev.demo_region.buildings import add_buildings
 from spokeway_dev.demo_region.cycle_networks import add_basic_network, add_node_network
-from spokeway_dev.demo_region.land_use import LAND_USE_TAGS, add_land_use, classify_blocks
+from spokeway_dev.demo_region.land_use import add_land_use, classify_blocks
 from spokeway_dev.demo_region.landscape import Landscape, create_landscape
-from spokeway_dev.demo_region.landscape_features import add_railways_and_motorways, add_water
+from spokeway_dev.demo_region.landscape_features import add_motorways, add_railways, add_water
 from spokeway_dev.demo_region.osm_dataset import OsmDataset, to_lon_lat
 from spokeway_dev.demo_region.places import add_places
 from spokeway_dev.demo_region.roads import create_roads
@@ -26,7 +26,7 @@ REGION_NAME = "Talmerland"
 DEFAULT_SEED = 1
 WIDTH_M = 60_000
 HEIGHT_M = 40_000
-MIN_SCALE = 0.02
+MIN_SCALE = 0.05
 
 
 def generate_demo_region(
@@ -57,7 +57,7 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     settlements = create_settlements(rng, landscape)
     roads = create_roads(rng, landscape, settlements)
     blocks, cuts = subdivide_land(rng, landscape, settlements, roads)
-    land_uses = classify_blocks(rng, blocks, landscape, settlements, terrain)
+    blocks_by_land_use = classify_blocks(rng, blocks, landscape, settlements, terrain)
     graph = build_street_graph(rng, landscape, settlements, roads, cuts)
     street_tags = create_street_tags(rng, graph, landscape, settlements, terrain)
 
@@ -66,12 +66,12 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     add_node_network(rng, dataset, graph, street_tags, way_ids)
     add_basic_network(dataset, graph, street_tags, way_ids, settlements)
     add_water(rng, dataset, landscape)
-    add_railways_and_motorways(dataset, landscape)
+    add_railways(dataset, landscape)
+    add_motorways(dataset, landscape, graph)
     add_settlements(dataset, settlements)
-    add_land_use(rng, dataset, blocks, land_uses)
-    areas_by_land_use = {land_use: blocks[land_uses == land_use] for land_use in LAND_USE_TAGS}
-    add_buildings(rng, dataset, graph, street_tags, landscape, settlements, areas_by_land_use)
-    add_places(rng, dataset, graph, settlements, terrain, areas_by_land_use)
+    add_land_use(rng, dataset, blocks_by_land_use)
+    add_buildings(rng, dataset, graph, street_tags, landscape, settlements, blocks_by_land_use)
+    add_places(rng, dataset, graph, settlements, terrain, blocks_by_land_use)
     add_transit_stops(dataset, graph, street_tags, landscape, settlements)
     return dataset
 

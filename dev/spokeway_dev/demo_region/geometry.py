@@ -8,6 +8,7 @@ from numpy.random import Generator
 from numpy.typing import NDArray
 from scipy import ndimage
 from scipy.spatial import KDTree
+from shapely.geometry.base import BaseGeometry
 
 Floats = NDArray[np.floating[Any]]
 Indices = NDArray[np.integer[Any]]
@@ -48,7 +49,7 @@ def warp_geometries(
     )
 
 
-def create_blob(rng: Generator, center: Floats, radius_m: float, roughness: float) -> Any:
+def create_blob(rng: Generator, center: Floats, radius_m: float, roughness: float) -> shapely.Polygon:
     """Return a star-shaped polygon whose radius varies by about the fraction `roughness`."""
     angles = np.linspace(0, 2 * np.pi, 72, endpoint=False)
     harmonics = sum(np.sin(n * angles + rng.uniform(0, 7)) * (2 / n) ** 1.5 for n in range(2, 8))
@@ -68,7 +69,7 @@ def rotate_left(vectors: Floats) -> Floats:
     return np.stack([-vectors[..., 1], vectors[..., 0]], axis=-1)
 
 
-def sample_points(rng: Generator, frame: shapely.Polygon, count_per_km2: float) -> Floats:
+def sample_points(rng: Generator, frame: BaseGeometry, count_per_km2: float) -> Floats:
     count = round(frame.area / 1e6 * count_per_km2)
     return rng.uniform(frame.bounds[:2], frame.bounds[2:], (count, 2))
 

@@ -19,7 +19,6 @@ LAND_USE_TAGS: dict[str, Tags] = {
     "cemetery": {"landuse": "cemetery"},
     "forest": {"landuse": "forest"},
     "meadow": {"landuse": "meadow"},
-    "farmland": {"landuse": "farmland"},
 }
 
 
@@ -29,8 +28,8 @@ def classify_blocks(
     landscape: Landscape,
     settlements: Settlements,
     terrain: Terrain,
-) -> Geometries:
-    """Return a key of LAND_USE_TAGS for each block."""
+) -> dict[str, Geometries]:
+    """Group `blocks` by land use: a key of LAND_USE_TAGS, or "farmland"."""
     centers = shapely.get_coordinates(shapely.centroid(blocks))
     settlement_indices, relative_distances = settlements.locate(centers)
     is_built_up = (relative_distances < 1.04) & (shapely.area(blocks) < 60_000)
@@ -51,20 +50,22 @@ def classify_blocks(
         "forest": (forest_scores > 1.2) | (draws < 0.015),
         "meadow": draws > 0.86,
     }
-    return np.select(list(conditions.values()), list(conditions), "farmland")
+    land_uses = np.select(list(conditions.values()), list(conditions), "farmland")
+    return {land_use: blocks[land_uses == land_use] for land_use in [*conditions, "farmland"]}
 
 
 def add_land_use(
-    rng: Generator, dataset: OsmDataset, blocks: Geometries, land_uses: Geometries
+    rng: Generator, dataset: OsmDataset, blocks_by_land_use: dict[str, Geometries]
 ) -> None:
+    """Add every land use but farmland, which is the map's background."""
     for land_use, tags in LAND_USE_TAGS.items():
-        areas = blocks[land_uses == land_use]
+        areas = blocks_by_land_use[land_use]
         if land_use == "forest":
-            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=70), 420, 52)
+            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=70), 420, 45)
             areas = shapely.buffer(areas, 0)
         elif land_use in ("residential", "industrial", "park"):
             areas = merge_blocks(areas, rounding_m=8)
-        for area in shapely.simplify(areas, 4):
+        for area in shapely.simplify(areas, 4, preserve_topology=False):
             dataset.add_area(area, tags)
 
 

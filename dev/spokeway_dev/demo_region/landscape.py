@@ -7,6 +7,7 @@ from functools import cached_property
 import numpy as np
 import shapely
 from numpy.random import Generator
+from shapely.geometry.base import BaseGeometry
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.geometry import Geometries, Noise, Zone
@@ -114,10 +115,10 @@ def create_parallel_curves(
     return geo.to_array([curve for curve in curves if curve.intersects(frame)])
 
 
-def add_meanders(rng: Generator, axis: shapely.LineString, amplitude_m: float) -> shapely.Geometry:
+def add_meanders(rng: Generator, axis: shapely.LineString, amplitude_m: float) -> BaseGeometry:
     step_m = max(amplitude_m / 6, 22)
     points = shapely.get_coordinates(shapely.segmentize(axis, step_m))
-    steps = np.gradient(points, axis=0)
+    steps = np.asarray(np.gradient(points, axis=0))
     step_lengths_m = np.linalg.norm(steps, axis=1)
     tangents = np.stack(
         [np.convolve(np.pad(s, 10, "edge"), np.hanning(21), "valid") for s in steps.T], axis=1

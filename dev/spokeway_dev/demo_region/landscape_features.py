@@ -3,14 +3,17 @@
 import numpy as np
 import shapely
 from numpy.random import Generator
+from scipy.spatial import KDTree
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region import names
 from spokeway_dev.demo_region.geometry import Geometries, Tags, Zone
 from spokeway_dev.demo_region.landscape import CANAL_HALF_WIDTH_M, RIVER_HALF_WIDTH_M, Landscape
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
+from spokeway_dev.demo_region.street_graph import StreetGraph
 
 CARRIAGEWAY_OFFSET_M = 8
+RAMP_LENGTH_M = 260
 
 
 def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None:
@@ -34,20 +37,42 @@ def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None
         dataset.add_area(floodplain, {"landuse": "meadow"})
 
 
-def add_railways_and_motorways(dataset: OsmDataset, landscape: Landscape) -> None:
-    rail_bridge_zone = Zone(
+def add_railways(dataset: OsmDataset, landscape: Landscape) -> None:
+    bridge_zone = Zone(
         np.concatenate([landscape.water_zone.polygons, geo.buffer_lines(landscape.motorways, 32)])
     )
-    rail_tags = {"railway": "rail", "usage": "main"}
-    add_lines_with_bridges(dataset, landscape.railways, rail_tags, rail_bridge_zone)
+    tags = {"railway": "rail", "usage": "main"}
+    add_lines_with_bridges(dataset, landscape.railways, tags, bridge_zone)
+
+
+def add_motorways(dataset: OsmDataset, landscape: Landscape, graph: StreetGraph) -> None:
+    main_bridges = graph.lines[graph.is_bridge & np.isin(graph.kinds, ["primary", "secondary"])]
     for index, motorway in enumerate(landscape.motorways):
         directions = geo.to_array([motorway, motorway.reverse()])
-        add_lines_with_bridges(
-            dataset,
-            shapely.offset_curve(directions, -CARRIAGEWAY_OFFSET_M),
-            {"highway": "motorway", "oneway": "yes", "ref": f"A {408 + 3 * index}"},
-            landscape.water_zone,
+        carriageways = shapely.segmentize(
+            shapely.offset_curve(directions, -CARRIAGEWAY_OFFSET_M), 150
         )
+        tags = {"highway": "motorway", "oneway": "yes", "ref": f"A {408 + 3 * index}"}
+        add_lines_with_bridges(dataset, carriageways, tags, landscape.water_zone)
+        for bridge in main_bridges[shapely.intersects(main_bridges, motorway)]:
+            ramps = geo.to_array([r for way in carriageways for r in create_ramps(way, bridge)])
+            ramps = ramps[~geo.is_near(ramps, landscape.water_zone.polygons, 0)]
+            dataset.add_ways(ramps, [{"highway": "motorway_link", "oneway": "yes"}] * len(ramps))
+
+
+def create_ramps(
+    carriageway: shapely.LineString, bridge: shapely.LineString
+) -> list[shapely.LineString]:
+    """Return the exit and the entry between `carriageway` and the nearer end of `bridge`."""
+    bridge_end = min(shapely.get_parts(bridge.boundary), key=carriageway.distance)
+    vertices = shapely.get_coordinates(carriageway)
+    distances_m = carriageway.project(bridge_end) + np.array([-RAMP_LENGTH_M, RAMP_LENGTH_M])
+    targets = shapely.get_coordinates(shapely.line_interpolate_point(carriageway, distances_m))
+    exit_point, entry_point = vertices[KDTree(vertices).query(targets)[1]]
+    return [
+        shapely.LineString([exit_point, bridge_end.coords[0]]),
+        shapely.LineString([bridge_end.coords[0], entry_point]),
+    ]
 
 
 def add_lines_with_bridges(

@@ -23,10 +23,10 @@ def add_places(
     graph: StreetGraph,
     settlements: Settlements,
     terrain: Terrain,
-    areas_by_land_use: dict[str, Geometries],
+    blocks_by_land_use: dict[str, Geometries],
 ) -> None:
     sites = graph.get_roadside_points(ROADSIDE_OFFSET_M)
-    settings = find_settings(sites, graph, settlements, terrain, areas_by_land_use)
+    settings = find_settings(sites, graph, settlements, terrain, blocks_by_land_use)
     heights_m = terrain.get_heights_m(sites)
     is_vacant = ~graph.is_bridge & (graph.lengths_m > 40)
     for kind in SIGHT_KINDS + AMENITY_KINDS:
@@ -46,7 +46,7 @@ def find_settings(
     graph: StreetGraph,
     settlements: Settlements,
     terrain: Terrain,
-    areas_by_land_use: dict[str, Geometries],
+    blocks_by_land_use: dict[str, Geometries],
 ) -> dict[str, Mask]:
     """Return, for each setting, whether the site beside each edge lies in it."""
     heights_m = terrain.get_heights_m(sites)
@@ -56,7 +56,7 @@ def find_settings(
         "old_town": settlements.is_in_old_town(graph.midpoints),
         "center": np.asarray(settlements.tree.query(graph.midpoints)[0]) < 170,
         **{
-            land_use: geo.is_inside(sites, areas_by_land_use[land_use])
+            land_use: geo.is_inside(sites, blocks_by_land_use[land_use])
             for land_use in ("industrial", "park", "forest", "farmland")
         },
     }

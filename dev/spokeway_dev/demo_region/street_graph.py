@@ -9,7 +9,7 @@ import shapely.ops
 from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
-from spokeway_dev.demo_region.connections import is_in_largest_component
+from spokeway_dev.demo_region.connections import has_free_end, is_in_largest_component
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Mask, Zone
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.osm_dataset import NODE_PRECISION_M
@@ -66,16 +66,14 @@ def build_street_graph(
     is_omitted = (kinds == "street") & (rng.random(len(lines)) < OMITTED_STREET_PROBABILITY)
     is_omitted |= ~is_built_up & (kinds == "street")
     is_omitted |= ~is_built_up & (kinds == "track") & (road_draws < OMITTED_TRACK_PROBABILITY)
-    is_dead_end = (
-        is_built_up & (kinds == "street") & (rng.random(len(lines)) < DEAD_END_PROBABILITY)
-    )
+    is_dead_end = (kinds == "street") & (rng.random(len(lines)) < DEAD_END_PROBABILITY)
+    is_dead_end &= ~is_omitted
     for index in np.flatnonzero(is_dead_end & (shapely.length(lines) > 110)):
         lines[index] = shapely.ops.substring(lines[index], 0, lines[index].length - 45)
 
     edges = np.flatnonzero(~is_omitted)
     _, endpoints = find_vertices(lines[edges])
-    is_stub = (np.bincount(endpoints.ravel())[endpoints] == 1).any(axis=1)
-    is_stub &= shapely.length(lines[edges]) < MIN_DEAD_END_LENGTH_M
+    is_stub = has_free_end(endpoints) & (shapely.length(lines[edges]) < MIN_DEAD_END_LENGTH_M)
     is_loop = endpoints[:, 0] == endpoints[:, 1]
     edges = edges[is_in_largest_component(endpoints) & ~is_stub & ~is_loop]
     vertices, endpoints = find_vertices(lines[edges])

@@ -1,4 +1,4 @@
-"""Railway stations and bus stops."""
+"""Railway stations, ferry terminals and bus stops."""
 
 import itertools
 
@@ -28,7 +28,9 @@ def add_transit_stops(
     settlements: Settlements,
 ) -> None:
     stops = itertools.chain(
-        list_stations(landscape, settlements), list_bus_stops(graph, street_tags, settlements)
+        list_stations(landscape, settlements),
+        list_ferry_terminals(graph, street_tags, settlements),
+        list_bus_stops(graph, street_tags, settlements),
     )
     for stop_number, (point, tags) in enumerate(stops, 1_000):
         dataset.add_node(point, {**tags, "ref:IFOPT": f"{STOP_ID_PREFIX}{stop_number}"})
@@ -51,6 +53,17 @@ def list_stations(landscape: Landscape, settlements: Settlements) -> list[Stop]:
         }
         stations.append((point, tags))
     return stations
+
+
+def list_ferry_terminals(
+    graph: StreetGraph, street_tags: list[Tags], settlements: Settlements
+) -> list[Stop]:
+    is_ferry = [tags.get("route") == "ferry" for tags in street_tags]
+    points = graph.vertices[graph.endpoints[is_ferry, 0]]
+    return [
+        (point, {"amenity": "ferry_terminal", "name": f"Fähre {settlements.items[index].name}"})
+        for point, index in zip(points, settlements.locate(points)[0], strict=True)
+    ]
 
 
 def list_bus_stops(
