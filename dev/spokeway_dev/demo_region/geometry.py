@@ -49,7 +49,9 @@ def warp_geometries(
     )
 
 
-def create_blob(rng: Generator, center: Floats, radius_m: float, roughness: float) -> shapely.Polygon:
+def create_blob(
+    rng: Generator, center: Floats, radius_m: float, roughness: float
+) -> shapely.Polygon:
     """Return a star-shaped polygon whose radius varies by about the fraction `roughness`."""
     angles = np.linspace(0, 2 * np.pi, 72, endpoint=False)
     harmonics = sum(np.sin(n * angles + rng.uniform(0, 7)) * (2 / n) ** 1.5 for n in range(2, 8))
