@@ -15,13 +15,17 @@ interface BannerProps {
 
 /** The content of a react-native-notifier notification. Show it with `useBanner`. */
 export function Banner({ message, tone, actionLabel }: BannerProps) {
-  const { floatingStyle } = useTheme();
+  const { colors, floatingStyle } = useTheme();
   const insets = useSafeAreaInsets();
   const { foreground, icon } = NOTICE_TONES[tone];
 
   return (
     <View style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}>
-      <View accessible role="alert" style={[styles.banner, floatingStyle]}>
+      <View
+        accessible
+        role="alert"
+        style={[styles.banner, floatingStyle, { borderColor: colors[foreground] }]}
+      >
         <Icon name={icon} color={foreground} />
         <Text variant="labelStrong" style={styles.message}>
           {message}
@@ -41,6 +45,7 @@ const styles = StyleSheet.create({
   banner: {
     alignItems: 'center',
     borderRadius: RADII.lg,
+    borderWidth: 1,
     flexDirection: 'row',
     gap: SPACING.md,
     padding: SPACING.lg,

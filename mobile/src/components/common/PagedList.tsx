@@ -76,7 +76,7 @@ function ListFooter({ source }: { source: PagedListSource<unknown> }) {
   const { error, hasNextPage, fetchNextPage, refetch } = source;
 
   if (error) {
-    const onPress = (hasNextPage && fetchNextPage) || refetch;
+    const onPress = () => (hasNextPage ? fetchNextPage?.() : refetch());
     const action = { label: t('common.retry'), onPress };
     return <Notice message={getErrorText(t, error)} action={action} style={styles.footer} />;
   }

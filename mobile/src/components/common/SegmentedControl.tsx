@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="radio"
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
-            style={styles.target}
+            style={[styles.target, label.includes(' ') && styles.wrappingTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -50,7 +50,9 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     track: { backgroundColor: colors.surfaceStrong, borderRadius: RADII.xl, flexDirection: 'row' },
-    target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+    target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+    // A label of one word must keep its width, or it would break inside the word.
+    wrappingTarget: { flexShrink: 1 },
     segment: {
       borderRadius: RADII.xl,
       flexGrow: 1,

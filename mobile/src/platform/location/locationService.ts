@@ -17,7 +17,10 @@ export interface LocationService {
   requestPermission(): Promise<LocationPermission>;
   /** Requests the permission, then waits for one fix. Never rejects. */
   getCurrentFix(): Promise<{ fix: LocationFix } | { failure: LocationFailure }>;
-  /** Delivers about one fix per second, given the permission. Returns the function that stops. */
+  /**
+   * Delivers about one fix per second. Call it after `requestPermission` has granted.
+   * Returns the function that stops.
+   */
   watchFixes(
     onFix: (fix: LocationFix) => void,
     onFailure: (failure: LocationFailure) => void,
