@@ -5,6 +5,8 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const DEV_IMPORTS = { group: ['**/dev/**', '**/test/**'], message: 'Not part of a release.' };
+const HERMES_INTL_PROPERTIES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'];
+const NO_HERMES = 'Hermes may lack it. Add a polyfill to mobile/index.js first.';
 
 export default defineConfig(
   globalIgnores([
@@ -52,6 +54,20 @@ export default defineConfig(
             { group: ['react-native*', 'react-dom*'], message: 'core/ is platform-independent.' },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{core,mobile}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'structuredClone', 'TextDecoder'].map(name => ({ name, message: NO_HERMES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: HERMES_INTL_PROPERTIES, message: NO_HERMES },
       ],
     },
   },
