@@ -46,6 +46,6 @@ export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure):
     const cause = t(WAYPOINT_FAILURE_KEYS[code as keyof typeof WAYPOINT_FAILURE_KEYS]);
     return { message, detail: `${getPointName(t, waypoint)}: ${cause}`, canRetry: false };
   }
-  const detail = code === NETWORK_ERROR_CODE ? t('planner.failure.offline') : undefined;
+  const detail = code === NETWORK_ERROR_CODE ? t('planner.failure.connection') : undefined;
   return { message, detail, canRetry: true };
 }

@@ -6,7 +6,6 @@ import type { Position } from '../geometry/position';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { createSearchCandidate, type WaypointCandidate } from './waypointCandidates';
 
-export const MAX_SEARCH_LENGTH = 200;
 const SEARCH_DEBOUNCE_MS = 150;
 
 export interface PlannerSearch {

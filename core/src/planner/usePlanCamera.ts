@@ -1,0 +1,82 @@
+import { type RefObject, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+
+import type { BoundingBox, Position } from '../geometry/position';
+import type { MapContent, MapViewHandle, MapViewProps } from '../map/mapViewProps';
+import { getContentBox, isBoxUncovered, type MapViewport, type RestingCamera } from './planCamera';
+
+const POINT_ZOOM = 13;
+/** Lets the measurements of a sheet or panel that has just changed arrive before the camera moves. */
+const LAYOUT_SETTLE_MS = 120;
+
+interface PlanCamera extends Required<Pick<MapViewProps, 'onCameraGesture' | 'onCameraIdle'>> {
+  fitPlan(): void;
+  /** Centres `position` and stops following the plan. */
+  showPosition(position: Position): void;
+  getCenter(): Position | undefined;
+}
+
+function isSinglePoint({ west, south, east, north }: BoundingBox): boolean {
+  return west === east && south === north;
+}
+
+/**
+ * Fits the plan whenever `focusKey` changes. In between it only zooms out to uncover the plan, and
+ * not at all once the rider has moved the map, so that the next node to press stays in place.
+ */
+export function usePlanCamera(
+  mapRef: RefObject<MapViewHandle | null>,
+  content: MapContent,
+  viewport: MapViewport,
+  focusKey: string,
+): PlanCamera {
+  const { routeLine, alternativeLines, waypoints } = content;
+  const box = useMemo(
+    () => getContentBox({ routeLine, alternativeLines, waypoints }),
+    [routeLine, alternativeLines, waypoints],
+  );
+  const hasRoute = routeLine !== undefined;
+  const restingCamera = useRef<RestingCamera>(undefined);
+  const isFollowing = useRef(true);
+  const previous = useRef({ focusKey: '', hasRoute });
+
+  function fitPlan() {
+    isFollowing.current = true;
+    if (box && isSinglePoint(box)) {
+      mapRef.current?.moveCamera({ center: { lat: box.north, lon: box.west }, zoom: POINT_ZOOM });
+    } else if (box) {
+      mapRef.current?.fitBounds(box);
+    }
+  }
+
+  const followPlan = useEffectEvent(() => {
+    const isFirstRoute = hasRoute && !previous.current.hasRoute;
+    const isFocused = focusKey !== previous.current.focusKey;
+    previous.current = { focusKey, hasRoute };
+    const camera = restingCamera.current;
+    const isCovered = box && (camera ? !isBoxUncovered(box, camera, viewport) : hasRoute);
+    if (isFocused || (isCovered && (isFollowing.current || isFirstRoute))) {
+      fitPlan();
+    }
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => followPlan(), LAYOUT_SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [box, viewport, focusKey]);
+
+  return {
+    fitPlan,
+    showPosition(center) {
+      isFollowing.current = false;
+      const zoom = Math.max(restingCamera.current?.zoom ?? 0, POINT_ZOOM);
+      setTimeout(() => mapRef.current?.moveCamera({ center, zoom }), LAYOUT_SETTLE_MS);
+    },
+    getCenter: () => restingCamera.current?.center,
+    onCameraGesture() {
+      isFollowing.current = false;
+    },
+    onCameraIdle(camera) {
+      restingCamera.current = { ...camera, insets: viewport.insets };
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import type { Theme } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+
+export interface MapCardFrameProps {
+  onClose(): void;
+  /** Receives the height of the map that the card covers. */
+  onHeightChange(height: number): void;
+}
+
+interface MapCardProps extends MapCardFrameProps, PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  leading: ReactNode;
+}
+
+/** A card that floats at the bottom of a map. */
+export function MapCard(props: MapCardProps) {
+  const { title, subtitle, leading, onClose, onHeightChange, children } = props;
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      role="region"
+      aria-label={title}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height + SPACING.md)}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.texts} aria-live="polite">
+          <Text
+            variant="subheading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="label" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+      </View>
+      {children}
+    </Animated.View>
+  );
+}
+
+const createStyles = ({ floatingStyle }: Theme) =>
+  StyleSheet.create({
+    card: {
+      ...floatingStyle,
+      borderRadius: RADII.xl,
+      bottom: SPACING.md,
+      gap: SPACING.sm,
+      left: SPACING.md,
+      maxHeight: '62%',
+      padding: SPACING.md,
+      position: 'absolute',
+      right: SPACING.md,
+    },
+    header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+    texts: { flex: 1 },
+    close: { marginHorizontal: -SPACING.xs },
+  });

@@ -1,0 +1,119 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { RADII } from '@spokeway/core/design/dimensions';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { TOP_BAR_HEIGHT } from './PlannerTopBar';
+import { PlanSheetContent, type PlanSheetContentProps } from './PlanSheetContent';
+import { PlanSheetHandle, SHEET_HANDLE_HEIGHT } from './PlanSheetHandle';
+import { getSheetHeights } from './sheetHeights';
+
+/** Leaves shorter and sideways moves to the chart, the node sequence and the waypoint list. */
+const SHEET_PAN_OFFSETS: [number, number] = [-10, 10];
+/** Close to an empty plan's heights, which replace these once measured. */
+const ESTIMATED_HEIGHTS = { headline: 76, controls: 100, content: 300, actions: 0 };
+
+interface PlanSheetProps extends PlanSheetContentProps {
+  screenHeight: number;
+  /** The row that stays pinned beneath the sheet at every height. */
+  actions?: ReactNode;
+  /** Receives the height of the map that the sheet covers at rest. */
+  onHeightChange(height: number): void;
+}
+
+export function PlanSheet({ screenHeight, actions, onHeightChange, ...props }: PlanSheetProps) {
+  const { isExpanded, onExpandedChange } = props;
+  const styles = useThemedStyles(createStyles);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { collapsed, expanded, actionsHeight, setHeight } = useSheetHeights(screenHeight);
+  const snapPoints = useMemo(
+    () => [collapsed - actionsHeight, expanded - actionsHeight],
+    [collapsed, expanded, actionsHeight],
+  );
+  const height = isExpanded ? expanded : collapsed;
+
+  useEffect(() => onHeightChange(height), [height, onHeightChange]);
+  useEffect(() => {
+    if (!isExpanded) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isExpanded]);
+
+  return (
+    <>
+      <BottomSheet
+        // An accessible container would hide its content from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={isExpanded ? 1 : 0}
+        snapPoints={snapPoints}
+        bottomInset={actionsHeight}
+        enableDynamicSizing={false}
+        activeOffsetY={SHEET_PAN_OFFSETS}
+        failOffsetX={SHEET_PAN_OFFSETS}
+        backgroundComponent={null}
+        handleComponent={null}
+        onChange={index => onExpandedChange(index === 1)}
+        style={styles.sheet}
+      >
+        <PlanSheetHandle isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
+        <BottomSheetScrollView
+          ref={scrollRef}
+          onContentSizeChange={(_, contentHeight) => setHeight('content', contentHeight)}
+        >
+          <PlanSheetContent {...props} onBlockLayout={setHeight} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View
+        style={styles.actions}
+        onLayout={event => setHeight('actions', event.nativeEvent.layout.height)}
+      >
+        {actions}
+      </View>
+    </>
+  );
+}
+
+function useSheetHeights(screenHeight: number) {
+  const safeAreaTop = useSafeAreaInsets().top;
+  const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
+  const setHeight = useCallback(
+    (part: keyof typeof ESTIMATED_HEIGHTS, height: number) =>
+      setHeights(previous => ({ ...previous, [part]: height })),
+    [],
+  );
+  const sheetHeights = getSheetHeights({
+    screenHeight,
+    safeAreaTop,
+    topBarHeight: TOP_BAR_HEIGHT,
+    fixedHeight: SHEET_HANDLE_HEIGHT + heights.actions,
+    headlineHeight: heights.headline,
+    controlsHeight: heights.controls,
+    contentHeight: heights.content,
+  });
+  return { ...sheetHeights, actionsHeight: heights.actions, setHeight };
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    sheet: {
+      backgroundColor: colors.background,
+      borderTopLeftRadius: RADII.xl,
+      borderTopRightRadius: RADII.xl,
+      boxShadow: `0 -2px 12px ${colors.shadow}`,
+    },
+    actions: {
+      backgroundColor: colors.background,
+      bottom: 0,
+      left: 0,
+      position: 'absolute',
+      right: 0,
+    },
+  });

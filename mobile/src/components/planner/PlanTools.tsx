@@ -1,0 +1,43 @@
+import { selectCanUndo, selectPlan } from '@spokeway/core/planner/plannerSelectors';
+import { clearPlan, reversePlan, undoEdit } from '@spokeway/core/planner/plannerSlice';
+import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import { SPACING } from '@spokeway/core/design/dimensions';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useBanner } from '../../hooks/useBanner';
+import { Chip } from '../common/Chip';
+
+/** The edits that apply to the whole plan. */
+export function PlanTools({ onCleared }: { onCleared(): void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showBanner } = useBanner();
+  const canUndo = useAppSelector(selectCanUndo);
+  const waypointCount = useAppSelector(selectPlan).waypoints.length;
+  const undo = () => dispatch(undoEdit());
+
+  function clear() {
+    dispatch(clearPlan());
+    onCleared();
+    showBanner(t('planner.cleared'), { action: { label: t('planner.undo'), onPress: undo } });
+  }
+
+  return (
+    <View style={styles.row}>
+      {canUndo && <Chip icon="undo" label={t('planner.undo')} onPress={undo} />}
+      {waypointCount > 1 && (
+        <Chip
+          icon="swap-vertical"
+          label={t('planner.reverse')}
+          onPress={() => dispatch(reversePlan())}
+        />
+      )}
+      {waypointCount > 0 && <Chip icon="delete-outline" label={t('planner.clear')} onPress={clear} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+});
