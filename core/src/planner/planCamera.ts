@@ -1,4 +1,9 @@
-import { type BoundingBox, getBoundingBox, type Position, toCoordinate } from '../geometry/position';
+import {
+  type BoundingBox,
+  getBoundingBox,
+  type Position,
+  toCoordinate,
+} from '../geometry/position';
 import type { MapSize } from '../map/camera';
 import type { MapContent, MapInsets } from '../map/mapViewProps';
 

@@ -33,7 +33,10 @@ export function PlanSheetContent(
   const routingMode = useAppSelector(state => state.planner.plan.routingMode);
   const hasSummary = useAppSelector(selectRouteStatus) === 'updating' || route !== null;
   const editor = (
-    <WaypointEditor onPressWaypoint={props.onPressWaypoint} onSearchWaypoint={props.onSearchWaypoint} />
+    <WaypointEditor
+      onPressWaypoint={props.onPressWaypoint}
+      onSearchWaypoint={props.onSearchWaypoint}
+    />
   );
   const measureBlock = (block: SheetBlock) => (event: LayoutChangeEvent) =>
     onBlockLayout(block, event.nativeEvent.layout.height);

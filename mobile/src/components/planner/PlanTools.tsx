@@ -33,7 +33,9 @@ export function PlanTools({ onCleared }: { onCleared(): void }) {
           onPress={() => dispatch(reversePlan())}
         />
       )}
-      {waypointCount > 0 && <Chip icon="delete-outline" label={t('planner.clear')} onPress={clear} />}
+      {waypointCount > 0 && (
+        <Chip icon="delete-outline" label={t('planner.clear')} onPress={clear} />
+      )}
     </View>
   );
 }

@@ -49,7 +49,10 @@ export function Planner({ size, initialBounds }: { size: MapSize; initialBounds:
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
 
   const { content: planContent, findCandidate } = usePlannerMapContent();
-  const { panel, openPanel, closePanel, mapHandlers } = usePlannerPanel(findCandidate, setMenuIndex);
+  const { panel, openPanel, closePanel, mapHandlers } = usePlannerPanel(
+    findCandidate,
+    setMenuIndex,
+  );
   const isExpanded = panel.kind === 'plan' && panel.isExpanded;
   const selection = panel.kind === 'candidate' ? panel.candidate.point : null;
   const content = useMemo(() => ({ ...planContent, selection }), [planContent, selection]);

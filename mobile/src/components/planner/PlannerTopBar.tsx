@@ -25,7 +25,11 @@ export function PlannerTopBar({ onSearch, children }: PropsWithChildren<{ onSear
 
   return (
     <View style={[styles.bar, { top }]}>
-      <Touchable aria-label={t('planner.search.placeholder')} onPress={onSearch} style={styles.search}>
+      <Touchable
+        aria-label={t('planner.search.placeholder')}
+        onPress={onSearch}
+        style={styles.search}
+      >
         <Icon name="magnify" size={22} color="textSecondary" />
         <Text
           color="textSecondary"

@@ -25,13 +25,19 @@ export function WaypointMenu({ index, onMoveOnMap, onClose }: WaypointMenuProps)
   }
 
   const isLast = index === waypoints.length - 1;
-  const reorderBy = (offset: number) => dispatch(reorderWaypoint({ from: index, to: index + offset }));
+  const reorderBy = (offset: number) =>
+    dispatch(reorderWaypoint({ from: index, to: index + offset }));
   const actions = [
     { value: 'earlier', icon: 'arrow-up', isShown: index > 0, run: () => reorderBy(-1) },
     { value: 'later', icon: 'arrow-down', isShown: !isLast, run: () => reorderBy(1) },
     { value: 'move', icon: 'cursor-move', isShown: true, run: onMoveOnMap },
     { value: 'revisit', icon: 'flag-checkered', isShown: !isLast, run: () => addPoint(waypoint) },
-    { value: 'remove', icon: 'delete-outline', isShown: true, run: () => dispatch(removeWaypoint(index)) },
+    {
+      value: 'remove',
+      icon: 'delete-outline',
+      isShown: true,
+      run: () => dispatch(removeWaypoint(index)),
+    },
   ] as const;
 
   return (

@@ -30,7 +30,8 @@ export function WaypointRoleButtons({ suggestedRole, onSelect }: WaypointRoleBut
   return (
     <View style={styles.row}>
       {WAYPOINT_ROLES.map(role => {
-        const { background, foreground } = BUTTON_COLORS[role === suggestedRole ? 'filled' : 'tonal'];
+        const { background, foreground } =
+          BUTTON_COLORS[role === suggestedRole ? 'filled' : 'tonal'];
         return (
           <Touchable
             key={role}

@@ -25,7 +25,9 @@ export function useOpenInPlanner() {
   return {
     openPlaceAs(place: NamedPlace & { subcategory: string }, role: WaypointRole): void {
       const { planMode, waypoints } = selectPlan(store.getState());
-      const rejection = store.dispatch(addPlaceWaypoint(createPlaceCandidate(t, place).point, role));
+      const rejection = store.dispatch(
+        addPlaceWaypoint(createPlaceCandidate(t, place).point, role),
+      );
       if (reportRejection(rejection) && planMode === 'node' && waypoints.length > 0) {
         showBanner(t('planner.switchMode.changedToDoor'), { tone: 'info' });
       }
