@@ -66,7 +66,7 @@ class Tour(Model):
 
     @property
     def is_published(self) -> bool:
-        return self.status is TourStatus.PUBLISHED
+        return self.status == TourStatus.PUBLISHED
 
     def is_owned_by(self, user_id: str | None) -> bool:
         return user_id is not None and self.owner_id == user_id

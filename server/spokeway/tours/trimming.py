@@ -6,8 +6,15 @@ A line has no gaps, so a route that re-enters a zone also loses its shorter side
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import NDArray
 
+from spokeway.routing.arrays import Floats, find_true_runs
+from spokeway.routing.assembly import compute_duration_s
+from spokeway.routing.elevation import SAMPLE_INTERVAL_M, sum_ascent_and_descent_m
+from spokeway.routing.geometry import (
+    COORDINATE_DECIMALS,
+    interpolate_points,
+    measure_point_distances_m,
+)
 from spokeway.routing.route import (
     ElevationSample,
     Maneuver,
@@ -17,21 +24,12 @@ from spokeway.routing.route import (
     RouteWaypoint,
     WaypointRole,
 )
+from spokeway.routing.waypoints import MIN_ROUND_TRIP_POINT_COUNT
 from spokeway.tours.errors import TooShortToPublishError
-from spokeway.tours.figures import (
-    ELEVATION_STEP_M,
-    compute_climb_m,
-    compute_duration_s,
-    measure_distances_m,
-)
 from spokeway.tours.privacy_zones import PrivacyZone
 
 MIN_PUBLIC_DISTANCE_M = 200
-MIN_ROUND_TRIP_WAYPOINT_COUNT = 3
 ZONE_TEST_STEP_M = 10
-COORDINATE_DECIMALS = 6
-
-FloatArray = NDArray[np.float64]
 
 
 @dataclass(frozen=True)
@@ -63,12 +61,14 @@ class Stretch:
 
 def trim_route(route: Route, zones: list[PrivacyZone], *, is_round_trip: bool) -> Route:
     coordinates = np.asarray(route["geometry"]["coordinates"])
-    distances_m = measure_distances_m(coordinates)
+    distances_m = measure_point_distances_m(coordinates)
     stretch = find_longest_stretch(coordinates, distances_m, zones)
     line = cut_line(coordinates, distances_m, stretch)
     waypoints, new_indexes = cut_waypoints(route["waypoints"], line, stretch, is_round_trip)
     elevation = cut_elevation(route["elevation"], stretch)
-    climb_m = compute_climb_m([sample["eleM"] for sample in elevation]) if elevation else None
+    climb_m = (
+        sum_ascent_and_descent_m([sample["eleM"] for sample in elevation]) if elevation else None
+    )
     return {
         "geometry": {"type": "LineString", "coordinates": line},
         "distanceM": stretch.length_m,
@@ -93,14 +93,13 @@ def trim_route(route: Route, zones: list[PrivacyZone], *, is_round_trip: bool) -
 
 
 def find_longest_stretch(
-    coordinates: FloatArray, distances_m: FloatArray, zones: list[PrivacyZone]
+    coordinates: Floats, distances_m: Floats, zones: list[PrivacyZone]
 ) -> Stretch:
     total_m = round(distances_m[-1])
     samples_m = np.append(np.arange(0, total_m, ZONE_TEST_STEP_M), total_m)
-    lons, lats = interpolate_positions(coordinates, distances_m, samples_m).T
+    lons, lats = interpolate_points(coordinates, distances_m, samples_m).T
     is_outside = ~np.any([zone.contains(lats, lons) for zone in zones], axis=0)
-    # Each row holds the first index of a run of outside samples and the index after its last.
-    runs = np.flatnonzero(np.diff(is_outside, prepend=False, append=False)).reshape(-1, 2)
+    runs = zip(*find_true_runs(is_outside), strict=True)
     spans_m = [(int(samples_m[first]), int(samples_m[after - 1])) for first, after in runs]
     start_m, end_m = max(spans_m, key=lambda span: span[1] - span[0], default=(0, 0))
     if end_m - start_m < MIN_PUBLIC_DISTANCE_M:
@@ -111,17 +110,9 @@ def find_longest_stretch(
     return Stretch(start_m, end_m, start_m > 0, end_m < total_m, zones)
 
 
-def interpolate_positions(
-    coordinates: FloatArray, distances_m: FloatArray, samples_m: NDArray[np.int_]
-) -> FloatArray:
-    return np.column_stack([np.interp(samples_m, distances_m, axis) for axis in coordinates.T])
-
-
-def cut_line(
-    coordinates: FloatArray, distances_m: FloatArray, stretch: Stretch
-) -> list[list[float]]:
+def cut_line(coordinates: Floats, distances_m: Floats, stretch: Stretch) -> list[list[float]]:
     ends_m = np.array([stretch.start_m, stretch.end_m])
-    first, last = interpolate_positions(coordinates, distances_m, ends_m)
+    first, last = interpolate_points(coordinates, distances_m, ends_m)
     # The margin keeps a vertex from repeating an end.
     inner = coordinates[(distances_m > stretch.start_m + 0.5) & (distances_m < stretch.end_m - 0.5)]
     line: list[list[float]] = np.vstack([first, inner, last]).round(COORDINATE_DECIMALS).tolist()
@@ -143,7 +134,7 @@ def cut_waypoints(
     new_indexes = {old: new for new, old in enumerate(kept, start=len(result) - len(kept))}
     if is_round_trip:
         # Its end is no waypoint, unless a copy would otherwise have too few to be routed.
-        if len(result) < MIN_ROUND_TRIP_WAYPOINT_COUNT:
+        if len(result) < MIN_ROUND_TRIP_POINT_COUNT:
             result.append(build_unlabelled_waypoint("stop", line[-1], stretch.length_m))
     elif len(waypoints) - 1 not in kept:
         result.append(build_unlabelled_waypoint("destination", line[-1], stretch.length_m))
@@ -209,7 +200,7 @@ def cut_elevation(samples: list[ElevationSample], stretch: Stretch) -> list[Elev
     """Sample again from the new start: shifted samples would reveal the removed length."""
     if not samples:
         return []
-    distances_m = [*range(0, stretch.length_m, ELEVATION_STEP_M), stretch.length_m]
+    distances_m = [*range(0, stretch.length_m, SAMPLE_INTERVAL_M), stretch.length_m]
     elevations_m = np.interp(
         np.add(distances_m, stretch.start_m),
         [sample["distM"] for sample in samples],
