@@ -1,0 +1,73 @@
+import time
+from enum import StrEnum
+from functools import partial
+from http import HTTPStatus
+
+from flask import Flask, Response, jsonify, request
+from flask_cors import CORS
+from marshmallow import ValidationError, fields, validate
+
+from spokeway.api import build_error_response
+from spokeway.schemas import RequestSchema
+from spokeway_dev.fake_api.canned_replies import CannedReply, list_canned_replies
+from spokeway_dev.server.application import LOCAL_ORIGINS
+
+SWITCH_PATH = "/fake/switch"
+DEFAULT_DELAY_S = 5.0
+
+
+class Mode(StrEnum):
+    NORMAL = "normal"
+    SLOW = "slow"
+    DOWN = "down"
+    UNAUTHORIZED = "unauthorized"
+
+
+class SwitchSchema(RequestSchema):
+    mode = fields.Enum(Mode, by_value=True, required=True)
+    # The mode applies to the paths that start with this text.
+    path_prefix = fields.String(load_default="/")
+    delay_s = fields.Float(load_default=DEFAULT_DELAY_S, validate=validate.Range(0, 300))
+
+
+def create_fake_api(mode: Mode = Mode.NORMAL) -> Flask:
+    app = Flask(__name__, static_folder=None)
+    CORS(app, origins=[LOCAL_ORIGINS], supports_credentials=True)
+    switch = SwitchSchema().load({"mode": mode})
+
+    @app.put(SWITCH_PATH)
+    def set_switch() -> Response:
+        try:
+            switch.update(SwitchSchema().load(request.get_json(force=True)))
+        except ValidationError as error:
+            message = f"Invalid json: {error.messages}"
+            return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    def send_reply(reply: CannedReply, **_path_parameters: str) -> Response:
+        mode = switch["mode"] if request.path.startswith(switch["path_prefix"]) else Mode.NORMAL
+        if mode is Mode.DOWN:
+            return build_error_response(
+                HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "The fake has mode=down"
+            )
+        if mode is Mode.UNAUTHORIZED and has_token():
+            return build_error_response(
+                HTTPStatus.UNAUTHORIZED, "unauthorized", "The fake has mode=unauthorized"
+            )
+        if mode is Mode.SLOW:
+            time.sleep(switch["delay_s"])
+        response = jsonify(reply.body)
+        response.status_code = reply.status
+        return response
+
+    for reply in list_canned_replies():
+        endpoint = f"{reply.method} {reply.rule}"
+        app.add_url_rule(reply.rule, endpoint, partial(send_reply, reply), methods=[reply.method])
+    return app
+
+
+def has_token() -> bool:
+    """Only a token can be refused, so signing in again and browsing signed out still work."""
+    return request.path == "/auth/refresh" or (
+        request.authorization is not None and not request.path.startswith("/auth/")
+    )
