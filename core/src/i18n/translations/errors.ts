@@ -20,6 +20,18 @@ export const errors = defineTranslations(
     too_many_requests: 'Too many attempts. Please try again in {{minutes}} min.',
     unauthorized: 'Please sign in to continue.',
     stop_not_found: 'This stop is no longer available.',
+    cannot_block_self: 'You cannot block yourself.',
+    experience_exists: 'You have already added an experience. You can edit it instead.',
+    experience_not_found: 'This experience is no longer available.',
+    favorite_limit_reached: 'You can keep up to 2,000 favourites. Remove one to add another.',
+    not_tour_owner: 'Only its author can change this tour.',
+    terms_not_accepted: 'Please accept the terms before you post.',
+    too_short_to_publish:
+      'This tour is too short to publish once its private start and destination are hidden.',
+    tour_limit_reached: 'You can save up to 2,000 tours. Delete one to save another.',
+    tour_not_found: 'This tour is no longer available.',
+    user_not_found: 'This account no longer exists.',
+    version_conflict: 'This tour was changed on another device.',
     unknown: 'That did not work. Please try again in a moment.',
   },
   {
@@ -40,6 +52,19 @@ export const errors = defineTranslations(
     too_many_requests: 'Zu viele Versuche. Bitte versuche es in {{minutes}} Min. erneut.',
     unauthorized: 'Bitte melde dich an, um fortzufahren.',
     stop_not_found: 'Diese Haltestelle gibt es nicht mehr.',
+    cannot_block_self: 'Du kannst dich nicht selbst blockieren.',
+    experience_exists:
+      'Du hast schon einen Erfahrungsbericht geschrieben. Du kannst ihn bearbeiten.',
+    experience_not_found: 'Diesen Erfahrungsbericht gibt es nicht mehr.',
+    favorite_limit_reached: 'Du kannst bis zu 2.000 Favoriten speichern. Entferne zuerst einen.',
+    not_tour_owner: 'Du kannst nur deine eigenen Touren ändern.',
+    terms_not_accepted: 'Bitte akzeptiere zuerst die Nutzungsbedingungen.',
+    too_short_to_publish:
+      'Ohne den privaten Start und das private Ziel ist diese Tour zu kurz zum Veröffentlichen.',
+    tour_limit_reached: 'Du kannst bis zu 2.000 Touren speichern. Lösche zuerst eine.',
+    tour_not_found: 'Diese Tour gibt es nicht mehr.',
+    user_not_found: 'Dieses Konto gibt es nicht mehr.',
+    version_conflict: 'Diese Tour wurde auf einem anderen Gerät geändert.',
     unknown: 'Das hat nicht geklappt. Bitte versuche es gleich noch einmal.',
   },
 );
