@@ -59,7 +59,7 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         "OPENAPI_VERSION": "3.1.0",
         "APPLE_BASE_URL": "https://appleid.apple.com",
         "BCRYPT_ROUNDS": 12,
-        "CORS_ORIGINS": split_list(settings.get("CORS_ORIGINS", "")),
+        "CORS_ORIGINS": split_list(os.environ.get("CORS_ORIGINS", "")),
         "GOOGLE_KEY_SET_URL": "https://www.googleapis.com/oauth2/v3/certs",
         "JWT_COOKIE_SECURE": True,
         "LIVE_UPDATES_QUEUE_URL": settings["REDIS_URL"],
