@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, case, func, select
+from sqlalchemy import ColumnElement, Row, Text, any_, case, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 from spokeway.database import db
 from spokeway.geocoding.models import Address, Street
-from spokeway.geocoding.text_matching import MIN_INFIX_LENGTH, MIN_TYPO_LENGTH
+from spokeway.geocoding.text_matching import MIN_INFIX_LENGTH, MIN_TYPO_LENGTH, Term
 from spokeway.places.distance import Positioned, build_sql_distance_m
 from spokeway.places.models import Place
 from spokeway.routing.models import NetworkNode
@@ -28,14 +29,14 @@ def set_trigram_threshold() -> None:
     )
 
 
-def find_streets(key: str, postcode: str, origin: Positioned) -> Sequence[Candidate]:
+def find_streets(name: Term, postcode: str, origin: Positioned) -> Sequence[Candidate]:
     has_postcode = Street.postcodes.contains([postcode]).label("has_postcode")
     return db.session.execute(
         select(Street.id, Street.name, Street.search_name, Street.city, Street.lat, Street.lon)
         .add_columns(has_postcode)
-        .where(build_name_condition(Street.search_name, key))
+        .where(build_name_condition(Street.search_name, name))
         .order_by(
-            build_name_order(Street.search_name, key),
+            build_name_order(Street.search_name, name),
             has_postcode.desc(),
             build_sql_distance_m(Street.lat, Street.lon, origin),
         )
@@ -43,13 +44,13 @@ def find_streets(key: str, postcode: str, origin: Positioned) -> Sequence[Candid
     ).all()
 
 
-def find_places(key: str, origin: Positioned) -> Sequence[Candidate]:
+def find_places(name: Term, origin: Positioned) -> Sequence[Candidate]:
     return db.session.execute(
         select(Place.id, Place.name, Place.search_name, Place.city, Place.lat, Place.lon)
         .add_columns(Place.category, Place.subcategory, Place.rank)
-        .where(build_name_condition(Place.search_name, key), ~Place.is_hidden)
+        .where(build_name_condition(Place.search_name, name), ~Place.is_hidden)
         .order_by(
-            build_name_order(Place.search_name, key),
+            build_name_order(Place.search_name, name),
             # An important place stays a candidate from farther away.
             build_sql_distance_m(Place.lat, Place.lon, origin) / (Place.rank + 1),
         )
@@ -57,22 +58,27 @@ def find_places(key: str, origin: Positioned) -> Sequence[Candidate]:
     ).all()
 
 
-def build_name_condition(column: InstrumentedAttribute[str], key: str) -> ColumnElement[bool]:
-    """`key` holds only letters, digits and spaces, so it needs no LIKE escaping."""
+def build_name_condition(column: InstrumentedAttribute[str], name: Term) -> ColumnElement[bool]:
+    # A key holds only letters, digits and spaces, so it needs no LIKE escaping.
+    key = name.key
     if len(key) < MIN_INFIX_LENGTH:
         return column.like(f"{key}%")
     if len(key) < MIN_TYPO_LENGTH:
         return column.like(f"%{key}%")
-    return column.like(f"%{key}%") | column.bool_op("%")(key)
+    return column.like(f"%{key}%") | column.bool_op("%")(key) | is_any(column, name.swapped_keys)
 
 
-def build_name_order(column: InstrumentedAttribute[str], key: str) -> ColumnElement[Any]:
+def build_name_order(column: InstrumentedAttribute[str], name: Term) -> ColumnElement[Any]:
     return case(
-        (column == key, 3),
-        (column.like(f"{key}%"), 2),
-        (column.like(f"%{key}%"), 1),
-        else_=func.similarity(column, key),
+        (column == name.key, 3),
+        (column.like(f"{name.key}%") | is_any(column, name.swapped_keys), 2),
+        (column.like(f"%{name.key}%"), 1),
+        else_=func.similarity(column, name.key),
     ).desc()
+
+
+def is_any(column: InstrumentedAttribute[str], values: Sequence[str]) -> ColumnElement[bool]:
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Address]]:

@@ -92,6 +92,12 @@ def rank_address(reading: Reading, score: int, street: Candidate, address: Addre
     return score, GeocodeResult(ResultKind.ADDRESS, label, detail, address.lat, address.lon)
 
 
+def is_conclusive_address(scored_result: ScoredResult) -> bool:
+    score, result = scored_result
+    min_score = Match.TYPO + EXACT_NUMBER_POINTS + IN_TOWN_POINTS
+    return result.kind is ResultKind.ADDRESS and score >= min_score
+
+
 def rank_place(score: int, place: Candidate) -> ScoredResult:
     # Coarse steps leave places of similar rank equal, so that distance orders them.
     score += place.rank // PLACE_RANK_STEP * POINTS_PER_PLACE_RANK_STEP

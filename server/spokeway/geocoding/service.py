@@ -36,6 +36,9 @@ def search(text: str, origin: Position | None) -> list[GeocodeResult]:
         results += search_streets(resolved, origin)
         if not resolved.reading.house_number:
             results += search_places(resolved, origin)
+        # The remaining readings would take the house number for a part of a name.
+        if any(map(ranking.is_conclusive_address, results)):
+            break
     return select_best_results(results, origin)
 
 
@@ -65,9 +68,7 @@ def get_focus(resolved: ResolvedReading, origin: Position) -> Positioned:
 
 def search_streets(resolved: ResolvedReading, origin: Position) -> list[ScoredResult]:
     reading = resolved.reading
-    streets = candidates.find_streets(
-        resolved.name.key, reading.postcode, get_focus(resolved, origin)
-    )
+    streets = candidates.find_streets(resolved.name, reading.postcode, get_focus(resolved, origin))
     scored_streets = [
         (score, street)
         for street in streets
@@ -87,7 +88,7 @@ def search_streets(resolved: ResolvedReading, origin: Position) -> list[ScoredRe
 def search_places(resolved: ResolvedReading, origin: Position) -> list[ScoredResult]:
     return [
         ranking.rank_place(score, place)
-        for place in candidates.find_places(resolved.name.key, get_focus(resolved, origin))
+        for place in candidates.find_places(resolved.name, get_focus(resolved, origin))
         if (score := ranking.score_candidate(resolved, place)) is not None
     ]
 
