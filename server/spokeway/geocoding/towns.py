@@ -64,4 +64,6 @@ def load_town_index(import_id: str) -> TownIndex:
         .having(func.count() >= MIN_POSTAL_TOWN_STREET_COUNT)
     )
     rows = db.session.execute(cities.union_all(postal_towns))
-    return TownIndex([Town(Term(name, key), *values) for name, key, *values in rows])
+    return TownIndex(
+        [Town(Term(name, key), lat, lon, radius_m) for name, key, lat, lon, radius_m in rows]
+    )

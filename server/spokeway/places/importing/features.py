@@ -9,6 +9,7 @@ import osmium
 import shapely
 from osmium.geom import WKBFactory
 from osmium.osm import Area, Node, Way
+from shapely.geometry.base import BaseGeometry
 
 from spokeway.region.bounding_box import METERS_PER_DEGREE
 from spokeway.region.context import ImportContext
@@ -34,9 +35,9 @@ class Feature:
     tags: dict[str, str]
     lat: float
     lon: float
-    outline: shapely.Geometry | None = None
+    outline: BaseGeometry | None = None
     # Set for railway ways only.
-    line: shapely.Geometry | None = None
+    line: shapely.LineString | None = None
 
     @property
     def name(self) -> str:

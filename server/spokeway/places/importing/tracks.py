@@ -25,7 +25,7 @@ def is_track(feature: Feature) -> bool:
 def tag_stations_by_track(features: list[Feature]) -> None:
     """Set the `station` tag, where mappers left the mode open, from the nearest track."""
     tracks = [feature for feature in features if is_track(feature)]
-    track_tree = shapely.STRtree([track.line for track in tracks])
+    track_tree = shapely.STRtree([track.line for track in tracks if track.line])
     for feature in features:
         tags = feature.tags
         if tags.get("railway") in ("station", "halt") and not {"station", "train"} & tags.keys():
