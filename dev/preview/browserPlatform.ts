@@ -4,6 +4,7 @@ import { createLocationService } from '../../mobile/src/platform/location/create
 import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
 import { createMapView } from '../../web/src/map/createMapView';
 import { browserLocationSource } from './browserLocationSource';
+import { fakeSocialLogin } from './fakeSocialLogin';
 import { exposeMap } from './previewMaps';
 
 function createBrowserStorage(keyPrefix: string): KeyValueStorage {
@@ -38,4 +39,5 @@ export const browserPlatform: Platform = {
   location: createLocationService(browserLocationSource),
   MapView: createMapView({ ...buildSettings, onMapCreated: exposeMap }),
   secureStorage: createBrowserStorage('keychain:'),
+  socialLogin: fakeSocialLogin,
 };

@@ -1,3 +1,4 @@
+import { useAccountSync } from '@spokeway/core/account/useAccountSync';
 import { useState } from 'react';
 
 import { AppProviders } from './AppProviders';
@@ -10,7 +11,13 @@ export function App({ platform }: { platform: Platform }) {
   const [phoneStore] = useState(() => createPhoneStore(platform));
   return (
     <AppProviders platform={platform} {...phoneStore}>
+      <AccountSync apiUrl={platform.buildSettings.apiUrl} />
       <RootNavigator />
     </AppProviders>
   );
+}
+
+function AccountSync({ apiUrl }: { apiUrl: string }) {
+  useAccountSync(apiUrl);
+  return null;
 }

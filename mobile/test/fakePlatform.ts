@@ -2,6 +2,7 @@ import { createMemoryStorage } from '../../core/test/createTestStore';
 import type { Platform } from '../src/platform/platform';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
+import { createFakeSocialLogin } from './fakeSocialLogin';
 
 function createFakeConnectivity() {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -28,5 +29,6 @@ export function createFakePlatform() {
     location: createFakeLocation(),
     MapView: FakeMapView,
     secureStorage: createMemoryStorage(),
+    socialLogin: createFakeSocialLogin(),
   } satisfies Platform;
 }

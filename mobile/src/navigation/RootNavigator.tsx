@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/useThemedStyles';
+import { AuthNavigator } from './AuthNavigator';
 import type { RootStackParamList } from './paramLists';
+import { SignInPromptOpener } from './SignInPromptOpener';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -14,7 +16,9 @@ export function RootNavigator() {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Auth" component={AuthNavigator} />
       </Stack.Navigator>
+      <SignInPromptOpener />
     </NavigationContainer>
   );
 }

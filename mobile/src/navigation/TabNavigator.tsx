@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { EmptyTabScreen } from '../screens/EmptyTabScreen';
 import { PlannerScreen } from '../screens/PlannerScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import type { TabParamList } from './paramLists';
 import { TabBar } from './TabBar';
 
@@ -14,7 +15,7 @@ export function TabNavigator() {
       <Tab.Screen name="Planner" component={PlannerScreen} />
       <Tab.Screen name="Tours" component={EmptyTabScreen} />
       <Tab.Screen name="Places" component={EmptyTabScreen} />
-      <Tab.Screen name="Profile" component={EmptyTabScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

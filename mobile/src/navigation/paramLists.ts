@@ -8,7 +8,15 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type AuthParamList = {
+  SignIn: undefined;
+  Register: { email: string } | undefined;
+  ForgotPassword: { email: string };
+  NewPassword: { email: string };
+};
+
 export type RootStackParamList = {
+  Auth: NavigatorScreenParams<AuthParamList>;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -7,6 +7,7 @@ import { keychainStorage } from './keychainStorage';
 import { createLocationService } from './location/createLocationService';
 import { nativeLocationSource } from './location/nativeLocationSource';
 import { createMapView } from './map/createMapView';
+import { nativeSocialLogin } from './nativeSocialLogin';
 import type { Platform } from './platform';
 
 // The default reachability check would contact a third party's server.
@@ -22,4 +23,5 @@ export const nativePlatform: Platform = {
   location: createLocationService(nativeLocationSource),
   MapView: createMapView(buildSettings),
   secureStorage: keychainStorage,
+  socialLogin: nativeSocialLogin,
 };

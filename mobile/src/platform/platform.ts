@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
 import type { ComponentType } from 'react';
 
 import type { LocationService } from './location/locationService';
+import type { SocialLogin } from './socialLogin';
 
 export interface BuildSettings {
   apiUrl: string;
@@ -25,4 +26,5 @@ export interface Platform {
   MapView: ComponentType<MapViewProps>;
   /** Encrypted by the operating system. For tokens. */
   secureStorage: KeyValueStorage;
+  socialLogin: SocialLogin;
 }

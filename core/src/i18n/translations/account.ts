@@ -18,7 +18,6 @@ export const account = defineTranslations(
     continueWith: 'Continue with {{provider}}',
     signedInWith: 'Signed in with {{provider}}',
     providers: { apple: 'Apple', google: 'Google' },
-    signedIn: 'Signed in as {{name}}',
     terms: 'Terms of use',
     privacy: 'Privacy policy',
     fields: {
@@ -50,6 +49,7 @@ export const account = defineTranslations(
     editName: 'Edit name',
     settings: 'Settings',
     defaultMapStyle: 'Map style default',
+    mapStyles: { street: 'Street', aerial: 'Aerial', city: 'City map' },
     mapStyleNotSynced: 'Changed on this device. Your profile could not be updated.',
     theme: 'Theme',
     themes: { system: 'Same as device', light: 'Light', dark: 'Dark' },
@@ -82,7 +82,6 @@ export const account = defineTranslations(
     continueWith: 'Mit {{provider}} fortfahren',
     signedInWith: 'Mit {{provider}} angemeldet',
     providers: { apple: 'Apple', google: 'Google' },
-    signedIn: 'Angemeldet als {{name}}',
     terms: 'Nutzungsbedingungen',
     privacy: 'Datenschutz',
     fields: {
@@ -114,6 +113,7 @@ export const account = defineTranslations(
     editName: 'Namen ändern',
     settings: 'Einstellungen',
     defaultMapStyle: 'Standardkarte',
+    mapStyles: { street: 'Straße', aerial: 'Luftbild', city: 'Stadtplan' },
     mapStyleNotSynced: 'Auf diesem Gerät geändert. Dein Profil konnte nicht aktualisiert werden.',
     theme: 'Darstellung',
     themes: { system: 'Wie das Gerät', light: 'Hell', dark: 'Dunkel' },

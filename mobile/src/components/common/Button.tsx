@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive';
+export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive';
 
 export const BUTTON_HEIGHT = 48;
 
@@ -18,6 +18,7 @@ export const BUTTON_COLORS: Record<
 > = {
   filled: { background: 'accent', foreground: 'onAccent' },
   tonal: { background: 'accentContainer', foreground: 'accent' },
+  outlined: { background: 'background', foreground: 'text' },
   text: { foreground: 'accent' },
   destructive: { background: 'errorContainer', foreground: 'error' },
 };
@@ -47,6 +48,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         background ? { backgroundColor: colors[background] } : styles.textButton,
+        variant === 'outlined' && { borderColor: colors.controlOutline, borderWidth: 1 },
         style,
       ]}
     >

@@ -1,0 +1,87 @@
+import { changeDefaultMapStyle } from '@spokeway/core/account/accountActions';
+import { LANGUAGES } from '@spokeway/core/i18n/createI18n';
+import type { MapStyle } from '@spokeway/core/map/mapViewProps';
+import { updateSettings } from '@spokeway/core/settings/settingsSlice';
+import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBanner } from '../../hooks/useBanner';
+import type { IconName } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { OptionSheet, type SheetOption } from '../common/OptionSheet';
+import { ProfileSection } from './ProfileSection';
+
+const MAP_STYLES = ['street', 'aerial', 'city'] as const;
+const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+
+export function SettingsSection() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.settings);
+  const { showBanner } = useBanner();
+
+  function changeMapStyle(mapStyle: MapStyle) {
+    dispatch(changeDefaultMapStyle(mapStyle)).catch(() =>
+      showBanner(t('account.mapStyleNotSynced'), { tone: 'warning' }),
+    );
+  }
+
+  return (
+    <ProfileSection title={t('account.settings')}>
+      <SettingRow
+        icon="layers-outline"
+        title={t('account.defaultMapStyle')}
+        options={MAP_STYLES.map(value => ({ value, label: t(`account.mapStyles.${value}`) }))}
+        value={settings.defaultMapStyle}
+        onChange={changeMapStyle}
+      />
+      <SettingRow
+        icon="theme-light-dark"
+        title={t('account.theme')}
+        options={THEME_SETTINGS.map(value => ({ value, label: t(`account.themes.${value}`) }))}
+        value={settings.theme}
+        onChange={theme => dispatch(updateSettings({ theme }))}
+      />
+      <SettingRow
+        icon="translate"
+        title={t('account.language')}
+        options={LANGUAGE_SETTINGS.map(value => ({
+          value,
+          label: t(`account.languages.${value}`),
+        }))}
+        value={settings.language}
+        onChange={language => dispatch(updateSettings({ language }))}
+      />
+    </ProfileSection>
+  );
+}
+
+interface SettingRowProps<Value> {
+  icon: IconName;
+  title: string;
+  options: SheetOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+function SettingRow<Value extends string>(props: SettingRowProps<Value>) {
+  const { icon, title, options, value, onChange } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  const subtitle = options.find(option => option.value === value)?.label;
+
+  return (
+    <>
+      <ListRow icon={icon} title={title} subtitle={subtitle} onPress={() => setIsOpen(true)} />
+      <OptionSheet
+        title={title}
+        options={options}
+        selectedValue={value}
+        isVisible={isOpen}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { signInWithProvider, type SocialProvider } from '@spokeway/core/account/accountActions';
+import { useGetClientConfigQuery } from '@spokeway/core/api/generated';
+import { SPACING } from '@spokeway/core/design/dimensions';
+import { useAppDispatch } from '@spokeway/core/store/hooks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useBanner } from '../../hooks/useBanner';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+
+/** Renders nothing unless a provider is available. */
+export function SocialLoginButtons() {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const dispatch = useAppDispatch();
+  const { socialLogin } = usePlatform();
+  const { showErrorBanner } = useBanner();
+  const { data: config } = useGetClientConfigQuery();
+  const [pendingProvider, setPendingProvider] = useState<SocialProvider | null>(null);
+  const providers = config ? socialLogin.listProviders(config) : [];
+
+  async function signIn(provider: SocialProvider) {
+    setPendingProvider(provider);
+    try {
+      const credential = config && (await socialLogin.requestCredential(provider, config));
+      if (credential) {
+        await dispatch(signInWithProvider(credential));
+      }
+    } catch (error) {
+      showErrorBanner(error);
+    }
+    setPendingProvider(null);
+  }
+
+  if (providers.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <View style={styles.separator}>
+        <View style={styles.line} />
+        <Text variant="label" color="textSecondary">
+          {t('account.or')}
+        </Text>
+        <View style={styles.line} />
+      </View>
+      {providers.map(provider => (
+        <Button
+          key={provider}
+          variant="outlined"
+          icon={provider}
+          label={t('account.continueWith', { provider: t(`account.providers.${provider}`) })}
+          isLoading={pendingProvider === provider}
+          isDisabled={pendingProvider !== null}
+          onPress={() => signIn(provider)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { gap: SPACING.md },
+    separator: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+    line: { backgroundColor: colors.divider, flex: 1, height: 1 },
+  });

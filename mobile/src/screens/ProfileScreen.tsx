@@ -1,0 +1,35 @@
+import { selectIsSessionExpired, selectUser } from '@spokeway/core/account/accountSlice';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteAccountRow } from '../components/account/DeleteAccountRow';
+import { ProfileSection } from '../components/account/ProfileSection';
+import { SettingsSection } from '../components/account/SettingsSection';
+import { SignOutRow } from '../components/account/SignOutRow';
+import { UserCard } from '../components/account/UserCard';
+import { WelcomeCard } from '../components/account/WelcomeCard';
+import { Notice } from '../components/common/Notice';
+import { OfflineNotice } from '../components/common/OfflineNotice';
+import { Screen } from '../components/common/Screen';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const user = useAppSelector(selectUser);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+
+  // The key scrolls back to the top when the user signs in or out.
+  return (
+    <Screen key={user?.id} title={t('common.tabs.profile')}>
+      <OfflineNotice />
+      {isSessionExpired && <Notice message={t('account.sessionExpired')} />}
+      {user ? <UserCard user={user} /> : <WelcomeCard />}
+      <SettingsSection />
+      {(user !== null || isSessionExpired) && (
+        <ProfileSection title={t('account.account')}>
+          <SignOutRow />
+          {user && <DeleteAccountRow />}
+        </ProfileSection>
+      )}
+    </Screen>
+  );
+}
