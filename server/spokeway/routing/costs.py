@@ -5,7 +5,7 @@ from typing import TypeVar
 
 import numpy as np
 
-from spokeway.routing.arrays import Booleans, Floats, Integers
+from spokeway.routing.arrays import Floats, Integers
 from spokeway.routing.attributes import Access, Network, Surface, WayClass
 from spokeway.routing.graph import Streets
 from spokeway.routing.request import RoutingMode
@@ -41,7 +41,7 @@ PRIVATE_SURCHARGE_M = 3000
 Attribute = TypeVar("Attribute", bound=int)
 
 
-def compute_arc_costs(streets: Streets, is_edge_scenic: Booleans, mode: RoutingMode) -> Integers:
+def compute_arc_costs(streets: Streets, scenic_shares: Floats, mode: RoutingMode) -> Integers:
     edges = streets.arc_edge
     factors = look_up_values(LAST_RESORT_FACTORS, streets.arc_access, default=1)
     if mode is not RoutingMode.SHORTEST:
@@ -49,7 +49,7 @@ def compute_arc_costs(streets: Streets, is_edge_scenic: Booleans, mode: RoutingM
         factors *= look_up_values(SURFACE_FACTORS, streets.edge_surface[edges], default=1)
         factors *= look_up_values(NETWORK_FACTORS[mode], streets.arc_network, default=1)
     if mode is RoutingMode.BEAUTIFUL:
-        factors[~is_edge_scenic[edges]] *= NO_SCENERY_FACTOR
+        factors *= np.interp(scenic_shares[edges], [0, 1], [NO_SCENERY_FACTOR, 1])
     costs_m = streets.edge_length_m[edges] * factors
     costs_m[streets.arc_access == Access.PRIVATE] += PRIVATE_SURCHARGE_M
     return np.maximum(np.rint(costs_m * COST_UNITS_PER_METER), 1).astype(np.int32)

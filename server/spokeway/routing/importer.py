@@ -13,7 +13,7 @@ from spokeway.routing.build.edges import (
 from spokeway.routing.build.landmarks import compute_landmark_table, select_landmarks
 from spokeway.routing.build.network_tables import replace_network_tables
 from spokeway.routing.build.osm_reader import OsmData, read_osm_data
-from spokeway.routing.build.rasters import build_terrain, find_scenic_edges
+from spokeway.routing.build.rasters import build_terrain, measure_scenic_shares
 from spokeway.routing.build.streets import build_segment_samples, build_streets
 from spokeway.routing.content import get_sight_coordinates
 from spokeway.routing.costs import compute_arc_costs
@@ -38,12 +38,12 @@ def import_routing_graph(context: ImportContext) -> None:
     files.write_terrain(build_terrain(context.elevation_paths, box))
 
     sight_coordinates = get_sight_coordinates(load_sights())
-    is_edge_scenic = find_scenic_edges(
+    scenic_shares = measure_scenic_shares(
         samples, len(edges.ways), box, sight_coordinates, load_scenery_geometries()
     )
     landmarks = select_landmarks(streets, project_coordinates(edges.vertex_coordinates, box))
     for mode in RoutingMode:
-        arc_cost = compute_arc_costs(streets, is_edge_scenic, mode)
+        arc_cost = compute_arc_costs(streets, scenic_shares, mode)
         table = compute_landmark_table(streets, arc_cost, landmarks)
         files.write_group(mode, Profile(arc_cost, table))
 

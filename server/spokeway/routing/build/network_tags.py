@@ -5,7 +5,7 @@ import re
 from spokeway.routing.attributes import Network
 from spokeway.routing.build.access_tags import Tags
 
-CONNECTION_LABEL = re.compile(r"(?<!\w)\d{1,3}\s*[-–]\s*\d{1,3}(?!\w)")
+CONNECTION_LABEL = re.compile(r"(?<![\w-])\d{1,3}\s*[-–]\s*\d{1,3}(?![\w-])")
 NODE_NUMBER = re.compile(r"[0-9]{1,4}")
 
 

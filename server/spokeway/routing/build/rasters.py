@@ -20,7 +20,6 @@ from spokeway.routing.graph import SegmentSamples
 PLAUSIBLE_ELEVATIONS_M = (-500, 9000)
 SIGHT_RADIUS_M = 120
 LANDSCAPE_RADIUS_M = 60
-MIN_SCENIC_SHARE = 0.5
 
 
 def define_grid(box: BoundingBox) -> tuple[tuple[int, int], rasterio.Affine]:
@@ -73,21 +72,21 @@ def smooth_known_cells(terrain: Floats) -> Floats:
     return smoothed
 
 
-def find_scenic_edges(
+def measure_scenic_shares(
     samples: SegmentSamples,
     edge_count: int,
     box: BoundingBox,
     sight_coordinates: Floats,
     landscape: NDArray[np.object_],
-) -> Booleans:
-    """Return a mask of the edges that run mostly near a sight, a wood or water."""
+) -> Floats:
+    """Return the share of each edge that runs near a sight, a wood or water."""
     is_cell_scenic = mark_cells_near(
         np.asarray(shapely.points(sight_coordinates)), SIGHT_RADIUS_M, box
     )
     is_cell_scenic |= mark_cells_near(landscape, LANDSCAPE_RADIUS_M, box)
     columns, rows = np.rint(samples.sample_xy / TERRAIN_CELL_M).astype(np.intp).T
     scenic_counts = np.bincount(samples.sample_edge, is_cell_scenic[rows, columns], edge_count)
-    return scenic_counts >= MIN_SCENIC_SHARE * np.bincount(samples.sample_edge, None, edge_count)
+    return scenic_counts / np.maximum(np.bincount(samples.sample_edge, None, edge_count), 1)
 
 
 def mark_cells_near(geometries: NDArray[np.object_], radius_m: int, box: BoundingBox) -> Booleans:
