@@ -1,6 +1,3 @@
-from contextlib import suppress
-
-from spokeway.errors import RegionNotImportedError
 from spokeway.routing.assembly import assemble_route
 from spokeway.routing.legs import find_legs
 from spokeway.routing.path import EdgePosition
@@ -37,10 +34,9 @@ def list_nodes() -> list[dict[str, object]]:
 def warm_up() -> None:
     """Load the graph and compile the search, so that no request waits for either.
 
-    Requires an application context. Does nothing while no region is imported.
+    Requires an application context. Raises RegionNotImportedError while no region is imported.
     """
-    with suppress(RegionNotImportedError):
-        router = get_router()
-        position = EdgePosition(0, router.graph.streets.edge_measures_m[0, 0])
-        with router.searches.open_search(RoutingMode.SHORTEST) as search:
-            search.find_leg([position], [position])
+    router = get_router()
+    position = EdgePosition(0, router.graph.streets.edge_measures_m[0, 0])
+    with router.searches.open_search(RoutingMode.SHORTEST) as search:
+        search.find_leg([position], [position])

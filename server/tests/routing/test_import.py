@@ -49,10 +49,19 @@ def test_graph_files_of_another_format_version_are_refused(osm, import_osm, clie
     assert "format_version" in response.json["message"]
 
 
-def test_server_without_a_region_starts_and_reports_it(app, client):
+def test_warm_up_loads_the_graph_before_the_first_request(
+    app, osm, import_osm, client, monkeypatch
+):
+    osm.add_way([A, B], STREET)
+    import_osm()
     with app.app_context():
         warm_up()
+    monkeypatch.delattr(storage.GraphFiles, "load_graph")
 
+    assert post_route(client, [A, B]).status_code == 200
+
+
+def test_server_without_a_region_reports_it(client):
     assert post_route(client, [A, B]).json["code"] == "region_not_imported"
 
 
