@@ -12,6 +12,7 @@ import click
 from flask import Flask
 from werkzeug.serving import WSGIRequestHandler, run_simple
 
+from spokeway.routing.service import warm_up
 from spokeway_dev.server.application import create_dev_app
 from spokeway_dev.server.content import prepare_content
 from spokeway_dev.server.database import drop_database, prepare_database
@@ -62,6 +63,8 @@ def prepare_app(settings: DevSettings) -> Flask:
 
 
 def run_server(app: Flask, settings: DevSettings, *, reload: bool) -> None:
+    with app.app_context():
+        warm_up()
     run_simple(
         settings.host,
         settings.port,
