@@ -28,7 +28,7 @@ def list_canned_replies() -> list[CannedReply]:
 def list_account_replies() -> list[CannedReply]:
     user = read_json("user")
     # Clients decode the token's claims; nothing checks a signature.
-    token = jwt.encode({"sub": user["id"], "exp": TOKEN_EXPIRY}, None, algorithm="none")
+    token = jwt.encode({"sub": user["id"], "exp": TOKEN_EXPIRY}, "", algorithm="none")
     session = {"accessToken": token, "refreshToken": token, "csrfToken": None, "user": user}
     return [
         CannedReply("GET", "/config", read_json("config")),

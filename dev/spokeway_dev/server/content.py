@@ -4,8 +4,10 @@ import click
 import flask_migrate
 from sqlalchemy import select
 
+from spokeway.accounts.models import User
 from spokeway.database import db
 from spokeway.region.models import Region
+from spokeway_dev.seed import seed_content
 from spokeway_dev.server.settings import DevSettings
 
 
@@ -18,6 +20,9 @@ def prepare_content(settings: DevSettings, *, is_own_database: bool) -> None:
         return
     if region is None or not is_selected_region(region, settings):
         import_selected_region(settings)
+    if db.session.scalar(select(User.id).limit(1)) is None:
+        click.echo("Seeding tours and test logins ...")
+        seed_content()
 
 
 def require_foreign_region(region: Region | None, settings: DevSettings) -> None:
