@@ -14,7 +14,7 @@ from spokeway_dev.demo_region.generator import DEFAULT_SEED, MIN_SCALE, generate
     type=click.FloatRange(min=MIN_SCALE),
     default=1.0,
     show_default=True,
-    help="Area as a multiple of 60 × 40 km.",
+    help="Area as a multiple of 60 × 40 km; 41 yields about 1,000,000 routing vertices.",
 )
 @click.option("--seed", type=click.IntRange(min=0), default=DEFAULT_SEED, show_default=True)
 def main(output_directory: Path, scale: float, seed: int) -> None:

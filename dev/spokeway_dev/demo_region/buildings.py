@@ -14,7 +14,8 @@ from spokeway_dev.demo_region.osm_dataset import OsmDataset
 from spokeway_dev.demo_region.settlements import Settlements
 from spokeway_dev.demo_region.street_graph import StreetGraph
 
-MAX_BUILDING_COUNT = 1_000_000
+# About 1,000,000 buildings. A larger region leaves some streets vacant.
+MAX_FRONTAGE_M = 33_000_000
 FIRST_POSTCODE = 43_010
 STREET_CLEARANCE_M = 4
 UNIT_RECTANGLE = np.array([[-0.5, 0], [0.5, 0], [0.5, 1], [-0.5, 1]])
@@ -48,6 +49,8 @@ def add_buildings(
 ) -> None:
     has_name = np.array(["name" in tags for tags in street_tags])
     has_frontage = has_name & ~graph.is_bridge & (graph.kinds != "rail_trail")
+    frontage_m = graph.lengths_m[has_frontage & graph.is_built_up].sum()
+    has_frontage &= rng.random(len(has_frontage)) < MAX_FRONTAGE_M / frontage_m
     batches = []
     for style, is_styled in select_styles(graph, settlements):
         footprints, edges, sides = create_footprints(rng, graph, is_styled & has_frontage, style)
@@ -61,7 +64,6 @@ def add_buildings(
     kept = np.flatnonzero(~geo.is_near(footprints, obstacles, STREET_CLEARANCE_M))
     first, second = shapely.STRtree(footprints[kept]).query(footprints[kept], "intersects")
     kept = np.delete(kept, second[first < second])
-    kept = np.sort(rng.permutation(kept)[:MAX_BUILDING_COUNT])
     kept = kept[np.argsort(edges[kept], kind="stable")]
     addresses = create_addresses(graph, street_tags, settlements, edges[kept], sides[kept])
     for address, building_type in zip(addresses, building_types[kept], strict=True):

@@ -16,7 +16,7 @@ from spokeway_dev.demo_region.landscape_features import add_motorways, add_railw
 from spokeway_dev.demo_region.osm_dataset import OsmDataset, to_lon_lat
 from spokeway_dev.demo_region.places import add_places
 from spokeway_dev.demo_region.roads import create_roads
-from spokeway_dev.demo_region.settlements import add_settlements, create_settlements
+from spokeway_dev.demo_region.settlements import add_settlements, add_suburbs, create_settlements
 from spokeway_dev.demo_region.street_graph import build_street_graph
 from spokeway_dev.demo_region.street_tags import create_street_tags
 from spokeway_dev.demo_region.terrain import Terrain, create_terrain
@@ -59,7 +59,9 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     blocks, cuts = subdivide_land(rng, landscape, settlements, roads)
     blocks_by_land_use = classify_blocks(rng, blocks, landscape, settlements, terrain)
     graph = build_street_graph(rng, landscape, settlements, roads, cuts)
-    street_tags = create_street_tags(rng, graph, landscape, settlements, terrain)
+    street_tags = create_street_tags(
+        rng, graph, landscape, settlements, terrain, blocks_by_land_use["park"]
+    )
 
     dataset = OsmDataset()
     way_ids = dataset.add_ways(graph.lines, street_tags)
@@ -69,6 +71,7 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     add_railways(dataset, landscape)
     add_motorways(dataset, landscape, graph)
     add_settlements(dataset, settlements)
+    add_suburbs(rng, dataset, settlements, blocks_by_land_use["residential"])
     add_land_use(rng, dataset, blocks_by_land_use)
     add_buildings(rng, dataset, graph, street_tags, landscape, settlements, blocks_by_land_use)
     add_places(rng, dataset, graph, settlements, terrain, blocks_by_land_use)

@@ -61,12 +61,21 @@ def add_land_use(
     for land_use, tags in LAND_USE_TAGS.items():
         areas = blocks_by_land_use[land_use]
         if land_use == "forest":
-            areas = geo.warp_geometries(rng, merge_blocks(areas, rounding_m=70), 420, 45)
-            areas = shapely.buffer(areas, 0)
+            copses = create_copses(rng, blocks_by_land_use["farmland"])
+            areas = np.concatenate([merge_blocks(areas, rounding_m=70), copses])
+            areas = shapely.buffer(geo.warp_geometries(rng, areas, 420, 45), 0)
         elif land_use in ("residential", "industrial", "park"):
             areas = merge_blocks(areas, rounding_m=8)
         for area in shapely.simplify(areas, 4, preserve_topology=False):
             dataset.add_area(area, tags)
+
+
+def create_copses(rng: Generator, fields: Geometries) -> Geometries:
+    """Return a small wood in a corner of some large `fields`."""
+    fields = fields[(shapely.area(fields) > 150_000) & (rng.random(len(fields)) < 0.2)]
+    corners = shapely.get_point(shapely.get_exterior_ring(shapely.oriented_envelope(fields)), 0)
+    extents = shapely.buffer(corners, rng.uniform(200, 420, len(fields)), quad_segs=1)
+    return merge_blocks(shapely.intersection(fields, extents), rounding_m=30)
 
 
 def merge_blocks(blocks: Geometries, rounding_m: float) -> Geometries:

@@ -56,7 +56,7 @@ def add_motorways(dataset: OsmDataset, landscape: Landscape, graph: StreetGraph)
         add_lines_with_bridges(dataset, carriageways, tags, landscape.water_zone)
         for bridge in main_bridges[shapely.intersects(main_bridges, motorway)]:
             ramps = geo.to_array([r for way in carriageways for r in create_ramps(way, bridge)])
-            ramps = ramps[~geo.is_near(ramps, landscape.water_zone.polygons, 0)]
+            ramps = ramps[shapely.is_empty(landscape.water_zone.get_local_areas(ramps))]
             dataset.add_ways(ramps, [{"highway": "motorway_link", "oneway": "yes"}] * len(ramps))
 
 

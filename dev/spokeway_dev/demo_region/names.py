@@ -16,10 +16,6 @@ def shuffle_names(rng: Generator, names: list[str]) -> list[str]:
     return [names[index] for index in rng.permutation(len(names))]
 
 
-def choose_name(rng: Generator, names: list[str]) -> str:
-    return names[rng.integers(len(names))]
-
-
 def iterate_place_names(rng: Generator) -> Iterator[str]:
     """Yield names whose stems repeat as late as possible."""
     stems, suffixes = (
@@ -34,6 +30,12 @@ def iterate_place_names(rng: Generator) -> Iterator[str]:
 
 def iterate_names(rng: Generator, stems: list[str], suffix: str) -> Iterator[str]:
     return itertools.cycle([stem + suffix for stem in shuffle_names(rng, stems)])
+
+
+def iterate_suburb_names(rng: Generator) -> Iterator[str]:
+    suffixes = ("viertel", "siedlung")
+    names = [word + suffix for word in WORDS["nature_words"] for suffix in suffixes]
+    return itertools.cycle(shuffle_names(rng, names))
 
 
 def iterate_old_town_street_names(rng: Generator) -> Iterator[str]:

@@ -15,6 +15,12 @@ from spokeway_dev.demo_region.street_graph import StreetGraph
 from spokeway_dev.demo_region.terrain import Terrain
 
 ROADSIDE_OFFSET_M = 14
+WORD_LISTS = {
+    "surname": "surnames",
+    "first_name": "first_names",
+    "tree": "tree_words",
+    "saint": "saints",
+}
 
 
 def add_places(
@@ -29,6 +35,10 @@ def add_places(
     settings = find_settings(sites, graph, settlements, terrain, blocks_by_land_use)
     heights_m = terrain.get_heights_m(sites)
     is_vacant = ~graph.is_bridge & (graph.lengths_m > 40)
+    word_pools = {
+        key: names.iterate_names(rng, names.WORDS[word_list], "")
+        for key, word_list in WORD_LISTS.items()
+    }
     for kind in SIGHT_KINDS + AMENITY_KINDS:
         candidates = rng.permutation(np.flatnonzero(settings[kind.setting] & is_vacant))
         if kind.setting == "hill":
@@ -38,7 +48,9 @@ def add_places(
         nearest_indices, _ = settlements.locate(sites[edges])
         for edge, index, variant in zip(edges, nearest_indices, itertools.cycle(kind.variants)):
             place_name = settlements.items[index].name
-            dataset.add_node(sites[edge], create_place_tags(rng, kind, variant, place_name))
+            words = {key: next(pool) for key, pool in word_pools.items()}
+            words |= {"place": place_name, "adjective": names.to_adjective(place_name)}
+            dataset.add_node(sites[edge], create_place_tags(kind, variant, words))
 
 
 def find_settings(
@@ -62,17 +74,7 @@ def find_settings(
     }
 
 
-def create_place_tags(
-    rng: Generator, kind: PlaceKind, variant: tuple[str, str], place_name: str
-) -> Tags:
-    words = {
-        "place": place_name,
-        "adjective": names.to_adjective(place_name),
-        "surname": names.choose_name(rng, names.WORDS["surnames"]),
-        "first_name": names.choose_name(rng, names.WORDS["first_names"]),
-        "tree": names.choose_name(rng, names.WORDS["tree_words"]),
-        "saint": names.choose_name(rng, names.WORDS["saints"]),
-    }
+def create_place_tags(kind: PlaceKind, variant: tuple[str, str], words: dict[str, str]) -> Tags:
     name, description = (text.format_map(words) for text in variant)
     texts = {"name": name, "description": description, "opening_hours": kind.opening_hours}
     return kind.tags | {key: text for key, text in texts.items() if text}

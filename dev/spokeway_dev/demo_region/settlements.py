@@ -10,11 +10,12 @@ from scipy.spatial import KDTree
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Noise
 from spokeway_dev.demo_region.landscape import Landscape
-from spokeway_dev.demo_region.names import iterate_place_names
+from spokeway_dev.demo_region.names import iterate_place_names, iterate_suburb_names
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 
 RESIDENTS_PER_KM2 = 4_300
 TOWN_SPACING_M = 10_500
+VILLAGE_SPACING_M = 3_700
 OLD_TOWN_RADIUS_RATIO = 0.22
 LABEL_OFFSET_M = 20
 
@@ -69,6 +70,12 @@ class Settlements:
     def is_in_old_town(self, points: Floats) -> geo.Mask:
         return geo.is_inside(points, self.old_towns)
 
+    def find_destinations(self, points: Floats) -> Indices:
+        """Return the settlement that lies beyond each point, seen from the point's own."""
+        origins = self.centers[self.locate(points)[0]]
+        targets = origins + 1.3 * VILLAGE_SPACING_M * geo.normalize_vectors(points - origins)
+        return np.asarray(self.tree.query(targets)[1])
+
     def find_municipalities(self, points: Floats) -> Indices:
         tree = shapely.STRtree(geo.to_points(points))
         town_indices, point_indices = tree.query(self.municipalities, "intersects")
@@ -92,7 +99,7 @@ def create_settlements(rng: Generator, landscape: Landscape) -> Settlements:
 
     distances_m, nearest_towns = KDTree(town_sites).query(sites)
     rural_sites = sites[distances_m > 1.3 * town_radii_m[nearest_towns] + 1_200]
-    village_sites = rural_sites[geo.select_spaced_points(rural_sites, 3_700)]
+    village_sites = rural_sites[geo.select_spaced_points(rural_sites, VILLAGE_SPACING_M)]
     village_radii_m = 190 + 400 * rng.random(len(village_sites)) ** 1.6
 
     names = iterate_place_names(rng)
@@ -134,3 +141,15 @@ def add_settlements(dataset: OsmDataset, settlements: Settlements) -> None:
             {"type": "boundary", "boundary": "administrative", "admin_level": "8"}
             | {"name": town.name},
         )
+
+
+def add_suburbs(
+    rng: Generator, dataset: OsmDataset, settlements: Settlements, residential_blocks: Geometries
+) -> None:
+    points = rng.permutation(shapely.get_coordinates(shapely.centroid(residential_blocks)))
+    indices, relative_distances = settlements.locate(points)
+    is_large_town = settlements.radii_m[indices] > 1_200
+    points = points[is_large_town & (relative_distances > 0.55) & (relative_distances < 0.8)]
+    suburb_names = iterate_suburb_names(rng)
+    for point in points[geo.select_spaced_points(points, 1_400)]:
+        dataset.add_node(point, {"place": "suburb", "name": next(suburb_names)})

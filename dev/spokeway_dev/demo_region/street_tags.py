@@ -15,6 +15,8 @@ from spokeway_dev.demo_region.street_graph import StreetGraph
 from spokeway_dev.demo_region.terrain import Terrain
 
 MAIN_ROAD_KINDS = ("primary", "secondary", "tertiary")
+UNNAMED_KINDS = ("track", "waterside", "park")
+FIXED_NAMES = {"ring": "Stadtring", "rail_trail": "Alte Kohlenbahn"}
 SHARED_PATH = {"bicycle": "designated", "foot": "designated"}
 CONTRAFLOW = {"oneway": "yes", "oneway:bicycle": "no"}
 
@@ -47,6 +49,10 @@ VARIANTS: dict[str, list[tuple[int, Tags]]] = {
         (1, {"highway": "residential", **CONTRAFLOW}),
         (1, {"highway": "cycleway", **SHARED_PATH}),
     ],
+    "park": [
+        (1, {"highway": "path", "surface": "fine_gravel", **SHARED_PATH}),
+        (1, {"highway": "cycleway", **SHARED_PATH}),
+    ],
     "old_town": [
         (3, {"highway": "residential", "surface": "sett"}),
         (3, {"highway": "living_street", "surface": "paving_stones"}),
@@ -62,10 +68,15 @@ def create_street_tags(
     landscape: Landscape,
     settlements: Settlements,
     terrain: Terrain,
+    parks: geo.Geometries,
 ) -> list[Tags]:
     is_old_town = settlements.is_in_old_town(graph.midpoints) & (graph.kinds != "ring")
     kinds = np.where(is_old_town, "old_town", graph.kinds)
     kinds[(kinds == "lane") & graph.is_built_up] = "street"
+    left_is_park, right_is_park = (
+        geo.is_inside(graph.get_roadside_points(offset_m), parks) for offset_m in (5, -5)
+    )
+    kinds[(kinds == "street") & left_is_park & right_is_park] = "park"
     choices = {
         kind: [tags for weight, tags in variants for _ in range(weight)]
         for kind, variants in VARIANTS.items()
@@ -91,30 +102,26 @@ def add_names(
     kinds: geo.Geometries,
     settlements: Settlements,
 ) -> None:
-    """Name each road once per municipality, and main roads after a nearby settlement."""
+    """Name each road once per municipality, and main roads after where they lead."""
     pools: dict[bool, dict[int, Iterator[str]]] = {
         True: defaultdict(lambda: names.iterate_old_town_street_names(rng)),
         False: defaultdict(lambda: names.iterate_street_names(rng)),
     }
     towns = settlements.find_municipalities(graph.midpoints).tolist()
-    neighbors = np.asarray(settlements.tree.query(graph.midpoints, k=2)[1])[:, 1]
+    destinations = settlements.find_destinations(graph.midpoints)
     road_names: dict[tuple[int, int, bool], str] = {}
     for index, (kind, town) in enumerate(zip(kinds, towns, strict=True)):
         is_old_town = kind == "old_town"
         key = (graph.road_indices[index], town, is_old_town)
-        if kind in ("track", "waterside") or key in road_names:
-            pass
-        elif kind == "ring":
-            road_names[key] = "Stadtring"
-        elif kind == "rail_trail":
-            road_names[key] = "Alte Kohlenbahn"
-        elif kind in MAIN_ROAD_KINDS:
-            neighbor = settlements.items[neighbors[index]]
-            road_names[key] = f"{names.to_adjective(neighbor.name)} Straße"
-        else:
-            road_names[key] = next(pools[is_old_town][town])
-        if kind != "track" and key in road_names:
-            street_tags[index]["name"] = road_names[key]
+        if kind in UNNAMED_KINDS:
+            continue
+        if key not in road_names:
+            if kind in MAIN_ROAD_KINDS:
+                destination = settlements.items[destinations[index]]
+                road_names[key] = f"{names.to_adjective(destination.name)} Straße"
+            else:
+                road_names[key] = FIXED_NAMES.get(kind) or next(pools[is_old_town][town])
+        street_tags[index]["name"] = road_names[key]
 
 
 def add_ferries(street_tags: list[Tags], graph: StreetGraph, landscape: Landscape) -> None:
