@@ -58,6 +58,14 @@ def test_stops_with_different_ids_stay_separate(client, osm, import_osm):
     assert {stop["stopId"] for stop in list_places(client)} == {"de:05113:1", "de:05113:2"}
 
 
+def test_funicular_halt_is_no_station_despite_its_train_tag(client, osm, import_osm):
+    osm.add_way([(0, 0), (100, 0)], {"railway": "funicular"})
+    osm.add_node((0, 0), {"railway": "halt", "train": "yes", "name": "Summit"})
+    import_osm()
+
+    assert list_places(client) == []
+
+
 @pytest.mark.parametrize(
     ("railway", "subcategories"),
     [("rail", ["trainStation"]), ("tram", ["tramStop"]), ("funicular", [])],

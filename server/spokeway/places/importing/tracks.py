@@ -23,12 +23,12 @@ def is_track(feature: Feature) -> bool:
 
 
 def tag_stations_by_track(features: list[Feature]) -> None:
-    """Set the `station` tag, where mappers left the mode open, from the nearest track."""
+    """Set the `station` tag, where it is missing, from the nearest track."""
     tracks = [feature for feature in features if is_track(feature)]
     track_tree = shapely.STRtree([track.line for track in tracks if track.line])
     for feature in features:
         tags = feature.tags
-        if tags.get("railway") in ("station", "halt") and not {"station", "train"} & tags.keys():
+        if tags.get("railway") in ("station", "halt") and "station" not in tags:
             point = shapely.Point(feature.lon, feature.lat)
             for index in track_tree.query_nearest(point, MAX_TRACK_DISTANCE_DEG, all_matches=False):
                 tags["station"] = STATION_TAGS_BY_RAILWAY[tracks[index].tags["railway"]]
