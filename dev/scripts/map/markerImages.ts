@@ -5,6 +5,7 @@ import { route } from '@spokeway/core/i18n/translations/route';
 import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 
 const { accent, nodeBadge, onNodeBadge: white, shadow, error, warning } = PALETTES.light;
+const SHADOW_STYLE = `filter: drop-shadow(0 0.5px 0.8px ${shadow})`;
 const DIGITS = [...'0123456789'];
 
 /** `body` is SVG whose origin is the image's center. */
@@ -17,7 +18,7 @@ export interface MarkerImage {
 
 function drawDisc(name: string, radius: number, fill: string, ring: string, content = '') {
   const body = `
-    <circle r="${radius}" fill="${ring}" style="filter: drop-shadow(0 0.5px 0.8px ${shadow})" />
+    <circle r="${radius}" fill="${ring}" style="${SHADOW_STYLE}" />
     <circle r="${radius - 2}" fill="${fill}" />${content}`;
   return { name, width: 2 * radius + 4, height: 2 * radius + 4, body };
 }
@@ -58,10 +59,19 @@ function drawPlace(subcategory: string): MarkerImage {
   return drawDisc(`place-${icon}`, 12, PLACE_TINTS[tint].icon, white, drawIcon(icon, 13, white));
 }
 
+// Square, so that a stopover's number differs from a node's by more than its color.
+const WAYPOINT: MarkerImage = {
+  name: 'waypoint',
+  width: 32,
+  height: 32,
+  body: `<rect x="-13" y="-13" width="26" height="26" rx="8" fill="${accent}" stroke="${white}"
+    stroke-width="2" style="${SHADOW_STYLE}" />`,
+};
+
 export const MARKER_IMAGES: MarkerImage[] = [
   drawDisc('node', 13, white, nodeBadge),
   drawDisc('route-node', 15, nodeBadge, white),
-  drawDisc('waypoint', 15, accent, white),
+  WAYPOINT,
   drawDisc('rider-dot', 10, accent, white),
   drawDisc('rider-arrow', 21, white, white, drawIcon('navigation', 28, accent)),
   drawRouteMarker('ferry', 'ferry', PLACE_TINTS.blue.icon),

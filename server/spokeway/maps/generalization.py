@@ -16,6 +16,7 @@ MIN_AREA_LABEL_ZOOM = 12
 # Up to this zoom, neighbouring areas merge, so that a wood made of small parcels stays visible.
 MAX_DISSOLVE_ZOOM = 11
 MIN_AREA_PX2 = 6
+MIN_BUILDING_AREA_PX2 = 2
 MIN_LABELED_AREA_PX2 = 3000
 MAX_POLYGON_POINT_COUNT = 512
 
@@ -49,9 +50,10 @@ INSERT_AREAS = f"""{INSERT}
 """
 
 INSERT_BUILDINGS = f"""{INSERT}
-    SELECT :zoom, layer, kind, NULL, ST_Simplify(ST_CollectionExtract(ST_Collect(geometry), 3), :tolerance)
+    SELECT :zoom, layer, kind, NULL,
+        ST_Simplify(ST_CollectionExtract(ST_Collect(geometry), 3), :tolerance, true)
     FROM map_source
-    WHERE layer = 'building' AND area >= 2 * :pixel_area
+    WHERE layer = 'building' AND area >= {MIN_BUILDING_AREA_PX2} * :pixel_area
     GROUP BY layer, kind, floor(x / :tile_size * 16), floor(y / :tile_size * 16)
 """
 
@@ -77,7 +79,7 @@ INSERT_AREA_LABELS = f"""{INSERT}
     SELECT :zoom, 'area_label', kind, name, ST_PointOnSurface(ST_MakeValid(geometry))
     FROM map_source
     WHERE dimension = 2 AND name IS NOT NULL AND kind IN ('water', 'wood', 'park', 'heath')
-        AND area >= {MIN_LABELED_AREA_PX2} * :pixel_area
+        AND min_zoom <= :zoom AND area >= {MIN_LABELED_AREA_PX2} * :pixel_area
 """
 
 INSERT_NETWORK = f"""{INSERT}

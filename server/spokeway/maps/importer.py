@@ -58,6 +58,7 @@ def import_map_features(context: ImportContext) -> None:
     rows = select_rows_in_box(read_features(context.osm_path), context.clip_box)
     copy_rows("map_input", INPUT_COLUMNS, rows)
     db.session.execute(text(CREATE_SOURCE_TABLE), vars(context.clip_box))
+    db.session.execute(text("CREATE INDEX ON map_source (dimension, min_zoom)"))
     db.session.execute(text("ANALYZE map_source"))
     generalization.insert_source_features()
 

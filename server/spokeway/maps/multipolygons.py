@@ -4,13 +4,14 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 from scipy.spatial.distance import pdist, squareform
+from shapely.geometry.base import BaseGeometry
 
 MIN_RING_POINT_COUNT = 3
 
 
 def assemble_multipolygon(
     outer_lines: list[shapely.LineString], inner_lines: list[shapely.LineString]
-) -> shapely.Geometry:
+) -> BaseGeometry:
     """Return a valid polygonal geometry, which is empty when `outer_lines` enclose nothing."""
     outer_polygons = build_polygons(outer_lines)
     inner_polygons = build_polygons(inner_lines)

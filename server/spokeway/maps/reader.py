@@ -32,11 +32,12 @@ class AreaRelation(NamedTuple):
 
 
 def read_features(osm_path: Path) -> Iterator[SourceFeature]:
-    locations = osmium.index.create_map("flex_mem")
+    node_filter = KeyFilter(*classification.POINT_RULES)
+    node_filter.enable_for(osmium.osm.NODE)
     processor = (
         osmium.FileProcessor(osm_path, osmium.osm.NODE | osmium.osm.WAY)
-        .with_locations(locations)
-        .with_filter(KeyFilter(*classification.POINT_RULES).enable_for(osmium.osm.NODE))
+        .with_locations()
+        .with_filter(node_filter)
         .with_filter(KeyFilter(*classification.CLASSIFIED_KEYS))
     )
     for osm_object in processor:
@@ -44,7 +45,8 @@ def read_features(osm_path: Path) -> Iterator[SourceFeature]:
             yield from read_way(osm_object)
         elif isinstance(osm_object, Node):
             yield from read_node(osm_object)
-    yield from read_multipolygons(osm_path, locations)
+    assert processor.node_location_storage is not None
+    yield from read_multipolygons(osm_path, processor.node_location_storage)
 
 
 def read_node(node: Node) -> Iterator[SourceFeature]:

@@ -52,17 +52,24 @@ def get_tile_json() -> Response:
 
 @blueprint.get("/tiles/<import_id>/<int:z>/<int:x>/<int:y>.mvt")
 def get_tile(import_id: str, z: int, x: int, y: int) -> Response:
+    tile = tiles.Tile(z, x, y)
+    if compressed_tile := tiles.read_cached_tile(import_id, tile):
+        return build_tile_response(compressed_tile)
     region = get_current_region()
+    if not tiles.is_on_map(region, tile):
+        return Response(status=HTTPStatus.NO_CONTENT)
     if import_id != region.import_id:
         # A map that was opened before the last import still requests the previous id.
         return redirect(url_for(".get_tile", import_id=region.import_id, z=z, x=x, y=y))
-    response = Response(mimetype="application/vnd.mapbox-vector-tile")
-    response.headers["Cache-Control"] = TILE_CACHE_CONTROL
-    response.vary.add("Accept-Encoding")
-    compressed_tile = tiles.load_compressed_tile(region, tiles.Tile(z, x, y))
-    if compressed_tile is None:
-        response.status_code = HTTPStatus.NO_CONTENT
-    elif request.accept_encodings["gzip"]:
+    return build_tile_response(tiles.render_and_cache_tile(import_id, tile))
+
+
+def build_tile_response(compressed_tile: bytes) -> Response:
+    response = Response(
+        mimetype="application/vnd.mapbox-vector-tile",
+        headers={"Cache-Control": TILE_CACHE_CONTROL, "Vary": "Accept-Encoding"},
+    )
+    if request.accept_encodings["gzip"]:
         response.content_encoding = "gzip"
         response.data = compressed_tile
     else:

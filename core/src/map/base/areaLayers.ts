@@ -19,7 +19,13 @@ export function buildAreaLayers(colors: MapColors): LayerSpecification[] {
       type: 'fill',
       ...selectTileLayer('land'),
       filter: matchKinds(kind),
-      paint: { 'fill-color': colors[kind] },
+      paint: {
+        // Meadows enter the tiles at zoom 13, and would otherwise recolor the countryside at once.
+        'fill-color':
+          kind === 'meadow'
+            ? interpolateByZoom({ 13: colors.land, 14: colors.meadow })
+            : colors[kind],
+      },
     })),
     ...Object.entries(WATERWAY_WIDTHS).map(([kind, widths]): LayerSpecification => ({
       id: `waterway-${kind}`,

@@ -95,6 +95,7 @@ export function buildSettlementLabelLayers(colors: MapColors): SymbolLayerSpecif
       // The alternatives let a name move aside for a node badge.
       'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
       'text-radial-offset': 0.9,
+      'text-allow-overlap': kind === 'city',
     },
     paint: getLabelPaint(isMinor ? colors.minorLabel : colors.label, colors),
   }));

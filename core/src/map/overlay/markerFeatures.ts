@@ -14,7 +14,7 @@ import { getWaypointMarkerText } from '../waypointMarkerText';
 import { collectFeatures, createPoint } from './features';
 import { getMinZooms } from './thinning';
 
-const NODE_THINNING = { cellSizePx: 40, firstZoom: 8, lastZoom: 13 };
+const NODE_THINNING = { cellSizePx: 48, firstZoom: 8, lastZoom: 13 };
 const ROUTE_NODE_THINNING = { cellSizePx: 28, firstZoom: 6, lastZoom: 13 };
 const ROUTE_MARKER_THINNING = { cellSizePx: 64, firstZoom: 9, lastZoom: 16 };
 const PLACE_THINNING = { cellSizePx: 112, firstZoom: 6, lastZoom: 16 };

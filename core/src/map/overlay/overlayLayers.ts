@@ -15,8 +15,8 @@ import type { OverlayId } from './overlayData';
 export const MAP_IMAGE_SCALE = 3;
 
 const MAX_CHARACTER_OFFSET_PX = 50;
-const ROUTE_WIDTH = interpolateByZoom({ 8: 3, 13: 5, 17: 9 });
-const ROUTE_CASING_WIDTH = interpolateByZoom({ 8: 5.5, 13: 8, 17: 13 });
+const ROUTE_WIDTH = interpolateByZoom({ 8: 3.5, 13: 5.5, 17: 9 });
+const ROUTE_CASING_WIDTH = interpolateByZoom({ 8: 6, 13: 8.5, 17: 13 });
 const IS_VISIBLE_AT_ZOOM: ExpressionSpecification = ['<=', ['get', 'minZoom'], ['zoom']];
 
 type LineLayer = Omit<LineLayerSpecification, 'source'>;

@@ -1,0 +1,114 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import type { FeatureCollection } from 'geojson';
+
+import { route } from '../../i18n/translations/route';
+import * as markers from './markerFeatures';
+import { findPressedFeature } from './pressedFeature';
+
+const POSITION = { lat: 51.5, lon: 7 };
+const NEARBY = { lat: 51.5001, lon: 7.0001 };
+const PLACE = {
+  ...POSITION,
+  id: 'p',
+  name: '',
+  category: 'sight',
+  subcategory: 'castle',
+  rank: 90,
+};
+
+function getValues(collection: FeatureCollection, property: string) {
+  return collection.features.flatMap(feature => feature.properties?.[property] ?? []);
+}
+
+test('a node badge is a background followed by its digits', () => {
+  const features = markers.buildNodeFeatures([{ ...POSITION, id: 'a', number: 41 }]);
+
+  expect(getValues(features, 'image')).toEqual(['node', 'character-red-4', 'character-red-1']);
+});
+
+test('a node on the route has no plain badge', () => {
+  const nodes = [
+    { ...POSITION, id: 'a', number: 41 },
+    { ...NEARBY, id: 'b', number: 42 },
+  ];
+
+  expect(getValues(markers.buildNodeFeatures(nodes, [nodes[0]]), 'id')).toEqual(['b']);
+});
+
+test('waypoints read A, 1, B, and a node waypoint reads its number', () => {
+  const features = markers.buildWaypointFeatures([
+    { ...POSITION, role: 'start', nodeNumber: null },
+    { ...POSITION, role: 'stop', nodeNumber: null },
+    { ...POSITION, role: 'stop', nodeNumber: 85 },
+    { ...POSITION, role: 'destination', nodeNumber: null },
+  ]);
+
+  expect(getValues(features, 'text')).toEqual(['A', '1', '85', 'B']);
+});
+
+test('of two neighbouring places, the one with the lower rank appears only when zoomed in', () => {
+  const places = [{ ...PLACE, ...NEARBY, id: 'minor', rank: 10 }, PLACE];
+
+  const features = markers.buildPlaceFeatures(places, false);
+
+  expect(getValues(features, 'id')).toEqual(['p', 'minor']);
+  expect(getValues(features, 'minZoom')).toEqual([6, 16]);
+});
+
+test('beside nodes, a minor place appears late even when it has no neighbour', () => {
+  const features = markers.buildPlaceFeatures([{ ...PLACE, rank: 20 }], true);
+
+  expect(getValues(features, 'minZoom')).toEqual([15]);
+});
+
+test('every image that a marker names is bundled', () => {
+  const nodes = [{ ...POSITION, id: 'a', number: 1234567890 }];
+  const subcategories = [...Object.keys(route.en.subcategory), 'addedByNewerServer'];
+  const kinds = ['ferry', 'steps', 'pushing', 'closure'] as const;
+  const fileNames = [
+    markers.buildNodeFeatures(nodes),
+    markers.buildRouteNodeFeatures(nodes),
+    markers.buildPlaceFeatures(
+      subcategories.map(subcategory => ({ ...PLACE, subcategory })),
+      false,
+    ),
+    markers.buildRouteMarkerFeatures(kinds.map(kind => ({ ...POSITION, kind }))),
+    markers.buildWaypointFeatures([
+      { ...POSITION, role: 'start', nodeNumber: null },
+      { ...POSITION, role: 'destination', nodeNumber: null },
+    ]),
+    markers.buildRiderFeatures({ ...POSITION, headingDeg: 0 }),
+    markers.buildRiderFeatures({ ...POSITION, headingDeg: null }),
+  ].flatMap(features => getValues(features, 'image').map(name => `${name}.png`));
+
+  const bundledFileNames = readdirSync(path.join(__dirname, '../../../assets/map'));
+  expect(bundledFileNames).toEqual(expect.arrayContaining(fileNames));
+});
+
+describe('a press', () => {
+  const nodeFeatures = markers.buildNodeFeatures([
+    { ...POSITION, id: 'a', number: 1 },
+    { ...NEARBY, id: 'b', number: 2 },
+  ]).features;
+
+  test('selects the nearest marker', () => {
+    expect(findPressedFeature(nodeFeatures, NEARBY)).toEqual({ kind: 'node', id: 'b' });
+  });
+
+  test('prefers a waypoint, which is drawn on top', () => {
+    const { features } = markers.buildWaypointFeatures([
+      { ...POSITION, role: 'start', nodeNumber: null },
+    ]);
+
+    expect(findPressedFeature([...nodeFeatures, ...features], NEARBY)).toEqual({
+      kind: 'waypoint',
+      index: 0,
+    });
+  });
+
+  test('selects nothing on the bare map', () => {
+    expect(findPressedFeature([], POSITION)).toBeNull();
+  });
+});
