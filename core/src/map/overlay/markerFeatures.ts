@@ -14,10 +14,10 @@ import { getWaypointMarkerText } from '../waypointMarkerText';
 import { collectFeatures, createPoint } from './features';
 import { getMinZooms } from './thinning';
 
-const NODE_THINNING = { cellSizePx: 48, firstZoom: 8, lastZoom: 13 };
-const ROUTE_NODE_THINNING = { cellSizePx: 28, firstZoom: 6, lastZoom: 13 };
-const ROUTE_MARKER_THINNING = { cellSizePx: 64, firstZoom: 9, lastZoom: 16 };
-const PLACE_THINNING = { cellSizePx: 112, firstZoom: 6, lastZoom: 16 };
+const NODE_THINNING = { spacingPx: 26, firstZoom: 8, lastZoom: 14 };
+const ROUTE_NODE_THINNING = { spacingPx: 22, firstZoom: 6, lastZoom: 14 };
+const ROUTE_MARKER_THINNING = { spacingPx: 48, firstZoom: 9, lastZoom: 16 };
+const PLACE_THINNING = { spacingPx: 64, firstZoom: 6, lastZoom: 16 };
 /** Beside nodes, a place appears one zoom later for each step of rank below the maximum. */
 const PLACE_RANKS = { maximum: 100, firstZoom: 9.5, perZoom: 14 };
 const CHARACTER_WIDTH_PX = 8.4;
