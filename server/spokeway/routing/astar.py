@@ -7,6 +7,7 @@ import numpy as np
 from numba import njit
 
 from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.attributes import Network
 
 NONE = -1
 # A heap entry is one integer: the priority in the high bits and the vertex in the low bits.
@@ -60,12 +61,13 @@ def search_path(
     space: Workspace,
     sources: Terminals,
     targets: Terminals,
-    min_network: int,
+    off_network_factor: int,
     cost_limit: int,
 ) -> tuple[int, int, int, Integers]:
     """Return (cost, source vertex, target index, arcs) of the cheapest path below `cost_limit`.
 
-    The target index is NONE if no such path exists on arcs of at least `min_network`.
+    The target index is NONE if there is no such path. `off_network_factor` multiplies the cost of
+    arcs outside the tourist network.
     """
     space.stamp_counter[0] += 1
     goal = compute_goal_row(graph, targets)
@@ -85,10 +87,11 @@ def search_path(
                 best_cost, best_target = cost + targets.costs[index], index
         for arc in range(graph.vertex_first_arc[vertex], graph.vertex_first_arc[vertex + 1]):
             head = graph.arc_head[arc]
-            head_cost = cost + int(graph.arc_cost[arc] * space.edge_factor[graph.arc_edge[arc]])
-            if graph.arc_network[arc] >= min_network and relax_vertex(
-                space, head, head_cost, vertex, arc
-            ):
+            arc_cost = int(graph.arc_cost[arc] * space.edge_factor[graph.arc_edge[arc]])
+            if graph.arc_network[arc] != Network.TOURIST:
+                arc_cost *= off_network_factor
+            head_cost = cost + arc_cost
+            if relax_vertex(space, head, head_cost, vertex, arc):
                 priority = head_cost + estimate_cost(graph.vertex_landmarks, head, goal)
                 heapq.heappush(heap, priority << VERTEX_BITS | head)
 

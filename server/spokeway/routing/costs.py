@@ -29,7 +29,8 @@ SURFACE_FACTORS = {
     Surface.LOOSE: 2.2,
     Surface.UNKNOWN: 1.3,
 }
-NO_SCENERY_FACTOR = 1.15
+# In beautiful mode, for an edge with no sight, wood or water near it.
+NO_SCENERY_FACTOR = 1.25
 NETWORK_FACTORS = {
     RoutingMode.BEAUTIFUL: {Network.TOURIST: 0.6},
     RoutingMode.CONVENIENT: {Network.TOURIST: 0.75, Network.SIGNPOSTED: 0.75},
@@ -41,7 +42,7 @@ PRIVATE_SURCHARGE_M = 3000
 Attribute = TypeVar("Attribute", bound=int)
 
 
-def compute_arc_costs(streets: Streets, scenic_shares: Floats, mode: RoutingMode) -> Integers:
+def compute_arc_costs(streets: Streets, scenery_scores: Floats, mode: RoutingMode) -> Integers:
     edges = streets.arc_edge
     factors = look_up_values(LAST_RESORT_FACTORS, streets.arc_access, default=1)
     if mode is not RoutingMode.SHORTEST:
@@ -49,7 +50,7 @@ def compute_arc_costs(streets: Streets, scenic_shares: Floats, mode: RoutingMode
         factors *= look_up_values(SURFACE_FACTORS, streets.edge_surface[edges], default=1)
         factors *= look_up_values(NETWORK_FACTORS[mode], streets.arc_network, default=1)
     if mode is RoutingMode.BEAUTIFUL:
-        factors *= np.interp(scenic_shares[edges], [0, 1], [NO_SCENERY_FACTOR, 1])
+        factors *= np.interp(scenery_scores[edges], [0, 1], [NO_SCENERY_FACTOR, 1])
     costs_m = streets.edge_length_m[edges] * factors
     costs_m[streets.arc_access == Access.PRIVATE] += PRIVATE_SURCHARGE_M
     return np.maximum(np.rint(costs_m * COST_UNITS_PER_METER), 1).astype(np.int32)

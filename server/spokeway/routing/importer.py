@@ -13,8 +13,9 @@ from spokeway.routing.build.edges import (
 from spokeway.routing.build.landmarks import compute_landmark_table, select_landmarks
 from spokeway.routing.build.network_tables import replace_network_tables
 from spokeway.routing.build.osm_reader import OsmData, read_osm_data
-from spokeway.routing.build.rasters import build_terrain, measure_scenic_shares
+from spokeway.routing.build.scenery import compute_scenery_scores
 from spokeway.routing.build.streets import build_segment_samples, build_streets
+from spokeway.routing.build.terrain import build_terrain
 from spokeway.routing.content import get_sight_coordinates
 from spokeway.routing.costs import compute_arc_costs
 from spokeway.routing.geometry import project_coordinates
@@ -38,12 +39,12 @@ def import_routing_graph(context: ImportContext) -> None:
     files.write_terrain(build_terrain(context.elevation_paths, box))
 
     sight_coordinates = get_sight_coordinates(load_sights())
-    scenic_shares = measure_scenic_shares(
+    scenery_scores = compute_scenery_scores(
         samples, len(edges.ways), box, sight_coordinates, load_scenery_geometries()
     )
     landmarks = select_landmarks(streets, project_coordinates(edges.vertex_coordinates, box))
     for mode in RoutingMode:
-        arc_cost = compute_arc_costs(streets, scenic_shares, mode)
+        arc_cost = compute_arc_costs(streets, scenery_scores, mode)
         table = compute_landmark_table(streets, arc_cost, landmarks)
         files.write_group(mode, Profile(arc_cost, table))
 

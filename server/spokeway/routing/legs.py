@@ -7,6 +7,12 @@ from spokeway.routing.errors import NoRouteError
 from spokeway.routing.path import EdgePosition
 from spokeway.routing.search import Leg, Search
 
+# Mapped connections have gaps, such as a missing crossing. A leg bridges one with other ways
+# where going round it on the network would cost this many times as much.
+GAP_COST_FACTOR = 15
+# A network whose gaps add up to more than this has no path.
+MAX_GAP_LENGTH_M = 500
+
 
 def find_legs(
     search: Search,
@@ -36,10 +42,21 @@ def find_required_leg(
     *,
     follow_signs: bool,
 ) -> Leg:
-    leg = search.find_leg(sources, targets, Network.TOURIST) if follow_signs else None
+    leg = find_signed_leg(search, sources, targets) if follow_signs else None
     leg = leg or search.find_leg(sources, targets)
     if leg is None:
         raise NoRouteError(
             f"No path leads to waypoints[{target_index}]", waypoint_index=target_index
         )
     return leg
+
+
+def find_signed_leg(
+    search: Search, sources: Sequence[EdgePosition], targets: Sequence[EdgePosition]
+) -> Leg | None:
+    leg = search.find_leg(sources, targets, off_network_factor=GAP_COST_FACTOR)
+    if leg is None:
+        return None
+    is_gap = search.streets.arc_network[leg.path.arcs] != Network.TOURIST
+    lengths_m = abs(leg.path.end_measures_m - leg.path.start_measures_m)
+    return leg if lengths_m[is_gap].sum() <= MAX_GAP_LENGTH_M else None

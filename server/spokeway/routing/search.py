@@ -9,7 +9,6 @@ import numpy as np
 
 from spokeway.routing import astar
 from spokeway.routing.arrays import Integers
-from spokeway.routing.attributes import Network
 from spokeway.routing.graph import NO_ARC, Graph
 from spokeway.routing.path import EMPTY_PATH, EdgePosition, Path, create_traversal, join_paths
 from spokeway.routing.request import RoutingMode
@@ -62,9 +61,12 @@ class Search:
         self,
         sources: Sequence[EdgePosition],
         targets: Sequence[EdgePosition],
-        min_network: Network = Network.NONE,
+        off_network_factor: int = 1,
     ) -> Leg | None:
-        """Return the cheapest leg from any source to any target, or None if there is none."""
+        """Return the cheapest leg from any source to any target, or None if there is none.
+
+        `off_network_factor` multiplies the cost of whole arcs outside the tourist network.
+        """
         direct_legs = [self.find_direct_leg(s, t) for s in sources for t in targets]
         direct_leg = min(filter(None, direct_legs), key=lambda leg: leg.cost, default=None)
         starts = [link for source in sources for link in self.list_links(source, is_source=True)]
@@ -76,7 +78,7 @@ class Search:
             self.workspace,
             create_terminals(starts),
             create_terminals(ends),
-            int(min_network),
+            off_network_factor,
             direct_leg.cost if direct_leg else NO_COST_LIMIT,
         )
         if end_index == astar.NONE:

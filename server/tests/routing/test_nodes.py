@@ -185,3 +185,13 @@ def test_unchanged_node_list_is_not_sent_again(osm, import_osm, client):
     etag = client.get("/nodes").headers["ETag"]
 
     assert client.get("/nodes", headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_node_leg_bridges_a_short_gap_in_its_connection(osm, plan):
+    add_nodes(osm, {A: 1, B: 2})
+    add_connection(osm, [A, (1000, 0)])
+    osm.add_way([(1000, 0), (1030, 0)], STREET)
+    add_connection(osm, [(1030, 0), B])
+    add_connection(osm, [A, (0, 2000), C, B])
+
+    assert plan(A, B, **FOLLOW_SIGNS)["distanceM"] == approx_m(2000)

@@ -82,13 +82,14 @@ class OsmData:
 def read_osm_data(osm_path: Path, clip_box: BoundingBox) -> OsmData:
     data = OsmData()
     start_box = clip_box.add_margin(MAX_WAY_EXTENT_M)
-    processor = (
-        osmium.FileProcessor(osm_path)
-        .with_locations()
-        .with_filter(KeyFilter("barrier", "rcn_ref").enable_for(osmium.osm.NODE))
-        .with_filter(KeyFilter("highway", "route").enable_for(osmium.osm.WAY))
-        .with_filter(TagFilter(("route", "bicycle")).enable_for(osmium.osm.RELATION))
-    )
+    processor = osmium.FileProcessor(osm_path).with_locations()
+    for entity, tag_filter in (
+        (osmium.osm.NODE, KeyFilter("barrier", "rcn_ref")),
+        (osmium.osm.WAY, KeyFilter("highway", "route")),
+        (osmium.osm.RELATION, TagFilter(("route", "bicycle"))),
+    ):
+        tag_filter.enable_for(entity)
+        processor.with_filter(tag_filter)
     for osm_object in processor:
         if isinstance(osm_object, osmium.osm.Way):
             if len(osm_object.nodes) > 1 and not is_outside(

@@ -1,25 +1,19 @@
-"""Grids over the graph's projection: the smoothed terrain, and the proximity of scenery."""
+"""The smoothed terrain, on a grid over the graph's projection."""
 
 import math
 from pathlib import Path
 
 import numpy as np
 import rasterio
-import shapely
-from numpy.typing import NDArray
-from rasterio.features import rasterize
 from rasterio.warp import Resampling, reproject
 from scipy import ndimage
 
 from spokeway.region.bounding_box import METERS_PER_DEGREE, BoundingBox
-from spokeway.routing.arrays import Booleans, Floats
+from spokeway.routing.arrays import Floats
 from spokeway.routing.elevation import TERRAIN_CELL_M, TERRAIN_SIGMA_M
-from spokeway.routing.graph import SegmentSamples
 
 # Outside this range a value marks missing data, even if the raster does not declare it.
 PLAUSIBLE_ELEVATIONS_M = (-500, 9000)
-SIGHT_RADIUS_M = 120
-LANDSCAPE_RADIUS_M = 60
 
 
 def define_grid(box: BoundingBox) -> tuple[tuple[int, int], rasterio.Affine]:
@@ -70,28 +64,3 @@ def smooth_known_cells(terrain: Floats) -> Floats:
     weights[weights < 0.01] = np.nan
     smoothed: Floats = ndimage.gaussian_filter(np.nan_to_num(terrain), sigma) / weights
     return smoothed
-
-
-def measure_scenic_shares(
-    samples: SegmentSamples,
-    edge_count: int,
-    box: BoundingBox,
-    sight_coordinates: Floats,
-    landscape: NDArray[np.object_],
-) -> Floats:
-    """Return the share of each edge that runs near a sight, a wood or water."""
-    is_cell_scenic = mark_cells_near(
-        np.asarray(shapely.points(sight_coordinates)), SIGHT_RADIUS_M, box
-    )
-    is_cell_scenic |= mark_cells_near(landscape, LANDSCAPE_RADIUS_M, box)
-    columns, rows = np.rint(samples.sample_xy / TERRAIN_CELL_M).astype(np.intp).T
-    scenic_counts = np.bincount(samples.sample_edge, is_cell_scenic[rows, columns], edge_count)
-    return scenic_counts / np.maximum(np.bincount(samples.sample_edge, None, edge_count), 1)
-
-
-def mark_cells_near(geometries: NDArray[np.object_], radius_m: int, box: BoundingBox) -> Booleans:
-    shape, transform = define_grid(box)
-    cells = rasterize(geometries, out_shape=shape, transform=transform, dtype=np.uint8)
-    size = 2 * round(radius_m / TERRAIN_CELL_M) + 1
-    is_near: Booleans = ndimage.maximum_filter(cells, size).astype(bool)
-    return is_near
