@@ -5,7 +5,7 @@ import concurrently from 'concurrently';
 import { PYTHON_ENVIRONMENT, PYTHON_PATH, REPOSITORY_ROOT } from './python';
 
 const { API_PORT = '5050', PREVIEW_PORT = '5174', METRO_PORT = '8081' } = process.env;
-const API_URL = `http://localhost:${API_PORT}`;
+const API_URL = process.env.API_URL ?? `http://localhost:${API_PORT}`;
 
 const env = { ...process.env, ...PYTHON_ENVIRONMENT, API_PORT, API_URL, PREVIEW_PORT };
 
