@@ -29,7 +29,8 @@ ROUGH_SURFACE_COST_FACTORS = {"compacted": 1.2, "gravel": 2.5, "dirt": 5.0, "gro
 
 def add_node_network(
     rng: Generator, dataset: OsmDataset, graph: StreetGraph, tags: list[Tags], way_ids: Indices
-) -> None:
+) -> Mask:
+    """Add the nodes and their connections, and return whether each edge is on the network."""
     costs = compute_costs(graph, tags, TOURIST_COST_FACTORS)
     waypoints = select_waypoints(rng, graph, costs)
     is_network = lay_out_network(graph, costs, waypoints)
@@ -46,6 +47,7 @@ def add_node_network(
             list_members(connection, way_ids),
             {**ROUTE_TAGS, **network_tags, "network": "rcn", "ref": f"{low:02}-{high:02}"},
         )
+    return is_network
 
 
 def add_basic_network(

@@ -65,7 +65,7 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
 
     dataset = OsmDataset()
     way_ids = dataset.add_ways(graph.lines, street_tags)
-    add_node_network(rng, dataset, graph, street_tags, way_ids)
+    is_network = add_node_network(rng, dataset, graph, street_tags, way_ids)
     add_basic_network(dataset, graph, street_tags, way_ids, settlements)
     add_water(rng, dataset, landscape)
     add_railways(dataset, landscape)
@@ -74,7 +74,7 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     add_suburbs(rng, dataset, settlements, blocks_by_land_use["residential"])
     add_land_use(rng, dataset, blocks_by_land_use)
     add_buildings(rng, dataset, graph, street_tags, landscape, settlements, blocks_by_land_use)
-    add_places(rng, dataset, graph, settlements, terrain, blocks_by_land_use)
+    add_places(rng, dataset, graph, is_network, settlements, terrain, blocks_by_land_use)
     add_transit_stops(dataset, graph, street_tags, landscape, settlements)
     return dataset
 

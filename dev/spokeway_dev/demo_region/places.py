@@ -27,10 +27,12 @@ def add_places(
     rng: Generator,
     dataset: OsmDataset,
     graph: StreetGraph,
+    is_network: Mask,
     settlements: Settlements,
     terrain: Terrain,
     blocks_by_land_use: dict[str, Geometries],
 ) -> None:
+    """Prefer the edges of the node network, so that tours pass sights."""
     sites = graph.get_roadside_points(ROADSIDE_OFFSET_M)
     settings = find_settings(sites, graph, settlements, terrain, blocks_by_land_use)
     heights_m = terrain.get_heights_m(sites)
@@ -43,6 +45,7 @@ def add_places(
         candidates = rng.permutation(np.flatnonzero(settings[kind.setting] & is_vacant))
         if kind.setting == "hill":
             candidates = candidates[np.argsort(-heights_m[candidates])]
+        candidates = candidates[np.argsort(~is_network[candidates], kind="stable")]
         edges = candidates[geo.select_spaced_points(sites[candidates], kind.spacing_m)]
         is_vacant[edges] = False
         nearest_indices, _ = settlements.locate(sites[edges])
