@@ -29,6 +29,7 @@ export const test = base.extend<Fixtures>({
   captureScreenshot: async ({ page }, use, { project }) => {
     await use(async name => {
       await page.screenshot({
+        animations: 'disabled',
         path: path.join(REPOSITORY_ROOT, 'screenshots', project.name, `${name}.png`),
       });
     });

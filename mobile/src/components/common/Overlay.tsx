@@ -1,3 +1,5 @@
+import { selectSignInReason } from '@spokeway/core/account/accountSlice';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
@@ -23,16 +25,18 @@ interface OverlayProps extends PropsWithChildren {
 /** The modal layer beneath dialogs and sheets. */
 export function Overlay({ label, isVisible, onClose, style, children }: OverlayProps) {
   const { colors } = useTheme();
+  // A modal would cover the sign-in screen that one of its actions opened.
+  const isShown = useAppSelector(selectSignInReason) === null && isVisible;
 
   // Without an exit animation, iOS can present the next modal or the share sheet at once.
   return (
     <Modal
       aria-label={label}
-      animationType={isVisible ? 'fade' : 'none'}
+      animationType={isShown ? 'fade' : 'none'}
       navigationBarTranslucent
       statusBarTranslucent
       transparent
-      visible={isVisible}
+      visible={isShown}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
