@@ -8,16 +8,23 @@ from numba import njit
 
 from spokeway.routing.arrays import Floats, Integers
 from spokeway.routing.attributes import Network
+from spokeway.routing.graph import NO_ARC
 
 NONE = -1
 # A heap entry is one integer: the priority in the high bits and the vertex in the low bits.
 VERTEX_BITS = 27
 VERTEX_MASK = (1 << VERTEX_BITS) - 1
 
+# Mapped connections have faults, such as a missing crossing or a missing direction. A search that
+# follows the signs bridges one where going round it would cost this many times as much.
+GAP_FACTOR = 15
+OPPOSITE_DIRECTION_FACTOR = 3
+
 
 class SearchGraph(NamedTuple):
     vertex_first_arc: Integers
     vertex_landmarks: Integers
+    edge_arcs: Integers
     arc_head: Integers
     arc_edge: Integers
     arc_cost: Integers
@@ -61,13 +68,13 @@ def search_path(
     space: Workspace,
     sources: Terminals,
     targets: Terminals,
-    off_network_factor: int,
+    follow_signs: bool,
     cost_limit: int,
 ) -> tuple[int, int, int, Integers]:
     """Return (cost, source vertex, target index, arcs) of the cheapest path below `cost_limit`.
 
-    The target index is NONE if there is no such path. `off_network_factor` multiplies the cost of
-    arcs outside the tourist network.
+    The target index is NONE if there is no such path. `follow_signs` multiplies the cost of arcs
+    outside the tourist network.
     """
     space.stamp_counter[0] += 1
     goal = compute_goal_row(graph, targets)
@@ -88,8 +95,8 @@ def search_path(
         for arc in range(graph.vertex_first_arc[vertex], graph.vertex_first_arc[vertex + 1]):
             head = graph.arc_head[arc]
             arc_cost = int(graph.arc_cost[arc] * space.edge_factor[graph.arc_edge[arc]])
-            if graph.arc_network[arc] != Network.TOURIST:
-                arc_cost *= off_network_factor
+            if follow_signs and graph.arc_network[arc] != Network.TOURIST:
+                arc_cost *= get_off_network_factor(graph, graph.arc_edge[arc])
             head_cost = cost + arc_cost
             if relax_vertex(space, head, head_cost, vertex, arc):
                 priority = head_cost + estimate_cost(graph.vertex_landmarks, head, goal)
@@ -99,6 +106,14 @@ def search_path(
         return cost_limit, NONE, NONE, np.empty(0, dtype=np.int64)
     source_vertex, arcs = trace_arcs(space, targets.vertices[best_target])
     return best_cost, source_vertex, best_target, arcs
+
+
+@njit(cache=True)
+def get_off_network_factor(graph: SearchGraph, edge: int) -> int:
+    for arc in graph.edge_arcs[edge]:
+        if arc != NO_ARC and graph.arc_network[arc] == Network.TOURIST:
+            return OPPOSITE_DIRECTION_FACTOR
+    return GAP_FACTOR
 
 
 @njit(cache=True)

@@ -53,6 +53,16 @@ class Streets:
     def get_coordinates(self, measures_m: Floats) -> Floats:
         return interpolate_points(self.point_coordinates, self.point_measure_m, measures_m)
 
+    def get_edge_arcs(self, edges: Integers) -> Integers:
+        """Return two arcs per edge; a one-way edge's arc twice."""
+        arcs = self.edge_arcs[edges]
+        return np.where(arcs == NO_ARC, arcs[:, ::-1], arcs)
+
+    def get_edge_networks(self, edges: Integers) -> Integers:
+        """Return the highest network of either direction."""
+        networks: Integers = self.arc_network[self.get_edge_arcs(edges)].max(axis=1)
+        return networks
+
     def get_arc_measures_m(self, arcs: Integers) -> tuple[Floats, Floats]:
         """Return the measures at which `arcs` start and end."""
         edges, is_backward = self.arc_edge[arcs], self.arc_is_backward[arcs].astype(np.intp)

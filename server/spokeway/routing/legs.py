@@ -7,9 +7,6 @@ from spokeway.routing.errors import NoRouteError
 from spokeway.routing.path import EdgePosition
 from spokeway.routing.search import Leg, Search
 
-# Mapped connections have gaps, such as a missing crossing. A leg bridges one with other ways
-# where going round it on the network would cost this many times as much.
-GAP_COST_FACTOR = 15
 # A network whose gaps add up to more than this has no path.
 MAX_GAP_LENGTH_M = 500
 
@@ -54,9 +51,10 @@ def find_required_leg(
 def find_signed_leg(
     search: Search, sources: Sequence[EdgePosition], targets: Sequence[EdgePosition]
 ) -> Leg | None:
-    leg = search.find_leg(sources, targets, off_network_factor=GAP_COST_FACTOR)
+    leg = search.find_leg(sources, targets, follow_signs=True)
     if leg is None:
         return None
-    is_gap = search.streets.arc_network[leg.path.arcs] != Network.TOURIST
+    streets = search.streets
+    is_gap = streets.get_edge_networks(streets.arc_edge[leg.path.arcs]) != Network.TOURIST
     lengths_m = abs(leg.path.end_measures_m - leg.path.start_measures_m)
     return leg if lengths_m[is_gap].sum() <= MAX_GAP_LENGTH_M else None

@@ -41,6 +41,7 @@ class Search:
         self.search_graph = astar.SearchGraph(
             vertex_first_arc=streets.vertex_first_arc,
             vertex_landmarks=graph.profiles[mode].vertex_landmarks,
+            edge_arcs=streets.edge_arcs,
             arc_head=streets.arc_head,
             arc_edge=streets.arc_edge,
             arc_cost=graph.profiles[mode].arc_cost,
@@ -61,11 +62,12 @@ class Search:
         self,
         sources: Sequence[EdgePosition],
         targets: Sequence[EdgePosition],
-        off_network_factor: int = 1,
+        *,
+        follow_signs: bool = False,
     ) -> Leg | None:
         """Return the cheapest leg from any source to any target, or None if there is none.
 
-        `off_network_factor` multiplies the cost of whole arcs outside the tourist network.
+        `follow_signs` makes ways outside the tourist network many times as expensive.
         """
         direct_legs = [self.find_direct_leg(s, t) for s in sources for t in targets]
         direct_leg = min(filter(None, direct_legs), key=lambda leg: leg.cost, default=None)
@@ -78,7 +80,7 @@ class Search:
             self.workspace,
             create_terminals(starts),
             create_terminals(ends),
-            off_network_factor,
+            follow_signs,
             direct_leg.cost if direct_leg else NO_COST_LIMIT,
         )
         if end_index == astar.NONE:

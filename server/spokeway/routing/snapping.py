@@ -70,14 +70,12 @@ def snap_coordinate(
 
 
 def compute_penalties_m(streets: Streets, edges: Integers, preferred_network: Network) -> Floats:
-    # An edge has at least one arc, and NO_ARC is negative.
-    arcs = streets.edge_arcs[edges]
-    arcs = np.where(arcs < 0, arcs[:, ::-1], arcs)
+    arcs = streets.get_edge_arcs(edges)
     penalties_m: Floats = (
         look_up_values(WAY_CLASS_PENALTIES_M, streets.edge_way_class[edges], default=0)
         + look_up_values(ACCESS_PENALTIES_M, streets.arc_access[arcs].min(axis=1), default=0)
         + STRUCTURE_PENALTY_M * streets.edge_is_structure[edges]
-        + OFF_NETWORK_PENALTY_M * (streets.arc_network[arcs].max(axis=1) < int(preferred_network))
+        + OFF_NETWORK_PENALTY_M * (streets.get_edge_networks(edges) < int(preferred_network))
         + ISOLATED_PENALTY_M * (streets.vertex_component[streets.edge_vertices[edges, 0]] != 0)
     )
     return penalties_m

@@ -195,3 +195,11 @@ def test_node_leg_bridges_a_short_gap_in_its_connection(osm, plan):
     add_connection(osm, [A, (0, 2000), C, B])
 
     assert plan(A, B, **FOLLOW_SIGNS)["distanceM"] == approx_m(2000)
+
+
+def test_connection_mapped_in_one_direction_beats_a_long_way_round(osm, plan):
+    add_nodes(osm, {A: 1, B: 2})
+    add_connection(osm, [B, A], role="forward")
+    add_connection(osm, [A, (0, 9000), (2000, 9000), B])
+
+    assert plan(A, B, **FOLLOW_SIGNS)["distanceM"] == approx_m(2000)

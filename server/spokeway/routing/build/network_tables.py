@@ -24,9 +24,7 @@ SAME_NODE_DISTANCE_M = 500
 
 
 def replace_network_tables(data: OsmData, edges: Edges, streets: Streets, box: BoundingBox) -> None:
-    edge_networks = np.zeros(len(edges.ways), dtype=np.uint8)
-    np.maximum.at(edge_networks, streets.arc_edge, streets.arc_network)
-    point_networks = edge_networks[edges.point_edges]
+    point_networks = streets.get_edge_networks(edges.point_edges)
     replace_network_lines(edges, point_networks)
 
     tourist_ids = set(edges.point_node_ids[point_networks == Network.TOURIST].tolist())
