@@ -101,7 +101,13 @@ export function handlePresses(
   map.on('mousemove', movePress);
   map.on('touchmove', movePress);
   map.on('mouseup', endPress);
-  map.on('touchend', endPress);
+  map.on('touchend', event => {
+    endPress();
+    if (shouldIgnoreClick && event.originalEvent.cancelable) {
+      // Otherwise the browser emulates a mouse press, which would count as a second press.
+      event.originalEvent.preventDefault();
+    }
+  });
   map.on('mouseout', cancelPress);
   map.on('touchcancel', cancelPress);
   map.on('dragstart', cancelPress);

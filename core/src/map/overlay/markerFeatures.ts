@@ -14,7 +14,7 @@ import { getWaypointMarkerText } from '../waypointMarkerText';
 import { collectFeatures, createPoint } from './features';
 import { getMinZooms } from './thinning';
 
-const NODE_THINNING = { spacingPx: 26, firstZoom: 8, lastZoom: 14 };
+const NODE_THINNING = { spacingPx: 34, firstZoom: 8, lastZoom: 14 };
 const ROUTE_NODE_THINNING = { spacingPx: 22, firstZoom: 6, lastZoom: 14 };
 const ROUTE_MARKER_THINNING = { spacingPx: 48, firstZoom: 9, lastZoom: 16 };
 const PLACE_THINNING = { spacingPx: 64, firstZoom: 6, lastZoom: 16 };
