@@ -1,6 +1,6 @@
 import pytest
 
-from spokeway_dev.demo_region.generator import generate_demo_region
+from spokeway_dev.demo_region.generator import MIN_SCALE, generate_demo_region
 from spokeway_dev.seed import seed_content
 from spokeway_dev.seed.planning import measure_repeated_share, remove_spurs
 from spokeway_dev.seed.users import EDITOR_EMAIL, PASSWORD, RIDER_EMAIL
@@ -13,7 +13,7 @@ from tests.support.application import (
 
 
 # The smaller region has too few nodes to plan on.
-@pytest.fixture(scope="module", params=[0.02, 0.2], ids=["door_to_door", "node_to_node"])
+@pytest.fixture(scope="module", params=[MIN_SCALE, 0.2], ids=["door_to_door", "node_to_node"])
 def client(request, tmp_path_factory):
     directory = tmp_path_factory.mktemp("seed")
     with create_temporary_database() as database_url:
