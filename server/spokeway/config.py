@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import orjson
 from sqlalchemy import make_url
 
 MAX_JSON_BODY_BYTES = 2_000_000
@@ -78,6 +79,8 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         ),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            "json_serializer": orjson.dumps,
+            "json_deserializer": orjson.loads,
             # Bound parameters hold coordinates and email addresses, which must not reach logs.
             "hide_parameters": True,
             "connect_args": {

@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import delete, func, select, union
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from spokeway.database import db
@@ -59,15 +59,17 @@ def list_collection(
 
 
 def list_versions(user_id: str) -> list[dict[str, Any]]:
-    """Return every saved tour's entry as JSON-ready data, most recently changed first."""
-    favorite_ids = select(Favorite.tour_id).filter_by(user_id=user_id)
-    own_ids = select(Tour.id).filter_by(owner_id=user_id).correlate(None)
-    rows = db.session.execute(
-        select(Tour.id, Tour.version, Tour.owner_id, Tour.id.in_(favorite_ids))
-        .where(Tour.id.in_(union(own_ids, favorite_ids)), is_tour_visible(user_id))
-        .order_by(Tour.updated_at.desc(), Tour.id)
-    )
+    """Return every saved tour's entry as JSON-ready data."""
+    query = select(Tour.id, Tour.version)
+    own_versions = dict(db.session.execute(query.where(Tour.owner_id == user_id)).all())
+    favorites = query.join(Favorite).where(Favorite.user_id == user_id, is_tour_visible(user_id))
+    favorite_versions = dict(db.session.execute(favorites).all())
     return [
-        {"id": tour_id, "version": version, "isOwn": owner_id == user_id, "isFavorite": is_favorite}
-        for tour_id, version, owner_id, is_favorite in rows
+        {
+            "id": tour_id,
+            "version": version,
+            "isOwn": tour_id in own_versions,
+            "isFavorite": tour_id in favorite_versions,
+        }
+        for tour_id, version in (favorite_versions | own_versions).items()
     ]

@@ -92,6 +92,8 @@ def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
         tour.title = edit.title
     if edit.description is not None:
         tour.description = edit.description
+    # Discover shows a rider's tour only as an editor has seen it.
+    tour.is_featured = False
     tour.mark_changed()
     commit_and_notify(user_id)
 

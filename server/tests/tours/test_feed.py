@@ -40,6 +40,14 @@ def test_a_riders_tour_appears_only_when_featured(create_operator_tour, owner, l
     assert list_names(category="communityTip") == ["Featured"]
 
 
+def test_an_edit_takes_a_riders_tour_out_of_the_feed(create_operator_tour, owner, list_names):
+    tour_id = create_operator_tour(kind="community", owner_id=owner.id, is_featured=True)
+
+    owner.request("PUT", f"/tours/{tour_id}", {"version": 1, "title": "Unreviewed"})
+
+    assert list_names(category="communityTip") == []
+
+
 def test_a_category_is_paged(anonymous, list_names):
     cursor = anonymous.get_json("/feed", category="sight", limit=1)["nextCursor"]
 
