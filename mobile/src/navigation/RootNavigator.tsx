@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { NavigationScreen } from '../screens/NavigationScreen';
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/useThemedStyles';
 import { AuthNavigator } from './AuthNavigator';
@@ -17,6 +18,11 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Auth" component={AuthNavigator} />
+        <Stack.Screen
+          name="Navigation"
+          component={NavigationScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
       <SignInPromptOpener />
     </NavigationContainer>

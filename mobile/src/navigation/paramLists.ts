@@ -17,6 +17,7 @@ export type AuthParamList = {
 
 export type RootStackParamList = {
   Auth: NavigatorScreenParams<AuthParamList>;
+  Navigation: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
