@@ -133,12 +133,18 @@ def cut_waypoints(
         result.insert(0, build_unlabelled_waypoint("start", line[0], 0))
     new_indexes = {old: new for new, old in enumerate(kept, start=len(result) - len(kept))}
     if is_round_trip:
-        # Its end is no waypoint, unless a copy would otherwise have too few to be routed.
-        if len(result) < MIN_ROUND_TRIP_POINT_COUNT:
-            result.append(build_unlabelled_waypoint("stop", line[-1], stretch.length_m))
+        # A copy needs enough waypoints to be routed again.
+        while len(result) < MIN_ROUND_TRIP_POINT_COUNT:
+            result.append(build_stopover(line, (result[-1]["distM"] + stretch.length_m) // 2))
     elif len(waypoints) - 1 not in kept:
         result.append(build_unlabelled_waypoint("destination", line[-1], stretch.length_m))
     return result, new_indexes
+
+
+def build_stopover(line: list[list[float]], dist_m: int) -> RouteWaypoint:
+    points = np.array(line)
+    position = interpolate_points(points, measure_point_distances_m(points), np.array([dist_m]))[0]
+    return build_unlabelled_waypoint("stop", position.round(COORDINATE_DECIMALS).tolist(), dist_m)
 
 
 def build_unlabelled_waypoint(

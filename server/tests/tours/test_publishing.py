@@ -202,6 +202,12 @@ def test_a_round_trip_that_passes_the_door_again_keeps_its_longer_loop(publish_a
     assert measure_clearance_m(tour, NORTH_EAST) < 1
 
 
+def test_a_trimmed_round_trip_keeps_enough_waypoints_to_be_routed(publish_and_view, anonymous):
+    tour = publish_and_view(DOOR, CORNER, NODE_12, roundTrip=True)
+
+    assert anonymous.request("POST", "/route", get_plan(tour)).status_code == 200
+
+
 def test_a_tour_that_ends_beside_its_private_start_loses_that_end_too(publish_and_view, anonymous):
     node_5 = next(node for node in anonymous.get_json("/nodes")["items"] if node["number"] == 5)
     waypoints = [to_position(*DOOR), to_position(*NORTH_EAST), node_5 | {"nodeId": node_5["id"]}]
