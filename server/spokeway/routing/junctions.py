@@ -85,6 +85,7 @@ def list_junctions(graph: Graph, line: RouteLine, branch_arcs: BranchArcs) -> li
     is_reversal = find_reversals(line)
     is_notable = is_reversal | (names[:-1] != names[1:])
     is_notable[branch_arcs.traversals] = True
+    # The traversals that end at a notable vertex, and the junction to which each vertex belongs.
     traversals = np.flatnonzero(is_notable)
     distances_m = line.boundaries_m[traversals + 1]
     clusters = np.cumsum(np.diff(distances_m, prepend=-np.inf) > SAME_JUNCTION_DISTANCE_M) - 1

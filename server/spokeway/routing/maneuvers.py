@@ -154,7 +154,8 @@ def add_node_numbers(
 ) -> list[Maneuver]:
     """Mark the maneuver at each node, adding "straight" where there is none.
 
-    A stop at a node is announced as that node, not as a stopover.
+    A stop at a node is announced as that node, not as a stopover. Consecutive stops at one node
+    share a maneuver, which has the last one's index.
     """
     stop_indices = {
         (waypoint["nodeId"], waypoint["distM"]): index
