@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+import type { PlaceMarker } from '@spokeway/core/api/generated';
+import type { TFunction } from 'i18next';
+
+import { expect, test as base } from '../support/fixtures';
+import { longPressMap, pressMap } from '../support/map';
+import {
+  expandSheet,
+  findCentralNodes,
+  getWaypointRows,
+  openPlanner,
+  planRoute,
+  selectPlanMode,
+  showPositions,
+  waitForCamera,
+  waitForRoute,
+} from '../support/planner';
+
+const test = base.extend<{ capturePlanner: (name: string) => Promise<void> }>({
+  capturePlanner: async ({ page, captureScreenshot }, use) => {
+    await use(async name => {
+      await waitForCamera(page);
+      await captureScreenshot(`planner-${name}`);
+    });
+  },
+});
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function searchFor(page: Page, t: TFunction, text: string): Promise<void> {
+  const reply = page.waitForResponse(/\/geocode\?/);
+  await page.getByRole('searchbox', { name: t('planner.search.placeholder') }).fill(text);
+  await reply;
+}
+
+test('node tour', async ({ page, api, t, capturePlanner }) => {
+  const nodes = await findCentralNodes(api, 3);
+  await openPlanner(page, t);
+  await capturePlanner('empty');
+
+  await selectPlanMode(page, t, 'node');
+  await showPositions(page, nodes);
+  await pressMap(page, nodes[0]);
+  await capturePlanner('one-waypoint');
+
+  await page.getByRole('switch', { name: t('planner.roundTrip') }).dispatchEvent('click');
+  await pressMap(page, nodes[1]);
+  await capturePlanner('round-trip-incomplete');
+
+  await waitForRoute(page, () => pressMap(page, nodes[2]));
+  await pressButton(page, t('planner.showRoute'));
+  await capturePlanner('route');
+
+  await page.getByTestId('elevation-chart').click();
+  await capturePlanner('chart-cursor');
+
+  await expandSheet(page, t);
+  await capturePlanner('expanded');
+
+  await page.getByText(t('route.surfaces')).evaluate(element => element.scrollIntoView());
+  await capturePlanner('details');
+
+  await getWaypointRows(page).nth(1).getByRole('button').first().click();
+  await capturePlanner('waypoint-menu');
+
+  await pressButton(page, t('planner.waypoint.move'));
+  await capturePlanner('move-waypoint');
+});
+
+test('search and map styles', async ({ page, api, t, capturePlanner }) => {
+  const markers = await api.get('/places/markers', { params: { category: 'sight' } });
+  const { items }: { items: PlaceMarker[] } = await markers.json();
+  const [sight] = items.sort((a, b) => b.rank - a.rank);
+  await openPlanner(page, t);
+  await pressButton(page, t('planner.mapStyle.title'));
+  await capturePlanner('map-styles');
+
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('planner.search.placeholder'));
+  await capturePlanner('search-empty');
+
+  await searchFor(page, t, 'qqxqqz');
+  await capturePlanner('search-no-match');
+
+  await searchFor(page, t, sight.name.slice(0, 5));
+  await capturePlanner('search-results');
+
+  await searchFor(page, t, sight.name);
+  await page.getByRole('button', { name: sight.name }).first().click();
+  await capturePlanner('place-card');
+
+  await pressButton(page, t('planner.useAs.destination'));
+  await capturePlanner('destination-only');
+
+  await selectPlanMode(page, t, 'sight');
+  await showPositions(page, [sight]);
+  await longPressMap(page, { lat: sight.lat, lon: sight.lon + 0.003 });
+  await capturePlanner('rejection');
+});
+
+test('door-to-door route and its failures', async ({ page, api, t, capturePlanner }) => {
+  const selectRoutingMode = (mode: 'beautiful' | 'convenient' | 'shortest') =>
+    page.getByRole('radio', { name: t(`route.routingMode.${mode}`) }).dispatchEvent('click');
+  await openPlanner(page, t);
+  await planRoute(page, await findCentralNodes(api, 2));
+  await waitForRoute(page, () => selectRoutingMode('shortest'));
+  await pressButton(page, t('planner.showRoute'));
+  await capturePlanner('shortest');
+
+  await selectPlanMode(page, t, 'sight');
+  await capturePlanner('switch-mode');
+
+  await pressButton(page, t('common.cancel'));
+  await page.route('**/route', request => request.abort());
+  await selectRoutingMode('convenient');
+  await expect(page.getByText(t('planner.failure.notUpdated'))).toBeVisible();
+  await capturePlanner('update-failed');
+
+  await page.route('**/route', request =>
+    request.fulfill({ status: 404, json: { code: 'no_route' } }),
+  );
+  await selectRoutingMode('beautiful');
+  await expect(page.getByText(t('errors.no_route'))).toBeVisible();
+  await capturePlanner('no-route');
+
+  await page.route('**/route', () => {});
+  await selectRoutingMode('shortest');
+  await capturePlanner('loading');
+
+  await page.unroute('**/route');
+  await page.context().setOffline(true);
+  await selectRoutingMode('convenient');
+  await expect(page.getByText(t('planner.failure.notUpdated'))).toBeVisible();
+  await capturePlanner('offline');
+});
+
+test('server unreachable', async ({ page, t, captureScreenshot }) => {
+  await page.route('**/region', request => request.abort());
+  await page.goto('/');
+  await page.getByRole('tab', { name: t('common.tabs.planner') }).click();
+  await expect(page.getByRole('button', { name: t('common.retry') }).last()).toBeVisible();
+  await captureScreenshot('planner-unreachable');
+});

@@ -1,0 +1,115 @@
+import type { APIRequestContext, Locator, Page } from '@playwright/test';
+import type { NetworkNode, Region, Route } from '@spokeway/core/api/generated';
+import {
+  getBoundingBox,
+  getDistanceM,
+  type Position,
+  toCoordinate,
+} from '@spokeway/core/geometry/position';
+import type { PlanMode } from '@spokeway/core/planner/plan';
+import type { TFunction } from 'i18next';
+
+import { expect } from './fixtures';
+import { longPressMap, waitForMap } from './map';
+
+const MIN_NODE_SPACING_M = 2000;
+const DRAG_START_DELAY_MS = 600;
+
+/** The nodes nearest to the region's centre that are at least 2 km from each other. */
+export async function findCentralNodes(api: APIRequestContext, nodeCount: number) {
+  const { boundingBox: box }: Region = await (await api.get('/region')).json();
+  const center = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
+  const { items }: { items: NetworkNode[] } = await (await api.get('/nodes')).json();
+  const nodes: NetworkNode[] = [];
+  for (const node of items.sort((a, b) => getDistanceM(center, a) - getDistanceM(center, b))) {
+    if (nodes.every(other => getDistanceM(node, other) >= MIN_NODE_SPACING_M)) {
+      nodes.push(node);
+    }
+  }
+  return nodes.slice(0, nodeCount);
+}
+
+export async function openPlanner(page: Page, t: TFunction): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('tab', { name: t('common.tabs.planner') }).click();
+  await waitForMap(page);
+}
+
+/** Moves the map so that no sheet or control covers `positions`, even once there is a route. */
+export async function showPositions(page: Page, positions: Position[]): Promise<void> {
+  const map = await waitForMap(page);
+  await map.evaluate(
+    (map, { west, south, east, north }) => {
+      const height = map.getContainer().clientHeight;
+      const padding = { top: height * 0.3, bottom: height * 0.5, left: 84, right: 84 };
+      map.fitBounds([west, south, east, north], { padding, maxZoom: 14, duration: 0 });
+    },
+    getBoundingBox(positions.map(toCoordinate)),
+  );
+  // A pan by the rider keeps the camera from following the plan between two presses.
+  await map.evaluate(map => void map.fire('movestart', { originalEvent: new MouseEvent('move') }));
+}
+
+/** Runs `action` and returns the reply to the route request that it causes. */
+export async function waitForRoute(page: Page, action: () => Promise<unknown>): Promise<Route> {
+  const reply = page.waitForResponse(
+    response => response.request().method() === 'POST' && response.url().endsWith('/route'),
+  );
+  await action();
+  return (await reply).json();
+}
+
+/** Long-presses each position and returns the route through all of them. */
+export async function planRoute(page: Page, positions: Position[]): Promise<Route> {
+  let route!: Route;
+  for (const [index, position] of positions.entries()) {
+    await showPositions(page, positions);
+    if (index === 0) {
+      await longPressMap(page, position);
+      await expect(getWaypointRows(page)).toHaveCount(1);
+    } else {
+      route = await waitForRoute(page, () => longPressMap(page, position));
+      await expect(page.getByTestId('elevation-chart')).toBeVisible();
+      await waitForCamera(page);
+    }
+  }
+  return route;
+}
+
+/** Waits until the sheet and the map have both been still for longer than the camera's delay. */
+export async function waitForCamera(page: Page): Promise<void> {
+  let previousState = '';
+  const readState = async () => {
+    const map = await waitForMap(page);
+    const sheetTop = await page.evaluate(
+      () => document.querySelector('[aria-expanded]')?.getBoundingClientRect().top,
+    );
+    return `${sheetTop} ${await map.evaluate(map => map.getBounds().toString())}`;
+  };
+  await expect
+    .poll(async () => previousState === (previousState = await readState()), { intervals: [300] })
+    .toBe(true);
+}
+
+export function selectPlanMode(page: Page, t: TFunction, planMode: PlanMode): Promise<void> {
+  return page.getByRole('checkbox', { name: t(`planner.planMode.${planMode}`) }).click();
+}
+
+export async function expandSheet(page: Page, t: TFunction): Promise<void> {
+  await page.getByRole('button', { name: t('planner.showDetails') }).click();
+  await waitForCamera(page);
+}
+
+export function getWaypointRows(page: Page): Locator {
+  return page.getByTestId('waypoint');
+}
+
+export async function dragWaypoint(page: Page, from: number, to: number): Promise<void> {
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(from).hover();
+  const target = (await handles.nth(to).boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_START_DELAY_MS);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 3, { steps: 12 });
+  await page.mouse.up();
+}
