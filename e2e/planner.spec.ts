@@ -1,6 +1,7 @@
 import { createFormatters } from '@spokeway/core/format/createFormatters';
 import { getDistanceM, METERS_PER_DEGREE, toPosition } from '@spokeway/core/geometry/position';
 
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getDrawnBadges, getDrawnFeatures, longPressMap, pressMap } from './support/map';
 import {
@@ -131,7 +132,7 @@ test('a failed update keeps the last route until a retry succeeds', async ({ pag
 });
 
 test('the route and its markers draw when tiles and glyphs fail', async ({ page, api, t }) => {
-  await page.context().route(/\/(tiles|glyphs)\//, request => request.abort());
+  await page.context().route(`${API_URL}/map/**`, request => request.abort());
   await openPlanner(page, t);
 
   await planRoute(page, await findCentralNodes(api, 2));
