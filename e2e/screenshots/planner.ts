@@ -59,7 +59,8 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await expandSheet(page, t);
   await capturePlanner('expanded');
 
-  await page.getByText(t('route.surfaces')).evaluate(element => element.scrollIntoView());
+  await page.getByRole('radiogroup').hover();
+  await page.mouse.wheel(0, 440);
   await capturePlanner('details');
 
   await getWaypointRows(page).nth(1).getByRole('button').first().click();
@@ -69,7 +70,7 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('move-waypoint');
 });
 
-test('search and map styles', async ({ page, api, t, capturePlanner }) => {
+test('search and map styles', async ({ page, api, t, capturePlanner, captureScreenshot }) => {
   const markers = await api.get('/places/markers', { params: { category: 'sight' } });
   const { items }: { items: PlaceMarker[] } = await markers.json();
   const [sight] = items.sort((a, b) => b.rank - a.rank);
@@ -95,9 +96,12 @@ test('search and map styles', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('destination-only');
 
   await selectPlanMode(page, t, 'sight');
+  await capturePlanner('sight-mode');
+
   await showPositions(page, [sight]);
   await longPressMap(page, { lat: sight.lat, lon: sight.lon + 0.003 });
-  await capturePlanner('rejection');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await captureScreenshot('planner-rejection');
 });
 
 test('door-to-door route and its failures', async ({ page, api, t, capturePlanner }) => {

@@ -11,7 +11,7 @@ const WORLD_SIZE_AT_ZOOM_0_PX = 512;
 /** The radius of a marker. */
 const EDGE_MARGIN_PX = 14;
 /** The share of the region's width and height that an empty plan shows. */
-const OVERVIEW_FRACTION = 0.4;
+const OVERVIEW_FRACTION = 0.32;
 
 export interface MapViewport {
   size: MapSize;

@@ -8,7 +8,9 @@ const POINT_ZOOM = 13;
 /** Lets the measurements of a sheet or panel that has just changed arrive before the camera moves. */
 const LAYOUT_SETTLE_MS = 120;
 
-interface PlanCamera extends Required<Pick<MapViewProps, 'onCameraGesture' | 'onCameraIdle'>> {
+export interface PlanCamera extends Required<
+  Pick<MapViewProps, 'onCameraGesture' | 'onCameraIdle'>
+> {
   fitPlan(): void;
   /** Centres `position` and stops following the plan. */
   showPosition(position: Position): void;

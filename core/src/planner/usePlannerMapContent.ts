@@ -31,9 +31,11 @@ export function usePlannerMapContent(): PlannerMapContent {
     () => plan.waypoints.map((point, index) => ({ ...point, role: getWaypointRole(plan, index) })),
     [plan],
   );
+  // Without nodes, the map has room for more places at each zoom.
+  const visibleNodes = plan.planMode === 'sight' ? undefined : nodes;
   const content = useMemo(
-    () => ({ ...routeContent, nodes, places, waypoints }),
-    [routeContent, nodes, places, waypoints],
+    () => ({ ...routeContent, nodes: visibleNodes, places, waypoints }),
+    [routeContent, visibleNodes, places, waypoints],
   );
 
   function findCandidate(feature: MapFeatureRef | null): WaypointCandidate | undefined {

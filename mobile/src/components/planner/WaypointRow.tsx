@@ -89,7 +89,7 @@ const createStyles = ({ colors, floatingStyle }: Theme) =>
     marker: {
       alignItems: 'center',
       backgroundColor: colors.accent,
-      borderRadius: RADII.pill,
+      borderRadius: RADII.sm,
       height: MARKER_SIZE,
       justifyContent: 'center',
       width: MARKER_SIZE,

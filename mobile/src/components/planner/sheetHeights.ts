@@ -1,7 +1,7 @@
 /** The collapsed sheet leaves at least this much of the map between itself and the top bar. */
-const MIN_MAP_HEIGHT = 170;
+const MIN_MAP_HEIGHT = 150;
 /** The strip of map above the expanded sheet, as a share of the screen. */
-const EXPANDED_MAP_FRACTION = 0.14;
+const EXPANDED_MAP_FRACTION = 0.19;
 
 export interface SheetLayout {
   screenHeight: number;

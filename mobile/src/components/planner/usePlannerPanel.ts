@@ -19,6 +19,8 @@ export type Panel =
 
 const COLLAPSED_PLAN: Panel = { kind: 'plan', isExpanded: false };
 
+export type PanelState = ReturnType<typeof usePlannerPanel>;
+
 export function usePlannerPanel(
   findCandidate: PlannerMapContent['findCandidate'],
   onWaypointPress: (index: number) => void,

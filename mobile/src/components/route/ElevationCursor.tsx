@@ -8,7 +8,8 @@ import { Text } from '../common/Text';
 import { AXIS_WIDTH } from './ElevationPlot';
 
 const DOT_SIZE = 12;
-const LABEL_WIDTH = 116;
+const LABEL_WIDTH = 112;
+const LABEL_GAP = 10;
 
 interface ElevationCursorProps {
   chart: ChartSize;
@@ -18,7 +19,8 @@ interface ElevationCursorProps {
 
 export function ElevationCursor({ chart, point: { x, y }, text }: ElevationCursorProps) {
   const styles = useThemedStyles(createStyles);
-  const labelLeft = Math.min(Math.max(x - LABEL_WIDTH / 2, 0), chart.width - LABEL_WIDTH);
+  // Beside the line, where the finger does not cover it.
+  const labelLeft = x > chart.width / 2 ? x - LABEL_GAP - LABEL_WIDTH : x + LABEL_GAP;
 
   return (
     <View style={styles.layer}>
@@ -46,14 +48,13 @@ const createStyles = ({ colors }: Theme) =>
       position: 'absolute',
       width: DOT_SIZE,
     },
-    // Above the plot, where the finger does not cover it.
     label: {
       alignItems: 'center',
       backgroundColor: colors.text,
       borderRadius: RADII.pill,
       paddingVertical: 2,
       position: 'absolute',
-      top: -22,
+      top: -8,
       width: LABEL_WIDTH,
     },
   });

@@ -17,7 +17,7 @@ import { Text } from '../common/Text';
 
 const BADGE_SIZE = 28;
 const SHORT_LEG_WIDTH = 10;
-const LABELED_LEG_WIDTH = 46;
+const LABELED_LEG_WIDTH = 52;
 
 interface NodeSequenceProps {
   nodes: SequenceNode[];

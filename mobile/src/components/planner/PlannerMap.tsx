@@ -1,0 +1,58 @@
+import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
+import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { type RefObject, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { useTheme } from '../../theme/theme';
+import { MapStyleButton } from './MapStyleButton';
+import { MyLocationButton } from './MyLocationButton';
+import { PlannerTopBar } from './PlannerTopBar';
+import type { PlannerMapState } from './usePlannerMap';
+import type { PanelState } from './usePlannerPanel';
+
+interface PlannerMapProps {
+  mapRef: RefObject<MapViewHandle | null>;
+  map: PlannerMapState;
+  initialBounds: BoundingBox;
+  handlers: PanelState['mapHandlers'];
+  onSearch(): void;
+}
+
+/** The map and the controls that float over its top. */
+export function PlannerMap({ mapRef, map, initialBounds, handlers, onSearch }: PlannerMapProps) {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { colorScheme } = useTheme();
+  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  const [mapStyle = defaultMapStyle, setMapStyle] = useState<MapStyle>();
+
+  function showRider(position: Position) {
+    mapRef.current?.updateLiveContent({ rider: { ...position, headingDeg: null } });
+    map.camera.showPosition(position);
+  }
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel={t('planner.map')}
+        mapStyle={mapStyle}
+        colorScheme={colorScheme}
+        initialBounds={initialBounds}
+        insets={map.insets}
+        content={map.content}
+        onCameraGesture={map.camera.onCameraGesture}
+        onCameraIdle={map.camera.onCameraIdle}
+        {...handlers}
+      />
+      {map.hasTopBar && (
+        <PlannerTopBar onSearch={onSearch}>
+          <MapStyleButton mapStyle={mapStyle} onChange={setMapStyle} />
+          <MyLocationButton onLocated={showRider} />
+        </PlannerTopBar>
+      )}
+    </>
+  );
+}

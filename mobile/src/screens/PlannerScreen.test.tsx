@@ -1,0 +1,216 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createPlannerServer, NODES } from '../../../core/test/plannerStore';
+import { createPosition, createRoute } from '../../../core/test/routeBuilders';
+import {
+  advanceTime,
+  CASTLE,
+  getMap,
+  longPressMap,
+  pressControl,
+  pressMap,
+  renderPlanner,
+} from '../../test/renderPlanner';
+
+const [A, B, C] = [createPosition(0, 500), createPosition(3000, 500), createPosition(5000, 500)];
+const SEARCH_LABEL = 'Address, sight or node number';
+
+const getWaypoints = () => getMap().props.content.waypoints;
+
+describe('planning on the map', () => {
+  test('two long presses show the distance', async () => {
+    await renderPlanner();
+
+    await longPressMap(A, B);
+
+    expect(screen.getByLabelText('Distance 3.0 km')).toBeOnTheScreen();
+  });
+
+  test('a point outside the region is refused', async () => {
+    await renderPlanner();
+
+    await longPressMap({ lat: 48, lon: 11 });
+
+    expect(screen.getByText('Outside the planning area')).toBeOnTheScreen();
+  });
+
+  test('a tap far from any node says why nothing was added', async () => {
+    await renderPlanner();
+    await pressControl('Nodes', 'checkbox');
+
+    await pressMap(C);
+
+    expect(screen.getByText('There is no node within 300 m.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['node', NODES[1], { nodeNumber: 42 }],
+    ['place', CASTLE, { placeId: CASTLE.id }],
+  ] as const)('the card of a %s makes it the destination', async (kind, feature, expected) => {
+    await renderPlanner();
+    await longPressMap(A);
+    await pressMap(feature, { kind, id: feature.id });
+
+    await pressControl('Use as destination');
+
+    expect(getWaypoints()[1]).toMatchObject({ role: 'destination', ...expected });
+  });
+
+  test('a mode that cannot keep the waypoints asks first', async () => {
+    await renderPlanner();
+    await longPressMap(A, B);
+
+    await pressControl('Sights', 'checkbox');
+
+    expect(screen.getByText('Remove 2 waypoints?')).toBeOnTheScreen();
+  });
+
+  test('a route without elevation data says so', async () => {
+    const { server } = await renderPlanner();
+    server.handlers['POST /route'] = ({ body }) => ({
+      data: createRoute(body, { elevation: [], ascentM: null, descentM: null }),
+    });
+
+    await longPressMap(A, B);
+
+    expect(screen.getByText('No elevation data for this route')).toBeOnTheScreen();
+  });
+});
+
+describe('without dragging', () => {
+  beforeEach(async () => {
+    await renderPlanner();
+    await longPressMap(A, B);
+    await pressMap(B, { kind: 'waypoint', index: 1 });
+  });
+
+  test('a waypoint moves up the list', async () => {
+    await pressControl('Move up');
+
+    expect(getWaypoints()).toMatchObject([B, A]);
+  });
+
+  test('a waypoint moves to a tapped position', async () => {
+    await pressControl('Move on the map');
+
+    await pressMap(C);
+
+    expect(getWaypoints()).toMatchObject([A, C]);
+  });
+});
+
+describe('the camera', () => {
+  test('fits the first route', async () => {
+    await renderPlanner();
+
+    await longPressMap(A, B);
+
+    expect(getMap().props.handle.fitBounds).toHaveBeenLastCalledWith(
+      expect.objectContaining({ west: A.lon, east: B.lon }),
+    );
+  });
+
+  test('stays where the rider has moved it', async () => {
+    await renderPlanner();
+    await longPressMap(A, B);
+    fireEvent(getMap(), 'cameraGesture');
+    getMap().props.handle.fitBounds.mockClear();
+
+    await longPressMap(C);
+
+    expect(getMap().props.handle.fitBounds).not.toHaveBeenCalled();
+  });
+});
+
+describe('search', () => {
+  const ADDRESS = { kind: 'address', label: 'Mill Lane 4', detail: 'Testville', ...A };
+  const NO_IDS = { placeId: null, subcategory: null, nodeId: null, nodeNumber: null };
+
+  async function openSearch(buttonName: string) {
+    const rendered = await renderPlanner();
+    rendered.server.handlers['GET /geocode'] = ({ params }) => ({
+      data: { items: params.q === 'mill' ? [{ ...ADDRESS, ...NO_IDS }] : [] },
+    });
+    await pressControl(buttonName);
+    return rendered;
+  }
+
+  async function typeText(text: string) {
+    fireEvent.changeText(screen.getByRole('searchbox'), text);
+    await advanceTime(200);
+    await advanceTime(200);
+  }
+
+  test('a result becomes the waypoint that was being chosen', async () => {
+    await openSearch('Choose start');
+    await typeText('mill');
+
+    await pressControl(/Mill Lane 4/);
+
+    expect(getWaypoints()).toMatchObject([{ role: 'start', label: 'Mill Lane 4' }]);
+  });
+
+  test('says when nothing matches', async () => {
+    await openSearch(SEARCH_LABEL);
+
+    await typeText('xyz');
+
+    expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  test('typing does not render the map', async () => {
+    await openSearch(SEARCH_LABEL);
+    const previousProps = getMap().props;
+
+    await typeText('mill');
+
+    expect(getMap().props).toBe(previousProps);
+  });
+
+  test('my location becomes the start', async () => {
+    const { platform } = await openSearch('Choose start');
+    platform.location.emitFix(A);
+
+    await pressControl('My location');
+
+    expect(getWaypoints()).toMatchObject([A]);
+  });
+});
+
+test('a denied location permission is explained', async () => {
+  const { platform } = await renderPlanner();
+  platform.location.permission = 'denied';
+
+  await pressControl('Show my location');
+
+  expect(screen.getByText(/^Location access is off/)).toBeOnTheScreen();
+});
+
+test('a map style that is not configured says so', async () => {
+  await renderPlanner();
+  await pressControl('Map style');
+
+  await pressControl(/City map/, 'radio');
+
+  expect(screen.getByText('City map is not set up for this region.')).toBeOnTheScreen();
+});
+
+test('the offline state explains why planning pauses', async () => {
+  const { platform } = await renderPlanner();
+
+  act(() => platform.connectivity.setIsOnline(false));
+
+  expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
+});
+
+test('a retry opens the map once the server answers', async () => {
+  const server = createPlannerServer();
+  const { 'GET /region': getRegion } = server.handlers;
+  delete server.handlers['GET /region'];
+  await renderPlanner(server);
+  server.handlers['GET /region'] = getRegion;
+
+  await pressControl('Retry');
+
+  expect(getMap()).toBeOnTheScreen();
+});
