@@ -9,10 +9,12 @@ jest.setTimeout(60_000);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-// react-native-notifier mounts its default component, which uses a deprecated view.
+// react-native-notifier mounts a deprecated view, and the bottom sheet passes Reanimated's hooks
+// dependency lists that only the web needs.
+const LIBRARY_WARNINGS = /^SafeAreaView has been deprecated|Dependencies should only be used/;
 const { warn } = console;
 console.warn = (...args) => {
-  if (!String(args[0]).startsWith('SafeAreaView has been deprecated')) {
+  if (!LIBRARY_WARNINGS.test(String(args[0]))) {
     warn(...args);
   }
 };

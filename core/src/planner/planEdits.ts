@@ -1,4 +1,4 @@
-import { api, type Route } from '../api/generated';
+import { api, type Route, type Tour } from '../api/generated';
 import type { Position } from '../geometry/position';
 import type { AppThunk, RootState } from '../store/createStore';
 import { findInsertionIndex } from './insertionIndex';
@@ -8,7 +8,6 @@ import {
   MAX_WAYPOINT_COUNT,
   type PlanMode,
   type PlanPoint,
-  type RoutingMode,
   type WaypointRole,
 } from './plan';
 import { selectCurrentRoute, selectPlan } from './plannerSelectors';
@@ -19,13 +18,8 @@ import { admitPoint, convertWaypoints, type PlanningArea, type Rejection } from 
 /** Returns null when the edit was applied. */
 export type PlanEdit = AppThunk<Rejection | null>;
 
-export interface EditableTour extends Route {
-  id: string;
-  version: number;
-  planMode: PlanMode;
-  routingMode: RoutingMode;
-  isRoundTrip: boolean;
-}
+export type EditableTour = Route &
+  Pick<Tour, 'id' | 'version' | 'isOwn' | 'planMode' | 'routingMode' | 'isRoundTrip'>;
 
 function selectPlanningArea(state: RootState): PlanningArea {
   return {
@@ -134,6 +128,6 @@ export function loadTour(tour: EditableTour): ReturnType<typeof replacePlan> {
     routingMode: tour.routingMode,
     roundTrip: tour.isRoundTrip,
     route: tour,
-    sourceTour: { id: tour.id, version: tour.version },
+    sourceTour: { id: tour.id, version: tour.version, isOwn: tour.isOwn },
   });
 }

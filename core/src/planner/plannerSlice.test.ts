@@ -6,6 +6,7 @@ import {
   waitForRecompute,
 } from '../../test/plannerStore';
 import { createPosition, createRoute } from '../../test/routeBuilders';
+import { clearUserData } from '../account/accountSlice';
 import type { AppStore } from '../store/createStore';
 import { getMissingPointCount } from './plan';
 import { type EditableTour, loadTour } from './planEdits';
@@ -93,11 +94,20 @@ test('the plan and its route survive a restart', async () => {
   expect(selectCurrentRoute(second.store.getState())?.distanceM).toBe(2000);
 });
 
+test('an unsaved plan outlives a change of user', () => {
+  addPoints(store, { A, B });
+
+  store.dispatch(clearUserData());
+
+  expect(getLabels(store)).toEqual(['A', 'B']);
+});
+
 describe('a loaded tour', () => {
   const tour: EditableTour = {
     ...createRoute({ waypoints: [A, B] }, { distanceM: 7777 }),
     id: 'tour-1',
     version: 3,
+    isOwn: true,
     planMode: 'door',
     routingMode: 'beautiful',
     isRoundTrip: false,
@@ -133,6 +143,12 @@ describe('a loaded tour', () => {
     addPoints(store, { C });
 
     expect(store.getState().planner.sourceTour).toMatchObject({ id: 'tour-1', version: 3 });
+  });
+
+  test('disappears when its owner signs out', () => {
+    store.dispatch(clearUserData());
+
+    expect(getLabels(store)).toEqual([]);
   });
 
   test('is no longer the source of a cleared plan', () => {

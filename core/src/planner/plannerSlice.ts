@@ -1,5 +1,6 @@
 import { createSlice, nanoid, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { clearUserData } from '../account/accountSlice';
 import type { Route } from '../api/generated';
 import {
   EMPTY_PLAN,
@@ -23,6 +24,7 @@ export interface KeyedRoute {
 export interface SourceTour extends KeyedRoute {
   id: string;
   version: number;
+  isOwn: boolean;
 }
 
 export interface RouteFailure {
@@ -44,7 +46,7 @@ export interface PlanReplacement extends Pick<Plan, 'planMode' | 'routingMode' |
   points: PlanPoint[];
   /** The route of these points, when it is known already. */
   route?: Route;
-  sourceTour?: Pick<SourceTour, 'id' | 'version'>;
+  sourceTour?: Pick<SourceTour, 'id' | 'version' | 'isOwn'>;
 }
 
 export const PERSISTED_PLANNER_KEYS: (keyof PlannerState)[] = ['plan', 'sourceTour', 'lastRoute'];
@@ -174,6 +176,11 @@ export const plannerSlice = createSlice({
       state.failure = null;
     },
   },
+  // A plan that came from the user's own tour is that user's data. Any other plan stays.
+  extraReducers: builder =>
+    builder.addCase(clearUserData, state =>
+      state.sourceTour?.isOwn ? initialState : { ...state, undoStack: [] },
+    ),
 });
 
 export const {
