@@ -5,6 +5,8 @@ export const addTagTypes = [
   'geocoding',
   'routing',
   'nodes',
+  'loops',
+  'matching',
   'transit',
   'auth',
   'account',
@@ -81,6 +83,14 @@ const injectedRtkApi = api
       listNodes: build.query<ListNodesApiResponse, ListNodesApiArg>({
         query: () => ({ url: `/nodes` }),
         providesTags: ['nodes'],
+      }),
+      suggestLoops: build.query<SuggestLoopsApiResponse, SuggestLoopsApiArg>({
+        query: queryArg => ({ url: `/route/loops`, method: 'POST', body: queryArg }),
+        providesTags: ['loops'],
+      }),
+      matchLine: build.mutation<MatchLineApiResponse, MatchLineApiArg>({
+        query: queryArg => ({ url: `/route/match`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['matching'],
       }),
       listDepartures: build.query<ListDeparturesApiResponse, ListDeparturesApiArg>({
         query: queryArg => ({ url: `/stops/${encodeURIComponent(String(queryArg))}/departures` }),
@@ -396,6 +406,10 @@ export type ComputeRouteApiResponse = /** status 200 OK */ Route;
 export type ComputeRouteApiArg = RouteRequest;
 export type ListNodesApiResponse = /** status 200 OK */ NetworkNodePage;
 export type ListNodesApiArg = void;
+export type SuggestLoopsApiResponse = /** status 200 OK */ LoopSuggestions;
+export type SuggestLoopsApiArg = LoopRequest;
+export type MatchLineApiResponse = /** status 200 OK */ LineMatch;
+export type MatchLineApiArg = LineMatchRequest;
 export type ListDeparturesApiResponse = /** status 200 OK */ DepartureBoard;
 export type ListDeparturesApiArg = string;
 export type ListReachableStationsApiResponse = /** status 200 OK */ ReachableStationList;
@@ -896,6 +910,29 @@ export type NetworkNodePage = {
   nextCursor: string | null;
   items: NetworkNode[];
 };
+export type LoopSuggestions = {
+  items: Route[];
+  planMode: 'sight' | 'door' | 'node';
+  routingMode: 'beautiful' | 'convenient' | 'shortest';
+};
+export type LoopRequest = {
+  start: RequestedWaypoint;
+  distanceM: number;
+};
+export type LineStretch = {
+  startM: number;
+  endM: number;
+};
+export type LineMatch = {
+  route: Route;
+  unmatchedStretches: LineStretch[];
+  routingMode: 'beautiful' | 'convenient' | 'shortest';
+  roundTrip: boolean;
+};
+export type LineMatchRequest = {
+  /** [lon, lat] */
+  coordinates: number[][];
+};
 export type Departure = {
   stopId: string;
   line: string;
@@ -1253,6 +1290,9 @@ export const {
   useLazyComputeRouteQuery,
   useListNodesQuery,
   useLazyListNodesQuery,
+  useSuggestLoopsQuery,
+  useLazySuggestLoopsQuery,
+  useMatchLineMutation,
   useListDeparturesQuery,
   useLazyListDeparturesQuery,
   useListReachableStationsQuery,

@@ -1,0 +1,1 @@
+"""Matching of a recorded or drawn line to the graph."""
