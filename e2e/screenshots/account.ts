@@ -68,6 +68,8 @@ test('session expired', async ({ api, captureScreenshot, page, t }) => {
   const code = await readResetCode(api, email);
   await api.post('/auth/password-reset/confirm', { data: { email, code, password: PASSWORD } });
 
-  await expect(page.getByText(t('account.sessionExpired'))).toHaveCount(2);
+  const messages = page.getByText(t('account.sessionExpired'));
+  await expect(messages).toHaveCount(2);
+  await expect(messages.last()).toBeInViewport({ ratio: 1 });
   await captureScreenshot('profile-session-expired');
 });

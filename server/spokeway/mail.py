@@ -4,7 +4,7 @@ import smtplib
 import ssl
 
 from flask import Flask, current_app
-from flask_mail import Connection, Mail, Message
+from flask_mail import BadHeaderError, Connection, Mail, Message
 
 SMTP_TIMEOUT_S = 30
 
@@ -43,5 +43,5 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(Message(subject, recipients=[recipient], body=body))
-    except OSError as error:
+    except (OSError, BadHeaderError, UnicodeError) as error:
         raise MailDeliveryError(f"SMTP delivery failed: {type(error).__name__}") from None

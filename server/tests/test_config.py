@@ -1,5 +1,6 @@
 import pytest
 
+from spokeway import create_app
 from spokeway.config import ConfigurationError, load_config
 
 VALID_SETTINGS = {
@@ -19,11 +20,12 @@ VALID_SETTINGS = {
         ({"TRUSTED_PROXY_COUNT": "yes"}, "TRUSTED_PROXY_COUNT"),
         ({"MAIL_SERVER": "mail.example.com"}, "MAIL_DEFAULT_SENDER"),
         ({"APPLE_BUNDLE_ID": "app.spokeway"}, "APPLE_PRIVATE_KEY"),
+        ({"APPLE_PRIVATE_KEY": "AuthKey.p8"}, "APPLE_PRIVATE_KEY"),
     ],
 )
 def test_an_unusable_setting_stops_start_up_with_its_name(settings, expected_name):
     with pytest.raises(ConfigurationError, match=expected_name):
-        load_config(VALID_SETTINGS | settings)
+        create_app(VALID_SETTINGS | settings)
 
 
 def test_a_secret_key_of_32_varied_characters_is_accepted():

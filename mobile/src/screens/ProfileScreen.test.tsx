@@ -67,7 +67,7 @@ describe('signed in', () => {
     const { server } = await renderSignedInProfile();
 
     await pressButton(/Map style default/);
-    await pressControl('radio', 'Aerial');
+    await pressControl('radio', /Aerial/);
 
     expect(server.getRequests('PATCH /me')).toMatchObject([
       { body: { defaultMapStyle: 'aerial' } },

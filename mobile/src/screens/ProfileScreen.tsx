@@ -8,7 +8,6 @@ import { SettingsSection } from '../components/account/SettingsSection';
 import { SignOutRow } from '../components/account/SignOutRow';
 import { UserCard } from '../components/account/UserCard';
 import { WelcomeCard } from '../components/account/WelcomeCard';
-import { Notice } from '../components/common/Notice';
 import { OfflineNotice } from '../components/common/OfflineNotice';
 import { Screen } from '../components/common/Screen';
 
@@ -21,7 +20,6 @@ export function ProfileScreen() {
   return (
     <Screen key={user?.id} title={t('common.tabs.profile')}>
       <OfflineNotice />
-      {isSessionExpired && <Notice message={t('account.sessionExpired')} />}
       {user ? <UserCard user={user} /> : <WelcomeCard />}
       <SettingsSection />
       {(user !== null || isSessionExpired) && (

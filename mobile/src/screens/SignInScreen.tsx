@@ -35,7 +35,6 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
         style={styles.forgotPassword}
       />
       <SubmitButton form={form} label={t('account.signIn')} />
-      <SocialLoginButtons />
       <View style={styles.registerRow}>
         <Text color="textSecondary">{t('account.noAccount')}</Text>
         <Button
@@ -44,6 +43,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
           onPress={() => openWithEmail('Register')}
         />
       </View>
+      <SocialLoginButtons />
     </Screen>
   );
 }
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
+    marginVertical: -SPACING.sm,
   },
 });

@@ -10,8 +10,11 @@ ERASE_JOB_SCHEDULE_UTC = crontab(hour=2, minute=30)
 
 
 def init_app(app: Flask, api: SpokewayApi) -> None:
-    from spokeway.accounts import auth_views, authentication, commands, deletion, views
+    from spokeway.accounts import apple, auth_views, authentication, commands, deletion, views
 
+    if app.config["APPLE_PRIVATE_KEY"]:
+        # An unusable key stops start-up, instead of failing the first sign-in.
+        apple.load_private_key(app.config["APPLE_PRIVATE_KEY"])
     JWTManager(app)
     api.spec.components.security_scheme(
         authentication.SECURITY_SCHEME, {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}

@@ -6,6 +6,8 @@ import httpx
 import jwt
 from flask import current_app
 
+from spokeway.config import ConfigurationError
+
 ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 TIMEOUT_S = 5
@@ -45,5 +47,12 @@ def create_client_secret(client_id: str) -> str:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    key = jwt.Key.load(config["APPLE_PRIVATE_KEY"], "ES256")
+    key = load_private_key(config["APPLE_PRIVATE_KEY"])
     return jwt.encode(claims, key, "ES256", headers={"kid": config["APPLE_KEY_ID"]})
+
+
+def load_private_key(pem: str) -> jwt.Key:
+    try:
+        return jwt.Key.load(pem, "ES256")
+    except (jwt.InvalidKeyError, ValueError):
+        raise ConfigurationError("APPLE_PRIVATE_KEY is not the text of a .p8 key file") from None

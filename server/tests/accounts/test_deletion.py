@@ -111,6 +111,14 @@ def test_an_account_is_erased_while_mail_is_down(app, client, session):
     assert list_user_ids(app) == []
 
 
+def test_an_account_with_an_undeliverable_address_is_erased(app):
+    create_user(app, email='"a\\\rb"@example.com', deletion_requested_at=datetime.now(UTC))
+
+    run_job(app, erase_expired_data)
+
+    assert list_user_ids(app) == []
+
+
 @pytest.mark.parametrize(("idle_days", "expected_count"), [(364, 1), (366, 0)])
 def test_the_erase_job_removes_expired_sessions(app, session, idle_days, expected_count):
     with time_machine.travel(datetime.now(UTC) + timedelta(days=idle_days)):

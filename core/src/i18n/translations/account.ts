@@ -3,6 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const account = defineTranslations(
   {
     welcomeTitle: 'Take your tours with you',
+    welcomeBack: 'Welcome back, {{name}}',
     reasons: {
       default: 'Save tours, plan on a big screen and ride them on your phone.',
       save: 'Sign in to save your tour. Your route stays as it is.',
@@ -49,7 +50,6 @@ export const account = defineTranslations(
     editName: 'Edit name',
     settings: 'Settings',
     defaultMapStyle: 'Map style default',
-    mapStyles: { street: 'Street', aerial: 'Aerial', city: 'City map' },
     mapStyleNotSynced: 'Changed on this device. Your profile could not be updated.',
     theme: 'Theme',
     themes: { system: 'Same as device', light: 'Light', dark: 'Dark' },
@@ -67,8 +67,9 @@ export const account = defineTranslations(
   },
   {
     welcomeTitle: 'Deine Touren, überall dabei',
+    welcomeBack: 'Willkommen zurück, {{name}}',
     reasons: {
-      default: 'Speichere Touren, plane am großen Bildschirm und fahre mit dem Handy los.',
+      default: 'Touren speichern, am Computer planen und mit dem Handy losfahren.',
       save: 'Melde dich an, um deine Tour zu speichern. Deine Route bleibt erhalten.',
       favourite: 'Melde dich an, um deine Favoriten auf allen Geräten zu haben.',
       community: 'Melde dich an, um in der Community mitzumachen.',
@@ -113,7 +114,6 @@ export const account = defineTranslations(
     editName: 'Namen ändern',
     settings: 'Einstellungen',
     defaultMapStyle: 'Standardkarte',
-    mapStyles: { street: 'Straße', aerial: 'Luftbild', city: 'Stadtplan' },
     mapStyleNotSynced: 'Auf diesem Gerät geändert. Dein Profil konnte nicht aktualisiert werden.',
     theme: 'Darstellung',
     themes: { system: 'Wie das Gerät', light: 'Hell', dark: 'Dunkel' },

@@ -1,5 +1,7 @@
 import { changeDefaultMapStyle } from '@spokeway/core/account/accountActions';
+import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import { LANGUAGES } from '@spokeway/core/i18n/createI18n';
+import { getConfiguredMapStyles, MAP_STYLES } from '@spokeway/core/map/mapStyles';
 import type { MapStyle } from '@spokeway/core/map/mapViewProps';
 import { updateSettings } from '@spokeway/core/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
@@ -7,12 +9,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
+import { usePlatform } from '../../platform/PlatformContext';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { ProfileSection } from './ProfileSection';
 
-const MAP_STYLES = ['street', 'aerial', 'city'] as const;
 const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 
@@ -21,6 +23,10 @@ export function SettingsSection() {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   const { showBanner } = useBanner();
+  const isConfigured = getConfiguredMapStyles({
+    mapboxAccessToken: usePlatform().buildSettings.mapboxAccessToken,
+    cityMap: useGetRegionQuery().data?.cityMap,
+  });
 
   function changeMapStyle(mapStyle: MapStyle) {
     dispatch(changeDefaultMapStyle(mapStyle)).catch(() =>
@@ -33,7 +39,11 @@ export function SettingsSection() {
       <SettingRow
         icon="layers-outline"
         title={t('account.defaultMapStyle')}
-        options={MAP_STYLES.map(value => ({ value, label: t(`account.mapStyles.${value}`) }))}
+        options={MAP_STYLES.map(value => ({
+          value,
+          label: t(`planner.mapStyle.${value}`),
+          description: isConfigured[value] ? undefined : t('planner.mapStyle.notConfigured'),
+        }))}
         value={settings.defaultMapStyle}
         onChange={changeMapStyle}
       />

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { selectCachedUser } from '@spokeway/core/account/accountSlice';
 import { SPACING } from '@spokeway/core/design/dimensions';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +15,7 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 export function WelcomeCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = useAppSelector(selectCachedUser)?.displayName;
 
   return (
     <Card>
@@ -20,9 +23,11 @@ export function WelcomeCard() {
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="heading" role="heading">
-            {t('account.welcomeTitle')}
+            {name ? t('account.welcomeBack', { name }) : t('account.welcomeTitle')}
           </Text>
-          <Text color="textSecondary">{t('account.reasons.default')}</Text>
+          <Text color="textSecondary">
+            {t(name ? 'account.sessionExpired' : 'account.reasons.default')}
+          </Text>
         </View>
         <View style={styles.buttons}>
           <Button
