@@ -140,6 +140,29 @@ test('door-to-door route and its failures', async ({ page, api, t, capturePlanne
   await capturePlanner('offline');
 });
 
+test('loop suggestions', async ({ page, api, t, capturePlanner }) => {
+  const [start] = await findCentralNodes(api, 1);
+  await openPlanner(page, t);
+  await page.getByRole('button', { name: t('planner.loop.suggest') }).dispatchEvent('click');
+  await capturePlanner('loop-start');
+
+  await showPositions(page, [start]);
+  await pressMap(page, start);
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await capturePlanner('loop-options');
+
+  await page.route('**/route/loops', request => request.fulfill({ json: { items: [] } }), {
+    times: 1,
+  });
+  await pressButton(page, t('planner.loop.longer'));
+  await expect(page.getByText(t('planner.loop.none'))).toBeVisible();
+  await capturePlanner('loop-none');
+
+  await pressButton(page, t('planner.loop.shorter'));
+  await pressButton(page, t('planner.loop.adopt'));
+  await capturePlanner('loop-adopted');
+});
+
 test('server unreachable', async ({ page, t, captureScreenshot }) => {
   await page.route('**/region', request => request.abort());
   await page.goto('/');

@@ -1,4 +1,4 @@
-import type { RouteRequest, RouteWaypoint } from '../api/generated';
+import type { RequestedWaypoint, RouteRequest, RouteWaypoint } from '../api/generated';
 import { getDistanceM, type Position } from '../geometry/position';
 
 export const MAX_WAYPOINT_COUNT = 25;
@@ -71,6 +71,10 @@ export function getNextRole({ waypoints, isStartMissing }: Plan): WaypointRole {
   return waypoints.length === 0 || isStartMissing ? 'start' : 'destination';
 }
 
+export function toRequestedWaypoint({ lat, lon, nodeId, placeId }: PlanPoint): RequestedWaypoint {
+  return { lat, lon, nodeId, placeId };
+}
+
 export function getRouteRequest({
   waypoints,
   planMode,
@@ -78,7 +82,7 @@ export function getRouteRequest({
   roundTrip,
 }: Plan): RouteRequest {
   return {
-    waypoints: waypoints.map(({ lat, lon, nodeId, placeId }) => ({ lat, lon, nodeId, placeId })),
+    waypoints: waypoints.map(toRequestedWaypoint),
     planMode,
     routingMode,
     roundTrip,

@@ -6,6 +6,7 @@ import {
   getNextRole,
   isSamePoint,
   MAX_WAYPOINT_COUNT,
+  type Plan,
   type PlanMode,
   type PlanPoint,
   type WaypointRole,
@@ -130,4 +131,14 @@ export function loadTour(tour: EditableTour): ReturnType<typeof replacePlan> {
     route: tour,
     sourceTour: { id: tour.id, version: tour.version, isOwn: tour.isOwn },
   });
+}
+
+/** Replaces the plan with the waypoints that reproduce `loop`. `start` keeps its own label. */
+export function adoptLoop(
+  loop: Route,
+  start: PlanPoint,
+  { planMode, routingMode }: Pick<Plan, 'planMode' | 'routingMode'>,
+): ReturnType<typeof replacePlan> {
+  const points = [start, ...loop.waypoints.slice(1).map(createRoutePoint)];
+  return replacePlan({ points, planMode, routingMode, roundTrip: true, route: loop });
 }

@@ -32,7 +32,7 @@ const WAYPOINT_FAILURE_KEYS = {
   outside_planning_area: 'planner.rejection.outsideArea',
   no_node_nearby: 'planner.rejection.noNodeNearby',
   place_required: 'planner.rejection.placeRequired',
-  no_way_nearby: 'planner.failure.noWayNearby',
+  no_way_nearby: 'errors.no_way_nearby',
 } as const;
 
 export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure): FailureText {

@@ -17,7 +17,7 @@ import { getSheetHeights } from './sheetHeights';
 /** Leaves shorter and sideways moves to the chart, the node sequence and the waypoint list. */
 const SHEET_PAN_OFFSETS: [number, number] = [-10, 10];
 /** Close to an empty plan's heights, which replace these once measured. */
-const ESTIMATED_HEIGHTS = { headline: 76, controls: 100, content: 300, actions: 0 };
+const ESTIMATED_HEIGHTS = { headline: 76, controls: 108, content: 300, actions: 0 };
 
 interface PlanSheetProps extends PlanSheetContentProps {
   screenHeight: number;

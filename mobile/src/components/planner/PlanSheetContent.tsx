@@ -1,10 +1,16 @@
 import type { RouteSight } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { selectDisplayedRoute, selectRouteStatus } from '@spokeway/core/planner/plannerSelectors';
+import type { PlanPoint } from '@spokeway/core/planner/plan';
+import {
+  selectDisplayedRoute,
+  selectPlan,
+  selectRouteStatus,
+} from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { RouteShares } from '../route/RouteShares';
 import { RouteSights } from '../route/RouteSights';
@@ -22,6 +28,7 @@ export interface PlanSheetContentProps extends WaypointEditorProps {
   onExpandedChange(isExpanded: boolean): void;
   onScrub(distM: number | null): void;
   onSelectSight(sight: RouteSight): void;
+  onSuggestLoop(start: PlanPoint | null): void;
 }
 
 export function PlanSheetContent(
@@ -30,8 +37,10 @@ export function PlanSheetContent(
   const { isExpanded, onExpandedChange, onScrub, onSelectSight, onBlockLayout } = props;
   const { t } = useTranslation();
   const route = useAppSelector(selectDisplayedRoute);
-  const routingMode = useAppSelector(state => state.planner.plan.routingMode);
-  const hasSummary = useAppSelector(selectRouteStatus) === 'updating' || route !== null;
+  const { routingMode, waypoints } = useAppSelector(selectPlan);
+  const status = useAppSelector(selectRouteStatus);
+  const hasSummary = status === 'updating' || route !== null;
+  const suggestLoop = () => props.onSuggestLoop(waypoints[0] ?? null);
   const editor = (
     <WaypointEditor
       onPressWaypoint={props.onPressWaypoint}
@@ -55,6 +64,15 @@ export function PlanSheetContent(
         ) : (
           editor
         )}
+        {status === 'incomplete' && (
+          <Button
+            variant="tonal"
+            icon="autorenew"
+            label={t('planner.loop.suggest')}
+            onPress={suggestLoop}
+            style={styles.loopButton}
+          />
+        )}
       </View>
       {hasSummary && editor}
       <View style={styles.details}>
@@ -66,7 +84,10 @@ export function PlanSheetContent(
             </Text>
           </View>
         )}
-        <PlanTools onCleared={() => onExpandedChange(false)} />
+        <PlanTools
+          onCleared={() => onExpandedChange(false)}
+          onSuggestLoop={status === 'incomplete' ? undefined : suggestLoop}
+        />
         {route && <RouteShares sections={route.sections} />}
         {route && <RouteSights sights={route.sights} onSelect={onSelectSight} />}
       </View>
@@ -77,5 +98,6 @@ export function PlanSheetContent(
 const styles = StyleSheet.create({
   block: { gap: SPACING.sm, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   details: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  loopButton: { marginBottom: SPACING.md, marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
   routingMode: { gap: SPACING.sm },
 });

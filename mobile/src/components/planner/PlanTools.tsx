@@ -1,15 +1,20 @@
+import { SPACING } from '@spokeway/core/design/dimensions';
 import { selectCanUndo, selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { clearPlan, reversePlan, undoEdit } from '@spokeway/core/planner/plannerSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
-import { SPACING } from '@spokeway/core/design/dimensions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBanner } from '../../hooks/useBanner';
 import { Chip } from '../common/Chip';
 
+interface PlanToolsProps {
+  onCleared(): void;
+  onSuggestLoop?(): void;
+}
+
 /** The edits that apply to the whole plan. */
-export function PlanTools({ onCleared }: { onCleared(): void }) {
+export function PlanTools({ onCleared, onSuggestLoop }: PlanToolsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showBanner } = useBanner();
@@ -35,6 +40,9 @@ export function PlanTools({ onCleared }: { onCleared(): void }) {
       )}
       {waypointCount > 0 && (
         <Chip icon="delete-outline" label={t('planner.clear')} onPress={clear} />
+      )}
+      {onSuggestLoop && (
+        <Chip icon="autorenew" label={t('planner.loop.suggest')} onPress={onSuggestLoop} />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { createPlaceCandidate } from '@spokeway/core/planner/waypointCandidates'
 import { useTranslation } from 'react-i18next';
 
 import { CandidateCard } from './CandidateCard';
+import { LoopCard } from './LoopCard';
 import { MoveWaypointCard } from './MoveWaypointCard';
 import { PlanMapButtons } from './PlanMapButtons';
 import { PlanSheet } from './PlanSheet';
@@ -33,6 +34,15 @@ export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: Pl
       );
     case 'move':
       return <MoveWaypointCard waypointIndex={panel.waypointIndex} {...cardProps} />;
+    case 'loop':
+      return (
+        <LoopCard
+          start={panel.start}
+          suggestions={map.loopSuggestions}
+          onSearchStart={() => selection.openSearch('start')}
+          {...cardProps}
+        />
+      );
     case 'plan':
       return (
         <>
@@ -47,6 +57,7 @@ export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: Pl
             onScrub={map.highlightDistance}
             onPressWaypoint={onPressWaypoint}
             onSearchWaypoint={selection.openSearch}
+            onSuggestLoop={start => openPanel({ kind: 'loop', start })}
             onSelectSight={sight => selection.showCandidate(createPlaceCandidate(t, sight))}
           />
         </>

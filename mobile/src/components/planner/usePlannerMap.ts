@@ -1,9 +1,10 @@
 import type { MapSize } from '@spokeway/core/map/camera';
 import type { MapContent, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { useLoopSuggestions } from '@spokeway/core/planner/useLoopSuggestions';
 import { usePlanCamera } from '@spokeway/core/planner/usePlanCamera';
 import { useRouteHighlight } from '@spokeway/core/route/useRouteHighlight';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { type RefObject, useMemo, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TOP_BAR_HEIGHT } from './PlannerTopBar';
@@ -27,11 +28,43 @@ export function usePlannerMap(
     [size, top, panelHeight],
   );
 
-  const selection = panel.kind === 'candidate' ? panel.candidate.point : null;
-  const content = useMemo(() => ({ ...planContent, selection }), [planContent, selection]);
+  const loopSuggestions = useLoopSuggestions(panel.kind === 'loop' ? panel.start : null);
+  const { loops, content: loopContent } = loopSuggestions;
+  const content = useMemo(
+    () => getPanelContent(panel, planContent, loopContent),
+    [panel, planContent, loopContent],
+  );
   const focusCount = useAppSelector(state => state.planner.focusCount);
-  const camera = usePlanCamera(mapRef, content, viewport, `${focusCount} ${hasTopBar}`);
+  const camera = usePlanCamera(mapRef, content, viewport, `${focusCount} ${isExpanded}`);
   const highlightDistance = useRouteHighlight(mapRef, content.routeLine);
 
-  return { ...viewport, content, camera, hasTopBar, highlightDistance, setPanelHeight };
+  const fitLoops = useEffectEvent(camera.fitPlan);
+  useEffect(() => {
+    if (loops.length > 0) {
+      fitLoops();
+    }
+  }, [loops]);
+
+  return {
+    ...viewport,
+    content,
+    camera,
+    hasTopBar,
+    highlightDistance,
+    loopSuggestions,
+    setPanelHeight,
+  };
+}
+
+function getPanelContent(
+  panel: Panel,
+  planContent: MapContent,
+  loopContent: MapContent,
+): MapContent {
+  if (panel.kind === 'loop') {
+    return { nodes: planContent.nodes, places: planContent.places, ...loopContent };
+  }
+  return panel.kind === 'candidate'
+    ? { ...planContent, selection: panel.candidate.point }
+    : planContent;
 }
