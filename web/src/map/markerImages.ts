@@ -1,8 +1,7 @@
 import { MAP_IMAGE_SCALE } from '@spokeway/core/map/overlay/overlayLayers';
 import type { MapLibreMap } from 'maplibre-gl';
 
-const IMAGE_URLS_BY_PATH = import.meta.glob<string>('./*.png', {
-  base: '../../../core/assets/map',
+const IMAGE_URLS_BY_PATH = import.meta.glob<string>('./images/*.png', {
   query: '?no-inline',
   import: 'default',
   eager: true,

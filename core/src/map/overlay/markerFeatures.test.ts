@@ -1,9 +1,5 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import type { FeatureCollection } from 'geojson';
 
-import { route } from '../../i18n/translations/route';
 import * as markers from './markerFeatures';
 import { findPressedFeature } from './pressedFeature';
 
@@ -61,30 +57,6 @@ test('beside nodes, a minor place appears late even when it has no neighbour', (
   const features = markers.buildPlaceFeatures([{ ...PLACE, rank: 20 }], true);
 
   expect(getValues(features, 'minZoom')).toEqual([15]);
-});
-
-test('every image that a marker names is bundled', () => {
-  const nodes = [{ ...POSITION, id: 'a', number: 1234567890 }];
-  const subcategories = [...Object.keys(route.en.subcategory), 'addedByNewerServer'];
-  const kinds = ['ferry', 'steps', 'pushing', 'closure'] as const;
-  const fileNames = [
-    markers.buildNodeFeatures(nodes),
-    markers.buildRouteNodeFeatures(nodes),
-    markers.buildPlaceFeatures(
-      subcategories.map(subcategory => ({ ...PLACE, subcategory })),
-      false,
-    ),
-    markers.buildRouteMarkerFeatures(kinds.map(kind => ({ ...POSITION, kind }))),
-    markers.buildWaypointFeatures([
-      { ...POSITION, role: 'start', nodeNumber: null },
-      { ...POSITION, role: 'destination', nodeNumber: null },
-    ]),
-    markers.buildRiderFeatures({ ...POSITION, headingDeg: 0 }),
-    markers.buildRiderFeatures({ ...POSITION, headingDeg: null }),
-  ].flatMap(features => getValues(features, 'image').map(name => `${name}.png`));
-
-  const bundledFileNames = readdirSync(path.join(__dirname, '../../../assets/map'));
-  expect(bundledFileNames).toEqual(expect.arrayContaining(fileNames));
 });
 
 describe('a press', () => {

@@ -11,7 +11,7 @@ import { BOLD_FONT, getLabelPaint } from '../base/labelLayers';
 import { interpolateByZoom } from '../expressions';
 import type { OverlayId } from './overlayData';
 
-/** The pixel ratio of the files in core/assets/map. */
+/** The pixel ratio of the bundled marker images. */
 export const MAP_IMAGE_SCALE = 3;
 
 const MAX_CHARACTER_OFFSET_PX = 50;
@@ -72,12 +72,12 @@ function createDirectionArrows(colorScheme: ColorScheme): SymbolLayer {
   return {
     id: 'route-direction',
     type: 'symbol',
-    minzoom: 11,
+    minzoom: 12,
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 90,
       'icon-image': `direction-${colorScheme}`,
-      'icon-size': interpolateByZoom({ 11: 0.55, 17: 1 }),
+      'icon-size': interpolateByZoom({ 12: 0.5, 17: 0.9 }),
       'icon-ignore-placement': true,
     },
   };
