@@ -64,14 +64,14 @@ describe('signed out', () => {
 
 describe('signed in', () => {
   test('stores the map style in the profile', async () => {
-    const { server } = await renderSignedInProfile();
+    const { server } = await renderSignedInProfile({
+      'GET /region': () => ({ data: { cityMap: {} } }),
+    });
 
     await pressButton(/Map style default/);
-    await pressControl('radio', /Aerial/);
+    await pressControl('radio', /City map/);
 
-    expect(server.getRequests('PATCH /me')).toMatchObject([
-      { body: { defaultMapStyle: 'aerial' } },
-    ]);
+    expect(server.getRequests('PATCH /me')).toMatchObject([{ body: { defaultMapStyle: 'city' } }]);
   });
 
   test('shows a changed name', async () => {

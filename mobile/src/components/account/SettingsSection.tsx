@@ -1,7 +1,5 @@
 import { changeDefaultMapStyle } from '@spokeway/core/account/accountActions';
-import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import { LANGUAGES } from '@spokeway/core/i18n/createI18n';
-import { getConfiguredMapStyles, MAP_STYLES } from '@spokeway/core/map/mapStyles';
 import type { MapStyle } from '@spokeway/core/map/mapViewProps';
 import { updateSettings } from '@spokeway/core/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
@@ -9,10 +7,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
-import { usePlatform } from '../../platform/PlatformContext';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
+import { useMapStyleChoice } from '../planner/useMapStyleChoice';
 import { ProfileSection } from './ProfileSection';
 
 const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
@@ -23,10 +21,7 @@ export function SettingsSection() {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   const { showBanner } = useBanner();
-  const isConfigured = getConfiguredMapStyles({
-    mapboxAccessToken: usePlatform().buildSettings.mapboxAccessToken,
-    cityMap: useGetRegionQuery().data?.cityMap,
-  });
+  const mapStyleChoice = useMapStyleChoice(settings.defaultMapStyle, changeMapStyle);
 
   function changeMapStyle(mapStyle: MapStyle) {
     dispatch(changeDefaultMapStyle(mapStyle)).catch(() =>
@@ -36,23 +31,13 @@ export function SettingsSection() {
 
   return (
     <ProfileSection title={t('account.settings')}>
-      <SettingRow
-        icon="layers-outline"
-        title={t('account.defaultMapStyle')}
-        options={MAP_STYLES.map(value => ({
-          value,
-          label: t(`planner.mapStyle.${value}`),
-          description: isConfigured[value] ? undefined : t('planner.mapStyle.notConfigured'),
-        }))}
-        value={settings.defaultMapStyle}
-        onChange={changeMapStyle}
-      />
+      <SettingRow icon="layers-outline" title={t('account.defaultMapStyle')} {...mapStyleChoice} />
       <SettingRow
         icon="theme-light-dark"
         title={t('account.theme')}
         options={THEME_SETTINGS.map(value => ({ value, label: t(`account.themes.${value}`) }))}
-        value={settings.theme}
-        onChange={theme => dispatch(updateSettings({ theme }))}
+        selectedValue={settings.theme}
+        onSelect={theme => dispatch(updateSettings({ theme }))}
       />
       <SettingRow
         icon="translate"
@@ -61,8 +46,8 @@ export function SettingsSection() {
           value,
           label: t(`account.languages.${value}`),
         }))}
-        value={settings.language}
-        onChange={language => dispatch(updateSettings({ language }))}
+        selectedValue={settings.language}
+        onSelect={language => dispatch(updateSettings({ language }))}
       />
     </ProfileSection>
   );
@@ -72,14 +57,14 @@ interface SettingRowProps<Value> {
   icon: IconName;
   title: string;
   options: SheetOption<Value>[];
-  value: Value;
-  onChange(value: Value): void;
+  selectedValue: Value;
+  onSelect(value: Value): void;
 }
 
 function SettingRow<Value extends string>(props: SettingRowProps<Value>) {
-  const { icon, title, options, value, onChange } = props;
+  const { icon, title, options, selectedValue, onSelect } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const subtitle = options.find(option => option.value === value)?.label;
+  const subtitle = options.find(option => option.value === selectedValue)?.label;
 
   return (
     <>
@@ -87,9 +72,9 @@ function SettingRow<Value extends string>(props: SettingRowProps<Value>) {
       <OptionSheet
         title={title}
         options={options}
-        selectedValue={value}
+        selectedValue={selectedValue}
         isVisible={isOpen}
-        onSelect={onChange}
+        onSelect={onSelect}
         onClose={() => setIsOpen(false)}
       />
     </>
