@@ -135,7 +135,9 @@ class WaypointFitter:
             return FittedLeg(first, last, missed_m, first + 1 + int(scores.argmax()))
         # Counting samples excludes stretches that have none, such as those outside the area.
         line_length_m = (last - first) * SAMPLE_INTERVAL_M
-        if leg_length_m + 2 * self.tolerance_m < MIN_LEG_LENGTH_SHARE * line_length_m and len(scores):
+        if leg_length_m + 2 * self.tolerance_m < MIN_LEG_LENGTH_SHARE * line_length_m and len(
+            scores
+        ):
             return FittedLeg(
                 first, last, line_length_m - leg_length_m, self.find_middle(first, last)
             )
