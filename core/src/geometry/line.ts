@@ -1,4 +1,10 @@
-import { type Coordinates, getDistanceM, type Position, toPosition } from './position';
+import {
+  type Coordinates,
+  getDistanceM,
+  type Position,
+  toCoordinate,
+  toPosition,
+} from './position';
 
 /** A line with the distance from its start to each of its positions. */
 export interface MeasuredLine {
@@ -42,4 +48,14 @@ export function getPositionAt(line: MeasuredLine, distM: number): Position {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lon: from.lon + (to.lon - from.lon) * fraction,
   };
+}
+
+/** The coordinates from `startM` to `endM`, clamped to the line. They number at least 2. */
+export function sliceLine(line: MeasuredLine, startM: number, endM: number): Coordinates {
+  const innerPositions = line.positions.slice(
+    findSegmentIndex(line, startM) + 1,
+    findSegmentIndex(line, endM) + 1,
+  );
+  const positions = [getPositionAt(line, startM), ...innerPositions, getPositionAt(line, endM)];
+  return positions.map(toCoordinate);
 }

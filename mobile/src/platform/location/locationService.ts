@@ -1,12 +1,6 @@
-import type { Position } from '@spokeway/core/geometry/position';
+import type { LocationFix } from '@spokeway/core/guidance/locationFix';
 
-export interface LocationFix extends Position {
-  accuracyM: number;
-  /** Null while the device is stationary or does not know it. */
-  headingDeg: number | null;
-  speedMps: number | null;
-  timestampMs: number;
-}
+export type { LocationFix };
 
 export type LocationPermission = 'granted' | 'denied';
 

@@ -1,0 +1,123 @@
+import { api } from '../api/generated';
+import { getPositionAt } from '../geometry/line';
+import type { AppThunk } from '../store/createStore';
+import { advanceGuidance } from './advanceGuidance';
+import { toPlannedM } from './detour';
+import {
+  selectIsRiding,
+  selectPlannedTrack,
+  selectRide,
+  selectRidePlan,
+} from './guidanceSelectors';
+import { updateRide } from './guidanceSlice';
+import type { Checkpoint, GuidanceState } from './guidanceState';
+import type { LocationFix } from './locationFix';
+import type { Projection } from './projection';
+import {
+  applyReroute,
+  beginReroute,
+  failReroute,
+  findNextStopover,
+  isRerouteDue,
+} from './rerouting';
+import { headToStart, joinRoute } from './startOptions';
+import type { Track } from './track';
+
+/** Progress is written to storage in steps of this size. */
+const CHECKPOINT_INTERVAL_M = 50;
+
+function updateCheckpoint(planned: Track, ride: GuidanceState, stored: Checkpoint | null) {
+  const { status, skippedUntilM, isHeadingToStart, record } = ride;
+  const progressM = toPlannedM(planned, ride.detour, ride.progressM);
+  const isCurrent =
+    stored?.status === status &&
+    stored.skippedUntilM === skippedUntilM &&
+    Math.abs(progressM - stored.progressM) < CHECKPOINT_INTERVAL_M &&
+    record.traveledM - stored.record.traveledM < CHECKPOINT_INTERVAL_M;
+  if (isCurrent) {
+    return stored;
+  }
+  return status === 'finished'
+    ? null
+    : { status, progressM, skippedUntilM, isHeadingToStart, record };
+}
+
+/** Applies one transition of the state machine, and requests a reroute if that makes one due. */
+function applyTransition(
+  transition: (planned: Track, ride: GuidanceState) => GuidanceState,
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const planned = selectPlannedTrack(state);
+    if (!planned || !selectIsRiding(state)) {
+      return;
+    }
+    const ride = transition(planned, selectRide(state)!);
+    const checkpoint = updateCheckpoint(planned, ride, state.guidance.checkpoint);
+    dispatch(updateRide({ ride, checkpoint }));
+    if (isRerouteDue(ride)) {
+      void dispatch(requestReroute());
+    }
+  };
+}
+
+function requestReroute(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const origin = selectRide(getState())?.fix;
+    if (!origin) {
+      return;
+    }
+    dispatch(applyTransition((planned, ride) => beginReroute(planned, ride, origin)));
+    const attempt = selectRide(getState())!.reroute!;
+    const rejoinPosition = getPositionAt(selectPlannedTrack(getState())!.line, attempt.rejoinM);
+    const routeRequest = {
+      waypoints: [{ lat: origin.lat, lon: origin.lon }, rejoinPosition],
+      planMode: 'door' as const,
+      routingMode: selectRidePlan(getState())?.routingMode ?? 'convenient',
+    };
+    const { data: route } = await dispatch(
+      api.endpoints.computeRoute.initiate(routeRequest, { subscribe: false, forceRefetch: true }),
+    );
+    // The rider may have returned to the route, or ended the ride, in the meantime.
+    if (selectRide(getState())?.reroute === attempt) {
+      dispatch(
+        applyTransition((planned, ride) =>
+          route ? applyReroute(planned, ride, route) : failReroute(planned, ride),
+        ),
+      );
+    }
+  };
+}
+
+export function processFix(fix: LocationFix): AppThunk {
+  return applyTransition((planned, ride) => advanceGuidance(planned, ride, fix));
+}
+
+export function guideToStart(): AppThunk {
+  return applyTransition((_planned, ride) => headToStart(ride));
+}
+
+export function joinRouteAt(joinPoint: Projection): AppThunk {
+  return applyTransition((_planned, ride) => joinRoute(ride, joinPoint));
+}
+
+/** Makes a failed reroute due again, for when the connection has returned. */
+export function retryReroute(): AppThunk {
+  return applyTransition((_planned, ride) =>
+    ride.reroute?.status === 'failed' ? { ...ride, reroute: null } : ride,
+  );
+}
+
+/** Resolves to whether a new route was found. If not, the line still leads past the stopover. */
+export function skipNextStopover(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    dispatch(
+      applyTransition((planned, ride) => ({
+        ...ride,
+        skippedUntilM: findNextStopover(planned, ride)?.distM ?? ride.skippedUntilM,
+      })),
+    );
+    await dispatch(requestReroute());
+    return selectRide(getState())?.reroute?.status !== 'failed';
+  };
+}

@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '../store/createStore';
+import { getActiveTrack } from './detour';
+import { getRideOverview } from './rideOverview';
+import { createTrack } from './track';
+
+export const selectRidePlan = (state: RootState) => state.ridePlan.plan;
+
+export const selectRide = (state: RootState) => state.guidance.ride;
+
+export const selectIsRiding = ({ guidance: { ride } }: RootState) =>
+  ride !== null && ride.status !== 'finished';
+
+/** Whether the app was closed during a ride. */
+export const selectCanResumeRide = ({ guidance, ridePlan }: RootState) =>
+  guidance.ride === null && guidance.checkpoint !== null && ridePlan.plan !== null;
+
+export const selectPlannedTrack = createSelector(
+  [selectRidePlan],
+  plan => plan && createTrack(plan.route, plan.gaps),
+);
+
+export function selectActiveTrack(state: RootState) {
+  const planned = selectPlannedTrack(state);
+  return planned && getActiveTrack(planned, selectRide(state)?.detour ?? null);
+}
+
+export const selectRideOverview = createSelector(
+  [selectPlannedTrack, selectRide],
+  (planned, ride) => planned && ride && getRideOverview(planned, ride),
+);

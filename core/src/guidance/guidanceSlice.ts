@@ -1,0 +1,63 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import {
+  type Checkpoint,
+  createGuidanceState,
+  type GuidanceState,
+  INITIAL_CHECKPOINT,
+} from './guidanceState';
+import { discardRide, startRide } from './ridePlanSlice';
+
+interface GuidanceSliceState {
+  /** Null without a ride, and after a restart until the rider resumes. */
+  ride: GuidanceState | null;
+  /** Null without an unfinished ride. */
+  checkpoint: Checkpoint | null;
+  isLocationDenied: boolean;
+}
+
+export const PERSISTED_GUIDANCE_KEYS = ['checkpoint'];
+
+const initialState: GuidanceSliceState = { ride: null, checkpoint: null, isLocationDenied: false };
+
+export const guidanceSlice = createSlice({
+  name: 'guidance',
+  initialState,
+  reducers: {
+    updateRide: (
+      state,
+      action: PayloadAction<Pick<GuidanceSliceState, 'ride' | 'checkpoint'>>,
+    ) => ({
+      ...state,
+      ...action.payload,
+    }),
+    resumeRide(state) {
+      state.ride = state.checkpoint && createGuidanceState(state.checkpoint);
+    },
+    endRide(state) {
+      state.checkpoint = null;
+      if (state.ride) {
+        state.ride.status = 'finished';
+      }
+    },
+    reportSignalLoss(state) {
+      if (state.ride) {
+        state.ride.isSignalWeak = true;
+      }
+    },
+    setIsLocationDenied(state, action: PayloadAction<boolean>) {
+      state.isLocationDenied = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(startRide, state => ({
+        ...state,
+        ride: createGuidanceState(),
+        checkpoint: INITIAL_CHECKPOINT,
+      }))
+      .addCase(discardRide, () => initialState),
+});
+
+export const { updateRide, resumeRide, endRide, reportSignalLoss, setIsLocationDenied } =
+  guidanceSlice.actions;
