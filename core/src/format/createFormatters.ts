@@ -93,6 +93,7 @@ export function createFormatters(language: Language) {
   return {
     ...createQuantityFormatters(locale),
     formatTime: createInstantFormatter(locale, { hour: '2-digit', minute: '2-digit' }),
+    formatWeekday: createInstantFormatter(locale, { weekday: 'short' }),
     formatDate: createInstantFormatter(locale, { day: 'numeric', month: 'short', year: 'numeric' }),
   };
 }

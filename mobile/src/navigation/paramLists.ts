@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Place } from '@spokeway/core/api/generated';
+import type { Position } from '@spokeway/core/geometry/position';
 
 export type TabParamList = {
   Discover: undefined;
   Planner: undefined;
   Tours: undefined;
-  Places: undefined;
+  Places: { category: Place['category'] } | undefined;
   Profile: undefined;
 };
 
@@ -16,8 +18,14 @@ export type AuthParamList = {
 };
 
 export type RootStackParamList = {
+  About: undefined;
   Auth: NavigatorScreenParams<AuthParamList>;
+  /** With `position`, the stop that is nearest to it. */
+  Departures: { stopId: string } | { position: Position };
+  /** Without `position`, the screen asks the device for one. */
+  GetHomeByTrain: { position: Position } | undefined;
   Navigation: undefined;
+  PlaceDetail: { placeId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
