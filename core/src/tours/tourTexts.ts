@@ -1,0 +1,27 @@
+import type { TFunction } from 'i18next';
+
+import type { TourCard } from '../api/generated';
+import type { Formatters } from '../format/createFormatters';
+
+export function joinFacts(facts: (string | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** "Official route · Bunnik" */
+export function getKindLine(t: TFunction, { kind, isOwn, city }: TourCard): string {
+  return joinFacts([t(`tours.kind.${isOwn && kind === 'community' ? 'published' : kind}`), city]);
+}
+
+/** "Round trip · Bunnik" */
+export function getCourseLine(t: TFunction, { isRoundTrip, city }: TourCard): string {
+  return joinFacts([t(isRoundTrip ? 'tours.roundTrip' : 'tours.oneWay'), city]);
+}
+
+/** "14.9 km · 0:59 h · ↑ 64 m" */
+export function getFiguresLine(formatters: Formatters, tour: TourCard): string {
+  return joinFacts([
+    formatters.formatDistance(tour.distanceM),
+    formatters.formatDuration(tour.durationS),
+    tour.ascentM !== null && `↑\u00A0${formatters.formatElevation(tour.ascentM)}`,
+  ]);
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TourCard } from '@spokeway/core/api/generated';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { useFormatters } from '@spokeway/core/format/useFormatters';
+import { getCourseLine, getFiguresLine, getKindLine } from '@spokeway/core/tours/tourTexts';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { AverageRating } from './AverageRating';
+import { FavoriteButton } from './FavoriteButton';
+import { TourCover } from './TourCover';
+
+const THUMBNAIL_SIZE = 84;
+
+interface TourRowCardProps {
+  tour: TourCard;
+  /** For a list of mixed kinds: names the kind in place of "Round trip" or "One way". */
+  showsKind?: boolean;
+}
+
+/** Opens Tour Detail. `SkeletonList` is its loading form. */
+export const TourRowCard = memo(function TourRowCard({ tour, showsKind }: TourRowCardProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+
+  // The heart is a sibling of the card, because a screen reader skips a button inside a button.
+  return (
+    <View>
+      <Card
+        style={styles.card}
+        onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}
+      >
+        <TourCover tour={tour} lineWidth={3.2} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="captionStrong" color="accent" numberOfLines={1} style={styles.besideHeart}>
+            {showsKind ? getKindLine(t, tour) : getCourseLine(t, tour)}
+          </Text>
+          <Text variant="subheading" numberOfLines={2} style={styles.besideHeart}>
+            {tour.title}
+          </Text>
+          <View style={styles.figures}>
+            <Text variant="label" color="textSecondary">
+              {getFiguresLine(formatters, tour)}
+            </Text>
+            <AverageRating rating={tour.rating} />
+          </View>
+        </View>
+      </Card>
+      <FavoriteButton tour={tour} style={styles.heart} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, padding: 10 },
+  thumbnail: { borderRadius: RADII.md, height: THUMBNAIL_SIZE, width: THUMBNAIL_SIZE },
+  texts: { flex: 1, gap: 2 },
+  besideHeart: { marginRight: MIN_TOUCH_SIZE - SPACING.lg },
+  figures: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  heart: { position: 'absolute', right: 0, top: 0 },
+});
