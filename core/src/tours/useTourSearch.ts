@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { type ListToursApiArg, useListTourCitiesQuery } from '../api/generated';
+import { usePagedList } from '../api/usePagedList';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+type PublicKind = NonNullable<ListToursApiArg['kind']>;
+type LengthBand = NonNullable<ListToursApiArg['length']>;
+
+export const PUBLIC_KINDS: PublicKind[] = ['official', 'tip', 'community'];
+export const LENGTH_BANDS: LengthBand[] = ['short', 'medium', 'long'];
+
+interface TourFilters {
+  kind: PublicKind;
+  searchText: string;
+  length?: LengthBand;
+  city?: string;
+}
+
+/** The filters of the Tours list, and the tours that match them. */
+export function useTourSearch() {
+  const [filters, setFilters] = useState<TourFilters>({ kind: 'official', searchText: '' });
+  const { kind, length, city } = filters;
+  const searchText = filters.searchText.trim();
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
+  const query = { kind, length, city, q: (searchText && debouncedText) || undefined };
+  const source = usePagedList('listTours', query);
+  const cities = useListTourCitiesQuery(kind).currentData?.items ?? [];
+
+  return {
+    filters,
+    source,
+    /** Changes whenever `source` becomes another list. */
+    listKey: JSON.stringify(query),
+    /** The chosen city stays on offer in a segment that has no tour there. */
+    cities: city && !cities.includes(city) ? [city, ...cities] : cities,
+    isFiltered: Boolean(query.q || length || city),
+    updateFilters: (changes: Partial<TourFilters>) => setFilters({ ...filters, ...changes }),
+    resetFilters: () => setFilters({ kind, searchText: '' }),
+  };
+}
+
+export type TourSearch = ReturnType<typeof useTourSearch>;

@@ -1,0 +1,29 @@
+import type { Tour } from '@spokeway/core/api/generated';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar } from '../common/ActionBar';
+import { Button } from '../common/Button';
+import { useStartRide } from '../guidance/useStartRide';
+import { useOpenInPlanner } from '../planner/useOpenInPlanner';
+
+export function TourActionBar({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  const startRide = useStartRide();
+  const { openTour } = useOpenInPlanner();
+  const { id: tourId, title, routingMode } = tour;
+
+  return (
+    <ActionBar>
+      <Button
+        icon="navigation-variant"
+        label={t('tours.detail.navigate')}
+        onPress={() => startRide({ title, route: tour, tourId, routingMode })}
+        style={styles.mainButton}
+      />
+      <Button variant="tonal" label={t('tours.detail.edit')} onPress={() => openTour(tour)} />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ mainButton: { flex: 1 } });

@@ -1,0 +1,43 @@
+import type { Route } from '@spokeway/core/api/generated';
+import { getBoundingBox } from '@spokeway/core/geometry/position';
+import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
+import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { useTheme } from '../../theme/theme';
+
+interface TourMapProps
+  extends Pick<MapViewProps, 'ref' | 'insets' | 'isInteractive'>,
+    Partial<Pick<MapViewProps, 'mapStyle'>> {
+  route: Route;
+}
+
+/** A map that fills its parent and fits `route`. */
+export function TourMap({ route, mapStyle, ...mapProps }: TourMapProps) {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { colorScheme } = useTheme();
+  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  const { geometry, sections, nodes, waypoints } = route;
+  const bounds = useMemo(() => getBoundingBox(geometry.coordinates), [geometry]);
+  const content = useMemo(
+    () => getRouteMapContent({ geometry, sections, nodes, waypoints }),
+    [geometry, sections, nodes, waypoints],
+  );
+
+  // The key fits the camera again when an edit has changed the line's extent.
+  return (
+    <MapView
+      key={JSON.stringify(bounds)}
+      accessibilityLabel={t('tours.detail.map')}
+      mapStyle={mapStyle ?? defaultMapStyle}
+      colorScheme={colorScheme}
+      initialBounds={bounds}
+      content={content}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { Tour } from '@spokeway/core/api/generated';
+import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '../common/Notice';
+import { OfflineNotice } from '../common/OfflineNotice';
+import { Text } from '../common/Text';
+import { ElevationChart } from '../route/ElevationChart';
+import { NodeSequence } from '../route/NodeSequence';
+import { RouteShares } from '../route/RouteShares';
+import { RouteSights } from '../route/RouteSights';
+import { ExperienceSection } from './ExperienceSection';
+import { TourCover } from './TourCover';
+import { TourSummary } from './TourSummary';
+
+interface TourSectionsProps {
+  tour: Tour;
+  onScrub(distM: number | null): void;
+}
+
+/** Everything of Tour Detail below the map. */
+export function TourSections({ tour, onScrub }: TourSectionsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <OfflineNotice />
+      <TourSummary tour={tour} />
+      <ElevationChart elevation={tour.elevation} plotHeight={64} onScrub={onScrub} />
+      {tour.routingMode === 'shortest' && <Notice message={t('route.unpavedNotice')} />}
+      {tour.isTrimmed && (
+        <Notice tone="info" icon="shield-home-outline" message={t('tours.detail.trimmed')} />
+      )}
+      <RouteShares sections={tour.sections} />
+      {tour.coverImageUrl && (
+        <View style={styles.section}>
+          <TourCover tour={tour} lineWidth={2.2} style={styles.photo} />
+          {tour.coverImageCredit && (
+            <Text variant="caption" color="textSecondary">
+              {t('tours.photoCredit', { credit: tour.coverImageCredit })}
+            </Text>
+          )}
+        </View>
+      )}
+      {tour.nodes.length > 0 && (
+        <View style={styles.section}>
+          <Text variant="heading" role="heading">
+            {t('route.followNumbers')}
+          </Text>
+          <NodeSequence nodes={tour.nodes} layout="wrap" />
+        </View>
+      )}
+      <RouteSights sights={tour.sights} />
+      <ExperienceSection tourId={tour.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  photo: { aspectRatio: 16 / 9, borderRadius: RADII.lg },
+});

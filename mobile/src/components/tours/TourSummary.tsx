@@ -1,0 +1,48 @@
+import type { Tour } from '@spokeway/core/api/generated';
+import { SPACING } from '@spokeway/core/design/dimensions';
+import { getKindLine, joinFacts } from '@spokeway/core/tours/tourTexts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../common/Text';
+import { RouteFigures } from '../route/RouteFigures';
+import { AverageRating } from './AverageRating';
+
+/** A tour's title, author, rating, figures and description. */
+export function TourSummary({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  const { title, description, isOwn, isRoundTrip, ownerName, rating, ratingCount } = tour;
+  const facts = joinFacts([
+    ratingCount > 0 && t('tours.experiences.count', { count: ratingCount }),
+    t(isRoundTrip ? 'tours.roundTrip' : 'tours.oneWay'),
+    !isOwn && ownerName && t('tours.detail.author', { name: ownerName }),
+  ]);
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.heading}>
+        <Text variant="captionStrong" color="accent">
+          {getKindLine(t, tour)}
+        </Text>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <View style={styles.row}>
+          <AverageRating rating={rating} />
+          <Text variant="label" color="textSecondary" style={styles.facts}>
+            {rating === null ? facts : ` · ${facts}`}
+          </Text>
+        </View>
+      </View>
+      <RouteFigures route={tour} />
+      {description !== '' && <Text selectable>{description}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md },
+  heading: { gap: 2 },
+  row: { alignItems: 'flex-start', flexDirection: 'row' },
+  facts: { flex: 1 },
+});
