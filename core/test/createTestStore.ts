@@ -2,13 +2,14 @@ import axios from 'axios';
 import { persistStore } from 'redux-persist';
 
 import { TokenStore } from '../src/account/tokenStore';
-import type { KeyValueStorage } from '../src/store/coreServices';
+import type { ListableStorage } from '../src/store/coreServices';
 import { createStore } from '../src/store/createStore';
 import type { FakeServer } from './fakeServer';
 
-export function createMemoryStorage(): KeyValueStorage {
+export function createMemoryStorage(): ListableStorage {
   const values = new Map<string, string>();
   return {
+    getAllKeys: async () => [...values.keys()],
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async key => void values.delete(key),

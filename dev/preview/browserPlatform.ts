@@ -35,7 +35,10 @@ export const browserPlatform: Platform = {
   buildSettings,
   connectivity: browserConnectivity,
   getLanguageTags: () => navigator.languages,
-  keyValueStorage: createBrowserStorage(''),
+  keyValueStorage: {
+    ...createBrowserStorage(''),
+    getAllKeys: async () => Object.keys(localStorage),
+  },
   location: createLocationService(browserLocationSource),
   MapView: createMapView({ ...buildSettings, onMapCreated: exposeMap }),
   secureStorage: createBrowserStorage('keychain:'),

@@ -1,4 +1,5 @@
 import { useAccountSync } from '@spokeway/core/account/useAccountSync';
+import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
 import { useState } from 'react';
 
 import { AppProviders } from './AppProviders';
@@ -19,5 +20,6 @@ export function App({ platform }: { platform: Platform }) {
 
 function AccountSync({ apiUrl }: { apiUrl: string }) {
   useAccountSync(apiUrl);
+  useSavedToursSync();
   return null;
 }

@@ -20,8 +20,8 @@ export function getNodeSequence(nodes: SequenceNode[]): NodeSequenceItem[] {
 export function truncateSequence<Item>(
   items: Item[],
   slotCount: number,
+  totalCount = items.length,
 ): { visibleItems: Item[]; hiddenCount: number } {
-  const visibleItems =
-    items.length > slotCount ? items.slice(0, Math.max(slotCount - 1, 0)) : items;
-  return { visibleItems, hiddenCount: items.length - visibleItems.length };
+  const visibleItems = totalCount > slotCount ? items.slice(0, Math.max(slotCount - 1, 0)) : items;
+  return { visibleItems, hiddenCount: totalCount - visibleItems.length };
 }

@@ -8,9 +8,13 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface ListableStorage extends KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+}
+
 /** What each client hands to the store. Thunks and listeners receive it as `extra`. */
 export interface CoreServices {
   httpClient: AxiosInstance;
-  keyValueStorage: KeyValueStorage;
+  keyValueStorage: ListableStorage;
   tokenStore: TokenStore;
 }

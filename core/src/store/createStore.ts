@@ -14,6 +14,8 @@ import { ridePlanSlice } from '../guidance/ridePlanSlice';
 import { createPlannerMiddleware } from '../planner/plannerListeners';
 import { PERSISTED_PLANNER_KEYS, plannerSlice } from '../planner/plannerSlice';
 import { settingsSlice } from '../settings/settingsSlice';
+import { PERSISTED_SAVED_TOURS_KEYS, savedToursSlice } from '../tours/savedToursSlice';
+import { createTourMiddleware } from '../tours/tourListeners';
 import type { CoreServices, KeyValueStorage } from './coreServices';
 import { persistSlice } from './persistSlice';
 
@@ -24,6 +26,7 @@ function createRootReducer(storage: KeyValueStorage) {
     guidance: persistSlice(guidanceSlice, storage, { whitelist: PERSISTED_GUIDANCE_KEYS }),
     planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
     ridePlan: persistSlice(ridePlanSlice, storage),
+    savedTours: persistSlice(savedToursSlice, storage, { whitelist: PERSISTED_SAVED_TOURS_KEYS }),
     settings: persistSlice(settingsSlice, storage),
   });
 }
@@ -39,7 +42,7 @@ export function createStore(services: CoreServices) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createAccountMiddleware(), createPlannerMiddleware())
+        .prepend(createAccountMiddleware(), createPlannerMiddleware(), createTourMiddleware())
         .concat(api.middleware),
   });
   store.dispatch(authenticateRequests());

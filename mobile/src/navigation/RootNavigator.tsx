@@ -1,7 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
+import { MyToursScreen } from '../screens/MyToursScreen';
 import { NavigationScreen } from '../screens/NavigationScreen';
+import { PublishTourScreen } from '../screens/PublishTourScreen';
+import { TourDetailScreen } from '../screens/TourDetailScreen';
+import { TourExperiencesScreen } from '../screens/TourExperiencesScreen';
+import { TourMapScreen } from '../screens/TourMapScreen';
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/useThemedStyles';
 import { AuthNavigator } from './AuthNavigator';
@@ -23,6 +29,12 @@ export function RootNavigator() {
           component={NavigationScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="TourDetail" component={TourDetailScreen} />
+        <Stack.Screen name="TourMap" component={TourMapScreen} />
+        <Stack.Screen name="TourExperiences" component={TourExperiencesScreen} />
+        <Stack.Screen name="PublishTour" component={PublishTourScreen} />
+        <Stack.Screen name="MyTours" component={MyToursScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       </Stack.Navigator>
       <SignInPromptOpener />
     </NavigationContainer>

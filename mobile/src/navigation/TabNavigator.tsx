@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DiscoverScreen } from '../screens/DiscoverScreen';
 import { EmptyTabScreen } from '../screens/EmptyTabScreen';
 import { PlannerScreen } from '../screens/PlannerScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { ToursScreen } from '../screens/ToursScreen';
 import type { TabParamList } from './paramLists';
 import { TabBar } from './TabBar';
 
@@ -11,9 +13,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Discover" component={EmptyTabScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Planner" component={PlannerScreen} />
-      <Tab.Screen name="Tours" component={EmptyTabScreen} />
+      <Tab.Screen name="Tours" component={ToursScreen} />
       <Tab.Screen name="Places" component={EmptyTabScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

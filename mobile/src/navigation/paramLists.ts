@@ -20,13 +20,19 @@ export type AuthParamList = {
 export type RootStackParamList = {
   About: undefined;
   Auth: NavigatorScreenParams<AuthParamList>;
+  BlockedUsers: undefined;
   /** With `position`, the stop that is nearest to it. */
   Departures: { stopId: string } | { position: Position };
   /** Without `position`, the screen asks the device for one. */
   GetHomeByTrain: { position: Position } | undefined;
+  MyTours: undefined;
   Navigation: undefined;
   PlaceDetail: { placeId: string };
+  PublishTour: { tourId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TourDetail: { tourId: string };
+  TourExperiences: { tourId: string };
+  TourMap: { tourId: string };
 };
 
 // Types `useNavigation()` everywhere, in the form that React Navigation documents.

@@ -1,5 +1,5 @@
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
-import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
+import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/coreServices';
 import type { ComponentType } from 'react';
 
 import type { LocationService } from './location/locationService';
@@ -21,7 +21,7 @@ export interface Platform {
   connectivity: Connectivity;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): readonly string[];
-  keyValueStorage: KeyValueStorage;
+  keyValueStorage: ListableStorage;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   /** Encrypted by the operating system. For tokens. */

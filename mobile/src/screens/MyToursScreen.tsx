@@ -41,7 +41,7 @@ export function MyToursScreen() {
   return (
     <Screen title={t('tours.mine.title')} isScrollable={false}>
       <View style={styles.segments}>
-        <SegmentedControl
+        <SegmentedControl<TourCollection>
           label={t('tours.mine.title')}
           options={TOUR_COLLECTIONS.map(value => ({
             value,

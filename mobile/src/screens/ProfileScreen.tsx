@@ -8,8 +8,10 @@ import { SettingsSection } from '../components/account/SettingsSection';
 import { SignOutRow } from '../components/account/SignOutRow';
 import { UserCard } from '../components/account/UserCard';
 import { WelcomeCard } from '../components/account/WelcomeCard';
+import { Card } from '../components/common/Card';
 import { OfflineNotice } from '../components/common/OfflineNotice';
 import { Screen } from '../components/common/Screen';
+import { BlockedUsersRow, MyToursRow } from '../components/tours/TourProfileRows';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -21,9 +23,13 @@ export function ProfileScreen() {
     <Screen key={user?.id} title={t('common.tabs.profile')}>
       <OfflineNotice />
       {user ? <UserCard user={user} /> : <WelcomeCard />}
+      <Card hasDividers>
+        <MyToursRow />
+      </Card>
       <SettingsSection />
       {(user !== null || isSessionExpired) && (
         <ProfileSection title={t('account.account')}>
+          {user && <BlockedUsersRow />}
           <SignOutRow />
           {user && <DeleteAccountRow />}
         </ProfileSection>

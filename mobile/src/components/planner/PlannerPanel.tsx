@@ -5,6 +5,7 @@ import { CandidateCard } from './CandidateCard';
 import { LoopCard } from './LoopCard';
 import { MoveWaypointCard } from './MoveWaypointCard';
 import { PlanMapButtons } from './PlanMapButtons';
+import { PlannerActions } from './PlannerActions';
 import { PlanSheet } from './PlanSheet';
 import type { CandidateSelection } from './useCandidateSelection';
 import type { PlannerMapState } from './usePlannerMap';
@@ -51,6 +52,7 @@ export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: Pl
           )}
           <PlanSheet
             screenHeight={map.size.height}
+            actions={<PlannerActions />}
             isExpanded={panel.isExpanded}
             onExpandedChange={isExpanded => openPanel({ kind: 'plan', isExpanded })}
             onHeightChange={map.setPanelHeight}

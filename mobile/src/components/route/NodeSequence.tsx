@@ -23,9 +23,12 @@ interface NodeSequenceProps {
   nodes: SequenceNode[];
   /** `scroll` and `wrap` show every node with leg distances. `truncated` ends in "+N". */
   layout: 'scroll' | 'wrap' | 'truncated';
+  /** For `truncated`, when `nodes` holds only the first ones. */
+  totalCount?: number;
 }
 
-export const NodeSequence = memo(function NodeSequence({ nodes, layout }: NodeSequenceProps) {
+export const NodeSequence = memo(function NodeSequence(props: NodeSequenceProps) {
+  const { nodes, layout, totalCount = nodes.length } = props;
   const { t } = useTranslation();
   const items = getNodeSequence(nodes);
   const label = t('route.nodeSequence', { numbers: items.map(item => item.number).join(', ') });
@@ -34,7 +37,7 @@ export const NodeSequence = memo(function NodeSequence({ nodes, layout }: NodeSe
     return null;
   }
   if (layout === 'truncated') {
-    return <TruncatedSequence items={items} label={label} />;
+    return <TruncatedSequence items={items} label={label} totalCount={totalCount} />;
   }
   const sequence = (
     <View accessible role="img" aria-label={label} style={[styles.row, styles[layout]]}>
@@ -55,10 +58,16 @@ export const NodeSequence = memo(function NodeSequence({ nodes, layout }: NodeSe
   );
 });
 
-function TruncatedSequence({ items, label }: { items: NodeSequenceItem[]; label: string }) {
+interface TruncatedSequenceProps {
+  items: NodeSequenceItem[];
+  label: string;
+  totalCount: number;
+}
+
+function TruncatedSequence({ items, label, totalCount }: TruncatedSequenceProps) {
   const [width, setWidth] = useState(0);
   const slotCount = Math.floor((width + SHORT_LEG_WIDTH) / (BADGE_SIZE + SHORT_LEG_WIDTH));
-  const { visibleItems, hiddenCount } = truncateSequence(items, slotCount);
+  const { visibleItems, hiddenCount } = truncateSequence(items, slotCount, totalCount);
 
   return (
     <View
@@ -71,7 +80,7 @@ function TruncatedSequence({ items, label }: { items: NodeSequenceItem[]; label:
       {visibleItems.map(({ number }, index) => (
         <View key={index} style={styles.row}>
           <NodeBadge number={number} size={BADGE_SIZE} />
-          {index < items.length - 1 && <Leg distanceM={null} />}
+          {index < totalCount - 1 && <Leg distanceM={null} />}
         </View>
       ))}
       {width > 0 && hiddenCount > 0 && (

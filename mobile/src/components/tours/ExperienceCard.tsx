@@ -51,7 +51,12 @@ function Stars({ rating }: { rating: number }) {
   return (
     <View accessible role="img" aria-label={t('tours.ratingLabel', { rating })} style={styles.row}>
       {Array.from({ length: MAX_RATING }, (_, index) => (
-        <Icon key={index} name={index < rating ? 'star' : 'star-outline'} size={16} color="rating" />
+        <Icon
+          key={index}
+          name={index < rating ? 'star' : 'star-outline'}
+          size={16}
+          color="rating"
+        />
       ))}
     </View>
   );

@@ -5,7 +5,7 @@ import { useFormatters } from '@spokeway/core/format/useFormatters';
 import { getCourseLine, getFiguresLine, joinFacts } from '@spokeway/core/tours/tourTexts';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Theme } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -69,10 +69,10 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
   );
 });
 
-export function FeaturedTourSkeleton() {
+export function FeaturedTourSkeleton({ style }: { style: StyleProp<ViewStyle> }) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Card>
+    <Card style={style}>
       <Skeleton height={COVER_HEIGHT} borderRadius={0} />
       <View style={[styles.texts, styles.skeletonLines]}>
         <Skeleton width="60%" height={20} />

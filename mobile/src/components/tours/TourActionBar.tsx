@@ -17,7 +17,7 @@ export function TourActionBar({ tour }: { tour: Tour }) {
     <ActionBar>
       <Button
         icon="navigation-variant"
-        label={t('tours.detail.navigate')}
+        label={t('guidance.navigate')}
         onPress={() => startRide({ title, route: tour, tourId, routingMode })}
         style={styles.mainButton}
       />

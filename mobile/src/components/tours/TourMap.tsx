@@ -10,7 +10,8 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme/theme';
 
 interface TourMapProps
-  extends Pick<MapViewProps, 'ref' | 'insets' | 'isInteractive'>,
+  extends
+    Pick<MapViewProps, 'ref' | 'insets' | 'isInteractive'>,
     Partial<Pick<MapViewProps, 'mapStyle'>> {
   route: Route;
 }

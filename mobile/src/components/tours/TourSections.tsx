@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Tour } from '@spokeway/core/api/generated';
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ interface TourSectionsProps {
 /** Everything of Tour Detail below the map. */
 export function TourSections({ tour, onScrub }: TourSectionsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <>
@@ -51,7 +53,10 @@ export function TourSections({ tour, onScrub }: TourSectionsProps) {
           <NodeSequence nodes={tour.nodes} layout="wrap" />
         </View>
       )}
-      <RouteSights sights={tour.sights} />
+      <RouteSights
+        sights={tour.sights}
+        onSelect={sight => navigation.navigate('PlaceDetail', { placeId: sight.id })}
+      />
       <ExperienceSection tourId={tour.id} />
     </>
   );

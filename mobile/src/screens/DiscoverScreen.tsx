@@ -1,0 +1,59 @@
+import { SPACING } from '@spokeway/core/design/dimensions';
+import { FEED_CATEGORIES, type FeedCategory } from '@spokeway/core/tours/feedRows';
+import { useFeed } from '@spokeway/core/tours/useFeed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../components/common/Button';
+import { Chip } from '../components/common/Chip';
+import { ChipRow } from '../components/common/ChipRow';
+import { EmptyState } from '../components/common/EmptyState';
+import { OfflineNotice } from '../components/common/OfflineNotice';
+import { PagedList } from '../components/common/PagedList';
+import { Screen } from '../components/common/Screen';
+import { FeaturedTourSkeleton } from '../components/tours/FeaturedTourCard';
+import { FeedRowView } from '../components/tours/FeedRowView';
+
+export function DiscoverScreen() {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<FeedCategory>();
+  const source = useFeed(category);
+  const startsWithSkeleton = !source.error && category !== 'sight';
+
+  return (
+    <Screen title={t('common.tabs.discover')} isScrollable={false}>
+      <ChipRow>
+        {[undefined, ...FEED_CATEGORIES].map(value => (
+          <Chip
+            key={value ?? 'all'}
+            label={t(`tours.discover.category.${value ?? 'all'}`)}
+            isSelected={value === category}
+            onPress={() => setCategory(value)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        key={category}
+        source={source}
+        keyExtractor={row => row.id}
+        getItemType={row => row.type}
+        renderItem={({ item }) => <FeedRowView row={item} onSeeAll={setCategory} />}
+        ListHeaderComponent={
+          source.items ? (
+            <OfflineNotice style={styles.header} />
+          ) : startsWithSkeleton ? (
+            <FeaturedTourSkeleton style={styles.header} />
+          ) : null
+        }
+        emptyState={
+          <EmptyState title={t('tours.discover.empty')} message={t('tours.discover.emptyMessage')}>
+            <Button label={t('common.retry')} onPress={source.refetch} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginBottom: SPACING.md } });
