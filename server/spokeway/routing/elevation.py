@@ -28,7 +28,7 @@ def compute_elevation_profile(graph: Graph, line: RouteLine) -> ElevationProfile
     length_m = round(line.length_m)
     distances_m = np.append(np.arange(0, length_m, SAMPLE_INTERVAL_M), length_m)
     cells = line.get_xy(distances_m).T[::-1] / TERRAIN_CELL_M
-    terrain_m = ndimage.map_coordinates(graph.terrain, cells, float, order=1, mode="nearest")
+    terrain_m = ndimage.map_coordinates(graph.terrain, cells, float, order=1, cval=np.nan)
     is_known = np.isfinite(terrain_m)
     if is_known.mean() < MIN_KNOWN_SHARE:
         return ElevationProfile([], None, None)

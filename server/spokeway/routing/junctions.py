@@ -54,9 +54,11 @@ class BranchArcs:
 def find_branch_arcs(streets: Streets, line: RouteLine) -> BranchArcs:
     """Return the arcs that a rider could mistake for the route."""
     arcs, edges = line.path.arcs, line.edges
-    _, arc_ends_m = streets.get_arc_measures_m(arcs[:-1])
-    at_vertex = np.flatnonzero(line.path.end_measures_m[:-1] == arc_ends_m)
-    vertices = streets.arc_head[arcs[at_vertex]]
+    # A matched line can run against its arc, so the measure determines the vertex.
+    at_vertex, sides = np.nonzero(
+        line.path.end_measures_m[:-1, np.newaxis] == streets.edge_measures_m[edges[:-1]]
+    )
+    vertices = streets.edge_vertices[edges[at_vertex], sides]
     branch_arcs, indices = expand_ranges(
         streets.vertex_first_arc[vertices], streets.vertex_first_arc[vertices + 1]
     )
@@ -121,8 +123,8 @@ def list_junctions(graph: Graph, line: RouteLine, branch_arcs: BranchArcs) -> li
 
 def find_reversals(line: RouteLine) -> Booleans:
     """Return a mask of the traversals after which the route turns back on the same edge."""
-    arcs, edges = line.path.arcs, line.edges
-    is_reversal: Booleans = (edges[:-1] == edges[1:]) & (arcs[:-1] != arcs[1:])
+    edges, is_forward = line.edges, line.path.start_measures_m < line.path.end_measures_m
+    is_reversal: Booleans = (edges[:-1] == edges[1:]) & (is_forward[:-1] != is_forward[1:])
     return is_reversal
 
 

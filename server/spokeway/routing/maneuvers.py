@@ -35,6 +35,18 @@ def list_maneuvers(
     waypoints: list[RouteWaypoint],
 ) -> list[Maneuver]:
     """Every waypoint and every node has a maneuver with its `waypointIndex` or `nodeNumber`."""
+    maneuvers = list_instructions(graph, line, sections, waypoints)
+    first_name, last_name = (get_street_name(graph, line, index) for index in (0, -1))
+    last_index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
+    depart = create_maneuver("depart", 0, first_name, waypoint_index=0)
+    arrive = create_maneuver("arrive", line.length_m, last_name, waypoint_index=last_index)
+    return add_node_numbers([depart, *maneuvers, arrive], nodes, waypoints)
+
+
+def list_instructions(
+    graph: Graph, line: RouteLine, sections: list[RouteSection], waypoints: list[RouteWaypoint]
+) -> list[Maneuver]:
+    """Return the maneuvers between departure and arrival, without node numbers."""
     branch_arcs = find_branch_arcs(graph.streets, line)
     # Of maneuvers at one distance, those listed first come first.
     maneuvers = [
@@ -43,13 +55,7 @@ def list_maneuvers(
         *list_turns(graph, line, branch_arcs),
         *list_way_type_changes(sections),
     ]
-    maneuvers = combine_prompts(sorted(maneuvers, key=get_distance_m))
-
-    first_name, last_name = (get_street_name(graph, line, index) for index in (0, -1))
-    last_index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
-    depart = create_maneuver("depart", 0, first_name, waypoint_index=0)
-    arrive = create_maneuver("arrive", line.length_m, last_name, waypoint_index=last_index)
-    return add_node_numbers([depart, *maneuvers, arrive], nodes, waypoints)
+    return combine_prompts(sorted(maneuvers, key=get_distance_m))
 
 
 def list_stopovers(waypoints: list[RouteWaypoint]) -> Iterator[Maneuver]:

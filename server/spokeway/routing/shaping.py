@@ -130,7 +130,7 @@ class WaypointFitter:
         deviations_m, _ = cKDTree(leg_xy, balanced_tree=False).query(self.xy[first : last + 1])
         is_missed = deviations_m > self.tolerance_m
         scores = (deviations_m * is_missed * self.split_weights[first : last + 1])[1:-1]
-        missed_m = float(is_missed.sum() * SAMPLE_INTERVAL_M)
+        missed_m = float(np.count_nonzero(is_missed) * SAMPLE_INTERVAL_M)
         if scores.any():
             return FittedLeg(first, last, missed_m, first + 1 + int(scores.argmax()))
         # Counting samples excludes stretches that have none, such as those outside the area.

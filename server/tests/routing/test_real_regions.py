@@ -6,7 +6,13 @@ import pytest
 from spokeway.routing.geometry import measure_point_distances_m
 from spokeway.routing.request import RoutingMode
 from spokeway.routing.router import get_router
-from tests.support.routes import post_route
+from tests.support.routes import (
+    add_gps_noise,
+    measure_repeated_share,
+    post_loops,
+    post_match,
+    post_route,
+)
 
 
 def plan_random_routes(app, count, waypoint_count=2, **options):
@@ -76,3 +82,26 @@ def test_climb_to_the_koenigstuhl_matches_its_real_height(heidelberg_app):
     route = post_route(heidelberg_app.test_client(), [old_town, summit]).json
 
     assert route["ascentM"] == pytest.approx(560 - 115, rel=0.1)
+
+
+@pytest.mark.parametrize("distance_m", [20_000, 30_000, 50_000])
+@pytest.mark.parametrize("app_fixture", ["utrecht_app", "heidelberg_app"])
+def test_nine_in_ten_starts_have_a_good_loop(request, app_fixture, distance_m):
+    app = request.getfixturevalue(app_fixture)
+    starts = [route["waypoints"][0] for route in plan_random_routes(app, 10)]
+
+    replies = [post_loops(app.test_client(), start, distance_m).json for start in starts]
+
+    loops = [loop for reply in replies for loop in reply["items"]]
+    assert sum(bool(reply["items"]) for reply in replies) >= 9
+    assert all(loop["distanceM"] == pytest.approx(distance_m, rel=0.1) for loop in loops)
+    assert max(map(measure_repeated_share, loops)) < 0.15
+
+
+def test_noisy_copy_of_a_route_matches_the_same_nodes(utrecht_app):
+    for route in plan_random_routes(utrecht_app, 10, 3, routing_mode="beautiful"):
+        coordinates = add_gps_noise(route["geometry"]["coordinates"])
+
+        matched = post_match(utrecht_app.test_client(), coordinates).json["route"]
+
+        assert [node["id"] for node in matched["nodes"]] == [node["id"] for node in route["nodes"]]

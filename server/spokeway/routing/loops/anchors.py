@@ -17,7 +17,7 @@ GRID_SIZE = 48
 SIGNPOSTED_BONUS = 0.15
 SIGHT_BONUS = 0.15
 # Added for an anchor that is one loop radius away from the ideal point.
-OFFSET_PENALTY = 1.6
+OFFSET_PENALTY = 1.0
 
 
 class Anchors:
@@ -31,10 +31,11 @@ class Anchors:
         )
         probe_xy = np.concatenate([grid_xy, signpost_xy, sight_xy])
         is_sight = np.arange(len(probe_xy)) >= len(probe_xy) - len(sight_xy)
-        offsets_m, samples = graph.sample_tree.query(
+        _, nearest = graph.sample_tree.query(
             probe_xy, distance_upper_bound=2 * radius_m / GRID_SIZE
         )
-        is_found = np.isfinite(offsets_m)
+        samples = np.asarray(nearest)
+        is_found = samples < graph.sample_tree.n
         edges = graph.samples.sample_edge[samples[is_found]]
 
         costs = graph.profiles[RoutingMode.BEAUTIFUL].arc_cost[streets.get_edge_arcs(edges)]

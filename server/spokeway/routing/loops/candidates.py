@@ -10,6 +10,7 @@ from spokeway.routing.geometry import project_coordinates
 from spokeway.routing.graph import Streets
 from spokeway.routing.line import RouteLine, trace_line
 from spokeway.routing.loops.anchors import Anchors
+from spokeway.routing.loops.quality import MAX_DETOUR_SHARE
 from spokeway.routing.path import EdgePosition, Path, join_paths
 from spokeway.routing.router import Router
 from spokeway.routing.search import Search
@@ -26,8 +27,6 @@ MAX_VIA_OFFSET = 0.6
 MAX_RESIZE_COUNT = 2
 RESIZE_ABOVE_ERROR = 0.07
 USED_EDGE_FACTOR = 3
-# A path that returns to a vertex within this share of its length has a spur or a side loop.
-MAX_DETOUR_SHARE = 0.4
 
 
 class CandidateGenerator:

@@ -14,6 +14,10 @@ from spokeway.routing.router import Router
 MAX_DISTANCE_ERROR = 0.10
 MAX_REPEATED_SHARE = 0.15
 MAX_COMMON_SHARE = 0.5
+# A loop that returns to a point within this share of its length has a spur or a side loop.
+MAX_DETOUR_SHARE = 0.4
+# Bridge ramps and hairpin bends run back beside themselves for about this long.
+MAX_PARALLEL_SPUR_LENGTH_M = 200
 
 SAMPLE_INTERVAL_M = 30
 # Ways this close are the same to a rider, such as the bike paths on both sides of a road.
@@ -40,6 +44,9 @@ class LoopShape:
         self.tree = cKDTree(self.xy, balanced_tree=False)
         earlier, later = self.tree.query_pairs(SAME_WAY_DISTANCE_M, output_type="ndarray").T
         is_repeat = (later - earlier) * SAMPLE_INTERVAL_M >= MIN_REPEAT_GAP_M
+        is_spur = is_repeat & (later - earlier <= MAX_DETOUR_SHARE * len(self.xy))
+        self.spur_length_m = len(np.unique(later[is_spur])) * SAMPLE_INTERVAL_M
+        self.has_reversal = bool((xy[:-2] == xy[2:]).all(axis=1).any())
         self.repeated_share = len(np.unique(later[is_repeat])) / len(self.xy)
 
     def measure_distance_error(self, distance_m: float) -> float:
@@ -49,6 +56,8 @@ class LoopShape:
         return (
             self.measure_distance_error(distance_m) <= MAX_DISTANCE_ERROR
             and self.repeated_share < MAX_REPEATED_SHARE
+            and self.spur_length_m <= MAX_PARALLEL_SPUR_LENGTH_M
+            and not self.has_reversal
         )
 
     def measure_roundness(self) -> float:

@@ -62,7 +62,7 @@ def rank_candidates(router: Router, lines: list[RouteLine], distance_m: int) -> 
     candidates = [Candidate(line, LoopShape(line.xy, line.point_distances_m)) for line in lines]
     return sorted(
         (candidate for candidate in candidates if candidate.shape.meets_limits(distance_m)),
-        key=lambda candidate: compute_penalty(router, *candidate, distance_m),
+        key=lambda candidate: compute_penalty(router, candidate.line, candidate.shape, distance_m),
     )
 
 

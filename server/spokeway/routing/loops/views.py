@@ -4,13 +4,17 @@ from typing import Any
 from flask import Response, jsonify
 
 from spokeway.api import Blueprint
+from spokeway.rate_limits import limit_rate
 from spokeway.routing.loops import service
 from spokeway.routing.loops.schemas import LoopRequestSchema, LoopSuggestionsSchema
+
+RATE_LIMIT = "60 per minute"
 
 blueprint = Blueprint("loops", __name__)
 
 
 @blueprint.post("/route/loops")
+@limit_rate(RATE_LIMIT)
 @blueprint.arguments(LoopRequestSchema)
 @blueprint.response(HTTPStatus.OK, LoopSuggestionsSchema)
 def suggest_loops(arguments: dict[str, Any]) -> Response:

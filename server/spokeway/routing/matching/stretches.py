@@ -7,11 +7,15 @@ from typing import NamedTuple
 import numpy as np
 
 from spokeway.routing.arrays import Floats, find_true_runs
-from spokeway.routing.graph import Graph
 from spokeway.routing.line import RouteLine, trace_line
 from spokeway.routing.matching.observations import observe_line
 from spokeway.routing.matching.trellis import OFF_ROAD, Trellis
+from spokeway.routing.passes import PassFinder
 from spokeway.routing.path import MAX_SPUR_LENGTH_M, Path
+from spokeway.routing.route import RouteNode
+from spokeway.routing.router import Router
+
+MIN_END_LENGTH_M = 20
 
 
 @dataclass(frozen=True)
@@ -21,6 +25,16 @@ class MatchedStretch:
     line: RouteLine
     # The distance along the input line of each of `line.boundaries_m`.
     input_boundaries_m: Floats
+    # With distances along `line`.
+    nodes: list[RouteNode]
+
+    @property
+    def start_m(self) -> int:
+        return round(float(self.input_boundaries_m[0]))
+
+    @property
+    def end_m(self) -> int:
+        return round(float(self.input_boundaries_m[-1]))
 
     def to_input_distance_m(self, distance_m: float) -> int:
         return round(float(np.interp(distance_m, self.line.boundaries_m, self.input_boundaries_m)))
@@ -44,9 +58,9 @@ class Traversal(NamedTuple):
         return self.continues(previous) and self.signed_length_m * previous.signed_length_m < 0
 
 
-def match_stretches(graph: Graph, xy: Floats, point_distances_m: Floats) -> list[MatchedStretch]:
-    observations = observe_line(graph, xy, point_distances_m)
-    ride, arrivals = Trellis(graph, observations).find_ride()
+def match_stretches(router: Router, xy: Floats, point_distances_m: Floats) -> list[MatchedStretch]:
+    observations = observe_line(router.graph, xy, point_distances_m)
+    ride, arrivals = Trellis(router.graph, observations).find_ride()
     ridden_m = np.cumsum(abs(ride.end_measures_m - ride.start_measures_m))
     stretches = []
     for start, stop in zip(*find_true_runs(ride.edges != OFF_ROAD), strict=True):
@@ -56,8 +70,8 @@ def match_stretches(graph: Graph, xy: Floats, point_distances_m: Floats) -> list
         input_ends_m = np.interp(ridden_m[start:stop], ridden_m[known], known_m)
         columns = (ride.edges, ride.start_measures_m, ride.end_measures_m)
         moves = map(Traversal, *(column[start:stop].tolist() for column in columns), input_ends_m)
-        if traversals := remove_jitter(merge_moves(moves)):
-            stretches.append(create_stretch(graph, traversals, known_m[0], known_m[-1]))
+        if traversals := trim_ends(remove_jitter(merge_moves(moves))):
+            stretches.append(create_stretch(router, traversals, known_m[0], known_m[-1]))
     return stretches
 
 
@@ -88,13 +102,24 @@ def remove_jitter(traversals: list[Traversal]) -> list[Traversal]:
     return result
 
 
+def trim_ends(traversals: list[Traversal]) -> list[Traversal]:
+    """Drop a first or last traversal that may be noise around a junction, and so a false turn."""
+    for index in (0, -1):
+        if len(traversals) > 1 and abs(traversals[index].signed_length_m) < MIN_END_LENGTH_M:
+            traversals = traversals[1:] if index == 0 else traversals[:-1]
+    return traversals
+
+
 def create_stretch(
-    graph: Graph, traversals: list[Traversal], input_start_m: float, input_end_m: float
+    router: Router, traversals: list[Traversal], input_start_m: float, input_end_m: float
 ) -> MatchedStretch:
     edges, starts_m, ends_m, input_ends_m = map(np.array, zip(*traversals, strict=True))
     # Against a one-way edge, the only arc is traversed from its end to its start.
-    arcs = np.where(starts_m < ends_m, *graph.streets.get_edge_arcs(edges).T)
+    forward_arcs, backward_arcs = router.graph.streets.get_edge_arcs(edges).T
+    arcs = np.where(starts_m < ends_m, forward_arcs, backward_arcs)
+    line = trace_line(router.graph, Path(arcs, starts_m, ends_m))
     return MatchedStretch(
-        trace_line(graph, Path(arcs, starts_m, ends_m)),
+        line,
         np.concatenate([[input_start_m], input_ends_m[:-1], [input_end_m]]),
+        PassFinder(router.content, line.xy, line.point_distances_m).list_nodes([]),
     )

@@ -41,6 +41,9 @@ class Moves(NamedTuple):
     start_measures_m: Floats
     end_measures_m: Floats
 
+    def select_rows(self, rows: Integers) -> "Moves":
+        return Moves._make(column[rows] for column in self)
+
 
 class Stations(NamedTuple):
     """Per candidate: a state, and its measure on the candidate's edge."""
@@ -81,7 +84,7 @@ class Trellis:
             options = order[row_starts[tail] : row_starts[tail + 1]]
             rows.append(min(options[moves.heads[options] == state], key=moves.costs.item))
             state = tail
-        ride = Moves(*(column[rows[::-1]] for column in moves))
+        ride = moves.select_rows(np.array(rows[::-1]))
         return ride, np.append(self.layers, -1)[np.minimum(ride.heads, len(self.layers))]
 
     def list_moves(self) -> list[Moves]:
@@ -120,7 +123,7 @@ class Trellis:
         previous = np.searchsorted(keys, keys - edge_count)
         tails = Stations(previous, self.candidates.measures_m[previous])
         moves = self.create_moves(tails, self.candidates, self.offset_costs)
-        return Moves(*(column[keys[previous] == keys - edge_count] for column in moves))
+        return moves.select_rows(np.flatnonzero(keys[previous] == keys - edge_count))
 
     def list_off_road_moves(self) -> list[Moves]:
         states, candidates = self.off_road_states, self.candidates.states

@@ -4,13 +4,17 @@ from typing import Any
 from flask import Response, jsonify
 
 from spokeway.api import Blueprint
+from spokeway.rate_limits import limit_rate
 from spokeway.routing.matching import service
 from spokeway.routing.matching.schemas import LineMatchRequestSchema, LineMatchSchema
+
+RATE_LIMIT = "30 per minute"
 
 blueprint = Blueprint("matching", __name__)
 
 
 @blueprint.post("/route/match")
+@limit_rate(RATE_LIMIT)
 @blueprint.arguments(LineMatchRequestSchema)
 @blueprint.response(HTTPStatus.OK, LineMatchSchema)
 def match_line(arguments: dict[str, Any]) -> Response:

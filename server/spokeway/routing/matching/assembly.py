@@ -1,0 +1,93 @@
+"""Assembly of a `Route` on the input line from its matched stretches."""
+
+from dataclasses import replace
+
+import numpy as np
+
+from spokeway.routing.arrays import Floats
+from spokeway.routing.assembly import compute_duration_s
+from spokeway.routing.elevation import compute_elevation_profile
+from spokeway.routing.geometry import measure_point_distances_m, project_coordinates
+from spokeway.routing.graph import Graph
+from spokeway.routing.line import RouteLine
+from spokeway.routing.maneuvers import (
+    add_node_numbers,
+    create_maneuver,
+    get_street_name,
+    list_instructions,
+)
+from spokeway.routing.matching.stretches import MatchedStretch
+from spokeway.routing.passes import PassFinder
+from spokeway.routing.path import join_paths
+from spokeway.routing.route import Maneuver, Route, RouteNode, RouteSection, RouteWaypoint
+from spokeway.routing.router import Router
+from spokeway.routing.sections import list_sections
+
+
+def assemble_matched_route(
+    router: Router,
+    coordinates: Floats,
+    stretches: list[MatchedStretch],
+    waypoints: list[RouteWaypoint],
+) -> Route:
+    graph = router.graph
+    line = create_input_line(graph, coordinates, stretches)
+    nodes = [
+        RouteNode({**node, "distM": stretch.to_input_distance_m(node["distM"])})
+        for stretch in stretches
+        for node in stretch.nodes
+    ]
+    profile = compute_elevation_profile(graph, line)
+    return Route(
+        geometry={"type": "LineString", "coordinates": coordinates.tolist()},
+        distanceM=round(line.length_m),
+        durationS=compute_duration_s(round(line.length_m)),
+        ascentM=profile.ascent_m,
+        descentM=profile.descent_m,
+        elevation=profile.samples,
+        waypoints=waypoints,
+        nodes=nodes,
+        maneuvers=add_node_numbers(list_maneuvers(graph, line, stretches, waypoints), nodes, []),
+        sections=[section for s in stretches for section in list_input_sections(graph, s)],
+        sights=PassFinder(router.content, line.xy, line.point_distances_m).list_sights(),
+    )
+
+
+def create_input_line(
+    graph: Graph, coordinates: Floats, stretches: list[MatchedStretch]
+) -> RouteLine:
+    """An unmatched stretch counts as part of the traversal before it."""
+    point_distances_m = measure_point_distances_m(coordinates)
+    starts_m = np.concatenate([stretch.input_boundaries_m[:-1] for stretch in stretches])
+    return RouteLine(
+        path=join_paths([stretch.line.path for stretch in stretches]),
+        edges=np.concatenate([stretch.line.edges for stretch in stretches]),
+        boundaries_m=np.append(starts_m, point_distances_m[-1]),
+        coordinates=coordinates,
+        xy=project_coordinates(coordinates, graph.box),
+        point_distances_m=point_distances_m,
+    )
+
+
+def list_input_sections(graph: Graph, stretch: MatchedStretch) -> list[RouteSection]:
+    line = replace(stretch.line, boundaries_m=stretch.input_boundaries_m)
+    return list_sections(graph.streets, line)
+
+
+def list_maneuvers(
+    graph: Graph, line: RouteLine, stretches: list[MatchedStretch], waypoints: list[RouteWaypoint]
+) -> list[Maneuver]:
+    """The inner waypoints only shape the route, so none is announced as a stopover."""
+    first_name = get_street_name(graph, line, 0) if stretches[0].start_m == 0 else ""
+    ends_on_way = stretches[-1].end_m == round(line.length_m)
+    last_name = get_street_name(graph, line, -1) if ends_on_way else ""
+    last_index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
+
+    maneuvers = [create_maneuver("depart", 0, first_name, waypoint_index=0)]
+    for stretch in stretches:
+        # Turn angles come from the ways' geometry, which has no noise.
+        sections = list_sections(graph.streets, stretch.line)
+        for maneuver in list_instructions(graph, stretch.line, sections, []):
+            maneuvers.append({**maneuver, "distM": stretch.to_input_distance_m(maneuver["distM"])})
+    maneuvers.append(create_maneuver("arrive", line.length_m, last_name, waypoint_index=last_index))
+    return maneuvers
