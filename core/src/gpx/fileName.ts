@@ -5,6 +5,10 @@ const ILLEGAL_CHARACTERS = /[<>:"/\\|?*\p{Cc}\p{Cs}]/gu;
 const MAX_STEM_CHARACTERS = 60;
 const FALLBACK_STEM = 'Tour';
 
+export function isGpxFileName(fileName: string): boolean {
+  return GPX_EXTENSION.test(fileName);
+}
+
 export function removeGpxExtension(fileName: string): string {
   return fileName.replace(GPX_EXTENSION, '');
 }

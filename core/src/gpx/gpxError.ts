@@ -1,3 +1,7 @@
+import type { TFunction } from 'i18next';
+
+import { getErrorText } from '../format/getErrorText';
+
 export type GpxErrorCode =
   | 'too_large'
   | 'empty'
@@ -16,4 +20,11 @@ export class GpxError extends Error {
     super(message);
     this.code = code;
   }
+}
+
+/** The user's text for a `GpxError`, or for any other error. */
+export function getGpxErrorText(t: TFunction, error: unknown): string {
+  return error instanceof GpxError
+    ? t(`downloads.gpxErrors.${error.code}`)
+    : getErrorText(t, error);
 }

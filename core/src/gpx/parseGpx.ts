@@ -2,7 +2,9 @@ import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite
 import { DOMParser, type Element, Node, onErrorStopParsing } from '@xmldom/xmldom';
 
 import { getDistanceM, type Position } from '../geometry/position';
+import { sleep } from '../time/sleep';
 import { GpxError } from './gpxError';
+import { splitGpx } from './splitGpx';
 
 export const MAX_GPX_BYTES = 10_000_000;
 const XML_DECLARATION_BYTES = 200;
@@ -18,6 +20,9 @@ export interface GpxTrack {
   lengthM: number;
 }
 
+/** All tracks, or all routes, of a file. */
+type Paths = Pick<GpxTrack, 'name' | 'segments'>;
+
 /** Lets a caller refuse a file by its size, before reading it. */
 export function checkGpxSize(sizeBytes: number): void {
   if (sizeBytes > MAX_GPX_BYTES) {
@@ -25,27 +30,63 @@ export function checkGpxSize(sizeBytes: number): void {
   }
 }
 
-/** Reads the tracks of a GPX 1.0 or 1.1 file, or its routes if it has no track point. */
-export function parseGpx(bytes: Uint8Array): GpxTrack {
+/**
+ * Reads the tracks of a GPX 1.0 or 1.1 file, or its routes if it has no track point.
+ * A large file is read in parts, between which the event loop runs and `onProgress` receives
+ * the fraction that has been read.
+ */
+export async function parseGpx(
+  bytes: Uint8Array,
+  onProgress?: (fraction: number) => void,
+): Promise<GpxTrack> {
   checkGpxSize(bytes.length);
-  const root = parseRootElement(decodeXml(bytes));
-  const tracks = getChildren(root, 'trk');
-  const routes = getChildren(root, 'rte');
-  const trackSegments = readSegments(
-    tracks.flatMap(track => getChildren(track, 'trkseg')),
-    'trkpt',
-  );
-  const hasTrack = trackSegments.length > 0;
-  const segments = hasTrack ? trackSegments : readSegments(routes, 'rtept');
-  if (segments.length === 0) {
-    const code = getChildren(root, 'wpt').length > 0 ? 'waypoints_only' : 'no_track';
+  const text = decodeXml(bytes);
+  checkIsGpx(text);
+  const tracks: Paths = { name: null, segments: [] };
+  const routes: Paths = { name: null, segments: [] };
+  let documentName: string | null = null;
+  let hasWaypoints = false;
+
+  for (const { xml, startIndex, firstPointName } of splitGpx(text)) {
+    if (startIndex > 0) {
+      onProgress?.(startIndex / text.length);
+      await sleep(0);
+    }
+    const root = parseRootElement(xml);
+    const [trackElements, routeElements] = [getChildren(root, 'trk'), getChildren(root, 'rte')];
+    const segmentElements = trackElements.flatMap(track => getChildren(track, 'trkseg'));
+    appendSegments(tracks, readSegments(segmentElements, 'trkpt'), firstPointName === 'trkpt');
+    appendSegments(routes, readSegments(routeElements, 'rtept'), firstPointName === 'rtept');
+    // GPX 1.0 has the name on the root element, GPX 1.1 in metadata.
+    documentName ??= findName([...getChildren(root, 'metadata'), root]);
+    tracks.name ??= findName(trackElements);
+    routes.name ??= findName(routeElements);
+    hasWaypoints ||= getChildren(root, 'wpt').length > 0;
+  }
+
+  const paths = [tracks, routes].find(({ segments }) => segments.some(hasPoints));
+  if (!paths) {
+    const code = hasWaypoints ? 'waypoints_only' : 'no_track';
     throw new GpxError(code, 'The file has no trkpt and no rtept element');
   }
-  // GPX 1.0 has the name on the root element, GPX 1.1 in metadata.
-  const name = [...getChildren(root, 'metadata'), root, ...(hasTrack ? tracks : routes)]
-    .map(element => getChildText(element, 'name'))
-    .find(Boolean);
-  return { name: name ?? null, segments, lengthM: sumLengthsM(segments) };
+  const segments = paths.segments.filter(hasPoints);
+  return { name: documentName ?? paths.name, segments, lengthM: sumLengthsM(segments) };
+}
+
+function hasPoints(segment: GpxPoint[]): boolean {
+  return segment.length > 0;
+}
+
+/** With `isContinuation`, the first of `segments` extends the last segment of `paths`. */
+function appendSegments(paths: Paths, segments: GpxPoint[][], isContinuation: boolean): void {
+  if (isContinuation) {
+    paths.segments.at(-1)?.push(...(segments.shift() ?? []));
+  }
+  paths.segments.push(...segments);
+}
+
+function findName(elements: Element[]): string | null {
+  return elements.map(element => getChildText(element, 'name')).find(Boolean) ?? null;
 }
 
 function decodeXml(bytes: Uint8Array): string {
@@ -58,13 +99,20 @@ function decodeXml(bytes: Uint8Array): string {
   }
 }
 
-function parseRootElement(text: string): Element {
+function checkIsGpx(text: string): void {
   if (text === '') {
     throw new GpxError('empty', 'The file is empty');
   }
   if (!text.startsWith('<')) {
     throw new GpxError('not_xml', 'The file does not start with an XML element');
   }
+  // `splitGpx` cannot divide another format, such as TCX, whose whole DOM could exhaust the memory.
+  if (!/<([\w.-]+:)?gpx\b/.test(text)) {
+    throw new GpxError('not_gpx', 'The file has no gpx element');
+  }
+}
+
+function parseRootElement(text: string): Element {
   let root: Element | null;
   try {
     const parser = new DOMParser({ locator: false, onError: onErrorStopParsing });
@@ -94,9 +142,7 @@ function getChildText(parent: Element, localName: string): string | undefined {
 }
 
 function readSegments(parents: Element[], pointName: string): GpxPoint[][] {
-  return parents
-    .map(parent => getChildren(parent, pointName).map(readPoint))
-    .filter(points => points.length > 0);
+  return parents.map(parent => getChildren(parent, pointName).map(readPoint));
 }
 
 function readPoint(element: Element): GpxPoint {

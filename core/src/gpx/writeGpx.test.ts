@@ -23,16 +23,16 @@ const ROUTE = {
 
 const readBack = (title, route) => parseGpx(Buffer.from(writeGpx(title, route)));
 
-test('a title with markup characters stays text', () => {
-  expect(readBack('Rhein & Ruhr <Süd>/2', ROUTE).name).toBe('Rhein & Ruhr <Süd>/2');
+test('a title with markup characters stays text', async () => {
+  expect((await readBack('Rhein & Ruhr <Süd>/2', ROUTE)).name).toBe('Rhein & Ruhr <Süd>/2');
 });
 
-test('characters that XML forbids are dropped', () => {
-  expect(readBack('a\u0001b\uD800c 🚲', ROUTE).name).toBe('abc 🚲');
+test('characters that XML forbids are dropped', async () => {
+  expect((await readBack('a\u0001b\uD800c 🚲', ROUTE)).name).toBe('abc 🚲');
 });
 
-test('the line becomes one segment with interpolated elevation', () => {
-  expect(readBack('Tour', ROUTE).segments).toEqual([
+test('the line becomes one segment with interpolated elevation', async () => {
+  expect((await readBack('Tour', ROUTE)).segments).toEqual([
     [
       { lat: 51.5, lon: 7, eleM: 10 },
       { lat: 51.5005, lon: 7, eleM: 15 },
