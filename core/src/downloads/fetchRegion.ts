@@ -1,0 +1,8 @@
+import { api, type Region } from '../api/generated';
+import type { AppThunk } from '../store/createStore';
+
+/** Bypasses the cache, whose `importId` may be out of date. */
+export function fetchRegion(): AppThunk<Promise<Region>> {
+  const options = { subscribe: false, forceRefetch: true };
+  return dispatch => dispatch(api.endpoints.getRegion.initiate(undefined, options)).unwrap();
+}
