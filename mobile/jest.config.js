@@ -10,6 +10,6 @@ module.exports = {
   },
   // These packages publish ES modules or untranspiled source for React Native.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@reduxjs|@shopify|immer|react-error-boundary|react-freeze|react-redux|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@exodus|@gorhom|@reduxjs|@shopify|immer|react-error-boundary|react-freeze|react-redux|standard-navigation))',
   ],
 };

@@ -9,6 +9,7 @@ import { createAccountMiddleware } from '../account/accountListeners';
 import { accountSlice, PERSISTED_ACCOUNT_KEYS } from '../account/accountSlice';
 import { authenticateRequests } from '../account/authenticateRequests';
 import { api } from '../api/generated';
+import { downloadsSlice } from '../downloads/downloadsSlice';
 import { guidanceSlice, PERSISTED_GUIDANCE_KEYS } from '../guidance/guidanceSlice';
 import { ridePlanSlice } from '../guidance/ridePlanSlice';
 import { createPlannerMiddleware } from '../planner/plannerListeners';
@@ -23,6 +24,7 @@ function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     account: persistSlice(accountSlice, storage, { whitelist: PERSISTED_ACCOUNT_KEYS }),
+    downloads: downloadsSlice.reducer,
     guidance: persistSlice(guidanceSlice, storage, { whitelist: PERSISTED_GUIDANCE_KEYS }),
     planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
     ridePlan: persistSlice(ridePlanSlice, storage),
