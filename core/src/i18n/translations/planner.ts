@@ -178,7 +178,7 @@ export const planner = defineTranslations(
       title_other: '{{count}} Wegpunkte entfernen?',
       node: 'Es bleiben nur Wegpunkte, die höchstens 300 m von einem Knotenpunkt entfernt sind.',
       sight: 'Es bleiben nur Sehenswürdigkeiten und Haltestellen.',
-      confirm: 'Entfernen und wechseln',
+      confirm: 'Entfernen',
       changedToDoor: 'Für diesen Ort wurde auf „Tür zu Tür“ umgestellt.',
     },
     search: {

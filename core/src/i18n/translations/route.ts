@@ -63,7 +63,7 @@ export const route = defineTranslations(
     unknownFigure: 'unbekannt',
     elevationChart: 'Höhenprofil von {{low}} bis {{high}}',
     noElevation: 'Keine Höhendaten für diese Route',
-    unpavedNotice: 'Kann unbefestigte Abschnitte enthalten',
+    unpavedNotice: 'Unbefestigte Abschnitte möglich',
     nodeSequence: 'Knotenpunkte: {{numbers}}',
     followNumbers: 'Den Zahlen nach',
     sightsOnRoute: 'Sehenswertes am Weg',

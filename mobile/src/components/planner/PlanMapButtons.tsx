@@ -38,7 +38,6 @@ export function PlanMapButtons({ sheetHeight, onFitPlan }: PlanMapButtonsProps) 
           icon="fit-to-screen-outline"
           label={t('planner.showRoute')}
           onPress={onFitPlan}
-          style={styles.fitButton}
         />
       )}
     </View>
@@ -48,10 +47,9 @@ export function PlanMapButtons({ sheetHeight, onFitPlan }: PlanMapButtonsProps) 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    gap: SPACING.sm,
     left: SPACING.lg,
     pointerEvents: 'box-none',
     position: 'absolute',
-    right: SPACING.lg,
   },
-  fitButton: { marginLeft: 'auto' },
 });

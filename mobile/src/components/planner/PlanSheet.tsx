@@ -17,7 +17,7 @@ import { getSheetHeights } from './sheetHeights';
 /** Leaves shorter and sideways moves to the chart, the node sequence and the waypoint list. */
 const SHEET_PAN_OFFSETS: [number, number] = [-10, 10];
 /** Close to an empty plan's heights, which replace these once measured. */
-const ESTIMATED_HEIGHTS = { headline: 76, controls: 108, content: 300, actions: 0 };
+const ESTIMATED_HEIGHTS = { headline: 76, controls: 44, extras: 64, content: 300, actions: 0 };
 
 interface PlanSheetProps extends PlanSheetContentProps {
   screenHeight: number;
@@ -86,17 +86,18 @@ function useSheetHeights(screenHeight: number) {
   const [heights, setHeights] = useState(ESTIMATED_HEIGHTS);
   const setHeight = useCallback(
     (part: keyof typeof ESTIMATED_HEIGHTS, height: number) =>
-      setHeights(previous => ({ ...previous, [part]: height })),
+      setHeights(previous =>
+        previous[part] === height ? previous : { ...previous, [part]: height },
+      ),
     [],
   );
+  const fixedHeight = SHEET_HANDLE_HEIGHT + heights.actions;
   const sheetHeights = getSheetHeights({
-    screenHeight,
-    safeAreaTop,
+    availableHeight: screenHeight - safeAreaTop,
     topBarHeight: TOP_BAR_HEIGHT,
-    fixedHeight: SHEET_HANDLE_HEIGHT + heights.actions,
-    headlineHeight: heights.headline,
-    controlsHeight: heights.controls,
-    contentHeight: heights.content,
+    requiredHeight: fixedHeight + heights.headline,
+    optionalHeights: [heights.controls, heights.extras],
+    fullHeight: fixedHeight + heights.content,
   });
   return { ...sheetHeights, actionsHeight: heights.actions, setHeight };
 }

@@ -20,8 +20,8 @@ import { RouteOverview } from './RouteOverview';
 import { RoutingModeControl } from './RoutingModeControl';
 import { WaypointEditor, type WaypointEditorProps } from './WaypointEditor';
 
-/** The collapsed sheet shows the headline, and the controls where the screen has room. */
-export type SheetBlock = 'headline' | 'controls';
+/** The collapsed sheet shows the headline, then as many further blocks as the screen has room for. */
+export type SheetBlock = 'headline' | 'controls' | 'extras';
 
 export interface PlanSheetContentProps extends WaypointEditorProps {
   isExpanded: boolean;
@@ -34,19 +34,12 @@ export interface PlanSheetContentProps extends WaypointEditorProps {
 export function PlanSheetContent(
   props: PlanSheetContentProps & { onBlockLayout(block: SheetBlock, height: number): void },
 ) {
-  const { isExpanded, onExpandedChange, onScrub, onSelectSight, onBlockLayout } = props;
+  const { isExpanded, onExpandedChange, onScrub, onSuggestLoop, onBlockLayout } = props;
   const { t } = useTranslation();
-  const route = useAppSelector(selectDisplayedRoute);
-  const { routingMode, waypoints } = useAppSelector(selectPlan);
-  const status = useAppSelector(selectRouteStatus);
-  const hasSummary = status === 'updating' || route !== null;
-  const suggestLoop = () => props.onSuggestLoop(waypoints[0] ?? null);
-  const editor = (
-    <WaypointEditor
-      onPressWaypoint={props.onPressWaypoint}
-      onSearchWaypoint={props.onSearchWaypoint}
-    />
-  );
+  const { waypoints } = useAppSelector(selectPlan);
+  const hasRoute = useAppSelector(selectDisplayedRoute) !== null;
+  const hasSummary = useAppSelector(selectRouteStatus) === 'updating' || hasRoute;
+  const suggestLoop = () => onSuggestLoop(waypoints[0] ?? null);
   const measureBlock = (block: SheetBlock) => (event: LayoutChangeEvent) =>
     onBlockLayout(block, event.nativeEvent.layout.height);
 
@@ -55,16 +48,13 @@ export function PlanSheetContent(
       <View style={styles.block} onLayout={measureBlock('headline')}>
         <PlanHeadline onScrub={onScrub} />
       </View>
-      <View onLayout={measureBlock('controls')}>
+      <View style={hasSummary && styles.block} onLayout={measureBlock('controls')}>
+        {hasSummary ? <RoutingModeControl /> : <WaypointEditor {...props} />}
+      </View>
+      <View style={styles.block} onLayout={measureBlock('extras')}>
         {hasSummary ? (
-          <View style={styles.block}>
-            <RoutingModeControl />
-            <RouteOverview isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
-          </View>
+          <RouteOverview isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
         ) : (
-          editor
-        )}
-        {status === 'incomplete' && (
           <Button
             variant="tonal"
             icon="autorenew"
@@ -74,30 +64,47 @@ export function PlanSheetContent(
           />
         )}
       </View>
-      {hasSummary && editor}
+      {hasSummary && <WaypointEditor {...props} />}
       <View style={styles.details}>
-        {!hasSummary && (
-          <View style={styles.routingMode}>
-            <RoutingModeControl />
-            <Text variant="label" color="textSecondary">
-              {t(`planner.routingModeHint.${routingMode}`)}
-            </Text>
-          </View>
-        )}
+        {!hasSummary && <ExplainedRoutingMode />}
         <PlanTools
           onCleared={() => onExpandedChange(false)}
-          onSuggestLoop={status === 'incomplete' ? undefined : suggestLoop}
+          onSuggestLoop={hasSummary ? suggestLoop : undefined}
         />
-        {route && <RouteShares sections={route.sections} />}
-        {route && <RouteSights sights={route.sights} onSelect={onSelectSight} />}
+        <RouteDetails onSelectSight={props.onSelectSight} />
       </View>
     </>
   );
 }
 
+function ExplainedRoutingMode() {
+  const { t } = useTranslation();
+  const { routingMode } = useAppSelector(selectPlan);
+  return (
+    <View style={styles.routingMode}>
+      <RoutingModeControl />
+      <Text variant="label" color="textSecondary">
+        {t(`planner.routingModeHint.${routingMode}`)}
+      </Text>
+    </View>
+  );
+}
+
+function RouteDetails({ onSelectSight }: Pick<PlanSheetContentProps, 'onSelectSight'>) {
+  const route = useAppSelector(selectDisplayedRoute);
+  return (
+    route && (
+      <>
+        <RouteShares sections={route.sections} />
+        <RouteSights sights={route.sights} onSelect={onSelectSight} />
+      </>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
-  block: { gap: SPACING.sm, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  block: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   details: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
-  loopButton: { marginBottom: SPACING.md, marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
+  loopButton: { marginVertical: SPACING.xs },
   routingMode: { gap: SPACING.sm },
 });

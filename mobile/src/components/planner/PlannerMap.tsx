@@ -48,10 +48,11 @@ export function PlannerMap({ mapRef, map, initialBounds, handlers, onSearch }: P
         {...handlers}
       />
       {map.hasTopBar && (
-        <PlannerTopBar onSearch={onSearch}>
-          <MapStyleButton mapStyle={mapStyle} onChange={setMapStyle} />
-          <MyLocationButton onLocated={showRider} />
-        </PlannerTopBar>
+        <PlannerTopBar
+          mapStyleButton={<MapStyleButton mapStyle={mapStyle} onChange={setMapStyle} />}
+          locationButton={<MyLocationButton onLocated={showRider} />}
+          onSearch={onSearch}
+        />
       )}
     </>
   );

@@ -1,28 +1,32 @@
-/** The collapsed sheet leaves at least this much of the map between itself and the top bar. */
+/** The collapsed sheet leaves this much of the map between itself and the top bar, if it can. */
 const MIN_MAP_HEIGHT = 150;
-/** The strip of map above the expanded sheet, as a share of the screen. */
-const EXPANDED_MAP_FRACTION = 0.19;
+const MAX_COLLAPSED_FRACTION = 0.62;
+const MAX_EXPANDED_FRACTION = 0.81;
 
 export interface SheetLayout {
-  screenHeight: number;
-  safeAreaTop: number;
+  /** The screen's height below the status bar. */
+  availableHeight: number;
   topBarHeight: number;
-  /** The handle, and the action row where there is one. */
-  fixedHeight: number;
-  headlineHeight: number;
-  controlsHeight: number;
-  contentHeight: number;
+  /** The handle, the headline and the action row. */
+  requiredHeight: number;
+  /** The blocks beneath the headline, in their order. */
+  optionalHeights: number[];
+  fullHeight: number;
 }
 
 export function getSheetHeights(layout: SheetLayout): { collapsed: number; expanded: number } {
-  const { screenHeight, safeAreaTop, topBarHeight, fixedHeight } = layout;
-  const availableHeight = screenHeight - safeAreaTop;
-  const maxExpanded = availableHeight * (1 - EXPANDED_MAP_FRACTION);
-  const withHeadline = fixedHeight + layout.headlineHeight;
-  const withControls = withHeadline + layout.controlsHeight;
-  const hasRoom = withControls <= availableHeight - topBarHeight - MIN_MAP_HEIGHT;
-  const collapsed = Math.round(hasRoom ? withControls : Math.min(withHeadline, screenHeight * 0.6));
-  const expanded = Math.round(Math.min(fixedHeight + layout.contentHeight, maxExpanded));
+  const { availableHeight, topBarHeight, requiredHeight, optionalHeights, fullHeight } = layout;
+  let collapsed = Math.min(requiredHeight, availableHeight * MAX_COLLAPSED_FRACTION);
+  for (const height of optionalHeights) {
+    if (collapsed + height > availableHeight - topBarHeight - MIN_MAP_HEIGHT) {
+      break;
+    }
+    collapsed += height;
+  }
+  const expanded = Math.min(fullHeight, availableHeight * MAX_EXPANDED_FRACTION);
   // The sheet needs two distinct snap points.
-  return { collapsed, expanded: Math.max(expanded, collapsed + 1) };
+  return {
+    collapsed: Math.round(collapsed),
+    expanded: Math.round(Math.max(expanded, collapsed + 1)),
+  };
 }

@@ -1,0 +1,16 @@
+import { getSheetHeights } from './sheetHeights';
+
+const LAYOUT = {
+  topBarHeight: 100,
+  requiredHeight: 160,
+  optionalHeights: [50, 40],
+  fullHeight: 900,
+};
+
+test.each([
+  ['every block on a tall screen', 700, 250],
+  ['the blocks that leave room for the map on a short screen', 480, 210],
+  ['no block that follows one without room', 455, 160],
+])('the collapsed sheet shows %s', (_, availableHeight, expectedHeight) => {
+  expect(getSheetHeights({ ...LAYOUT, availableHeight }).collapsed).toBe(expectedHeight);
+});
