@@ -5,6 +5,7 @@ import { filterFix, type LocationFix } from './locationFix';
 import {
   extendFollowedStretches,
   findFollowedM,
+  limitAdvance,
   matchNearProgress,
   START_RADIUS_M,
 } from './matching';
@@ -61,7 +62,11 @@ function locateRider(track: Track, state: GuidanceState, fix: LocationFix): Guid
     return followLine(track, { ...state, ...moved, followedStretches: [] }, followedM, fix);
   }
   if (match) {
-    return followLine(track, { ...state, followedStretches }, match.distM, fix);
+    const wasOnLine = state.odometer !== null && state.offRouteSinceMs === null;
+    const matchedM = wasOnLine
+      ? limitAdvance(track, state.progressM, match.distM, fix)
+      : match.distM;
+    return followLine(track, { ...state, followedStretches }, matchedM, fix);
   }
   if (isAwayFromStart) {
     return { ...state, followedStretches };

@@ -4,7 +4,7 @@ import type { GuidanceState } from './guidanceState';
 import type { LocationFix } from './locationFix';
 import { findCheapest, listProjections, type Projection } from './projection';
 import type { Stretch } from './ridePlan';
-import { getBearingAfter, getTurnAngleDeg, type Track } from './track';
+import { findGap, getBearingAfter, getTurnAngleDeg, type Track } from './track';
 
 export const OFF_ROUTE_DISTANCE_M = 40;
 /** Within this distance of the start, the ride begins there. */
@@ -13,6 +13,7 @@ export const START_RADIUS_M = 150;
 const WINDOW_MARGIN_M = 100;
 /** The route between two positions is assumed to be at most this many times the straight line. */
 const MAX_WINDING_FACTOR = 3;
+const MAX_EXTRA_ADVANCE_M = 5;
 // The cost of a candidate is its offset in metres, plus these.
 const COST_PER_METER_AHEAD = 0.3;
 const COST_PER_METER_BEHIND = 0.6;
@@ -23,9 +24,7 @@ const MIN_FOLLOWED_M = 100;
 const MAX_FOLLOWED_STEP_M = 60;
 
 function listMatches(track: Track, position: Position, stretch: Stretch): Projection[] {
-  return listProjections(track, position, stretch).filter(
-    ({ offsetM }) => offsetM <= OFF_ROUTE_DISTANCE_M,
-  );
+  return listProjections(track, position, stretch, OFF_ROUTE_DISTANCE_M);
 }
 
 /** The stretch that the rider can have reached since the last match. */
@@ -59,6 +58,13 @@ export function matchNearProgress(track: Track, state: GuidanceState, fix: Locat
   return findCheapest(listMatches(track, fix, stretch), match =>
     getMatchCost(track, state.progressM, fix, match),
   );
+}
+
+/** Keeps a noisy fix near a sharp bend from pulling the progress around that bend at once. */
+export function limitAdvance(track: Track, progressM: number, matchedM: number, fix: LocationFix) {
+  const straightM = getDistanceM(getPositionAt(track.line, progressM), fix);
+  const limitM = progressM + straightM + MAX_EXTRA_ADVANCE_M;
+  return findGap(track, limitM) ? matchedM : Math.min(matchedM, limitM);
 }
 
 /** Extends the stretches that the rider follows anywhere on the track, as after a shortcut. */

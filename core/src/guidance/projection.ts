@@ -1,7 +1,10 @@
-import { findSegmentIndex } from '../geometry/line';
+import { findSegmentIndex, type MeasuredLine } from '../geometry/line';
 import { METERS_PER_DEGREE, type Position } from '../geometry/position';
 import type { Stretch } from './ridePlan';
 import { findGap, type Track } from './track';
+
+/** A shorter segment has no usable direction. */
+const MIN_SEGMENT_LENGTH_M = 0.01;
 
 export interface Projection {
   /** Along the track. */
@@ -10,39 +13,60 @@ export interface Projection {
   offsetM: number;
 }
 
-/** The nearest point of each pass of `stretch` by `position`: the local minima of the offset. */
-export function listProjections(track: Track, position: Position, stretch: Stretch): Projection[] {
-  const { positions, distancesM } = track.line;
+/** The point of a segment that is nearest to `position`, without clamping it to the segment. */
+function projectOntoSegment(
+  { positions, distancesM }: MeasuredLine,
+  index: number,
+  position: Position,
+) {
+  const [from, to] = [positions[index]!, positions[index + 1]!];
   const lonScale = METERS_PER_DEGREE * Math.cos((position.lat * Math.PI) / 180);
-  const lastIndex = findSegmentIndex(track.line, stretch.endM);
-  const projections: Projection[] = [];
-  // Set while the offset is still decreasing at the end of the previous segment.
-  let pending: Projection | null = null;
-  let isReceding = false;
+  const x = (position.lon - from.lon) * lonScale;
+  const y = (position.lat - from.lat) * METERS_PER_DEGREE;
+  const dx = (to.lon - from.lon) * lonScale;
+  const dy = (to.lat - from.lat) * METERS_PER_DEGREE;
+  const lengthM = Math.sqrt(dx * dx + dy * dy);
+  return {
+    footM: distancesM[index]! + (x * dx + y * dy) / lengthM,
+    sidewaysM: (x * dy - y * dx) / lengthM,
+  };
+}
 
-  for (let index = findSegmentIndex(track.line, stretch.startM); index <= lastIndex; index++) {
-    const [fromM, toM] = [distancesM[index]!, distancesM[index + 1]!];
+/** The nearest point of each pass of `stretch` by `position`: the local minima of the offset. */
+export function listProjections(
+  track: Track,
+  position: Position,
+  stretch: Stretch,
+  maxOffsetM = Infinity,
+): Projection[] {
+  const { line } = track;
+  const lastIndex = findSegmentIndex(line, stretch.endM);
+  const projections: Projection[] = [];
+  let isApproaching = false;
+  let isContinued = false;
+
+  for (let index = findSegmentIndex(line, stretch.startM); index <= lastIndex; index++) {
+    const [fromM, toM] = [line.distancesM[index]!, line.distancesM[index + 1]!];
     if (findGap(track, (fromM + toM) / 2)) {
-      projections.push(...(pending ? [pending] : []));
-      [pending, isReceding] = [null, false];
-    } else if (toM > fromM) {
-      const x = (positions[index]!.lon - position.lon) * lonScale;
-      const y = (positions[index]!.lat - position.lat) * METERS_PER_DEGREE;
-      const dx = (positions[index + 1]!.lon - positions[index]!.lon) * lonScale;
-      const dy = (positions[index + 1]!.lat - positions[index]!.lat) * METERS_PER_DEGREE;
-      const footM = fromM - ((x * dx + y * dy) / (dx * dx + dy * dy)) * (toM - fromM);
+      [isApproaching, isContinued] = [false, false];
+    } else if (toM - fromM > MIN_SEGMENT_LENGTH_M) {
+      const { footM, sidewaysM } = projectOntoSegment(line, index, position);
       const [minM, maxM] = [Math.max(fromM, stretch.startM), Math.min(toM, stretch.endM)];
       const distM = Math.min(Math.max(footM, minM), maxM);
-      const fraction = (distM - fromM) / (toM - fromM);
-      const projection = { distM, offsetM: Math.hypot(x + dx * fraction, y + dy * fraction) };
-      pending = footM >= maxM ? projection : null;
-      if (!pending && (footM > minM || !isReceding)) {
-        projections.push(projection);
+      const offsetM = Math.sqrt(sidewaysM ** 2 + (distM - footM) ** 2);
+      // While the offset decreases, each segment's nearest point replaces the previous one.
+      if (isApproaching || !isContinued || footM > minM) {
+        projections[projections.length - (isApproaching ? 1 : 0)] = { distM, offsetM };
       }
-      isReceding = !pending;
+      [isApproaching, isContinued] = [footM >= maxM, true];
+      // The line cannot come within `maxOffsetM` in fewer metres than it is too far away now.
+      if (distM + offsetM - maxOffsetM > toM) {
+        index = Math.max(index, findSegmentIndex(line, distM + offsetM - maxOffsetM) - 1);
+        [isApproaching, isContinued] = [false, false];
+      }
     }
   }
-  return pending ? [...projections, pending] : projections;
+  return projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
 }
 
 export function findCheapest<Item>(items: Item[], getCost: (item: Item) => number): Item | null {

@@ -96,10 +96,13 @@ function createDetour(planned: Track, state: GuidanceState, route: RideRoute, re
   for (const [index, position] of line.positions.entries()) {
     const lengthM = line.distancesM[index]!;
     const remainingM = line.lengthM - lengthM;
-    const joint = listProjections(planned, position, { startM: rejoinM, endM }).find(
-      ({ distM, offsetM }) =>
-        offsetM <= SAME_WAY_DISTANCE_M && distM - rejoinM <= remainingM + SAME_WAY_DISTANCE_M,
+    const joints = listProjections(
+      planned,
+      position,
+      { startM: rejoinM, endM },
+      SAME_WAY_DISTANCE_M,
     );
+    const joint = joints.find(({ distM }) => distM - rejoinM <= remainingM + SAME_WAY_DISTANCE_M);
     if (joint) {
       return { route, lengthM, leaveM, rejoinM: joint.distM } satisfies Detour;
     }

@@ -1,0 +1,235 @@
+import { createMemoryStorage, createTestStore } from '../../test/createTestStore';
+import { createFakeServer } from '../../test/fakeServer';
+import { createFix, createLineRoute, type Point, simulatePath } from '../../test/rideSimulation';
+import { createPosition, createRoute } from '../../test/routeBuilders';
+import type { AppStore } from '../store/createStore';
+import {
+  guideToStart,
+  joinRouteAt,
+  processFix,
+  retryReroute,
+  skipNextStopover,
+} from './guidanceActions';
+import {
+  selectActiveTrack,
+  selectCanResumeRide,
+  selectRide,
+  selectRideOverview,
+} from './guidanceSelectors';
+import { endRide, resumeRide } from './guidanceSlice';
+import type { LocationFix } from './locationFix';
+import { startRide } from './ridePlanSlice';
+
+jest.useFakeTimers({ advanceTimers: true });
+
+const ROUTE = createRoute({
+  waypoints: [0, 2000, 4000, 6000].map(eastM => createPosition(eastM)),
+});
+ROUTE.waypoints.forEach((waypoint, index) => (waypoint.label = 'ABCD'[index]));
+
+const createRoutingServer = () =>
+  createFakeServer({ 'POST /route': ({ body }) => ({ data: createRoute(body) }) });
+
+async function startTestRide(server = createRoutingServer(), storage = createMemoryStorage()) {
+  const store = await createTestStore(server, storage);
+  store.dispatch(startRide({ title: 'Tour', route: ROUTE, routingMode: 'beautiful' }));
+  return { store, server };
+}
+
+async function sendFixes(store: AppStore, fixes: LocationFix[]) {
+  for (const fix of fixes) {
+    store.dispatch(processFix(fix));
+    await jest.advanceTimersByTimeAsync(0);
+  }
+}
+
+const ridePath = (store: AppStore, ...points: Point[]) => sendFixes(store, simulatePath(points));
+
+function listWaypointsAhead(store: AppStore): string[] {
+  const { progressM } = selectRide(store.getState());
+  const { waypoints } = selectActiveTrack(store.getState());
+  return waypoints.filter(({ distM }) => distM > progressM).map(waypoint => waypoint.label);
+}
+
+test('a reroute rejoins the planned line ahead, in the routing mode of the ride', async () => {
+  const { store, server } = await startTestRide();
+
+  await ridePath(store, [0, 0], [500, 0], [500, 100]);
+
+  const [{ body }] = server.getRequests('POST /route');
+  expect(body).toMatchObject({
+    routingMode: 'beautiful',
+    waypoints: [expect.anything(), { lon: expect.closeTo(createPosition(650).lon, 5) }],
+  });
+});
+
+test('riding on in parallel keeps every later waypoint', async () => {
+  const { store } = await startTestRide();
+
+  await ridePath(store, [0, 0], [1000, 0], [1000, 200], [2600, 200]);
+
+  expect(listWaypointsAhead(store)).toEqual(['B', 'C', 'D']);
+});
+
+test('skipping the next stopover rejoins beyond it and keeps the others', async () => {
+  const { store } = await startTestRide();
+  await ridePath(store, [0, 0], [1000, 0], [1000, 200], [2600, 200]);
+
+  await store.dispatch(skipNextStopover());
+
+  expect(listWaypointsAhead(store)).toEqual(['C', 'D']);
+  expect(selectRide(store.getState()).detour.rejoinM).toBeCloseTo(2750, -1);
+});
+
+test('the turn from a reroute onto the planned line is a maneuver', async () => {
+  const server = createFakeServer({
+    'POST /route': () => ({
+      data: createLineRoute([
+        [500, 95],
+        [650, 95],
+        [650, 0],
+      ]),
+    }),
+  });
+  const { store } = await startTestRide(server);
+
+  await ridePath(store, [0, 0], [500, 0], [500, 100]);
+
+  const { maneuvers } = selectActiveTrack(store.getState());
+  expect(maneuvers.map(maneuver => maneuver.type)).toEqual(['left', 'arrive']);
+});
+
+test('a reroute that would ride back along the planned line ends where it meets it', async () => {
+  const server = createFakeServer({
+    'POST /route': () => ({
+      data: createLineRoute([
+        [500, 95],
+        [900, 95],
+        [900, 0],
+        [650, 0],
+      ]),
+    }),
+  });
+  const { store } = await startTestRide(server);
+
+  await ridePath(store, [0, 0], [500, 0], [500, 100]);
+
+  expect(selectRide(store.getState()).detour.rejoinM).toBeCloseTo(900, 0);
+});
+
+test.each([
+  [
+    'a reroute that starts on the planned line',
+    () => ({
+      data: createLineRoute([
+        [0, 0],
+        [150, 0],
+      ]),
+    }),
+  ],
+  ['a reroute that starts at the rider', ({ body }) => ({ data: createRoute(body) })],
+  ['a failed reroute', () => ({ status: 500 })],
+])(
+  'standing 60 m off the route for 5 minutes makes one request, with %s',
+  async (_name, handler) => {
+    const { store, server } = await startTestRide(createFakeServer({ 'POST /route': handler }));
+
+    await sendFixes(
+      store,
+      Array.from({ length: 300 }, (_, index) => createFix([0, 60], index * 1000)),
+    );
+
+    expect(server.getRequests('POST /route')).toHaveLength(1);
+  },
+);
+
+test('offline, the voice gives the bearing to the route', async () => {
+  const { store } = await startTestRide(createFakeServer());
+
+  await sendFixes(store, [createFix([0, 100], 0), createFix([0, 200], 10_000)]);
+
+  expect(selectRide(store.getState()).prompts).toEqual([
+    { kind: 'bearing', bearingDeg: expect.closeTo(180, 0), distanceM: expect.closeTo(200, 0) },
+  ]);
+});
+
+test('a failed reroute is repeated when the connection returns', async () => {
+  const { store, server } = await startTestRide(createFakeServer());
+  await ridePath(store, [0, 0], [0, 100]);
+  Object.assign(server.handlers, createRoutingServer().handlers);
+
+  store.dispatch(retryReroute());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectRideOverview(store.getState()).isOnDetour).toBe(true);
+});
+
+test('a reply that arrives after the rider is back on the route is ignored', async () => {
+  let sendReply;
+  const server = createFakeServer({
+    'POST /route': ({ body }) =>
+      new Promise(resolve => (sendReply = () => resolve({ data: createRoute(body) }))),
+  });
+  const { store } = await startTestRide(server);
+  await ridePath(store, [0, 0], [500, 0], [500, 100], [500, 0]);
+
+  sendReply();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectRide(store.getState()).detour).toBeNull();
+});
+
+test('the way to the start is added before the whole tour', async () => {
+  const { store } = await startTestRide();
+  await sendFixes(store, [createFix([0, 3000], 0)]);
+
+  store.dispatch(guideToStart());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(9000, -1);
+});
+
+test('joining in the middle leaves the rest of the tour', async () => {
+  const { store } = await startTestRide();
+  await sendFixes(store, [createFix([2500, 20], 0)]);
+
+  store.dispatch(joinRouteAt({ distM: 2500, offsetM: 20 }));
+
+  expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(3500, -1);
+});
+
+describe('storage', () => {
+  test('a ride resumes with its progress after a restart', async () => {
+    const storage = createMemoryStorage();
+    await ridePath((await startTestRide(undefined, storage)).store, [0, 0], [1020, 0]);
+    await jest.advanceTimersByTimeAsync(10);
+    const store = await createTestStore(createFakeServer(), storage);
+
+    store.dispatch(resumeRide());
+
+    expect(selectRide(store.getState()).progressM).toBeCloseTo(1000, -2);
+    expect(selectRide(store.getState()).record.traveledM).toBeCloseTo(1000, -2);
+  });
+
+  test('an ended ride is not offered after a restart', async () => {
+    const storage = createMemoryStorage();
+    (await startTestRide(undefined, storage)).store.dispatch(endRide());
+    await jest.advanceTimersByTimeAsync(10);
+
+    const store = await createTestStore(createFakeServer(), storage);
+
+    expect(selectCanResumeRide(store.getState())).toBe(false);
+  });
+
+  test('fixes do not rewrite the route', async () => {
+    const storage = createMemoryStorage();
+    const { store } = await startTestRide(undefined, storage);
+    await jest.advanceTimersByTimeAsync(10);
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await ridePath(store, [0, 0], [500, 0]);
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect(new Set(setItem.mock.calls.map(([key]) => key))).toEqual(new Set(['persist:guidance']));
+  });
+});
