@@ -1,10 +1,11 @@
-import { findSegmentIndex, type MeasuredLine } from '../geometry/line';
-import { METERS_PER_DEGREE, type Position } from '../geometry/position';
+import { findSegmentIndex, getPositionAt, type MeasuredLine } from '../geometry/line';
+import { getDistanceM, METERS_PER_DEGREE, type Position } from '../geometry/position';
 import type { Stretch } from './ridePlan';
 import { findGap, type Track } from './track';
 
 /** A shorter segment has no usable direction. */
 const MIN_SEGMENT_LENGTH_M = 0.01;
+const SAMPLE_COUNT = 32;
 
 export interface Projection {
   /** Along the track. */
@@ -67,6 +68,18 @@ export function listProjections(
     }
   }
   return projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
+}
+
+/** An upper bound of the offset from `stretch`, with which `listProjections` skips most of it. */
+export function estimateOffsetM(track: Track, position: Position, { startM, endM }: Stretch) {
+  const lengthM = Math.min(endM, track.line.lengthM) - startM;
+  const offsetsM = Array.from(
+    { length: SAMPLE_COUNT },
+    (_, index) => startM + (lengthM * index) / SAMPLE_COUNT,
+  )
+    .filter(distM => !findGap(track, distM))
+    .map(distM => getDistanceM(position, getPositionAt(track.line, distM)));
+  return Math.min(...offsetsM);
 }
 
 export function findCheapest<Item>(items: Item[], getCost: (item: Item) => number): Item | null {

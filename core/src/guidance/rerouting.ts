@@ -4,7 +4,7 @@ import { getBearingDeg, getDistanceM, type Position } from '../geometry/position
 import { type Detour, getActiveTrack, MIN_U_TURN_DEG, toPlannedM } from './detour';
 import { type GuidanceState, NOTHING_ANNOUNCED } from './guidanceState';
 import { getReachableStretch } from './matching';
-import { findCheapest, listProjections } from './projection';
+import { estimateOffsetM, findCheapest, listProjections } from './projection';
 import type { RideRoute } from './ridePlan';
 import { findGap, getBearingAfter, getTurnAngleDeg, type Track } from './track';
 
@@ -15,6 +15,7 @@ const MAX_RETRY_DISTANCE_M = 800;
 const REJOIN_LEAD_M = 150;
 /** Of two passes at a similar distance from the rider, the earlier one is rejoined. */
 const COST_PER_SKIPPED_METER = 0.2;
+const MAX_EXTRA_OFFSET_M = 500;
 const STOPOVER_RADIUS_M = 40;
 const SAME_WAY_DISTANCE_M = 3;
 
@@ -39,8 +40,9 @@ function findNearestAheadM(planned: Track, state: GuidanceState, position: Posit
     getReachableStretch(planned, startM, position).endM,
     findNextStopover(planned, state)?.distM ?? Infinity,
   );
+  const maxOffsetM = estimateOffsetM(planned, position, { startM, endM });
   const nearest = findCheapest(
-    listProjections(planned, position, { startM, endM }),
+    listProjections(planned, position, { startM, endM }, maxOffsetM + MAX_EXTRA_OFFSET_M),
     ({ distM, offsetM }) => offsetM + (distM - startM) * COST_PER_SKIPPED_METER,
   );
   return nearest?.distM ?? startM;

@@ -60,16 +60,15 @@ function appendPassedNodes(
   isAlongLine: boolean,
 ): number[] {
   const { passedNodeNumbers } = previous.record;
-  const isFirstFix = previous.record.startedAtMs === null;
-  const startM =
-    isAlongLine && !isFirstFix
-      ? previous.progressM + NODE_RADIUS_M
-      : next.progressM - 2 * NODE_RADIUS_M;
+  const isContinued = isAlongLine && previous.odometer !== null;
+  const startM = isContinued
+    ? previous.progressM + NODE_RADIUS_M
+    : next.progressM - 2 * NODE_RADIUS_M;
   const endM = next.progressM + NODE_RADIUS_M;
   const numbers = track.nodes
     .filter(({ distM }) => startM < distM && distM <= endM)
     .map(node => node.number)
-    .filter((number, index) => index > 0 || number !== passedNodeNumbers.at(-1));
+    .filter(number => isContinued || number !== passedNodeNumbers.at(-1));
   return numbers.length > 0 ? [...passedNodeNumbers, ...numbers] : passedNodeNumbers;
 }
 

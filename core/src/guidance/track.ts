@@ -52,9 +52,11 @@ export function createTrack(route: RideRoute, gaps: Stretch[] = []): Track {
       ...maneuvers.filter(({ type }) => type !== 'depart' && type !== 'arrive'),
       { ...arrival, distM: line.lengthM },
     ],
-    nodes: nodes.map(node => ({
+    nodes: nodes.map((node, index) => ({
       ...node,
-      signedLengthM: getSignedLengthM(networkSections, node.distM),
+      // No sign leads from a node back to itself.
+      signedLengthM:
+        node.id === nodes[index - 1]?.id ? 0 : getSignedLengthM(networkSections, node.distM),
     })),
     waypoints,
     detourStretch: null,
