@@ -3,6 +3,10 @@ import type { LocationSource } from '../../mobile/src/platform/location/createLo
 const FIX_INTERVAL_MS = 1000;
 
 export const browserLocationSource: LocationSource = {
+  async hasPermission() {
+    return (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted';
+  },
+
   async requestPermission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     if (state !== 'prompt') {

@@ -4,6 +4,7 @@ import { createLocationService } from '../../mobile/src/platform/location/create
 import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
 import { createMapView } from '../../web/src/map/createMapView';
 import { browserLocationSource } from './browserLocationSource';
+import { browserRideServices } from './browserRideServices';
 import { fakeSocialLogin } from './fakeSocialLogin';
 import { exposeMap } from './previewMaps';
 
@@ -32,6 +33,7 @@ const buildSettings = {
 };
 
 export const browserPlatform: Platform = {
+  ...browserRideServices,
   buildSettings,
   connectivity: browserConnectivity,
   getLanguageTags: () => navigator.languages,

@@ -12,6 +12,8 @@ export function createFakeLocation() {
 
   const location = {
     permission: 'granted' as LocationPermission,
+    hasPermission: async () => location.permission === 'granted',
+    getWatcherCount: () => watchers.size,
     requestPermission: async () => location.permission,
     async getCurrentFix() {
       if (location.permission === 'denied') {

@@ -2,6 +2,7 @@ import { createMemoryStorage } from '../../core/test/createTestStore';
 import type { Platform } from '../src/platform/platform';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
+import { createFakeRideServices } from './fakeRideServices';
 import { createFakeSocialLogin } from './fakeSocialLogin';
 
 function createFakeConnectivity() {
@@ -22,6 +23,7 @@ function createFakeConnectivity() {
 
 export function createFakePlatform() {
   return {
+    ...createFakeRideServices(),
     buildSettings: { apiUrl: 'https://api.spokeway.test', mapboxAccessToken: null },
     connectivity: createFakeConnectivity(),
     getLanguageTags: () => ['en-GB'],

@@ -7,6 +7,7 @@ import { keychainStorage } from './keychainStorage';
 import { createLocationService } from './location/createLocationService';
 import { nativeLocationSource } from './location/nativeLocationSource';
 import { createMapView } from './map/createMapView';
+import { nativeForegroundService, nativeKeepAwake, nativeSpeech } from './nativeRideServices';
 import { nativeSocialLogin } from './nativeSocialLogin';
 import type { Platform } from './platform';
 
@@ -18,10 +19,13 @@ export const nativePlatform: Platform = {
   connectivity: {
     subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
   },
+  foregroundService: nativeForegroundService,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  keepAwake: nativeKeepAwake,
   keyValueStorage: createAsyncStorage('spokeway'),
   location: createLocationService(nativeLocationSource),
   MapView: createMapView(buildSettings),
   secureStorage: keychainStorage,
   socialLogin: nativeSocialLogin,
+  speech: nativeSpeech,
 };

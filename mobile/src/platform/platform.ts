@@ -3,6 +3,7 @@ import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/core
 import type { ComponentType } from 'react';
 
 import type { LocationService } from './location/locationService';
+import type { ForegroundService, KeepAwake, Speech } from './rideServices';
 import type { SocialLogin } from './socialLogin';
 
 export interface BuildSettings {
@@ -19,12 +20,15 @@ export interface Connectivity {
 export interface Platform {
   buildSettings: BuildSettings;
   connectivity: Connectivity;
+  foregroundService: ForegroundService;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): readonly string[];
+  keepAwake: KeepAwake;
   keyValueStorage: ListableStorage;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   /** Encrypted by the operating system. For tokens. */
   secureStorage: KeyValueStorage;
   socialLogin: SocialLogin;
+  speech: Speech;
 }

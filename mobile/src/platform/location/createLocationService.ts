@@ -17,7 +17,7 @@ export interface RawPosition {
 
 export interface LocationSource extends Pick<
   LocationService,
-  'requestPermission' | 'openSettings'
+  'hasPermission' | 'requestPermission' | 'openSettings'
 > {
   /** Returns the function that stops. At most one watch runs at a time. */
   watchPosition(
@@ -77,7 +77,7 @@ function createSharedWatch(source: LocationSource): LocationService['watchFixes'
 }
 
 export function createLocationService(source: LocationSource): LocationService {
-  const { requestPermission, openSettings } = source;
+  const { hasPermission, requestPermission, openSettings } = source;
   const watchFixes = createSharedWatch(source);
 
   async function getCurrentFix(): ReturnType<LocationService['getCurrentFix']> {
@@ -98,5 +98,5 @@ export function createLocationService(source: LocationSource): LocationService {
     });
   }
 
-  return { getCurrentFix, openSettings, requestPermission, watchFixes };
+  return { getCurrentFix, hasPermission, openSettings, requestPermission, watchFixes };
 }

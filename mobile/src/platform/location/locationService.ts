@@ -7,7 +7,9 @@ export type LocationPermission = 'granted' | 'denied';
 export type LocationFailure = 'denied' | 'unavailable';
 
 export interface LocationService {
-  /** Prompts only while the system still allows it, so it also serves to read the state. */
+  /** Never prompts. Call it after `requestPermission`. */
+  hasPermission(): Promise<boolean>;
+  /** Prompts only while the system still allows it. */
   requestPermission(): Promise<LocationPermission>;
   /** Requests the permission, then waits for one fix. Never rejects. */
   getCurrentFix(): Promise<{ fix: LocationFix } | { failure: LocationFailure }>;

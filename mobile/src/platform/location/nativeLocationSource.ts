@@ -48,6 +48,10 @@ async function requestIosPermission(): Promise<LocationPermission> {
 }
 
 export const nativeLocationSource: LocationSource = {
+  hasPermission: async () =>
+    Platform.OS === 'ios'
+      ? iosPermission === 'granted'
+      : PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION'),
   requestPermission: Platform.OS === 'ios' ? requestIosPermission : requestAndroidPermission,
   openSettings: () => Linking.openSettings(),
   watchPosition(onPosition, onError) {

@@ -1,0 +1,62 @@
+import NativeSpeech from '@mhpdev/react-native-speech';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { PALETTES } from '@spokeway/core/design/colors';
+import type { Language } from '@spokeway/core/i18n/createI18n';
+import { PermissionsAndroid, Platform } from 'react-native';
+import BackgroundService from 'react-native-background-actions';
+
+import type { ForegroundService, KeepAwake, Speech } from './rideServices';
+
+const VOICE_LANGUAGES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+
+export const nativeSpeech: Speech = {
+  speak(text, language) {
+    // On iOS, ducking selects the playback category, which also sounds with the screen locked.
+    NativeSpeech.speak(text, { language: VOICE_LANGUAGES[language], ducking: true }).catch(
+      console.warn,
+    );
+  },
+  stop: () => void NativeSpeech.stop().catch(console.warn),
+};
+
+export const nativeKeepAwake: KeepAwake = {
+  activate() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
+};
+
+async function startAndroidService(title: string, text: string): Promise<void> {
+  // Without this permission the service still runs, but its notification is hidden.
+  if (Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+  }
+  // The library stops the service when its task settles, so this task never does.
+  await BackgroundService.start(() => new Promise(() => {}), {
+    taskName: 'guidance',
+    taskTitle: title,
+    taskDesc: text,
+    taskIcon: { name: 'ic_notification', type: 'drawable' },
+    color: PALETTES.light.accent,
+    foregroundServiceType: ['location'],
+  });
+}
+
+/** The library has one service, so each start and stop waits for the previous one. */
+let pendingOperation = Promise.resolve();
+
+function enqueueOperation(operation: () => Promise<void>): void {
+  pendingOperation = pendingOperation.then(operation).catch(console.warn);
+}
+
+export const nativeForegroundService: ForegroundService = {
+  start({ title, text }) {
+    // iOS needs no service: the `location` background mode keeps the app running during a watch.
+    if (Platform.OS !== 'android') {
+      return () => {};
+    }
+    enqueueOperation(() => startAndroidService(title, text));
+    return () => enqueueOperation(() => BackgroundService.stop());
+  },
+};
