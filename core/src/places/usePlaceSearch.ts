@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { usePagedList } from '../api/usePagedList';
+import { getDistanceM, type Position } from '../geometry/position';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import type { PlaceFilter } from './placeFilter';
+
+export const SEARCH_DEBOUNCE_MS = 250;
+
+/** A new order restarts the list at its first page, which a short move does not justify. */
+export const REORDER_DISTANCE_M = 200;
+
+function useSortOrigin(position: Position | null): Position | null {
+  const [origin, setOrigin] = useState(position);
+  const hasChanged =
+    origin && position ? getDistanceM(origin, position) > REORDER_DISTANCE_M : origin !== position;
+  if (hasChanged) {
+    setOrigin(position);
+  }
+  return origin;
+}
+
+/** The places that match, nearest to `position` first, or by rank without one. */
+export function usePlaceSearch(filter: PlaceFilter, searchText: string, position: Position | null) {
+  const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const list = usePagedList('listPlaces', { ...filter, ...useSortOrigin(position), q });
+  return { ...list, hasSearchText: q !== undefined };
+}
+
+export type PlaceSearch = ReturnType<typeof usePlaceSearch>;
