@@ -16,8 +16,11 @@ export function isStop(place: Place): place is Stop {
 export function useStop(reference: StopReference) {
   const position = 'position' in reference && reference.position;
   const { currentData, error, isFetching, refetch } = useListPlacesQuery(
-    position ? { category: 'transitStop', lat: position.lat, lon: position.lon, limit: 1 } : skipToken,
+    position
+      ? { category: 'transitStop', lat: position.lat, lon: position.lon, limit: 1 }
+      : skipToken,
   );
-  const nearestStop = currentData && (currentData.items.find(isStop) ?? null);
+  const places: Place[] | undefined = currentData?.items;
+  const nearestStop = places && (places.find(isStop) ?? null);
   return { stop: 'stop' in reference ? reference.stop : nearestStop, error, isFetching, refetch };
 }

@@ -1,6 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { about } from './translations/about';
 import { account } from './translations/account';
 import { backOffice } from './translations/backOffice';
 import { common } from './translations/common';
@@ -20,6 +21,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 function getTranslations(language: Language) {
   return {
+    about: about[language],
     account: account[language],
     backOffice: backOffice[language],
     common: common[language],

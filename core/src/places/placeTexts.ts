@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinFacts } from '../tours/tourTexts';
 import { getPlaceIcon } from './placeIcons';
 
 interface DescribedPlace {
@@ -15,7 +16,7 @@ export function getPlaceName(t: TFunction, { name, subcategory }: DescribedPlace
 /** "Castle · Bunnik". It omits the subcategory where that serves as the name. */
 export function getPlaceLine(t: TFunction, place: DescribedPlace, detail?: string | null): string {
   const typeName = place.name && t(getPlaceIcon(place.subcategory).labelKey);
-  return [typeName, detail].filter(Boolean).join(' · ');
+  return joinFacts([typeName, detail]);
 }
 
 /** OpenStreetMap separates the rules of `opening_hours` with semicolons. */

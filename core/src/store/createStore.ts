@@ -12,6 +12,7 @@ import { api } from '../api/generated';
 import { downloadsSlice } from '../downloads/downloadsSlice';
 import { guidanceSlice, PERSISTED_GUIDANCE_KEYS } from '../guidance/guidanceSlice';
 import { ridePlanSlice } from '../guidance/ridePlanSlice';
+import { PERSISTED_RIDER_POSITION_KEYS, riderPositionSlice } from '../places/riderPositionSlice';
 import { createPlannerMiddleware } from '../planner/plannerListeners';
 import { PERSISTED_PLANNER_KEYS, plannerSlice } from '../planner/plannerSlice';
 import { settingsSlice } from '../settings/settingsSlice';
@@ -29,6 +30,9 @@ function createRootReducer(storage: KeyValueStorage) {
     planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
     ridePlan: persistSlice(ridePlanSlice, storage),
     savedTours: persistSlice(savedToursSlice, storage, { whitelist: PERSISTED_SAVED_TOURS_KEYS }),
+    riderPosition: persistSlice(riderPositionSlice, storage, {
+      whitelist: PERSISTED_RIDER_POSITION_KEYS,
+    }),
     settings: persistSlice(settingsSlice, storage),
   });
 }

@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { MyToursScreen } from '../screens/MyToursScreen';
+import { AboutScreen } from '../screens/AboutScreen';
+import { DeparturesScreen } from '../screens/DeparturesScreen';
+import { GetHomeByTrainScreen } from '../screens/GetHomeByTrainScreen';
+import { PlaceDetailScreen } from '../screens/PlaceDetailScreen';
 import { NavigationScreen } from '../screens/NavigationScreen';
 import { PublishTourScreen } from '../screens/PublishTourScreen';
 import { TourDetailScreen } from '../screens/TourDetailScreen';
@@ -35,6 +39,10 @@ export function RootNavigator() {
         <Stack.Screen name="PublishTour" component={PublishTourScreen} />
         <Stack.Screen name="MyTours" component={MyToursScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        <Stack.Screen name="Departures" component={DeparturesScreen} />
+        <Stack.Screen name="GetHomeByTrain" component={GetHomeByTrainScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <SignInPromptOpener />
     </NavigationContainer>

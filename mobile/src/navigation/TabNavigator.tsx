@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { DiscoverScreen } from '../screens/DiscoverScreen';
-import { EmptyTabScreen } from '../screens/EmptyTabScreen';
+import { PlacesScreen } from '../screens/PlacesScreen';
 import { PlannerScreen } from '../screens/PlannerScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ToursScreen } from '../screens/ToursScreen';
@@ -16,7 +16,7 @@ export function TabNavigator() {
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Planner" component={PlannerScreen} />
       <Tab.Screen name="Tours" component={ToursScreen} />
-      <Tab.Screen name="Places" component={EmptyTabScreen} />
+      <Tab.Screen name="Places" component={PlacesScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Place } from '@spokeway/core/api/generated';
+import type { StopReference } from '@spokeway/core/departures/useStop';
 import type { Position } from '@spokeway/core/geometry/position';
+import type { PlaceFilter } from '@spokeway/core/places/placeFilter';
 
 export type TabParamList = {
   Discover: undefined;
   Planner: undefined;
   Tours: undefined;
-  Places: { category: Place['category'] } | undefined;
+  Places: PlaceFilter | undefined;
   Profile: undefined;
 };
 
@@ -21,8 +22,7 @@ export type RootStackParamList = {
   About: undefined;
   Auth: NavigatorScreenParams<AuthParamList>;
   BlockedUsers: undefined;
-  /** With `position`, the stop that is nearest to it. */
-  Departures: { stopId: string } | { position: Position };
+  Departures: StopReference;
   /** Without `position`, the screen asks the device for one. */
   GetHomeByTrain: { position: Position } | undefined;
   MyTours: undefined;

@@ -10,7 +10,9 @@ import { DepartureSkeleton } from '../components/departures/DepartureSkeleton';
 import { useLocatedRider } from '../hooks/useLocatedRider';
 import type { RootStackParamList } from '../navigation/paramLists';
 
-export function DeparturesScreen({ route }: NativeStackScreenProps<RootStackParamList, 'Departures'>) {
+export function DeparturesScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Departures'>) {
   const { t } = useTranslation();
   const { params } = route;
   const rider = useLocatedRider();

@@ -52,7 +52,12 @@ function StationsNearRider() {
       {failure === 'denied' && (
         <Button label={t('planner.openSettings')} onPress={location.openSettings} />
       )}
-      <Button variant="tonal" label={t('common.retry')} isLoading={isLocating} onPress={locateRider} />
+      <Button
+        variant="tonal"
+        label={t('common.retry')}
+        isLoading={isLocating}
+        onPress={locateRider}
+      />
     </EmptyState>
   );
 }
@@ -81,7 +86,12 @@ function StationList({ position }: { position: Position }) {
         <LiveStatusLine status={status} clock={list} departures={departures} onRetry={refetch} />
       )}
       {list.items.map((station, index) => (
-        <StationCard key={station.stop.id} station={station} clock={list} isQuickest={index === 0} />
+        <StationCard
+          key={station.stop.id}
+          station={station}
+          clock={list}
+          isQuickest={index === 0}
+        />
       ))}
     </>
   );

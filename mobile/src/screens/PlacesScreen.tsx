@@ -57,6 +57,7 @@ export function PlacesScreen({ route, navigation }: BottomTabScreenProps<TabPara
         <PlacesMap filter={filter} search={search} position={rider.position} />
       ) : (
         <PlaceList
+          key={filter.subcategory ?? filter.category}
           search={search}
           rider={rider}
           offersTrain={!isFiltered || (filter.category === 'transitStop' && !search.hasSearchText)}

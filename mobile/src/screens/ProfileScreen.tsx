@@ -2,6 +2,7 @@ import { selectIsSessionExpired, selectUser } from '@spokeway/core/account/accou
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 
+import { AboutRow } from '../components/about/AboutRow';
 import { DeleteAccountRow } from '../components/account/DeleteAccountRow';
 import { ProfileSection } from '../components/account/ProfileSection';
 import { SettingsSection } from '../components/account/SettingsSection';
@@ -27,6 +28,7 @@ export function ProfileScreen() {
         <MyToursRow />
       </Card>
       <SettingsSection />
+      <AboutRow />
       {(user !== null || isSessionExpired) && (
         <ProfileSection title={t('account.account')}>
           {user && <BlockedUsersRow />}

@@ -19,9 +19,12 @@ export interface BaseMap {
   credits: MapCredit[];
 }
 
-const OSM_CREDIT = { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' };
+export const OSM_CREDIT = {
+  text: '© OpenStreetMap',
+  url: 'https://www.openstreetmap.org/copyright',
+};
 export const MAPBOX_CREDIT = { text: '© Mapbox', url: 'https://www.mapbox.com/about/maps' };
-const IMAGERY_CREDIT = { text: '© Maxar', url: 'https://www.maxar.com' };
+export const IMAGERY_CREDIT = { text: '© Maxar', url: 'https://www.maxar.com' };
 
 /** `aerialSource` differs by platform and must be referentially stable. */
 export function useBaseMap(

@@ -35,7 +35,11 @@ export function LiveStatusLine({ status, clock, departures, onRetry }: LiveStatu
   const updateText = t(isLive ? 'departures.live' : 'departures.timetableOnly', { time });
   return (
     <View style={styles.line}>
-      <Icon name="circle" size={12} color={isLive && status === 'live' ? 'success' : 'riddenRoute'} />
+      <Icon
+        name="circle"
+        size={12}
+        color={isLive && status === 'live' ? 'success' : 'riddenRoute'}
+      />
       <Text variant="label" color="textSecondary" style={styles.text}>
         {status === 'updating' ? t('departures.updating') : updateText}
       </Text>

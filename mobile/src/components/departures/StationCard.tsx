@@ -46,7 +46,11 @@ export function StationCard({ station, clock, isQuickest }: StationCardProps) {
         <DepartureRow key={index} departure={departure} clock={clock} />
       ))}
       {!departures?.length && (
-        <Text variant="label" color={departures ? 'textSecondary' : 'warning'} style={styles.section}>
+        <Text
+          variant="label"
+          color={departures ? 'textSecondary' : 'warning'}
+          style={styles.section}
+        >
           {t(departures ? 'departures.train.noTrains' : 'departures.unavailable')}
         </Text>
       )}

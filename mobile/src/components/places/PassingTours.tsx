@@ -25,14 +25,18 @@ export function PassingTours({ placeId }: { placeId: string }) {
       <Text variant="heading" role="heading">
         {t('places.passingTours')}
       </Text>
-      {tours.items?.map(tour => <TourRowCard key={tour.id} tour={tour} showsKind />)}
+      {tours.items?.map(tour => (
+        <TourRowCard key={tour.id} tour={tour} showsKind />
+      ))}
       {tours.error ? (
         <Notice
           message={getErrorText(t, tours.error)}
           action={{ label: t('common.retry'), onPress: loadMore }}
         />
       ) : (
-        tours.hasNextPage && <Button variant="text" label={t('places.moreTours')} onPress={loadMore} />
+        tours.hasNextPage && (
+          <Button variant="text" label={t('places.moreTours')} onPress={loadMore} />
+        )
       )}
     </View>
   );

@@ -12,7 +12,10 @@ import { PlanWithPlaceButton } from './PlanWithPlaceButton';
 import { useOpenPlace } from './useOpenPlace';
 
 /** The card of a place that the rider pressed on the map. */
-export function PlaceMapCard({ marker, ...frameProps }: MapCardFrameProps & { marker: PlaceMarker }) {
+export function PlaceMapCard({
+  marker,
+  ...frameProps
+}: MapCardFrameProps & { marker: PlaceMarker }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
@@ -34,7 +37,9 @@ export function PlaceMapCard({ marker, ...frameProps }: MapCardFrameProps & { ma
       <View style={styles.actions}>
         <Button
           label={t(place?.stopId ? 'departures.title' : 'places.details')}
-          onPress={() => place ? openPlace(place) : navigation.navigate('PlaceDetail', { placeId: marker.id })}
+          onPress={() =>
+            place ? openPlace(place) : navigation.navigate('PlaceDetail', { placeId: marker.id })
+          }
           style={styles.mainAction}
         />
         <PlanWithPlaceButton place={marker} />

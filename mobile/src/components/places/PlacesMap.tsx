@@ -1,7 +1,12 @@
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
-import { type BoundingBox, getBoundingBox, type Position, toCoordinate } from '@spokeway/core/geometry/position';
+import {
+  type BoundingBox,
+  getBoundingBox,
+  type Position,
+  toCoordinate,
+} from '@spokeway/core/geometry/position';
 import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
 import type { PlaceFilter } from '@spokeway/core/places/placeFilter';
 import type { PlaceSearch } from '@spokeway/core/places/usePlaceSearch';
@@ -89,7 +94,9 @@ function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
         initialBounds={resultBounds ?? defaultBounds}
         insets={insets}
         content={content}
-        onPress={(_position, feature) => setSelectedId(feature?.kind === 'place' ? feature.id : null)}
+        onPress={(_position, feature) =>
+          setSelectedId(feature?.kind === 'place' ? feature.id : null)
+        }
       />
       <View style={styles.controls}>
         <View style={styles.notices}>

@@ -80,7 +80,9 @@ function RideRow({ place, rider, ride: { route, error, isAtPlace } }: RideRowPro
       title={t('places.rideHere')}
       subtitle={getRideText()}
       trailing={isBusy ? <ActivityIndicator color={colors.accent} /> : undefined}
-      onPress={isBusy ? undefined : () => (rider.position ? rideToPlace(place) : rider.locateRider())}
+      onPress={
+        isBusy ? undefined : () => (rider.position ? rideToPlace(place) : rider.locateRider())
+      }
     />
   );
 }

@@ -1,0 +1,36 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const about = defineTranslations(
+  {
+    title: 'About Spokeway',
+    tagline: 'Plan a bike tour, follow the numbers.',
+    region: 'Planning area: {{name}}',
+    operator: 'Operator',
+    contact: 'Contact',
+    data: 'Data and maps',
+    mapData: 'Map, routes and places',
+    osmCredit: '© OpenStreetMap contributors, Open Database Licence',
+    elevation: 'Elevation',
+    cityMap: 'City map',
+    aerial: 'Map display and aerial imagery',
+    licenses: 'Licences',
+    libraries: 'Open-source software',
+    libraryCount: '{{libraryCount}} libraries',
+  },
+  {
+    title: 'Über Spokeway',
+    tagline: 'Radtour planen, den Nummern folgen.',
+    region: 'Planungsgebiet: {{name}}',
+    operator: 'Betreiber',
+    contact: 'Kontakt',
+    data: 'Daten und Karten',
+    mapData: 'Karte, Routen und Orte',
+    osmCredit: '© OpenStreetMap-Mitwirkende, Open Database Licence',
+    elevation: 'Höhendaten',
+    cityMap: 'Stadtplan',
+    aerial: 'Kartendarstellung und Luftbilder',
+    licenses: 'Lizenzen',
+    libraries: 'Open-Source-Software',
+    libraryCount: '{{libraryCount}} Bibliotheken',
+  },
+);
