@@ -64,6 +64,10 @@ test('browsing', async ({ api, captureScreenshot, page, t }) => {
   await getButton(page, t('tours.detail.expandMap')).click();
   await waitForMap(page);
   await captureScreenshot('tour-map');
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('tours.experiences.showAll')).click();
+  await waitUntilLoaded(page);
+  await captureScreenshot('tour-experiences');
 });
 
 test('loading, empty and failed lists', async ({ api, captureScreenshot, page, t }) => {
@@ -105,6 +109,11 @@ test('own tours', async ({ api, captureScreenshot, page, t }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t('common.offlineNotice')).last()).toBeVisible();
   await captureScreenshot('my-tours-offline');
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t, 'tours');
+  await expect(getHeading(page, t('common.offlineTitle'))).toBeVisible();
+  await captureScreenshot('tours-offline');
+  await getButton(page, t('tours.mine.title')).click();
   await page.context().setOffline(false);
 
   await openTour(page, title);
@@ -130,7 +139,7 @@ test('own tours', async ({ api, captureScreenshot, page, t }) => {
   await captureScreenshot('tour-conflict');
   await getButton(page, t('tours.save.replace')).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByText(t('tours.save.saved'))).toBeHidden();
+  await expect(page.getByText(t('tours.save.saved'))).not.toBeInViewport();
   await getButton(page, t('common.back')).click();
 
   await openTour(page, other.title);

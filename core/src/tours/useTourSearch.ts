@@ -6,7 +6,7 @@ import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-type PublicKind = NonNullable<ListToursApiArg['kind']>;
+export type PublicKind = NonNullable<ListToursApiArg['kind']>;
 type LengthBand = NonNullable<ListToursApiArg['length']>;
 
 export const PUBLIC_KINDS: PublicKind[] = ['official', 'tip', 'community'];
@@ -38,7 +38,7 @@ export function useTourSearch() {
     cities: city && !cities.includes(city) ? [city, ...cities] : cities,
     isFiltered: Boolean(query.q || length || city),
     updateFilters: (changes: Partial<TourFilters>) => setFilters({ ...filters, ...changes }),
-    resetFilters: () => setFilters({ kind, searchText: '' }),
+    resetFilters: (nextKind = kind) => setFilters({ kind: nextKind, searchText: '' }),
   };
 }
 

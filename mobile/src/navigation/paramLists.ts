@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StopReference } from '@spokeway/core/departures/useStop';
 import type { Position } from '@spokeway/core/geometry/position';
+import type { PublicKind } from '@spokeway/core/tours/useTourSearch';
 import type { PlaceFilter } from '@spokeway/core/places/placeFilter';
 
 export type TabParamList = {
   Discover: undefined;
   Planner: undefined;
-  Tours: undefined;
+  Tours: { kind?: PublicKind } | undefined;
   Places: PlaceFilter | undefined;
   Profile: undefined;
 };

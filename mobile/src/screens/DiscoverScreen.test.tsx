@@ -27,6 +27,22 @@ test('a category is filtered on the server', async () => {
   expect(server.getRequests('GET /feed').at(-1)?.params.category).toBe('communityTip');
 });
 
+test('"See all" opens the matching segment of Tours each time', async () => {
+  const tips = ['first', 'second'].map(id => ({
+    id,
+    category: 'communityTip',
+    tour: buildOfficialTour({ id, kind: 'tip' }),
+  }));
+  await renderApp({ 'GET /feed': () => buildPageReply(tips) });
+  await pressButton('See all');
+  await pressControl('radio', 'Official');
+  await pressControl('tab', 'Discover');
+
+  await pressButton('See all');
+
+  expect(screen.getByRole('radio', { name: 'Tips' })).toBeChecked();
+});
+
 describe('the heart', () => {
   const handlers = {
     'GET /feed': replyWithFeed,

@@ -9,17 +9,17 @@ import { Button } from '../components/common/Button';
 import { Chip } from '../components/common/Chip';
 import { ChipRow } from '../components/common/ChipRow';
 import { EmptyState } from '../components/common/EmptyState';
-import { OfflineNotice } from '../components/common/OfflineNotice';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { FeaturedTourSkeleton } from '../components/tours/FeaturedTourCard';
 import { FeedRowView } from '../components/tours/FeedRowView';
+import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
   const [category, setCategory] = useState<FeedCategory>();
   const source = useFeed(category);
-  const startsWithSkeleton = !source.error && category !== 'sight';
+  const showsFeaturedSkeleton = !source.items && !source.error && category !== 'sight';
 
   return (
     <Screen title={t('common.tabs.discover')} isScrollable={false}>
@@ -38,13 +38,13 @@ export function DiscoverScreen() {
         source={source}
         keyExtractor={row => row.id}
         getItemType={row => row.type}
-        renderItem={({ item }) => <FeedRowView row={item} onSeeAll={setCategory} />}
+        renderItem={({ item }) => <FeedRowView row={item} />}
         ListHeaderComponent={
-          source.items ? (
-            <OfflineNotice style={styles.header} />
-          ) : startsWithSkeleton ? (
+          showsFeaturedSkeleton ? (
             <FeaturedTourSkeleton style={styles.header} />
-          ) : null
+          ) : (
+            <OfflineToursNotice hasItems={source.items !== undefined} />
+          )
         }
         emptyState={
           <EmptyState title={t('tours.discover.empty')} message={t('tours.discover.emptyMessage')}>

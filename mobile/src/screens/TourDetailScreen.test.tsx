@@ -105,12 +105,14 @@ describe('editing the name', () => {
 
 test('publishing previews the trimmed tour and accepts the terms', async () => {
   const { getBodies } = await renderDetail(buildTour(), {
-    'GET /tours/tour-1/publication/preview': () => ({ data: buildTour({ isTrimmed: true }) }),
+    'GET /tours/tour-1/publication/preview': () => ({
+      data: buildTour({ isTrimmed: true, distanceM: 4400 }),
+    }),
     'POST /me/terms': () => ({ data: buildUser(ACCEPTED_TERMS) }),
     'PUT /tours/tour-1/publication': replyWithTour,
   });
   await selectAction('Publish');
-  expect(screen.getByText(/about 300 m are hidden/)).toBeOnTheScreen();
+  expect(screen.getByText(/others see 4.4\skm of 5.0\skm/)).toBeOnTheScreen();
 
   await pressButton('Accept and publish');
 

@@ -1,21 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { SPACING } from '@spokeway/core/design/dimensions';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTourSearch } from '@spokeway/core/tours/useTourSearch';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { OfflineNotice } from '../components/common/OfflineNotice';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
+import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
 import { TourFilterBar } from '../components/tours/TourFilterBar';
 import { TourRowCard } from '../components/tours/TourRowCard';
+import type { TabParamList } from '../navigation/paramLists';
 
-export function ToursScreen() {
+export function ToursScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Tours'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const search = useTourSearch();
+  const requestedKind = route.params?.kind;
+  const showKind = useEffectEvent(search.resetFilters);
+
+  // Clearing the parameter lets the same "See all" apply again.
+  useEffect(() => {
+    if (requestedKind) {
+      showKind(requestedKind);
+      navigation.setParams({ kind: undefined });
+    }
+  }, [navigation, requestedKind]);
 
   const emptyState = search.isFiltered ? (
     <EmptyState
@@ -27,10 +36,7 @@ export function ToursScreen() {
     </EmptyState>
   ) : (
     <EmptyState title={t('tours.list.empty')} message={t('tours.list.emptyMessage')}>
-      <Button
-        label={t('tours.planTour')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Planner' })}
-      />
+      <Button label={t('tours.planTour')} onPress={() => navigation.navigate('Planner')} />
     </EmptyState>
   );
 
@@ -42,11 +48,9 @@ export function ToursScreen() {
         source={search.source}
         keyExtractor={tour => tour.id}
         renderItem={({ item }) => <TourRowCard tour={item} />}
-        ListHeaderComponent={search.source.items && <OfflineNotice style={styles.notice} />}
+        ListHeaderComponent={<OfflineToursNotice hasItems={search.source.items !== undefined} />}
         emptyState={emptyState}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginBottom: SPACING.md } });

@@ -64,6 +64,7 @@ export const tours = defineTranslations(
       expandMap: 'Show the large map',
       more: 'More actions',
       author: 'by {{name}}',
+      readMore: 'Read more',
       edit: 'Edit',
       editInPlanner: 'Edit in planner',
       editCopy: 'Saving creates your own private copy',
@@ -109,7 +110,7 @@ export const tours = defineTranslations(
       acceptAndPublish: 'Accept and publish',
       previewTitle: 'What others will see',
       trimmedNotice:
-        'To protect your address, about 300 m are hidden where the tour starts or ends away from a node or place. You keep the whole tour.',
+        'To protect your address, others see {{publicDistance}} of {{distance}}: the stretch near a private start or destination is hidden. You keep the whole tour.',
       wholeNotice: 'Others see the whole route, as it starts and ends at public places.',
       textNotice: 'Your name, and the tour’s name and description, are shown as they are.',
       tooShort: 'Too short to publish',
@@ -226,6 +227,7 @@ export const tours = defineTranslations(
       expandMap: 'Große Karte anzeigen',
       more: 'Weitere Aktionen',
       author: 'von {{name}}',
+      readMore: 'Weiterlesen',
       edit: 'Ändern',
       editInPlanner: 'Im Planer bearbeiten',
       editCopy: 'Beim Speichern entsteht deine private Kopie',
@@ -271,7 +273,7 @@ export const tours = defineTranslations(
       acceptAndPublish: 'Akzeptieren und veröffentlichen',
       previewTitle: 'Das sehen andere',
       trimmedNotice:
-        'Um deine Adresse zu schützen, werden etwa 300 m ausgeblendet, wo die Tour nicht an einem Knotenpunkt oder Ort beginnt oder endet. Du behältst die ganze Tour.',
+        'Zum Schutz deiner Adresse sehen andere {{publicDistance}} von {{distance}}: Das Stück nahe einem privaten Start oder Ziel wird ausgeblendet. Du behältst die ganze Tour.',
       wholeNotice: 'Andere sehen die ganze Route, da sie an öffentlichen Orten beginnt und endet.',
       textNotice: 'Dein Name sowie Name und Beschreibung der Tour erscheinen unverändert.',
       tooShort: 'Zu kurz zum Veröffentlichen',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getErrorCode } from '@spokeway/core/api/apiError';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
 import { useRecentExperiences } from '@spokeway/core/tours/useExperiences';
@@ -20,6 +21,11 @@ export function ExperienceSection({ tourId }: { tourId: string }) {
   const isOnline = useIsOnline();
   const { experiences, hasMore, error, refetch } = useRecentExperiences(tourId);
   const { openMenu, menu } = useExperienceMenu();
+
+  // The device's copy of a private tour stays open after the session has expired.
+  if (getErrorCode(error) === 'tour_not_found') {
+    return null;
+  }
 
   const failure = isOnline ? (
     <Notice

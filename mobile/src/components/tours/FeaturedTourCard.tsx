@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TourCard } from '@spokeway/core/api/generated';
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { getCourseLine, getFiguresLine, joinFacts } from '@spokeway/core/tours/tourTexts';
+import { getCourseLine, getFiguresLine } from '@spokeway/core/tours/tourTexts';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -43,6 +43,9 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
           </Text>
         </View>
         <View style={styles.texts}>
+          <Text variant="captionStrong" color="accent" numberOfLines={1}>
+            {getCourseLine(t, tour)}
+          </Text>
           <View style={styles.titleRow}>
             <Text variant="heading" numberOfLines={2} style={styles.title}>
               {tour.title}
@@ -50,7 +53,7 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
             <AverageRating rating={tour.rating} />
           </View>
           <Text variant="label" color="textSecondary" style={styles.facts}>
-            {joinFacts([getFiguresLine(formatters, tour), getCourseLine(t, tour)])}
+            {getFiguresLine(formatters, tour)}
           </Text>
           <NodeSequence
             nodes={tour.firstNodeNumbers.map(number => ({ number }))}
@@ -99,9 +102,9 @@ const createStyles = ({ colors }: Theme) =>
       top: SPACING.md,
     },
     heart: { position: 'absolute', right: 10, top: 10 },
-    texts: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.md },
+    texts: { gap: 2, padding: SPACING.lg, paddingTop: SPACING.md },
     titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
     title: { flex: 1 },
-    facts: { marginBottom: SPACING.xs },
+    facts: { marginBottom: 6 },
     skeletonLines: { gap: SPACING.md },
   });

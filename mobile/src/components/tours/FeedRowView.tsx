@@ -1,21 +1,26 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import type { FeedCategory, FeedRow } from '@spokeway/core/tours/feedRows';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import type { TabParamList } from '../../navigation/paramLists';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { PlaceCard } from '../places/PlaceCard';
+import { PlaceRowCard } from '../places/PlaceRowCard';
 import { FeaturedTourCard } from './FeaturedTourCard';
 import { TourRowCard } from './TourRowCard';
 
-interface FeedRowViewProps {
-  row: FeedRow;
-  onSeeAll(category: FeedCategory): void;
-}
+const FULL_LISTS: Record<FeedCategory, NavigatorScreenParams<TabParamList>> = {
+  sight: { screen: 'Places', params: { category: 'sight' } },
+  officialRoute: { screen: 'Tours', params: { kind: 'official' } },
+  communityTip: { screen: 'Tours', params: { kind: 'tip' } },
+};
 
-export function FeedRowView({ row, onSeeAll }: FeedRowViewProps) {
+export function FeedRowView({ row }: { row: FeedRow }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   switch (row.type) {
     case 'featuredTour':
@@ -23,7 +28,7 @@ export function FeedRowView({ row, onSeeAll }: FeedRowViewProps) {
     case 'tour':
       return <TourRowCard tour={row.tour} showsKind />;
     case 'sight':
-      return <PlaceCard place={row.sight} />;
+      return <PlaceRowCard place={row.sight} />;
     case 'sightCarousel':
       return (
         <ScrollView
@@ -46,7 +51,7 @@ export function FeedRowView({ row, onSeeAll }: FeedRowViewProps) {
           <Button
             variant="text"
             label={t('tours.discover.seeAll')}
-            onPress={() => onSeeAll(row.category)}
+            onPress={() => navigation.navigate('Tabs', { ...FULL_LISTS[row.category] })}
           />
         </View>
       );

@@ -10,6 +10,8 @@ import { Text } from '../common/Text';
 
 /** With the library's margin of 3 pt, each star is a target of 46 pt. */
 const STAR_SIZE = 40;
+/** Makes a selected star differ in brightness, not in hue alone. */
+const UNSELECTED_ALPHA_HEX = '73';
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function RatingField({ form }: { form: TourForm }) {
@@ -22,7 +24,7 @@ export function RatingField({ form }: { form: TourForm }) {
     count: MAX_RATING,
     starImage,
     selectedColor: colors.rating,
-    unSelectedColor: colors.controlOutline,
+    unSelectedColor: `${colors.controlOutline}${UNSELECTED_ALPHA_HEX}`,
   };
 
   function adjustRating({ nativeEvent }: AccessibilityActionEvent) {

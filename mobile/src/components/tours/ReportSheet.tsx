@@ -16,6 +16,14 @@ import { Text } from '../common/Text';
 import { FormSheet } from './FormSheet';
 import { TourTextField } from './TourTextField';
 
+const REASON_ICONS = {
+  spam: 'bullhorn-outline',
+  offensive: 'message-alert-outline',
+  dangerous: 'alert-outline',
+  privacy: 'shield-home-outline',
+  other: 'dots-horizontal-circle-outline',
+} as const;
+
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose(): void }) {
   const { t } = useTranslation();
   const { showBanner } = useBanner();
@@ -50,6 +58,7 @@ function ReasonField({ form }: { form: TourForm }) {
           <ListRow
             key={reason}
             title={t(`tours.moderation.reason.${reason}`)}
+            icon={REASON_ICONS[reason]}
             isSelected={reason === value}
             onPress={() => onChange(reason)}
           />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Tour } from '@spokeway/core/api/generated';
-import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@spokeway/core/design/dimensions';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
 import { useRouteHighlight } from '@spokeway/core/route/useRouteHighlight';
 import { useMemo, useRef } from 'react';
@@ -36,7 +36,7 @@ export function TourDetailBody({ tour, onMapHiddenChange }: TourDetailBodyProps)
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_SHARE) + SHEET_OVERLAP;
   const { top } = useSafeAreaInsets();
   const insets = useMemo(
-    () => ({ top: top + SPACING.xl, right: 0, bottom: SHEET_OVERLAP, left: 0 }),
+    () => ({ top: top + MIN_TOUCH_SIZE - SPACING.sm, right: 0, bottom: SHEET_OVERLAP, left: 0 }),
     [top],
   );
   const hiddenOffset = mapHeight - SHEET_OVERLAP - top - TOP_BAR_HEIGHT;

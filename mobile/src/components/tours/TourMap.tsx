@@ -1,5 +1,5 @@
 import type { Route } from '@spokeway/core/api/generated';
-import { getBoundingBox } from '@spokeway/core/geometry/position';
+import { type Coordinates, getBoundingBox } from '@spokeway/core/geometry/position';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
 import { useAppSelector } from '@spokeway/core/store/hooks';
@@ -14,19 +14,27 @@ interface TourMapProps
     Pick<MapViewProps, 'ref' | 'insets' | 'isInteractive'>,
     Partial<Pick<MapViewProps, 'mapStyle'>> {
   route: Route;
+  /** The line that `route` was cut from. It is drawn muted, and the camera fits it. */
+  wholeLine?: Coordinates;
 }
 
 /** A map that fills its parent and fits `route`. */
-export function TourMap({ route, mapStyle, ...mapProps }: TourMapProps) {
+export function TourMap({ route, wholeLine, mapStyle, ...mapProps }: TourMapProps) {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
   const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
   const { geometry, sections, nodes, waypoints } = route;
-  const bounds = useMemo(() => getBoundingBox(geometry.coordinates), [geometry]);
+  const bounds = useMemo(
+    () => getBoundingBox(wholeLine ?? geometry.coordinates),
+    [geometry, wholeLine],
+  );
   const content = useMemo(
-    () => getRouteMapContent({ geometry, sections, nodes, waypoints }),
-    [geometry, sections, nodes, waypoints],
+    () => ({
+      ...getRouteMapContent({ geometry, sections, nodes, waypoints }),
+      alternativeLines: wholeLine && [wholeLine],
+    }),
+    [geometry, sections, nodes, waypoints, wholeLine],
   );
 
   // The key fits the camera again when an edit has changed the line's extent.

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../common/Text';
 import { RouteFigures } from '../route/RouteFigures';
 import { AverageRating } from './AverageRating';
+import { TourDescription } from './TourDescription';
 
 /** A tour's title, author, rating, figures and description. */
 export function TourSummary({ tour }: { tour: Tour }) {
@@ -35,7 +36,7 @@ export function TourSummary({ tour }: { tour: Tour }) {
         </View>
       </View>
       <RouteFigures route={tour} />
-      {description !== '' && <Text selectable>{description}</Text>}
+      {description !== '' && <TourDescription text={description} />}
     </View>
   );
 }
