@@ -12,6 +12,7 @@ import {
   planRoute,
   selectPlanMode,
   showPositions,
+  simulatePan,
   waitForCamera,
   waitForRoute,
 } from '../support/planner';
@@ -27,6 +28,12 @@ const test = base.extend<{ capturePlanner: (name: string) => Promise<void> }>({
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function showWholeRoute(page: Page, t: TFunction): Promise<void> {
+  await waitForCamera(page);
+  await simulatePan(page);
+  await pressButton(page, t('planner.showRoute'));
 }
 
 async function searchFor(page: Page, t: TFunction, text: string): Promise<void> {
@@ -50,7 +57,7 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('round-trip-incomplete');
 
   await waitForRoute(page, () => pressMap(page, nodes[2]));
-  await pressButton(page, t('planner.showRoute'));
+  await showWholeRoute(page, t);
   await capturePlanner('route');
 
   await page.getByTestId('elevation-chart').click();
@@ -110,7 +117,7 @@ test('door-to-door route and its failures', async ({ page, api, t, capturePlanne
   await openPlanner(page, t);
   await planRoute(page, await findCentralNodes(api, 2));
   await waitForRoute(page, () => selectRoutingMode('shortest'));
-  await pressButton(page, t('planner.showRoute'));
+  await showWholeRoute(page, t);
   await capturePlanner('shortest');
 
   await selectPlanMode(page, t, 'sight');

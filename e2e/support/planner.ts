@@ -46,7 +46,12 @@ export async function showPositions(page: Page, positions: Position[]): Promise<
     },
     getBoundingBox(positions.map(toCoordinate)),
   );
-  // A pan by the rider keeps the camera from following the plan between two presses.
+  await simulatePan(page);
+}
+
+/** After a pan by the rider, the camera no longer follows the plan between two presses. */
+export async function simulatePan(page: Page): Promise<void> {
+  const map = await waitForMap(page);
   await map.evaluate(map => void map.fire('movestart', { originalEvent: new MouseEvent('move') }));
 }
 

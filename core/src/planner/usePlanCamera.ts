@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { BoundingBox, Position } from '../geometry/position';
 import type { MapContent, MapViewHandle, MapViewProps } from '../map/mapViewProps';
@@ -11,6 +11,8 @@ const LAYOUT_SETTLE_MS = 120;
 export interface PlanCamera extends Required<
   Pick<MapViewProps, 'onCameraGesture' | 'onCameraIdle'>
 > {
+  /** False once the camera has left the plan, until the next `fitPlan`. */
+  isFollowing: boolean;
   fitPlan(): void;
   /** Centres `position` and stops following the plan. */
   showPosition(position: Position): void;
@@ -38,11 +40,11 @@ export function usePlanCamera(
   );
   const hasRoute = routeLine !== undefined;
   const restingCamera = useRef<RestingCamera>(undefined);
-  const isFollowing = useRef(true);
+  const [isFollowing, setIsFollowing] = useState(true);
   const previous = useRef({ focusKey: '', hasRoute });
 
   function fitPlan() {
-    isFollowing.current = true;
+    setIsFollowing(true);
     if (box && isSinglePoint(box)) {
       mapRef.current?.moveCamera({ center: { lat: box.north, lon: box.west }, zoom: POINT_ZOOM });
     } else if (box) {
@@ -56,7 +58,7 @@ export function usePlanCamera(
     previous.current = { focusKey, hasRoute };
     const camera = restingCamera.current;
     const isCovered = box && (camera ? !isBoxUncovered(box, camera, viewport) : hasRoute);
-    if (isFocused || (isCovered && (isFollowing.current || isFirstRoute))) {
+    if (isFocused || (isCovered && (isFollowing || isFirstRoute))) {
       fitPlan();
     }
   });
@@ -67,15 +69,16 @@ export function usePlanCamera(
   }, [box, viewport, focusKey]);
 
   return {
+    isFollowing,
     fitPlan,
     showPosition(center) {
-      isFollowing.current = false;
+      setIsFollowing(false);
       const zoom = Math.max(restingCamera.current?.zoom ?? 0, POINT_ZOOM);
       setTimeout(() => mapRef.current?.moveCamera({ center, zoom }), LAYOUT_SETTLE_MS);
     },
     getCenter: () => restingCamera.current?.center,
     onCameraGesture() {
-      isFollowing.current = false;
+      setIsFollowing(false);
     },
     onCameraIdle(camera) {
       restingCamera.current = { ...camera, insets: viewport.insets };

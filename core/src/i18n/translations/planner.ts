@@ -82,6 +82,7 @@ export const planner = defineTranslations(
     },
     search: {
       placeholder: 'Address, sight or node number',
+      shortPlaceholder: 'Address or node',
       close: 'Close search',
       hint: 'Find an address, a sight, a stop, a town or a node number.',
       noMatch: 'Nothing found',
@@ -90,7 +91,6 @@ export const planner = defineTranslations(
     loop: {
       suggest: 'Suggest a loop',
       from: 'From {{name}}',
-      changeStart: 'Change start',
       chooseStart: 'Tap the map to set the start.',
       distance: 'Length of the loop',
       shorter: 'Shorter',
@@ -154,8 +154,8 @@ export const planner = defineTranslations(
       empty: 'Wohin geht’s heute?',
       start: 'Wo startest du?',
       destination: 'Wo willst du hin?',
-      roundTrip_one: 'Noch {{count}} Punkt bis zur Rundtour',
-      roundTrip_other: 'Noch {{count}} Punkte bis zur Rundtour',
+      roundTrip_one: 'Rundtour: noch {{count}} Punkt',
+      roundTrip_other: 'Rundtour: noch {{count}} Punkte',
       door: 'Drücke lange auf die Karte oder suche eine Adresse.',
       node: 'Tippe die Knotenpunkte der Reihe nach an.',
       sight: 'Tippe auf eine Sehenswürdigkeit oder Haltestelle oder suche danach.',
@@ -183,6 +183,7 @@ export const planner = defineTranslations(
     },
     search: {
       placeholder: 'Adresse, Ort oder Knoten',
+      shortPlaceholder: 'Adresse oder Knoten',
       close: 'Suche schließen',
       hint: 'Finde Adressen, Sehenswertes, Haltestellen, Städte und Knotenpunkte.',
       noMatch: 'Nichts gefunden',
@@ -191,7 +192,6 @@ export const planner = defineTranslations(
     loop: {
       suggest: 'Runde vorschlagen',
       from: 'Ab {{name}}',
-      changeStart: 'Start ändern',
       chooseStart: 'Tippe den Start auf der Karte an.',
       distance: 'Länge der Runde',
       shorter: 'Kürzer',

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { IconBadge } from './CandidateBadge';
@@ -35,7 +36,7 @@ export function LoopCard({ start, suggestions, onSearchStart, ...frameProps }: L
       <View style={styles.row}>
         <DistanceStepper {...suggestions} />
         {start && (
-          <Button variant="text" label={t('planner.loop.changeStart')} onPress={onSearchStart} />
+          <Chip icon="pencil-outline" label={t('planner.role.start')} onPress={onSearchStart} />
         )}
       </View>
       {start ? (

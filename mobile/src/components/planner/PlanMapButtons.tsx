@@ -1,6 +1,7 @@
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { selectCanUndo, selectDisplayedRoute } from '@spokeway/core/planner/plannerSelectors';
 import { undoEdit } from '@spokeway/core/planner/plannerSlice';
+import type { PlanCamera } from '@spokeway/core/planner/usePlanCamera';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,11 +13,11 @@ const ATTRIBUTION_HEIGHT = 28;
 
 interface PlanMapButtonsProps {
   sheetHeight: number;
-  onFitPlan(): void;
+  camera: PlanCamera;
 }
 
 /** Undo and "show the whole route", above the sheet. */
-export function PlanMapButtons({ sheetHeight, onFitPlan }: PlanMapButtonsProps) {
+export function PlanMapButtons({ sheetHeight, camera }: PlanMapButtonsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector(selectCanUndo);
@@ -32,12 +33,12 @@ export function PlanMapButtons({ sheetHeight, onFitPlan }: PlanMapButtonsProps) 
           onPress={() => dispatch(undoEdit())}
         />
       )}
-      {hasRoute && (
+      {hasRoute && !camera.isFollowing && (
         <IconButton
           variant="floating"
           icon="fit-to-screen-outline"
           label={t('planner.showRoute')}
-          onPress={onFitPlan}
+          onPress={camera.fitPlan}
         />
       )}
     </View>

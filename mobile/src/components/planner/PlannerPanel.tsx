@@ -48,7 +48,7 @@ export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: Pl
       return (
         <>
           {!panel.isExpanded && (
-            <PlanMapButtons sheetHeight={map.insets.bottom} onFitPlan={map.camera.fitPlan} />
+            <PlanMapButtons sheetHeight={map.insets.bottom} camera={map.camera} />
           )}
           <PlanSheet
             screenHeight={map.size.height}

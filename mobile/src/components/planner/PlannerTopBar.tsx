@@ -35,7 +35,7 @@ export function PlannerTopBar({ mapStyleButton, locationButton, onSearch }: Plan
   return (
     <View style={[styles.bar, { top }]}>
       <View style={styles.searchRow}>
-        <SearchButton onPress={onSearch} />
+        <SearchButton isNarrow={isNarrow} onPress={onSearch} />
         {isNarrow && mapStyleButton}
       </View>
       <View style={styles.row}>
@@ -49,7 +49,7 @@ export function PlannerTopBar({ mapStyleButton, locationButton, onSearch }: Plan
   );
 }
 
-function SearchButton({ onPress }: { onPress(): void }) {
+function SearchButton({ isNarrow, onPress }: { isNarrow: boolean; onPress(): void }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
@@ -61,7 +61,7 @@ function SearchButton({ onPress }: { onPress(): void }) {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.placeholder}
       >
-        {t('planner.search.placeholder')}
+        {t(isNarrow ? 'planner.search.shortPlaceholder' : 'planner.search.placeholder')}
       </Text>
     </Touchable>
   );
