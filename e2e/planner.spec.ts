@@ -162,3 +162,20 @@ test('scrubbing the chart marks a point on the map', async ({ page, api, t }) =>
 
   await expect.poll(() => getDrawnFeatures(page, 'highlight')).not.toEqual([]);
 });
+
+test('a suggested loop becomes a round trip that can be edited', async ({ page, api, t }) => {
+  const [start] = await findCentralNodes(api, 1);
+  await openPlanner(page, t);
+  await page.getByRole('button', { name: 'Suggest a loop' }).click();
+  await showPositions(page, [start]);
+  await pressMap(page, start);
+  await page.getByRole('button', { name: 'Use this loop' }).click();
+  await waitForCamera(page);
+  await expandSheet(page, t);
+
+  const route = await waitForRoute(page, () =>
+    page.getByRole('button', { name: 'Reverse' }).dispatchEvent('click'),
+  );
+
+  expect(Math.abs(route.distanceM - 30_000)).toBeLessThan(6000);
+});

@@ -10,10 +10,15 @@ export interface Theme {
 
 function createTheme(colorScheme: ColorScheme): Theme {
   const colors = PALETTES[colorScheme];
+  // A shadow alone does not separate a dark control from a dark map.
+  const outline = colorScheme === 'dark' ? `0 0 0 1px ${colors.divider}, ` : '';
   return {
     colorScheme,
     colors,
-    floatingStyle: { backgroundColor: colors.raised, boxShadow: `0 2px 8px ${colors.shadow}` },
+    floatingStyle: {
+      backgroundColor: colors.raised,
+      boxShadow: `${outline}0 2px 8px ${colors.shadow}`,
+    },
   };
 }
 
