@@ -4,7 +4,19 @@ from collections.abc import Mapping
 
 from flask import Flask
 
-from spokeway import accounts, geocoding, maps, places, region, routing, tours, transit
+from spokeway import (
+    accounts,
+    backoffice,
+    closures,
+    geocoding,
+    maps,
+    photos,
+    places,
+    region,
+    routing,
+    tours,
+    transit,
+)
 from spokeway.api import SpokewayApi
 from spokeway.config import load_config
 from spokeway.database import init_database
@@ -14,7 +26,19 @@ from spokeway.mail import init_mail
 from spokeway.middleware import init_middleware
 from spokeway.rate_limits import init_rate_limits
 
-DOMAINS = (region, maps, places, geocoding, routing, transit, accounts, tours)
+DOMAINS = (
+    region,
+    maps,
+    places,
+    geocoding,
+    routing,
+    transit,
+    accounts,
+    tours,
+    closures,
+    photos,
+    backoffice,
+)
 
 
 def create_app(config_overrides: Mapping[str, object] | None = None) -> Flask:

@@ -94,4 +94,5 @@ def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Ad
 
 
 def find_nodes(number: int) -> Sequence[NetworkNode]:
-    return db.session.scalars(select(NetworkNode).where(NetworkNode.number == number)).all()
+    query = select(NetworkNode).where(NetworkNode.number == number, ~NetworkNode.is_hidden)
+    return db.session.scalars(query).all()

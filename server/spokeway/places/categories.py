@@ -37,6 +37,23 @@ class Subcategory(StrEnum):
     SHELTER = "shelter"
 
 
+SIGHT_SUBCATEGORIES = (
+    Subcategory.ATTRACTION,
+    Subcategory.MUSEUM,
+    Subcategory.CASTLE,
+    Subcategory.INDUSTRIAL_HERITAGE,
+    Subcategory.VIEWPOINT,
+    Subcategory.CHURCH,
+    Subcategory.MILL,
+    Subcategory.MONUMENT,
+    Subcategory.HISTORIC_SITE,
+    Subcategory.PARK,
+    Subcategory.NATURE,
+    Subcategory.ZOO,
+    Subcategory.ARTWORK,
+)
+
+
 class VehicleType(StrEnum):
     TRAIN = "train"
     SUBURBAN_TRAIN = "suburbanTrain"

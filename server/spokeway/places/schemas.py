@@ -3,6 +3,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from spokeway.photos.schemas import ImageUrl
 from spokeway.places.categories import Category, Subcategory, VehicleType
 from spokeway.schemas import (
     MAX_SEARCH_LENGTH,
@@ -53,7 +54,7 @@ class PlaceSchema(PlaceMarkerSchema):
     city = fields.String()
     description = fields.String()
     opening_notes = fields.String(allow_none=True)
-    image_url = fields.String(allow_none=True)
+    image_url = ImageUrl(allow_none=True)
     image_credit = fields.String(allow_none=True)
     is_featured = fields.Boolean()
     stop_id = fields.String(allow_none=True)

@@ -82,7 +82,8 @@ def get_place_detail(place_id: str) -> dict[str, object]:
 def find_nearest_node(place: Place) -> Row[*tuple[Any, ...]] | None:
     distance_m = build_sql_distance_m(NetworkNode.lat, NetworkNode.lon, place).label("distance_m")
     query = select(NetworkNode.id, NetworkNode.number, NetworkNode.lat, NetworkNode.lon, distance_m)
-    return db.session.execute(query.order_by(distance_m, NetworkNode.id).limit(1)).first()
+    query = query.where(~NetworkNode.is_hidden).order_by(distance_m, NetworkNode.id)
+    return db.session.execute(query.limit(1)).first()
 
 
 def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Page[Any]:

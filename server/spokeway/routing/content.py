@@ -51,7 +51,8 @@ def get_sight_coordinates(sights: list[Sight]) -> Floats:
 
 
 def load_nodes() -> list[Node]:
-    rows = db.session.scalars(select(NetworkNode).order_by(NetworkNode.number, NetworkNode.id))
+    query = select(NetworkNode).where(~NetworkNode.is_hidden)
+    rows = db.session.scalars(query.order_by(NetworkNode.number, NetworkNode.id))
     return [
         Node(row.id, row.number, row.network, row.lat, row.lon, row.city, row.points)
         for row in rows

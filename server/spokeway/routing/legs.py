@@ -52,7 +52,7 @@ def find_signed_leg(
     search: Search, sources: Sequence[EdgePosition], targets: Sequence[EdgePosition]
 ) -> Leg | None:
     leg = search.find_leg(sources, targets, follow_signs=True)
-    if leg is None:
+    if leg is None or search.crosses_closure(leg.path):
         return None
     streets = search.streets
     is_gap = streets.get_edge_networks(streets.arc_edge[leg.path.arcs]) != Network.TOURIST

@@ -1,12 +1,18 @@
+from typing import Any
+
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Text, false
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeway.database import Model
 
 
 class NetworkNode(Model):
-    """A numbered, signposted junction. Numbers repeat within a region."""
+    """A numbered, signposted junction. Numbers repeat within a region.
+
+    An import keeps the columns that `edited_fields` names, and never deletes an edited node.
+    """
 
     __tablename__ = "network_nodes"
 
@@ -20,6 +26,15 @@ class NetworkNode(Model):
     city: Mapped[str | None]
     # [lon, lat] of each signpost. A large junction has several, of which lat and lon is one.
     points: Mapped[list[list[float]]] = mapped_column(JSONB)
+
+    is_hidden: Mapped[bool] = mapped_column(server_default=false())
+    edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    # The number, lat and lon in the map, by which the next import recognizes an edited node.
+    imported_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
+
+    @property
+    def is_edited(self) -> bool:
+        return bool(self.edited_fields)
 
 
 class NetworkLine(Model):

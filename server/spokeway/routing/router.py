@@ -9,6 +9,7 @@ from cachetools import LRUCache, cached
 from spokeway.places.service import load_sights
 from spokeway.region.bounding_box import BoundingBox
 from spokeway.region.service import get_current_region
+from spokeway.routing.closures import load_closures
 from spokeway.routing.content import ContentIndex, load_nodes
 from spokeway.routing.graph import Graph
 from spokeway.routing.search import SearchPool
@@ -34,11 +35,11 @@ def get_router() -> Router:
 @cached(LRUCache(maxsize=1), condition=Condition())
 def load_router(import_directory: Path, content_version: int, planning_area: BoundingBox) -> Router:
     """`content_version` serves only as part of the cache key."""
-    searches = load_search_pool(import_directory)
-    content = ContentIndex(load_nodes(), load_sights(), searches.graph.box)
-    return Router(planning_area, searches.graph, searches, content)
+    graph = load_graph(import_directory)
+    content = ContentIndex(load_nodes(), load_sights(), graph.box)
+    return Router(planning_area, graph, SearchPool(graph, load_closures(graph)), content)
 
 
 @cached(LRUCache(maxsize=1), condition=Condition())
-def load_search_pool(import_directory: Path) -> SearchPool:
-    return SearchPool(GraphFiles(import_directory).load_graph())
+def load_graph(import_directory: Path) -> Graph:
+    return GraphFiles(import_directory).load_graph()

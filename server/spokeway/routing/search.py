@@ -3,17 +3,22 @@
 from collections import deque
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from datetime import UTC, datetime
 from typing import NamedTuple
 
 import numpy as np
 
 from spokeway.routing import astar
-from spokeway.routing.arrays import Integers
+from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.closures import EdgeStretch, MatchedClosure, group_closed_stretches
+from spokeway.routing.costs import COST_UNITS_PER_METER
 from spokeway.routing.graph import NO_ARC, Graph
 from spokeway.routing.path import EMPTY_PATH, EdgePosition, Path, create_traversal, join_paths
 from spokeway.routing.request import RoutingMode
 
 NO_COST_LIMIT = 2**35
+# Added per closed edge. It exceeds any detour, yet leaves a destination behind a closure reachable.
+CLOSURE_COST = 5_000_000 * COST_UNITS_PER_METER
 
 
 class Leg(NamedTuple):
@@ -38,6 +43,7 @@ class Search:
     def __init__(self, graph: Graph, mode: RoutingMode, workspace: astar.Workspace) -> None:
         self.streets = streets = graph.streets
         self.workspace = workspace
+        self.closed_stretches: dict[int, list[EdgeStretch]] = {}
         self.search_graph = astar.SearchGraph(
             vertex_first_arc=streets.vertex_first_arc,
             vertex_landmarks=graph.profiles[mode].vertex_landmarks,
@@ -49,7 +55,7 @@ class Search:
         )
 
     @contextmanager
-    def raise_costs(self, edges: Integers, factor: float) -> Iterator[None]:
+    def raise_costs(self, edges: Integers, factor: float | Floats) -> Iterator[None]:
         """Multiply the cost of `edges` by `factor`, which is at least 1, inside the block."""
         previous_factors = self.workspace.edge_factor[edges]
         self.workspace.edge_factor[edges] = previous_factors * factor
@@ -57,6 +63,23 @@ class Search:
             yield
         finally:
             self.workspace.edge_factor[edges] = previous_factors
+
+    @contextmanager
+    def close_stretches(self, stretches: dict[int, list[EdgeStretch]]) -> Iterator[None]:
+        """Make the stretches, which are keyed by edge, a last resort inside the block."""
+        edges = np.fromiter(stretches, np.intp)
+        self.closed_stretches = stretches
+        try:
+            with self.raise_costs(edges, self.get_closure_factors(edges)):
+                yield
+        finally:
+            self.closed_stretches = {}
+
+    def get_closure_factors(self, edges: Integers) -> Floats:
+        """Return the factors that add CLOSURE_COST to each edge's dearer direction."""
+        arc_costs = self.search_graph.arc_cost[self.streets.get_edge_arcs(edges)]
+        factors: Floats = 1 + CLOSURE_COST / arc_costs.max(axis=1)
+        return factors
 
     def find_leg(
         self,
@@ -115,7 +138,26 @@ class Search:
             return None
         arc_cost = self.search_graph.arc_cost[arc] * self.workspace.edge_factor[edge]
         share = abs(end_m - start_m) / self.streets.edge_length_m[edge]
-        return create_traversal(arc, start_m, end_m), int(arc_cost * share)
+        cost = arc_cost * share
+        if edge in self.closed_stretches:
+            # The part of the edge before the closed stretch costs no more than usual.
+            cost /= self.get_closure_factors(np.array([edge]))[0]
+            cost += CLOSURE_COST * self.is_closed_between(edge, start_m, end_m)
+        return create_traversal(arc, start_m, end_m), int(cost)
+
+    def is_closed_between(self, edge: int, start_m: float, end_m: float) -> bool:
+        low_m, high_m = sorted((start_m, end_m))
+        return any(
+            low_m < stretch.end_measure_m and stretch.start_measure_m < high_m
+            for stretch in self.closed_stretches.get(edge, ())
+        )
+
+    def crosses_closure(self, path: Path) -> bool:
+        edges = self.streets.arc_edge[path.arcs]
+        return any(
+            self.is_closed_between(edges[i], path.start_measures_m[i], path.end_measures_m[i])
+            for i in np.flatnonzero(np.isin(edges, list(self.closed_stretches)))
+        )
 
     def get_components(self, links: list[Link]) -> set[int]:
         return {self.streets.vertex_component[link.vertex] for link in links}
@@ -130,12 +172,14 @@ def create_terminals(links: list[Link]) -> astar.Terminals:
 class SearchPool:
     """Lends graph-sized workspaces to threads, so that no request allocates or clears one."""
 
-    def __init__(self, graph: Graph) -> None:
+    def __init__(self, graph: Graph, closures: list[MatchedClosure]) -> None:
         self.graph = graph
+        self.closures = closures
         self.idle_workspaces: deque[astar.Workspace] = deque()
 
     @contextmanager
-    def open_search(self, mode: RoutingMode) -> Iterator[Search]:
+    def open_search(self, mode: RoutingMode, *, avoid_closures: bool = True) -> Iterator[Search]:
+        closures = self.closures if avoid_closures else []
         try:
             workspace = self.idle_workspaces.pop()
         except IndexError:
@@ -143,7 +187,9 @@ class SearchPool:
             workspace = astar.create_workspace(
                 len(streets.vertex_component), len(streets.edge_arcs)
             )
+        search = Search(self.graph, mode, workspace)
         try:
-            yield Search(self.graph, mode, workspace)
+            with search.close_stretches(group_closed_stretches(closures, datetime.now(UTC))):
+                yield search
         finally:
             self.idle_workspaces.append(workspace)

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, post_load, validate
 
+from spokeway.photos.schemas import ImageUrl
 from spokeway.places.schemas import build_enum_field
 from spokeway.routing.request import PlanMode, RouteRequest, RoutingMode
 from spokeway.routing.schemas import (
@@ -109,7 +110,7 @@ class TourCardSchema(ResponseSchema):
     is_favorite = fields.Boolean()
     is_featured = fields.Boolean(attribute="tour.is_featured")
     is_round_trip = fields.Boolean(attribute="tour.is_round_trip")
-    cover_image_url = fields.String(attribute="tour.cover_image_url", allow_none=True)
+    cover_image_url = ImageUrl(attribute="tour.cover_image_url", allow_none=True)
     cover_image_credit = fields.String(attribute="tour.cover_image_credit", allow_none=True)
     updated_at = fields.DateTime(attribute="tour.updated_at")
     rating = fields.Float(attribute="rating.average", allow_none=True)

@@ -21,6 +21,7 @@ from spokeway.routing.models import NetworkLine, NetworkNode
 
 # Points with one number within this distance are one node.
 SAME_NODE_DISTANCE_M = 500
+IMPORTED_COLUMN_NAMES = {"number", "network", "lat", "lon", "city", "points", "imported_values"}
 
 
 def replace_network_tables(data: OsmData, edges: Edges, streets: Streets, box: BoundingBox) -> None:
@@ -75,32 +76,43 @@ def build_node(points: list[NumberedPoint], tourist_ids: set[int]) -> NetworkNod
 
 
 def replace_network_nodes(nodes: list[NetworkNode]) -> None:
-    inherit_previous_ids(nodes)
+    """Make the rows equal `nodes`, except for what an editor changed."""
     lats, lons = [node.lat for node in nodes], [node.lon for node in nodes]
     for node, city in zip(nodes, load_city_index().get_names(lats, lons), strict=True):
         node.city = city or None
-    db.session.execute(delete(NetworkNode))
-    db.session.add_all(nodes)
+        node.imported_values = get_signpost(node)
+    # The lock makes an editor's concurrent change wait for the import.
+    rows = {row.id: row for row in db.session.scalars(select(NetworkNode).with_for_update())}
+    pairs = [(node, rows.pop(node.id, None)) for node in nodes]
+    for node, row in pairs:
+        if row := row or pop_same_node(rows, node):
+            for name in IMPORTED_COLUMN_NAMES.difference(row.edited_fields):
+                setattr(row, name, getattr(node, name))
+        else:
+            db.session.add(node)
+    for row in rows.values():
+        if not row.is_edited:
+            db.session.delete(row)
     db.session.flush()
 
 
-def inherit_previous_ids(nodes: list[NetworkNode]) -> None:
-    """Keep a node's id when mappers have split, moved or redrawn its points."""
-    used_ids = {node.id for node in nodes}
-    previous_rows = db.session.execute(
-        select(NetworkNode.id, NetworkNode.number, NetworkNode.lon, NetworkNode.lat)
-    ).all()
-    new_ids = used_ids - {row.id for row in previous_rows}
-    for previous in (row for row in previous_rows if row.id not in used_ids):
-        for node in (
-            node for node in nodes if node.number == previous.number and node.id in new_ids
-        ):
-            distance_m = measure_distances_m(
-                np.array([node.lon, node.lat]), np.array([previous.lon, previous.lat])
-            )
-            if distance_m <= SAME_NODE_DISTANCE_M:
-                node.id = previous.id
-                break
+def pop_same_node(rows: dict[str, NetworkNode], node: NetworkNode) -> NetworkNode | None:
+    """Find the row of a node whose points mappers have redrawn, or that an editor added first."""
+    for row in rows.values():
+        for signpost in filter(None, [get_signpost(row), row.imported_values]):
+            if signpost["number"] != node.number:
+                continue
+            coordinate = np.array([signpost["lon"], signpost["lat"]])
+            if (
+                measure_distances_m(np.array([node.lon, node.lat]), coordinate)
+                <= SAME_NODE_DISTANCE_M
+            ):
+                return rows.pop(row.id)
+    return None
+
+
+def get_signpost(node: NetworkNode) -> dict[str, float]:
+    return {"number": node.number, "lat": node.lat, "lon": node.lon}
 
 
 def get_coordinates(points: list[NumberedPoint]) -> Floats:

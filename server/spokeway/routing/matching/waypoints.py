@@ -40,7 +40,8 @@ def fit_plan(router: Router, stretches: list[MatchedStretch]) -> Plan:
     )
     fits: dict[RoutingMode, WaypointFit] = {}
     for mode in RoutingMode:
-        with router.searches.open_search(mode) as search:
+        # The waypoints outlast a closure.
+        with router.searches.open_search(mode, avoid_closures=False) as search:
             fitter = WaypointFitter(router, search, samples, TOLERANCE_M)
             fits[mode] = fitter.fit_waypoints(round_trip=round_trip)
     mode = min(fits, key=lambda mode: (fits[mode].missed_m, len(fits[mode].sample_indices)))

@@ -80,6 +80,7 @@ def load_nearest_node_numbers(place_ids: list[str]) -> dict[str, int | None]:
     east = (NetworkNode.lon - Place.lon) * func.cosd(Place.lat)
     nearest_number = (
         select(NetworkNode.number)
+        .where(~NetworkNode.is_hidden)
         .order_by(north * north + east * east, NetworkNode.id)
         .limit(1)
         .correlate(Place)

@@ -1,0 +1,1 @@
+"""Edits of the numbered nodes, and the connections between them."""

@@ -1,0 +1,32 @@
+from marshmallow import fields, validate
+
+from spokeway.places.schemas import OptionalPositionSchema
+from spokeway.routing.schemas import LineStringSchema, NetworkNodeSchema
+from spokeway.schemas import PageSchema, PositionSchema
+from spokeway.tours.schemas import StoredJson
+
+NODE_NUMBER_RANGE = validate.Range(1, 999)
+
+
+class NewNodeSchema(PositionSchema):
+    number = fields.Integer(required=True, strict=True, validate=NODE_NUMBER_RANGE)
+
+
+class NodeEditSchema(OptionalPositionSchema):
+    """An omitted field keeps its stored value."""
+
+    number = fields.Integer(strict=True, validate=NODE_NUMBER_RANGE)
+    is_hidden = fields.Boolean()
+
+
+class EditorNodeSchema(NetworkNodeSchema):
+    is_hidden = fields.Boolean()
+    is_edited = fields.Boolean(metadata={"description": "Added or changed by an editor."})
+
+
+class EditorNodeListSchema(PageSchema):
+    items = fields.List(fields.Nested(EditorNodeSchema))
+
+
+class ConnectionListSchema(PageSchema):
+    items = fields.List(StoredJson(LineStringSchema))

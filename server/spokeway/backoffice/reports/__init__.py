@@ -1,0 +1,1 @@
+"""The queue of reported content, and suspended authors."""

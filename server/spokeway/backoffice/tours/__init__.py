@@ -1,0 +1,1 @@
+"""Official routes and tips, which have no owner."""

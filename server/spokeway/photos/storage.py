@@ -1,0 +1,49 @@
+"""The photo files. A row refers to one by its URL path, which replies make absolute."""
+
+import time
+import uuid
+from datetime import timedelta
+from pathlib import Path
+
+from celery import shared_task
+from flask import current_app
+from sqlalchemy import select, union
+
+from spokeway.database import db
+from spokeway.photos.errors import PhotoNotFoundError
+from spokeway.places.models import Place
+from spokeway.tours.models import Tour
+
+URL_DIRECTORY = "photos"
+# An upload is unused until its form is saved, and devices keep a replaced photo's URL for a while.
+MIN_UNUSED_PHOTO_AGE = timedelta(days=7)
+
+
+def get_photos_directory() -> Path:
+    data_directory: Path = current_app.config["DATA_DIRECTORY"]
+    return data_directory / "photos"
+
+
+def store_photo(jpeg: bytes) -> str:
+    """Return the new photo's id, which is its file name."""
+    photo_id = f"{uuid.uuid4().hex}.jpg"
+    get_photos_directory().mkdir(parents=True, exist_ok=True)
+    (get_photos_directory() / photo_id).write_bytes(jpeg)
+    return photo_id
+
+
+def get_url_path(photo_id: str) -> str:
+    if not (get_photos_directory() / photo_id).is_file():
+        raise PhotoNotFoundError(f"photoId={photo_id!r} is not an uploaded photo")
+    return f"{URL_DIRECTORY}/{photo_id}"
+
+
+@shared_task
+def delete_unused_photos() -> None:
+    used_paths = set(
+        db.session.scalars(union(select(Place.image_url), select(Tour.cover_image_url)))
+    )
+    max_modified_at = time.time() - MIN_UNUSED_PHOTO_AGE.total_seconds()
+    for path in get_photos_directory().glob("*.jpg"):
+        if get_url_path(path.name) not in used_paths and path.stat().st_mtime < max_modified_at:
+            path.unlink()
