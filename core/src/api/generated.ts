@@ -12,6 +12,8 @@ export const addTagTypes = [
   'account',
   'config',
   'tours',
+  'closures',
+  'photos',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -347,6 +349,192 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/tours/versions` }),
         providesTags: ['tours'],
       }),
+      listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
+        query: () => ({ url: `/closures` }),
+        providesTags: ['closures'],
+      }),
+      listEditorClosures: build.query<ListEditorClosuresApiResponse, ListEditorClosuresApiArg>({
+        query: queryArg => ({
+          url: `/back-office/closures`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['closures', 'routing'],
+      }),
+      createClosure: build.mutation<CreateClosureApiResponse, CreateClosureApiArg>({
+        query: queryArg => ({ url: `/back-office/closures`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['closures', 'routing'],
+      }),
+      traceClosure: build.query<TraceClosureApiResponse, TraceClosureApiArg>({
+        query: queryArg => ({ url: `/back-office/closures/trace`, method: 'POST', body: queryArg }),
+        providesTags: ['closures', 'routing'],
+      }),
+      getEditorClosure: build.query<GetEditorClosureApiResponse, GetEditorClosureApiArg>({
+        query: queryArg => ({
+          url: `/back-office/closures/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: ['closures', 'routing'],
+      }),
+      updateClosure: build.mutation<UpdateClosureApiResponse, UpdateClosureApiArg>({
+        query: queryArg => ({
+          url: `/back-office/closures/${encodeURIComponent(String(queryArg.closureId))}`,
+          method: 'PUT',
+          body: queryArg.closureContent,
+        }),
+        invalidatesTags: ['closures', 'routing'],
+      }),
+      deleteClosure: build.mutation<DeleteClosureApiResponse, DeleteClosureApiArg>({
+        query: queryArg => ({
+          url: `/back-office/closures/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['closures', 'routing'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: queryArg => ({ url: `/back-office/photos`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['photos'],
+      }),
+      listEditorTours: build.query<ListEditorToursApiResponse, ListEditorToursApiArg>({
+        query: queryArg => ({
+          url: `/back-office/tours`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            kind: queryArg.kind,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      createOperatorTour: build.mutation<CreateOperatorTourApiResponse, CreateOperatorTourApiArg>({
+        query: queryArg => ({ url: `/back-office/tours`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['tours'],
+      }),
+      getOperatorTour: build.query<GetOperatorTourApiResponse, GetOperatorTourApiArg>({
+        query: queryArg => ({ url: `/back-office/tours/${encodeURIComponent(String(queryArg))}` }),
+        providesTags: ['tours'],
+      }),
+      updateOperatorTour: build.mutation<UpdateOperatorTourApiResponse, UpdateOperatorTourApiArg>({
+        query: queryArg => ({
+          url: `/back-office/tours/${encodeURIComponent(String(queryArg.tourId))}`,
+          method: 'PATCH',
+          body: queryArg.operatorTourEdit,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      deleteOperatorTour: build.mutation<DeleteOperatorTourApiResponse, DeleteOperatorTourApiArg>({
+        query: queryArg => ({
+          url: `/back-office/tours/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      refreshOperatorTour: build.mutation<
+        RefreshOperatorTourApiResponse,
+        RefreshOperatorTourApiArg
+      >({
+        query: queryArg => ({
+          url: `/back-office/tours/${encodeURIComponent(String(queryArg))}/refresh`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      featureCommunityTour: build.mutation<
+        FeatureCommunityTourApiResponse,
+        FeatureCommunityTourApiArg
+      >({
+        query: queryArg => ({
+          url: `/back-office/community-tours/${encodeURIComponent(String(queryArg.tourId))}/featured`,
+          method: 'PUT',
+          body: queryArg.featuredChoice,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listEditorSights: build.query<ListEditorSightsApiResponse, ListEditorSightsApiArg>({
+        query: queryArg => ({
+          url: `/back-office/sights`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            selection: queryArg.selection,
+          },
+        }),
+        providesTags: ['places', 'geocoding', 'routing', 'tours'],
+      }),
+      createSight: build.mutation<CreateSightApiResponse, CreateSightApiArg>({
+        query: queryArg => ({ url: `/back-office/sights`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['places', 'geocoding', 'routing', 'tours'],
+      }),
+      getEditorSight: build.query<GetEditorSightApiResponse, GetEditorSightApiArg>({
+        query: queryArg => ({ url: `/back-office/sights/${encodeURIComponent(String(queryArg))}` }),
+        providesTags: ['places', 'geocoding', 'routing', 'tours'],
+      }),
+      updateSight: build.mutation<UpdateSightApiResponse, UpdateSightApiArg>({
+        query: queryArg => ({
+          url: `/back-office/sights/${encodeURIComponent(String(queryArg.placeId))}`,
+          method: 'PATCH',
+          body: queryArg.sightEdit,
+        }),
+        invalidatesTags: ['places', 'geocoding', 'routing', 'tours'],
+      }),
+      listEditorNodes: build.query<ListEditorNodesApiResponse, ListEditorNodesApiArg>({
+        query: () => ({ url: `/back-office/nodes` }),
+        providesTags: ['nodes', 'geocoding', 'places', 'routing'],
+      }),
+      createNode: build.mutation<CreateNodeApiResponse, CreateNodeApiArg>({
+        query: queryArg => ({ url: `/back-office/nodes`, method: 'POST', body: queryArg }),
+        invalidatesTags: ['nodes', 'geocoding', 'places', 'routing'],
+      }),
+      listConnections: build.query<ListConnectionsApiResponse, ListConnectionsApiArg>({
+        query: () => ({ url: `/back-office/connections` }),
+        providesTags: ['nodes', 'geocoding', 'places', 'routing'],
+      }),
+      updateNode: build.mutation<UpdateNodeApiResponse, UpdateNodeApiArg>({
+        query: queryArg => ({
+          url: `/back-office/nodes/${encodeURIComponent(String(queryArg.nodeId))}`,
+          method: 'PATCH',
+          body: queryArg.nodeEdit,
+        }),
+        invalidatesTags: ['nodes', 'geocoding', 'places', 'routing'],
+      }),
+      listReportCases: build.query<ListReportCasesApiResponse, ListReportCasesApiArg>({
+        query: queryArg => ({
+          url: `/back-office/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      resolveReportCase: build.mutation<ResolveReportCaseApiResponse, ResolveReportCaseApiArg>({
+        query: queryArg => ({
+          url: `/back-office/reports/${encodeURIComponent(String(queryArg.targetId))}/resolution`,
+          method: 'POST',
+          body: queryArg.reportResolution,
+        }),
+        invalidatesTags: ['tours'],
+      }),
+      listSuspendedUsers: build.query<ListSuspendedUsersApiResponse, ListSuspendedUsersApiArg>({
+        query: queryArg => ({
+          url: `/back-office/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tours'],
+      }),
+      liftSuspension: build.mutation<LiftSuspensionApiResponse, LiftSuspensionApiArg>({
+        query: queryArg => ({
+          url: `/back-office/suspensions/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tours'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -526,6 +714,97 @@ export type ListMyToursApiArg = {
 };
 export type ListSavedTourVersionsApiResponse = /** status 200 OK */ SavedTourVersionList;
 export type ListSavedTourVersionsApiArg = void;
+export type ListClosuresApiResponse = /** status 200 OK */ ClosureList;
+export type ListClosuresApiArg = void;
+export type ListEditorClosuresApiResponse = /** status 200 OK */ EditorClosurePage;
+export type ListEditorClosuresApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateClosureApiResponse = /** status 201 Created */ EditorClosure;
+export type CreateClosureApiArg = ClosureContent;
+export type TraceClosureApiResponse = /** status 200 OK */ ClosureLine;
+export type TraceClosureApiArg = ClosurePoints;
+export type GetEditorClosureApiResponse = /** status 200 OK */ EditorClosure;
+export type GetEditorClosureApiArg = string;
+export type UpdateClosureApiResponse = /** status 200 OK */ EditorClosure;
+export type UpdateClosureApiArg = {
+  closureId: string;
+  closureContent: ClosureContent;
+};
+export type DeleteClosureApiResponse = unknown;
+export type DeleteClosureApiArg = string;
+export type UploadPhotoApiResponse = /** status 201 Created */ Photo;
+export type UploadPhotoApiArg = PhotoUpload;
+export type ListEditorToursApiResponse = /** status 200 OK */ TourPage;
+export type ListEditorToursApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  kind: 'official' | 'tip' | 'community';
+  q?: string;
+};
+export type CreateOperatorTourApiResponse = /** status 201 Created */ OperatorTour;
+export type CreateOperatorTourApiArg = NewOperatorTour;
+export type GetOperatorTourApiResponse = /** status 200 OK */ OperatorTour;
+export type GetOperatorTourApiArg = string;
+export type UpdateOperatorTourApiResponse = /** status 200 OK */ OperatorTour;
+export type UpdateOperatorTourApiArg = {
+  tourId: string;
+  operatorTourEdit: OperatorTourEdit;
+};
+export type DeleteOperatorTourApiResponse = unknown;
+export type DeleteOperatorTourApiArg = string;
+export type RefreshOperatorTourApiResponse = /** status 200 OK */ OperatorTour;
+export type RefreshOperatorTourApiArg = string;
+export type FeatureCommunityTourApiResponse = unknown;
+export type FeatureCommunityTourApiArg = {
+  tourId: string;
+  featuredChoice: FeaturedChoice;
+};
+export type ListEditorSightsApiResponse = /** status 200 OK */ EditorSightPage;
+export type ListEditorSightsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string;
+  selection?: 'all' | 'featured' | 'hidden';
+};
+export type CreateSightApiResponse = /** status 201 Created */ EditorSight;
+export type CreateSightApiArg = NewSight;
+export type GetEditorSightApiResponse = /** status 200 OK */ EditorSight;
+export type GetEditorSightApiArg = string;
+export type UpdateSightApiResponse = /** status 200 OK */ EditorSight;
+export type UpdateSightApiArg = {
+  placeId: string;
+  sightEdit: SightEdit;
+};
+export type ListEditorNodesApiResponse = /** status 200 OK */ EditorNodeList;
+export type ListEditorNodesApiArg = void;
+export type CreateNodeApiResponse = /** status 201 Created */ EditorNode;
+export type CreateNodeApiArg = NewNode;
+export type ListConnectionsApiResponse = /** status 200 OK */ ConnectionList;
+export type ListConnectionsApiArg = void;
+export type UpdateNodeApiResponse = /** status 200 OK */ EditorNode;
+export type UpdateNodeApiArg = {
+  nodeId: string;
+  nodeEdit: NodeEdit;
+};
+export type ListReportCasesApiResponse = /** status 200 OK */ ReportCasePage;
+export type ListReportCasesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ResolveReportCaseApiResponse = unknown;
+export type ResolveReportCaseApiArg = {
+  targetId: string;
+  reportResolution: ReportResolution;
+};
+export type ListSuspendedUsersApiResponse = /** status 200 OK */ SuspendedUserPage;
+export type ListSuspendedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = string;
 export type BoundingBox = {
   west: number;
   south: number;
@@ -1271,6 +1550,296 @@ export type SavedTourVersionList = {
   nextCursor: string | null;
   items: SavedTourVersion[];
 };
+export type Closure = {
+  id: string;
+  note: string;
+  startsAt: string;
+  endsAt: string;
+  /** [lon, lat] */
+  coordinates: number[][];
+  /** A parallel line within this distance is on the closed way. */
+  toleranceM: number;
+};
+export type ClosureList = {
+  nextCursor: string | null;
+  items: Closure[];
+};
+export type Position = {
+  lat: number;
+  lon: number;
+};
+export type EditorClosure = {
+  /** [lon, lat] */
+  coordinates: number[][];
+  lengthM: number;
+  id: string;
+  note: string;
+  startsAt: string;
+  endsAt: string;
+  points: Position[];
+  /** Whether the current import has no way along the line. */
+  isUnmatched: boolean;
+};
+export type EditorClosurePage = {
+  nextCursor: string | null;
+  items: EditorClosure[];
+};
+export type ClosureContent = {
+  points: Position[];
+  note: string;
+  startsAt: string;
+  endsAt: string;
+};
+export type ClosureLine = {
+  /** [lon, lat] */
+  coordinates: number[][];
+  lengthM: number;
+};
+export type ClosurePoints = {
+  points: Position[];
+};
+export type Photo = {
+  id: string;
+  url: string;
+};
+export type PhotoUpload = {
+  file: Blob;
+};
+export type OperatorTour = {
+  geometry: LineString;
+  distanceM: number;
+  durationS: number;
+  ascentM: number | null;
+  descentM: number | null;
+  elevation: ElevationSample[];
+  waypoints: RouteWaypoint[];
+  nodes: RouteNode[];
+  maneuvers: Maneuver[];
+  sections: RouteSection[];
+  sights: RouteSight[];
+  id: string;
+  version: number;
+  kind: 'official' | 'tip' | 'community' | 'private';
+  status: 'draft' | 'saved' | 'published';
+  title: string;
+  ownerId: string | null;
+  ownerName: string | null;
+  isOwn: boolean;
+  isFavorite: boolean;
+  isFeatured: boolean;
+  isRoundTrip: boolean;
+  coverImageUrl: string | null;
+  coverImageCredit: string | null;
+  updatedAt: string;
+  rating: number | null;
+  ratingCount: number;
+  city: string | null;
+  nodeCount: number;
+  firstNodeNumbers: number[];
+  shape: LineString;
+  description: string;
+  planMode: 'sight' | 'door' | 'node';
+  routingMode: 'beautiful' | 'convenient' | 'shortest';
+  createdAt: string;
+  /** Whether this route omits a private start or destination. */
+  isTrimmed: boolean;
+  cityOverride: string | null;
+};
+export type NewOperatorTour = {
+  /** The id of an upload. Null removes the photo. */
+  photoId?: string | null;
+  photoCredit?: string;
+  kind: 'official' | 'tip';
+  title: string;
+  description?: string;
+  /** Empty for the city of the start. */
+  cityOverride?: string;
+  isPublished?: boolean;
+  isFeatured?: boolean;
+  plan?: RouteRequest;
+  line?: LineMatchRequest;
+};
+export type OperatorTourEdit = {
+  version: number;
+  /** The id of an upload. Null removes the photo. */
+  photoId?: string | null;
+  photoCredit?: string;
+  kind?: 'official' | 'tip';
+  title?: string;
+  description?: string;
+  /** Empty for the city of the start. */
+  cityOverride?: string;
+  isPublished?: boolean;
+  isFeatured?: boolean;
+  plan?: RouteRequest;
+  line?: LineMatchRequest;
+};
+export type FeaturedChoice = {
+  version: number;
+  isFeatured: boolean;
+};
+export type EditorSight = {
+  id: string;
+  /** Empty for an unnamed amenity. */
+  name: string;
+  category: 'sight' | 'transitStop' | 'other';
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork'
+    | 'trainStation'
+    | 'tramStop'
+    | 'busStop'
+    | 'ferryTerminal'
+    | 'drinkingWater'
+    | 'toilets'
+    | 'bikeRepair'
+    | 'cafe'
+    | 'shelter';
+  /** From 0 to 100; higher is more important. */
+  rank: number;
+  lat: number;
+  lon: number;
+  city: string;
+  description: string;
+  openingNotes: string | null;
+  imageUrl: string | null;
+  imageCredit: string | null;
+  isFeatured: boolean;
+  stopId: string | null;
+  vehicleTypes: ('train' | 'suburbanTrain' | 'metro' | 'tram' | 'bus' | 'ferry' | 'other')[];
+  isHidden: boolean;
+};
+export type EditorSightPage = {
+  nextCursor: string | null;
+  items: EditorSight[];
+};
+export type NewSight = {
+  /** The id of an upload. Null removes the photo. */
+  photoId?: string | null;
+  photoCredit?: string;
+  lat: number;
+  lon: number;
+  name: string;
+  subcategory:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork';
+  description?: string;
+  openingNotes?: string;
+  isFeatured?: boolean;
+  isHidden?: boolean;
+};
+export type SightEdit = {
+  /** The id of an upload. Null removes the photo. */
+  photoId?: string | null;
+  photoCredit?: string;
+  lat?: number;
+  lon?: number;
+  name?: string;
+  subcategory?:
+    | 'attraction'
+    | 'museum'
+    | 'castle'
+    | 'industrialHeritage'
+    | 'viewpoint'
+    | 'church'
+    | 'mill'
+    | 'monument'
+    | 'historicSite'
+    | 'park'
+    | 'nature'
+    | 'zoo'
+    | 'artwork';
+  description?: string;
+  openingNotes?: string;
+  isFeatured?: boolean;
+  isHidden?: boolean;
+};
+export type EditorNode = {
+  id: string;
+  number: number;
+  network: 'tourist' | 'signposted';
+  lat: number;
+  lon: number;
+  city: string | null;
+  isHidden: boolean;
+  /** Added or changed by an editor. */
+  isEdited: boolean;
+};
+export type EditorNodeList = {
+  nextCursor: string | null;
+  items: EditorNode[];
+};
+export type NewNode = {
+  lat: number;
+  lon: number;
+  number: number;
+};
+export type ConnectionList = {
+  nextCursor: string | null;
+  items: LineString[];
+};
+export type NodeEdit = {
+  lat?: number;
+  lon?: number;
+  number?: number;
+  isHidden?: boolean;
+};
+export type OpenReport = {
+  id: string;
+  reason: 'spam' | 'offensive' | 'dangerous' | 'privacy' | 'other';
+  comment: string;
+  createdAt: string;
+};
+export type ReportCase = {
+  /** The id of the reported tour or experience. */
+  id: string;
+  tourId: string;
+  tourTitle: string;
+  /** Null if the target is the tour. */
+  rating: number | null;
+  text: string;
+  authorName: string | null;
+  canSuspendAuthor: boolean;
+  reports: OpenReport[];
+};
+export type ReportCasePage = {
+  nextCursor: string | null;
+  items: ReportCase[];
+};
+export type ReportResolution = {
+  action: 'remove' | 'suspend' | 'dismiss';
+};
+export type SuspendedUser = {
+  id: string;
+  displayName: string;
+  suspendedAt: string;
+};
+export type SuspendedUserPage = {
+  nextCursor: string | null;
+  items: SuspendedUser[];
+};
 export const {
   useGetRegionQuery,
   useLazyGetRegionQuery,
@@ -1343,4 +1912,43 @@ export const {
   useLazyListMyToursQuery,
   useListSavedTourVersionsQuery,
   useLazyListSavedTourVersionsQuery,
+  useListClosuresQuery,
+  useLazyListClosuresQuery,
+  useListEditorClosuresQuery,
+  useLazyListEditorClosuresQuery,
+  useCreateClosureMutation,
+  useTraceClosureQuery,
+  useLazyTraceClosureQuery,
+  useGetEditorClosureQuery,
+  useLazyGetEditorClosureQuery,
+  useUpdateClosureMutation,
+  useDeleteClosureMutation,
+  useUploadPhotoMutation,
+  useListEditorToursQuery,
+  useLazyListEditorToursQuery,
+  useCreateOperatorTourMutation,
+  useGetOperatorTourQuery,
+  useLazyGetOperatorTourQuery,
+  useUpdateOperatorTourMutation,
+  useDeleteOperatorTourMutation,
+  useRefreshOperatorTourMutation,
+  useFeatureCommunityTourMutation,
+  useListEditorSightsQuery,
+  useLazyListEditorSightsQuery,
+  useCreateSightMutation,
+  useGetEditorSightQuery,
+  useLazyGetEditorSightQuery,
+  useUpdateSightMutation,
+  useListEditorNodesQuery,
+  useLazyListEditorNodesQuery,
+  useCreateNodeMutation,
+  useListConnectionsQuery,
+  useLazyListConnectionsQuery,
+  useUpdateNodeMutation,
+  useListReportCasesQuery,
+  useLazyListReportCasesQuery,
+  useResolveReportCaseMutation,
+  useListSuspendedUsersQuery,
+  useLazyListSuspendedUsersQuery,
+  useLiftSuspensionMutation,
 } = injectedRtkApi;
