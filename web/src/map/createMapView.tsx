@@ -22,7 +22,9 @@ export interface WebMapSettings extends MapSettings {
   onMapCreated?(map: MapLibreMap): void;
 }
 
-export function createMapView(settings: WebMapSettings): ComponentType<MapViewProps> {
+export type WebMapViewProps = MapViewProps & Pick<WebMapSettings, 'onMapCreated'>;
+
+export function createMapView(settings: WebMapSettings): ComponentType<WebMapViewProps> {
   setWorkerUrl(workerUrl);
   // Keeps the worker alive between maps, so that a map also opens without a connection.
   prewarm();
@@ -49,6 +51,7 @@ export function createMapView(settings: WebMapSettings): ComponentType<MapViewPr
       const map = createMap({ container: containerRef.current!, store, markerImages, getProps });
       mapRef.current = map;
       settings.onMapCreated?.(map);
+      getProps().onMapCreated?.(map);
       return () => {
         mapRef.current = null;
         map.remove();

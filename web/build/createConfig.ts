@@ -1,0 +1,28 @@
+import react from '@vitejs/plugin-react';
+import type { UserConfig } from 'vite';
+
+import { createContentSecurityPolicyPlugin } from './contentSecurityPolicy.ts';
+import { createDesignTokensPlugin } from './designTokens.ts';
+
+const DEFAULT_PORT = 5173;
+
+/** What the release build and the development entry have in common. */
+export function createConfig(apiUrl: string): UserConfig {
+  const { WEB_PORT = DEFAULT_PORT, MAPBOX_ACCESS_TOKEN = '' } = process.env;
+  const address = { host: '127.0.0.1', port: Number(WEB_PORT), strictPort: true };
+  return {
+    plugins: [react(), createDesignTokensPlugin(), createContentSecurityPolicyPlugin(apiUrl)],
+    define: {
+      'import.meta.env.API_URL': JSON.stringify(apiUrl.replace(/\/$/, '')),
+      'import.meta.env.MAPBOX_ACCESS_TOKEN': JSON.stringify(MAPBOX_ACCESS_TOKEN),
+    },
+    build: {
+      // The Content-Security-Policy admits no font from a data URL.
+      assetsInlineLimit: 0,
+      chunkSizeWarningLimit: Infinity,
+      reportCompressedSize: false,
+    },
+    server: address,
+    preview: address,
+  };
+}

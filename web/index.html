@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="description" content="Plan bike tours along the numbered node network." />
+    <title>Spokeway</title>
+    <link rel="icon" href="/favicon.png" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript>Spokeway needs JavaScript.</noscript>
+    <script type="module" src="/src/main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,39 @@
+import { mdiApple, mdiGoogle } from '@mdi/js';
+import { useSocialSignIn } from '@spokeway/core/account/socialLogin';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../app/services';
+import { Button } from '../components/common/Button';
+import { Stack } from '../components/common/Stack';
+import { useBanner } from '../hooks/useBanner';
+import styles from './SocialLoginButtons.module.css';
+
+const PROVIDER_ICONS = { apple: mdiApple, google: mdiGoogle };
+
+/** Renders nothing unless a provider is available. */
+export function SocialLoginButtons() {
+  const { t } = useTranslation();
+  const { socialLogin } = useServices();
+  const { providers, pendingProvider, signIn } = useSocialSignIn(socialLogin, useBanner());
+
+  if (providers.length === 0) {
+    return null;
+  }
+  return (
+    <Stack gap="md">
+      <p className={styles.separator}>{t('account.or')}</p>
+      {providers.map(provider => (
+        <Button
+          key={provider}
+          variant="outlined"
+          icon={PROVIDER_ICONS[provider]}
+          isLoading={pendingProvider === provider}
+          disabled={pendingProvider !== null && pendingProvider !== provider}
+          onClick={() => signIn(provider)}
+        >
+          {t('account.continueWith', { provider: t(`account.providers.${provider}`) })}
+        </Button>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import { useSessionExpiryBanner } from '@spokeway/core/account/accountHooks';
+import { selectSignInReason } from '@spokeway/core/account/accountSlice';
+import { useAccountSync } from '@spokeway/core/account/useAccountSync';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { lazy, Suspense, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
+
+import { BannerHost } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { useBanner } from '../hooks/useBanner';
+import styles from './AppLayout.module.css';
+import { Header } from './Header';
+import { BUILD_SETTINGS } from './services';
+
+const SignInDialog = lazy(() => import('../account/SignInDialog'));
+
+export function AppLayout() {
+  const { t } = useTranslation();
+  const mainRef = useRef<HTMLElement>(null);
+  const signInReason = useAppSelector(selectSignInReason);
+  const isNavigating = useNavigation().state !== 'idle';
+useAccountSync(BUILD_SETTINGS.apiUrl);
+useSessionExpiryBanner(useBanner());
+
+  return (
+    <div className={styles.app}>
+      <Header isNavigating={isNavigating}>
+        {/* A link to an anchor would overwrite the plan in the URL fragment. */}
+        <Button className={styles.skipButton} onClick={() => mainRef.current?.focus()}>
+          {t('web.skipToContent')}
+        </Button>
+      </Header>
+      <main ref={mainRef} tabIndex={-1} className={styles.main}>
+        <Outlet />
+      </main>
+      <Suspense>{signInReason && <SignInDialog reason={signInReason} />}</Suspense>
+      <BannerHost />
+      <ScrollRestoration />
+    </div>
+  );
+}

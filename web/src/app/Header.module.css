@@ -1,0 +1,116 @@
+.header {
+  position: sticky;
+  z-index: 10;
+  top: 0;
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 0 var(--space-lg);
+  height: var(--header-height);
+  padding: 0 var(--space-xl);
+  border-bottom: 1px solid var(--color-divider);
+  background: var(--color-background);
+}
+
+.logo {
+  color: var(--color-accent);
+  font: 700 1.5rem var(--font-display);
+  text-decoration: none;
+}
+
+.navigation {
+  display: flex;
+}
+
+.link {
+  display: flex;
+  align-items: center;
+  min-height: var(--touch-size);
+  padding: 0 14px;
+  border-radius: var(--radius-pill);
+  color: var(--color-text);
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.link:hover {
+  background: var(--color-surface);
+}
+
+.link[aria-current] {
+  color: var(--color-accent);
+  text-decoration: underline 2px;
+  text-underline-offset: 8px;
+}
+
+.actions {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  margin-left: auto;
+}
+
+.progress {
+  position: absolute;
+  inset: auto 0 -1px;
+  height: 2px;
+  background: var(--color-accent);
+  transform-origin: left;
+  animation: grow 3s ease-out both;
+}
+
+@keyframes grow {
+  from {
+    scale: 0 1;
+  }
+}
+
+.avatar {
+  display: grid;
+  place-items: center;
+  width: 36px;
+  height: 36px;
+  border-radius: 50%;
+  background: var(--color-accent);
+  color: var(--color-on-accent);
+  font: 700 var(--font-size-body) var(--font-display);
+}
+
+.identity {
+  max-width: 260px;
+  margin-bottom: var(--space-xs);
+  padding: var(--space-sm) var(--space-md) var(--space-md);
+  border-bottom: 1px solid var(--color-divider);
+}
+
+.settings {
+  width: 340px;
+  max-width: 100%;
+  padding: var(--space-md);
+}
+
+@media (width < 760px) {
+  .header {
+    position: relative;
+    flex-wrap: wrap;
+    align-content: end;
+    padding: 0 var(--space-lg);
+  }
+
+  .navigation {
+    order: 1;
+    justify-content: space-between;
+    width: 100%;
+  }
+
+  .link {
+    padding: 0 var(--space-sm);
+  }
+}
+
+@media print {
+  .header {
+    display: none;
+  }
+}

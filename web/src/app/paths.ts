@@ -1,0 +1,17 @@
+/** Fill a parameter with React Router's `generatePath(PATHS.tour, { tourId })`. */
+export const PATHS = {
+  planner: '/',
+  print: '/print',
+  discover: '/discover',
+  tours: '/tours',
+  tour: '/tours/:tourId',
+  printTour: '/tours/:tourId/print',
+  places: '/places',
+  myTours: '/my-tours',
+  signIn: '/sign-in',
+  register: '/register',
+  resetPassword: '/reset-password',
+  account: '/account',
+  deleteAccount: '/account/delete',
+  backOffice: '/back-office',
+} as const;

@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+import type { RouteObject } from 'react-router';
+
+import { CrashPage } from '../pages/CrashPage';
+import { LoadingPage } from '../pages/LoadingPage';
+import { NotFoundPage } from '../pages/NotFoundPage';
+import { AppLayout } from './AppLayout';
+import { PATHS } from './paths';
+
+/** A page is the default export of its module, which loads on the first visit. */
+function definePage(path: string, loadModule: () => Promise<{ default: ComponentType }>) {
+  return { path, lazy: async () => ({ Component: (await loadModule()).default }) };
+}
+
+const pages: RouteObject[] = [
+  definePage(PATHS.signIn, () => import('../pages/SignInPage')),
+  definePage(PATHS.register, () => import('../pages/SignInPage')),
+  definePage(PATHS.resetPassword, () => import('../pages/SignInPage')),
+  definePage(PATHS.account, () => import('../pages/AccountPage')),
+  definePage(PATHS.deleteAccount, () => import('../pages/DeleteAccountPage')),
+  { path: '*', Component: NotFoundPage },
+];
+
+export const routes: RouteObject[] = [
+  {
+    Component: AppLayout,
+    ErrorBoundary: CrashPage,
+    // The inner boundary keeps the header when a page fails.
+    children: [{ ErrorBoundary: CrashPage, HydrateFallback: LoadingPage, children: pages }],
+  },
+];

@@ -1,0 +1,42 @@
+import { mdiClose } from '@mdi/js';
+import { type PropsWithChildren, useId, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import styles from './Dialog.module.css';
+import { IconButton } from './IconButton';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** A modal that is open while it is rendered. The element with `data-autofocus` gets the focus. */
+export function Dialog({ title, onClose, children }: DialogProps) {
+  const { t } = useTranslation();
+  const dialogRef = useRef<HTMLDialogElement>(null);
+  const titleId = useId();
+
+  useLayoutEffect(() => {
+    const dialog = dialogRef.current!;
+    dialog.showModal();
+    dialog.querySelector<HTMLElement>('[data-autofocus]')?.focus();
+    // Closing returns the focus to the element that had it.
+    return () => dialog.close();
+  }, []);
+
+  return (
+    <dialog
+      ref={dialogRef}
+      aria-labelledby={titleId}
+      className={styles.dialog}
+      // A file input's `cancel` event bubbles to here.
+      onCancel={event => event.target === event.currentTarget && onClose()}
+    >
+      <div className={styles.header}>
+        <h2 id={titleId}>{title}</h2>
+        <IconButton icon={mdiClose} label={t('common.close')} onClick={onClose} />
+      </div>
+      {children}
+    </dialog>
+  );
+}

@@ -1,0 +1,29 @@
+.state {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: var(--space-sm);
+  max-width: 440px;
+  margin: auto;
+  padding: var(--space-xxl) var(--space-lg);
+  text-align: center;
+}
+
+.circle {
+  display: grid;
+  place-items: center;
+  width: 104px;
+  height: 104px;
+  margin-bottom: var(--space-md);
+  border-radius: 50%;
+  background: var(--color-accent-container);
+  color: var(--color-accent);
+}
+
+.title {
+  font-size: var(--font-size-title);
+}
+
+.actions {
+  margin-top: var(--space-lg);
+}

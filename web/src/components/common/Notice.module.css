@@ -1,0 +1,55 @@
+.notice {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  padding: 0 var(--space-md);
+  border-radius: var(--radius-md);
+  font-size: var(--font-size-label);
+  font-weight: 600;
+}
+
+.message {
+  flex: 1;
+  min-width: 0;
+  padding: var(--space-md) 0;
+}
+
+.action {
+  max-width: 45%;
+  margin-right: calc(-1 * var(--space-sm));
+  color: inherit;
+  font-size: inherit;
+  text-decoration: underline;
+}
+
+.info,
+.success {
+  background: var(--color-accent-container);
+  color: var(--color-accent);
+}
+
+.warning {
+  background: var(--color-warning-container);
+  color: var(--color-warning);
+}
+
+.error {
+  background: var(--color-error-container);
+  color: var(--color-error);
+}
+
+.banner {
+  inset: calc(var(--header-height) + var(--space-lg)) 0 auto;
+  max-width: min(520px, 100vw - 2 * var(--space-lg));
+  padding: 0;
+  border: 0;
+  border-radius: var(--radius-md);
+  background: none;
+  box-shadow: var(--shadow-overlay);
+}
+
+@media print {
+  .banner {
+    display: none;
+  }
+}

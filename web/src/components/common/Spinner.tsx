@@ -1,0 +1,5 @@
+import styles from './Skeleton.module.css';
+
+export function Spinner() {
+  return <span aria-hidden className={styles.spinner} />;
+}

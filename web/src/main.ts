@@ -1,0 +1,4 @@
+import { browserSocialLogin } from './account/browserSocialLogin';
+import { startApp } from './app/startApp';
+
+startApp({ socialLogin: browserSocialLogin });
