@@ -1,7 +1,15 @@
 import { defineConfig } from '@playwright/test';
 
 import { PYTHON_ENVIRONMENT, PYTHON_PATH, REPOSITORY_ROOT } from '../dev/scripts/python';
-import { API_PORT, API_URL, findChromium, PREVIEW_PORT, PREVIEW_URL } from './support/environment';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  WEB_PORT,
+  WEB_URL,
+} from './support/environment';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 
@@ -46,6 +54,12 @@ export default defineConfig({
       command: buildAndServe('dev/preview/vite.config.ts', PREVIEW_PORT),
       env: { API_URL },
       url: PREVIEW_URL,
+    },
+    {
+      ...serverDefaults,
+      command: buildAndServe('dev/web/vite.config.ts', WEB_PORT),
+      env: { API_URL },
+      url: WEB_URL,
     },
   ],
 });

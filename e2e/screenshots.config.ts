@@ -1,16 +1,32 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 
 import baseConfig from './playwright.config';
+import { WEB_OPTIONS } from './support/environment';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
+const WEB_FILES = 'web*.ts';
+
+function defineWebProject(name: string, use: Project['use']): Project {
+  return { name, testMatch: WEB_FILES, use: { ...WEB_OPTIONS, ...use } };
+}
 
 export default defineConfig({
   ...baseConfig,
   testDir: 'screenshots',
   testMatch: '*.ts',
   projects: [
-    { name: 'light', use: { colorScheme: 'light' } },
-    { name: 'dark', use: { colorScheme: 'dark' } },
-    { name: 'small-german', use: { locale: 'de-DE', viewport: SMALLEST_PHONE } },
+    { name: 'light', testIgnore: WEB_FILES, use: { colorScheme: 'light' } },
+    { name: 'dark', testIgnore: WEB_FILES, use: { colorScheme: 'dark' } },
+    {
+      name: 'small-german',
+      testIgnore: WEB_FILES,
+      use: { locale: 'de-DE', viewport: SMALLEST_PHONE },
+    },
+    defineWebProject('web-light', { colorScheme: 'light' }),
+    defineWebProject('web-dark', { colorScheme: 'dark', viewport: { width: 1920, height: 1080 } }),
+    defineWebProject('web-small-german', {
+      locale: 'de-DE',
+      viewport: { width: 360, height: 740 },
+    }),
   ],
 });

@@ -1,4 +1,4 @@
-import type { SocialLogin } from '../../mobile/src/platform/socialLogin';
+import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 
 /** Asks for an address in place of the provider's dialog. The dev server signs the ID token. */
 export const fakeSocialLogin: SocialLogin = {

@@ -4,10 +4,15 @@ import concurrently from 'concurrently';
 
 import { PYTHON_ENVIRONMENT, PYTHON_PATH, REPOSITORY_ROOT } from './python';
 
-const { API_PORT = '5050', PREVIEW_PORT = '5174', METRO_PORT = '8081' } = process.env;
+const {
+  API_PORT = '5050',
+  WEB_PORT = '5173',
+  PREVIEW_PORT = '5174',
+  METRO_PORT = '8081',
+} = process.env;
 const API_URL = process.env.API_URL ?? `http://localhost:${API_PORT}`;
 
-const env = { ...process.env, ...PYTHON_ENVIRONMENT, API_PORT, API_URL, PREVIEW_PORT };
+const env = { ...process.env, ...PYTHON_ENVIRONMENT, API_PORT, API_URL, PREVIEW_PORT, WEB_PORT };
 
 function runPython(...args: string[]): boolean {
   return spawnSync(PYTHON_PATH, args, { env, stdio: 'inherit' }).status === 0;
@@ -36,6 +41,7 @@ function printAddressesWhenReady(): void {
       clearInterval(timer);
       console.log(`
 Spokeway is running. Ctrl-C stops it.
+  Web client     http://localhost:${WEB_PORT}
   Phone preview  http://localhost:${PREVIEW_PORT}
   API            ${API_URL}
   Metro          http://localhost:${METRO_PORT}
@@ -52,6 +58,7 @@ printAddressesWhenReady();
 concurrently(
   [
     { name: 'server', command: `"${PYTHON_PATH}" -m spokeway_dev.server serve --reload` },
+    { name: 'web', command: 'vite --config dev/web/vite.config.ts --logLevel warn' },
     { name: 'preview', command: 'vite --config dev/preview/vite.config.ts --logLevel warn' },
     { name: 'metro', command: `npm start -s -w mobile -- --port ${METRO_PORT} --no-interactive` },
   ].map(command => ({ ...command, env })),

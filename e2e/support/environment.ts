@@ -10,6 +10,9 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 
+/** A spec of the web client starts with `test.use(WEB_OPTIONS)`. */
+export const WEB_OPTIONS = { baseURL: WEB_URL, viewport: { width: 1440, height: 900 } };
+
 export function findChromium(): string {
   if (process.env.CHROMIUM_PATH) {
     return process.env.CHROMIUM_PATH;

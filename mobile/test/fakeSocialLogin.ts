@@ -1,4 +1,4 @@
-import type { SocialLogin } from '../src/platform/socialLogin';
+import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 
 export function createFakeSocialLogin(): SocialLogin {
   return {

@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ColorScheme } from '../design/colors';
-import type { Language } from '../i18n/createI18n';
+import { type Language, LANGUAGES } from '../i18n/createI18n';
 import type { MapStyle } from '../map/mapViewProps';
+
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 
 export interface Settings {
   theme: ColorScheme | 'system';

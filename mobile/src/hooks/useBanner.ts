@@ -1,17 +1,11 @@
 import { getErrorText } from '@spokeway/core/format/getErrorText';
+import type { BannerOptions, Banners } from '@spokeway/core/hooks/banner';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Notifier } from 'react-native-notifier';
 
 import { Banner } from '../components/common/Banner';
-import type { NoticeTone } from '../components/common/Notice';
-
-interface BannerOptions {
-  tone?: NoticeTone;
-  /** Runs when the user presses the banner. */
-  action?: { label: string; onPress(): void };
-}
 
 const BANNER_DURATION_MS = 4000;
 const ACTION_BANNER_DURATION_MS = 7000;
@@ -27,7 +21,7 @@ function showBanner(message: string, { tone = 'success', action }: BannerOptions
 }
 
 /** Reports the result of an action at the top of the screen. */
-export function useBanner() {
+export function useBanner(): Banners {
   const { t } = useTranslation();
   return useMemo(
     () => ({

@@ -1,11 +1,10 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import type { SocialCredential } from '@spokeway/core/account/accountActions';
+import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 import { getErrorCode } from '@spokeway/core/api/apiError';
 import type { ClientConfig } from '@spokeway/core/api/generated';
 import { Platform } from 'react-native';
-
-import type { SocialLogin } from './socialLogin';
 
 export const nativeSocialLogin: SocialLogin = {
   listProviders({ apple, google }) {

@@ -1,10 +1,10 @@
+import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/coreServices';
 import type { ComponentType } from 'react';
 
 import type { LocationService } from './location/locationService';
 import type { ForegroundService, KeepAwake, Speech } from './rideServices';
-import type { SocialLogin } from './socialLogin';
 
 export interface BuildSettings {
   apiUrl: string;

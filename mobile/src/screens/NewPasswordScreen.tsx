@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useNewPasswordForm } from '@spokeway/core/account/accountForms';
-import { useRequestPasswordResetMutation } from '@spokeway/core/api/generated';
+import { useResendCode } from '@spokeway/core/account/accountHooks';
 import { useTranslation } from 'react-i18next';
 
 import { AccountField } from '../components/account/AccountField';
@@ -14,15 +14,8 @@ import type { AuthParamList } from '../navigation/paramLists';
 export function NewPasswordScreen({ route }: NativeStackScreenProps<AuthParamList, 'NewPassword'>) {
   const { email } = route.params;
   const { t } = useTranslation();
-  const { showBanner, showErrorBanner } = useBanner();
-  const [requestCode, { isLoading: isResending }] = useRequestPasswordResetMutation();
+  const { resendCode, isResending } = useResendCode(email, useBanner());
   const form = useNewPasswordForm(email);
-
-  function resendCode() {
-    requestCode({ email })
-      .unwrap()
-      .then(() => showBanner(t('account.codeResent')), showErrorBanner);
-  }
 
   return (
     <Screen

@@ -20,8 +20,8 @@ export function AppLayout() {
   const mainRef = useRef<HTMLElement>(null);
   const signInReason = useAppSelector(selectSignInReason);
   const isNavigating = useNavigation().state !== 'idle';
-useAccountSync(BUILD_SETTINGS.apiUrl);
-useSessionExpiryBanner(useBanner());
+  useAccountSync(BUILD_SETTINGS.apiUrl);
+  useSessionExpiryBanner(useBanner());
 
   return (
     <div className={styles.app}>

@@ -1,13 +1,14 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { TokenStore } from '@spokeway/core/account/tokenStore';
 import { createHttpClient } from '@spokeway/core/api/httpClient';
-import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
+import type { ListableStorage } from '@spokeway/core/store/coreServices';
 import { createStore } from '@spokeway/core/store/createStore';
 import { persistStore } from 'redux-persist';
 
 import { BUILD_SETTINGS } from './services';
 
-const browserStorage: KeyValueStorage = {
+const browserStorage: ListableStorage = {
+  getAllKeys: async () => Object.keys(localStorage),
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

@@ -15,96 +15,95 @@
 }
 
 @layer reset {
-*,
-::before,
-::after {
-  box-sizing: border-box;
-}
+  *,
+  ::before,
+  ::after {
+    box-sizing: border-box;
+  }
 
-html {
-  scroll-padding-top: var(--header-height);
-}
+  html {
+    scroll-padding-top: var(--header-height);
+  }
 
-body {
-  margin: 0;
-  background: var(--color-background);
-  color: var(--color-text);
-  font: var(--font-size-body) / 1.45 var(--font-body);
-  overflow-wrap: break-word;
-}
+  body {
+    margin: 0;
+    background: var(--color-background);
+    color: var(--color-text);
+    font: var(--font-size-body) / 1.45 var(--font-body);
+    overflow-wrap: break-word;
+  }
 
-h1,
-h2,
-h3,
-p,
-ul,
-ol,
-dl,
-dd,
-figure {
-  margin: 0;
-}
+  h1,
+  h2,
+  h3,
+  p,
+  ul,
+  ol,
+  dl,
+  dd,
+  figure {
+    margin: 0;
+  }
 
-ul,
-ol {
-  padding: 0;
-  list-style: none;
-}
+  ul,
+  ol {
+    padding: 0;
+    list-style: none;
+  }
 
-h1,
-h2,
-h3 {
-  font-family: var(--font-display);
-  line-height: 1.25;
-}
+  h1,
+  h2,
+  h3 {
+    font-family: var(--font-display);
+    line-height: 1.25;
+  }
 
-h1 {
-  font-size: var(--font-size-display);
-}
+  h1 {
+    font-size: var(--font-size-display);
+  }
 
-h2 {
-  font-size: var(--font-size-heading);
-}
+  h2 {
+    font-size: var(--font-size-heading);
+  }
 
-h3 {
-  font-size: var(--font-size-body);
-}
+  h3 {
+    font-size: var(--font-size-body);
+  }
 
-a {
-  color: var(--color-accent);
-}
+  a {
+    color: var(--color-accent);
+  }
 
-button,
-input,
-select,
-textarea {
-  color: inherit;
-  font: inherit;
-}
+  button,
+  input,
+  select,
+  textarea {
+    color: inherit;
+    font: inherit;
+  }
 
-button {
-  padding: 0;
-  border: 0;
-  background: none;
-  cursor: pointer;
-}
+  button {
+    padding: 0;
+    border: 0;
+    background: none;
+    cursor: pointer;
+  }
 
-button:disabled {
-  cursor: default;
-}
+  button:disabled {
+    cursor: default;
+  }
 
-fieldset {
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
-}
+  fieldset {
+    min-width: 0;
+    margin: 0;
+    padding: 0;
+    border: 0;
+  }
 
-:focus-visible {
-  outline: 2px solid var(--color-accent);
-  outline-offset: 2px;
-}
-
+  :focus-visible {
+    outline: 2px solid var(--color-accent);
+    outline-offset: 2px;
+  }
 }
 
 .visually-hidden {

@@ -1,7 +1,4 @@
-import { deleteAccount } from '@spokeway/core/account/accountActions';
-import { getErrorText } from '@spokeway/core/format/getErrorText';
-import { useAppDispatch } from '@spokeway/core/store/hooks';
-import { useState } from 'react';
+import { useAccountDeletion } from '@spokeway/core/account/accountHooks';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
@@ -11,27 +8,9 @@ import { Notice } from '../common/Notice';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { showBanner } = useBanner();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [errorText, setErrorText] = useState<string | null>(null);
-
-  function openDialog() {
-    setErrorText(null);
-    setIsDialogOpen(true);
-  }
-
-  async function confirmDeletion() {
-    setIsDeleting(true);
-    try {
-      await dispatch(deleteAccount());
-      showBanner(t('account.deleted'));
-    } catch (error) {
-      setErrorText(getErrorText(t, error));
-    }
-    setIsDeleting(false);
-  }
+  const { isDialogOpen, isDeleting, errorText, openDialog, closeDialog, confirmDeletion } =
+    useAccountDeletion(() => showBanner(t('account.deleted')));
 
   return (
     <>
@@ -49,7 +28,7 @@ export function DeleteAccountRow() {
         confirmLabel={t('account.deleteConfirm')}
         isConfirming={isDeleting}
         onConfirm={confirmDeletion}
-        onCancel={() => setIsDialogOpen(false)}
+        onCancel={closeDialog}
       >
         {errorText !== null && <Notice tone="error" message={errorText} />}
       </ConfirmDialog>

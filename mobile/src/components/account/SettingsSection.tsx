@@ -1,7 +1,9 @@
-import { changeDefaultMapStyle } from '@spokeway/core/account/accountActions';
-import { LANGUAGES } from '@spokeway/core/i18n/createI18n';
-import type { MapStyle } from '@spokeway/core/map/mapViewProps';
-import { updateSettings } from '@spokeway/core/settings/settingsSlice';
+import { useChangeDefaultMapStyle } from '@spokeway/core/account/accountHooks';
+import {
+  LANGUAGE_SETTINGS,
+  THEME_SETTINGS,
+  updateSettings,
+} from '@spokeway/core/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,21 +15,12 @@ import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { useMapStyleChoice } from '../planner/useMapStyleChoice';
 import { ProfileSection } from './ProfileSection';
 
-const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
-const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
-
 export function SettingsSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
-  const { showBanner } = useBanner();
+  const changeMapStyle = useChangeDefaultMapStyle(useBanner());
   const mapStyleChoice = useMapStyleChoice(settings.defaultMapStyle, changeMapStyle);
-
-  function changeMapStyle(mapStyle: MapStyle) {
-    dispatch(changeDefaultMapStyle(mapStyle)).catch(() =>
-      showBanner(t('account.mapStyleNotSynced'), { tone: 'warning' }),
-    );
-  }
 
   return (
     <ProfileSection title={t('account.settings')}>

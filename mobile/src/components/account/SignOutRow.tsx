@@ -1,5 +1,4 @@
-import { signOut } from '@spokeway/core/account/accountActions';
-import { useAppDispatch } from '@spokeway/core/store/hooks';
+import { useSignOut } from '@spokeway/core/account/accountHooks';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
@@ -7,14 +6,7 @@ import { ListRow } from '../common/ListRow';
 
 export function SignOutRow() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { showBanner, showErrorBanner } = useBanner();
+  const signOut = useSignOut(useBanner());
 
-  function handlePress() {
-    dispatch(signOut()).then(() => showBanner(t('account.signedOut')), showErrorBanner);
-  }
-
-  return (
-    <ListRow icon="logout" title={t('account.signOut')} trailing={null} onPress={handlePress} />
-  );
+  return <ListRow icon="logout" title={t('account.signOut')} trailing={null} onPress={signOut} />;
 }

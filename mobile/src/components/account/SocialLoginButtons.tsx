@@ -1,8 +1,5 @@
-import { signInWithProvider, type SocialProvider } from '@spokeway/core/account/accountActions';
-import { useGetClientConfigQuery } from '@spokeway/core/api/generated';
+import { useSocialSignIn } from '@spokeway/core/account/socialLogin';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { useAppDispatch } from '@spokeway/core/store/hooks';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,25 +14,8 @@ import { Text } from '../common/Text';
 export function SocialLoginButtons() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const dispatch = useAppDispatch();
   const { socialLogin } = usePlatform();
-  const { showErrorBanner } = useBanner();
-  const { data: config } = useGetClientConfigQuery();
-  const [pendingProvider, setPendingProvider] = useState<SocialProvider | null>(null);
-  const providers = config ? socialLogin.listProviders(config) : [];
-
-  async function signIn(provider: SocialProvider) {
-    setPendingProvider(provider);
-    try {
-      const credential = config && (await socialLogin.requestCredential(provider, config));
-      if (credential) {
-        await dispatch(signInWithProvider(credential));
-      }
-    } catch (error) {
-      showErrorBanner(error);
-    }
-    setPendingProvider(null);
-  }
+  const { providers, pendingProvider, signIn } = useSocialSignIn(socialLogin, useBanner());
 
   if (providers.length === 0) {
     return null;

@@ -2,6 +2,7 @@ import type { Route } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import type { Quantity } from '@spokeway/core/format/createFormatters';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
+import { FIGURE_NAMES, getRouteFigures } from '@spokeway/core/route/routeFigures';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,17 +17,11 @@ interface RouteFiguresProps {
 
 export function RouteFigures({ route, isStale }: RouteFiguresProps) {
   const { t } = useTranslation();
-  const { getDistanceQuantity, getDurationQuantity, getElevationQuantity } = useFormatters();
-  const figures = {
-    distance: getDistanceQuantity(route.distanceM),
-    duration: getDurationQuantity(route.durationS),
-    ascent: route.ascentM === null ? null : getElevationQuantity(route.ascentM),
-    descent: route.descentM === null ? null : getElevationQuantity(route.descentM),
-  };
+  const figures = getRouteFigures(useFormatters(), route);
 
   return (
     <View style={styles.row}>
-      {(['distance', 'duration', 'ascent', 'descent'] as const).map(name => (
+      {FIGURE_NAMES.map(name => (
         <Figure key={name} label={t(`route.${name}`)} quantity={figures[name]} isStale={isStale} />
       ))}
     </View>

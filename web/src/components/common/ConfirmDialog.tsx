@@ -24,7 +24,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     <Dialog title={title} onClose={onCancel}>
       <Stack gap="xl">
         <Text isMuted>{message}</Text>
-{children}
+        {children}
         <Row justify="end">
           <Button variant="tonal" data-autofocus onClick={onCancel}>
             {t('common.cancel')}
