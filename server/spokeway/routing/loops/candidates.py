@@ -96,7 +96,7 @@ def remove_detours(streets: Streets, path: Path) -> Path:
     vertices = streets.arc_head[path.arcs[:-1]].tolist()
     last_visits = {vertex: index for index, vertex in enumerate(vertices)}
     kept, index = [], 0
-    while index < len(path):
+    while index < len(ends_m):
         kept.append(index)
         last_visit = last_visits[vertices[index]] if index < len(vertices) else index
         is_detour = ends_m[last_visit] - ends_m[index] <= MAX_DETOUR_SHARE * ends_m[-1]

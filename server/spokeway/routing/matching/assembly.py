@@ -19,7 +19,7 @@ from spokeway.routing.maneuvers import (
 from spokeway.routing.matching.stretches import MatchedStretch
 from spokeway.routing.passes import PassFinder
 from spokeway.routing.path import join_paths
-from spokeway.routing.route import Maneuver, Route, RouteNode, RouteSection, RouteWaypoint
+from spokeway.routing.route import Maneuver, Route, RouteSection, RouteWaypoint
 from spokeway.routing.router import Router
 from spokeway.routing.sections import list_sections
 
@@ -32,11 +32,15 @@ def assemble_matched_route(
 ) -> Route:
     graph = router.graph
     line = create_input_line(graph, coordinates, stretches)
-    nodes = [
-        RouteNode({**node, "distM": stretch.to_input_distance_m(node["distM"])})
-        for stretch in stretches
-        for node in stretch.nodes
-    ]
+    passes = PassFinder(router.content, line.xy, line.point_distances_m)
+    # Noise moves the input line away from a node, and matching can cut a corner that has one.
+    nodes = passes.list_nodes(
+        [
+            (stretch.to_input_distance_m(node["distM"]), router.content.nodes_by_id[node["id"]])
+            for stretch in stretches
+            for node in stretch.nodes
+        ]
+    )
     profile = compute_elevation_profile(graph, line)
     return Route(
         geometry={"type": "LineString", "coordinates": coordinates.tolist()},
@@ -49,7 +53,7 @@ def assemble_matched_route(
         nodes=nodes,
         maneuvers=add_node_numbers(list_maneuvers(graph, line, stretches, waypoints), nodes, []),
         sections=[section for s in stretches for section in list_input_sections(graph, s)],
-        sights=PassFinder(router.content, line.xy, line.point_distances_m).list_sights(),
+        sights=passes.list_sights(),
     )
 
 
