@@ -37,7 +37,14 @@ export async function pressMap(page: Page, position: Position): Promise<void> {
 
 export async function longPressMap(page: Page, position: Position): Promise<void> {
   const { x, y } = await projectToPage(page, position);
-  await page.mouse.click(x, y, { delay: LONG_PRESS_DURATION_MS });
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  // A timer in the page fires after the map's own, however busy the page is.
+  await page.evaluate(
+    durationMs => new Promise(resolve => setTimeout(resolve, durationMs)),
+    LONG_PRESS_DURATION_MS,
+  );
+  await page.mouse.up();
 }
 
 /** The properties of the features that an overlay draws in the viewport. Use with `expect.poll`. */
