@@ -57,6 +57,13 @@ def test_unauthorized_mode_refuses_a_refresh_but_not_a_sign_in(client):
     assert client.post("/auth/login", headers=AUTHORIZATION).status_code == 200
 
 
+def test_unauthorized_mode_refuses_an_anonymous_save_but_not_browsing(client):
+    client.put("/fake/switch", json={"mode": "unauthorized"})
+
+    assert client.post("/tours").status_code == 401
+    assert client.get("/tours").status_code == 200
+
+
 def test_slow_mode_delays_the_reply(client, monkeypatch):
     delays_s = []
     monkeypatch.setattr(application.time, "sleep", delays_s.append)

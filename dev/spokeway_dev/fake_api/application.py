@@ -50,7 +50,7 @@ def create_fake_api(mode: Mode = Mode.NORMAL) -> Flask:
             return build_error_response(
                 HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "The fake has mode=down"
             )
-        if mode is Mode.UNAUTHORIZED and has_token():
+        if mode is Mode.UNAUTHORIZED and (has_token() or needs_user()):
             return build_error_response(
                 HTTPStatus.UNAUTHORIZED, "unauthorized", "The fake has mode=unauthorized"
             )
@@ -66,8 +66,14 @@ def create_fake_api(mode: Mode = Mode.NORMAL) -> Flask:
     return app
 
 
+def needs_user() -> bool:
+    """Return whether the real server refuses the request without a token."""
+    changes_tour = request.path.startswith("/tours") and request.method != "GET"
+    return changes_tour or request.path.startswith("/me")
+
+
 def has_token() -> bool:
-    """Only a token can be refused, so signing in again and browsing signed out still work."""
+    """Signing in again and browsing signed out send no token, so they still work."""
     return request.path == "/auth/refresh" or (
         request.authorization is not None and not request.path.startswith("/auth/")
     )
