@@ -1,4 +1,5 @@
 import { useAccountSync } from '@spokeway/core/account/useAccountSync';
+import { useClosureSync } from '@spokeway/core/closures/useRouteClosures';
 import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
 import { useState } from 'react';
 
@@ -20,6 +21,7 @@ export function App({ platform }: { platform: Platform }) {
 
 function AccountSync({ apiUrl }: { apiUrl: string }) {
   useAccountSync(apiUrl);
+  useClosureSync();
   useSavedToursSync();
   return null;
 }

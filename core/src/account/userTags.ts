@@ -3,6 +3,7 @@ import { addTagTypes, api } from '../api/generated';
 export type CacheTag = (typeof addTagTypes)[number];
 
 const PUBLIC_TAGS: string[] = [
+  'closures',
   'config',
   'geocoding',
   'nodes',

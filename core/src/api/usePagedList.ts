@@ -10,10 +10,15 @@ const PAGE_SIZE = 40;
 /** The endpoints that take a `cursor`, each with the cache tag that its replies provide. */
 const PAGED_ENDPOINT_TAGS = {
   listBlockedUsers: 'tours',
+  listEditorClosures: 'closures',
+  listEditorSights: 'places',
+  listEditorTours: 'tours',
   listExperiences: 'tours',
   listFeed: 'tours',
   listMyTours: 'tours',
   listPlaces: 'places',
+  listReportCases: 'tours',
+  listSuspendedUsers: 'tours',
   listTours: 'tours',
 } as const satisfies Partial<Record<keyof typeof api.endpoints, CacheTag>>;
 

@@ -9,6 +9,7 @@ import { createAccountMiddleware } from '../account/accountListeners';
 import { accountSlice, PERSISTED_ACCOUNT_KEYS } from '../account/accountSlice';
 import { authenticateRequests } from '../account/authenticateRequests';
 import { api } from '../api/generated';
+import { closuresSlice } from '../closures/closuresSlice';
 import { downloadsSlice } from '../downloads/downloadsSlice';
 import { guidanceSlice, PERSISTED_GUIDANCE_KEYS } from '../guidance/guidanceSlice';
 import { ridePlanSlice } from '../guidance/ridePlanSlice';
@@ -25,6 +26,7 @@ function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     account: persistSlice(accountSlice, storage, { whitelist: PERSISTED_ACCOUNT_KEYS }),
+    closures: persistSlice(closuresSlice, storage),
     downloads: downloadsSlice.reducer,
     guidance: persistSlice(guidanceSlice, storage, { whitelist: PERSISTED_GUIDANCE_KEYS }),
     planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),

@@ -9,6 +9,10 @@ export const route = defineTranslations(
     unknownFigure: 'unknown',
     elevationChart: 'Elevation profile from {{low}} to {{high}}',
     noElevation: 'No elevation data for this route',
+    closure: {
+      active: 'Closed after {{distance}}, until {{end}}: {{note}}',
+      planned: 'Closed after {{distance}} from {{start}} until {{end}}: {{note}}',
+    },
     unpavedNotice: 'May include unpaved sections',
     nodeSequence: 'Nodes: {{numbers}}',
     followNumbers: 'Follow the numbers',
@@ -63,6 +67,10 @@ export const route = defineTranslations(
     unknownFigure: 'unbekannt',
     elevationChart: 'Höhenprofil von {{low}} bis {{high}}',
     noElevation: 'Keine Höhendaten für diese Route',
+    closure: {
+      active: 'Sperrung nach {{distance}}, bis {{end}}: {{note}}',
+      planned: 'Sperrung nach {{distance}} vom {{start}} bis {{end}}: {{note}}',
+    },
     unpavedNotice: 'Unbefestigte Abschnitte möglich',
     nodeSequence: 'Knotenpunkte: {{numbers}}',
     followNumbers: 'Den Zahlen nach',

@@ -1,4 +1,5 @@
 import type { Route } from '@spokeway/core/api/generated';
+import { useRouteClosures } from '@spokeway/core/closures/useRouteClosures';
 import { type Coordinates, getBoundingBox } from '@spokeway/core/geometry/position';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
@@ -25,6 +26,7 @@ export function TourMap({ route, wholeLine, mapStyle, ...mapProps }: TourMapProp
   const { colorScheme } = useTheme();
   const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
   const { geometry, sections, nodes, waypoints } = route;
+  const { closureLines } = useRouteClosures(geometry);
   const bounds = useMemo(
     () => getBoundingBox(wholeLine ?? geometry.coordinates),
     [geometry, wholeLine],
@@ -33,8 +35,9 @@ export function TourMap({ route, wholeLine, mapStyle, ...mapProps }: TourMapProp
     () => ({
       ...getRouteMapContent({ geometry, sections, nodes, waypoints }),
       alternativeLines: wholeLine && [wholeLine],
+      closureLines,
     }),
-    [geometry, sections, nodes, waypoints, wholeLine],
+    [geometry, sections, nodes, waypoints, wholeLine, closureLines],
   );
 
   // The key fits the camera again when an edit has changed the line's extent.

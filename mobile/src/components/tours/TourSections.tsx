@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../common/Notice';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { Text } from '../common/Text';
+import { ClosureNotices } from '../route/ClosureNotices';
 import { ElevationChart } from '../route/ElevationChart';
 import { NodeSequence } from '../route/NodeSequence';
 import { RouteShares } from '../route/RouteShares';
@@ -29,6 +30,7 @@ export function TourSections({ tour, onScrub }: TourSectionsProps) {
     <>
       <OfflineNotice />
       <TourSummary tour={tour} />
+      <ClosureNotices geometry={tour.geometry} />
       <ElevationChart elevation={tour.elevation} plotHeight={64} onScrub={onScrub} />
       {tour.routingMode === 'shortest' && <Notice message={t('route.unpavedNotice')} />}
       {tour.isTrimmed && (
