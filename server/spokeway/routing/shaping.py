@@ -17,6 +17,7 @@ from spokeway.routing.attributes import Network
 from spokeway.routing.geometry import COORDINATE_DECIMALS, interpolate_points, project_coordinates
 from spokeway.routing.graph import NO_ARC
 from spokeway.routing.line import RouteLine
+from spokeway.routing.path import EdgePosition
 from spokeway.routing.request import MAX_WAYPOINT_COUNT, PlanMode, RequestedWaypoint
 from spokeway.routing.route import RouteNode
 from spokeway.routing.router import Router
@@ -105,6 +106,7 @@ class WaypointFitter:
         self.xy = project_coordinates(samples.coordinates, router.graph.box)
         is_node = np.array(samples.node_ids) != ""
         self.split_weights = np.where(is_node, NODE_PREFERENCE, 1) * samples.is_eligible
+        self.positions_by_sample: dict[int, tuple[EdgePosition, ...]] = {}
 
     def fit_waypoints(self, *, round_trip: bool) -> WaypointFit:
         last = len(self.xy) - 1
@@ -127,7 +129,7 @@ class WaypointFitter:
 
     def fit_leg(self, first: int, last: int) -> FittedLeg:
         leg_xy, leg_length_m = self.route_leg(first, last)
-        deviations_m, _ = cKDTree(leg_xy, balanced_tree=False).query(self.xy[first : last + 1])
+        deviations_m, _ = cKDTree(leg_xy, leafsize=64).query(self.xy[first : last + 1])
         is_missed = deviations_m > self.tolerance_m
         scores = (deviations_m * is_missed * self.split_weights[first : last + 1])[1:-1]
         missed_m = float(np.count_nonzero(is_missed) * SAMPLE_INTERVAL_M)
@@ -153,13 +155,16 @@ class WaypointFitter:
 
     def route_leg(self, first: int, last: int) -> tuple[Floats, float]:
         """Return points along the router's leg between two samples, and its length."""
-        source, target = (
-            resolve_waypoint(self.router, self.samples.create_waypoint(i), i, PlanMode.DOOR, {})
-            for i in (first, last)
-        )
-        leg = self.search.find_leg(source.positions, target.positions)
+        leg = self.search.find_leg(self.snap_sample(first), self.snap_sample(last))
         if leg is None:
             return self.xy[[first, last]], 0
         line, _ = trace_legs(self.router.graph, [leg])
         distances_m = np.append(np.arange(0, line.length_m, LEG_SAMPLE_INTERVAL_M), line.length_m)
         return line.get_xy(distances_m), line.length_m
+
+    def snap_sample(self, index: int) -> tuple[EdgePosition, ...]:
+        if index not in self.positions_by_sample:
+            waypoint = self.samples.create_waypoint(index)
+            resolved = resolve_waypoint(self.router, waypoint, index, PlanMode.DOOR, {})
+            self.positions_by_sample[index] = resolved.positions
+        return self.positions_by_sample[index]

@@ -79,11 +79,11 @@ class CandidateGenerator:
             used_arcs = np.concatenate([np.empty(0, int), *(path.arcs for path in paths[:-1])])
             with self.search.raise_costs(streets.arc_edge[used_arcs], USED_EDGE_FACTOR):
                 leg = self.search.find_leg([source], [target])
-            if leg is None:
+            if leg is None or self.search.crosses_closure(leg.path):
                 return None
             paths.append(leg.path)
-        path = remove_detours(streets, join_paths(paths))
-        return trace_line(self.graph, path) if len(path) else None
+        path = join_paths(paths)
+        return trace_line(self.graph, remove_detours(streets, path)) if len(path) else None
 
 
 def compute_unit_vector(bearing: float) -> Floats:
@@ -92,13 +92,13 @@ def compute_unit_vector(bearing: float) -> Floats:
 
 def remove_detours(streets: Streets, path: Path) -> Path:
     """Cut off spurs and side loops. Every traversal but the last must end at a vertex."""
-    ends_m = np.cumsum(abs(path.end_measures_m - path.start_measures_m)).tolist()
+    ends_m = np.cumsum(abs(path.end_measures_m - path.start_measures_m))
     vertices = streets.arc_head[path.arcs[:-1]].tolist()
-    last_visits = {vertex: index for index, vertex in enumerate(vertices)}
-    kept, index = [], 0
-    while index < len(ends_m):
-        kept.append(index)
-        last_visit = last_visits[vertices[index]] if index < len(vertices) else index
-        is_detour = ends_m[last_visit] - ends_m[index] <= MAX_DETOUR_SHARE * ends_m[-1]
-        index = (last_visit if is_detour else index) + 1
-    return Path(path.arcs[kept], path.start_measures_m[kept], path.end_measures_m[kept])
+    last_visit_by_vertex = {vertex: index for index, vertex in enumerate(vertices)}
+    last_visits = np.array([last_visit_by_vertex[vertex] for vertex in vertices], dtype=int)
+    detours_m = ends_m[last_visits] - ends_m[:-1]
+    is_kept = np.ones(len(path), dtype=bool)
+    for index in np.flatnonzero(detours_m):
+        if is_kept[index] and detours_m[index] <= MAX_DETOUR_SHARE * ends_m[-1]:
+            is_kept[index + 1 : last_visits[index] + 1] = False
+    return Path(path.arcs[is_kept], path.start_measures_m[is_kept], path.end_measures_m[is_kept])
