@@ -68,6 +68,10 @@ function createQuantityFormatters(locale: string) {
     getDistanceQuantity,
     getDurationQuantity,
     getElevationQuantity,
+    getSpeedQuantity: (speedMps: number): Quantity => ({
+      value: formatInteger(speedMps * 3.6),
+      unit: 'km/h',
+    }),
     formatDistance: (distanceM: number) => joinQuantity(getDistanceQuantity(distanceM)),
     formatDuration: (durationS: number) => joinQuantity(getDurationQuantity(durationS)),
     formatElevation: (elevationM: number) => joinQuantity(getElevationQuantity(elevationM)),

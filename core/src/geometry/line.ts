@@ -13,6 +13,12 @@ export interface MeasuredLine {
   lengthM: number;
 }
 
+/** A range of distances along a line. */
+export interface Stretch {
+  startM: number;
+  endM: number;
+}
+
 export function measureLine(coordinates: Coordinates): MeasuredLine {
   const positions = coordinates.map(toPosition);
   let lengthM = 0;

@@ -31,7 +31,7 @@ export function advanceGuidance(
     return filtered;
   }
   const track = getActiveTrack(planned, previous.detour);
-  const located = locateRider(track, filtered, fix);
+  const located = locateRider(track, previous, filtered, fix);
   if (located.status === 'idle') {
     return located;
   }
@@ -44,12 +44,17 @@ export function advanceGuidance(
     return state;
   }
   if (track.line.lengthM - state.progressM <= ARRIVAL_DISTANCE_M) {
-    return { ...state, status: 'finished', prompts: [{ kind: 'arrived' }] };
+    return { ...state, status: 'finished', hasArrived: true, prompts: [{ kind: 'arrived' }] };
   }
   return { ...state, ...announceManeuver(track, state) };
 }
 
-function locateRider(track: Track, state: GuidanceState, fix: LocationFix): GuidanceState {
+function locateRider(
+  track: Track,
+  previous: GuidanceState,
+  state: GuidanceState,
+  fix: LocationFix,
+): GuidanceState {
   const isAwayFromStart =
     state.status === 'idle' && getDistanceM(fix, track.line.positions[0]!) > START_RADIUS_M;
   const match = isAwayFromStart ? null : matchNearProgress(track, state, fix);
@@ -62,10 +67,7 @@ function locateRider(track: Track, state: GuidanceState, fix: LocationFix): Guid
     return followLine(track, { ...state, ...moved, followedStretches: [] }, followedM, fix);
   }
   if (match) {
-    const wasOnLine = state.odometer !== null && state.offRouteSinceMs === null;
-    const matchedM = wasOnLine
-      ? limitAdvance(track, state.progressM, match.distM, fix)
-      : match.distM;
+    const matchedM = limitAdvance(track, previous, fix, match.distM);
     return followLine(track, { ...state, followedStretches }, matchedM, fix);
   }
   if (isAwayFromStart) {

@@ -1,8 +1,8 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
 import type { Maneuver } from '../api/generated';
-import { measureLine, sliceLine } from '../geometry/line';
-import type { RideRoute, Stretch } from './ridePlan';
+import { measureLine, sliceLine, type Stretch } from '../geometry/line';
+import type { RideRoute } from './ridePlan';
 import {
   createManeuver,
   createTrack,

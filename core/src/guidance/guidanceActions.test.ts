@@ -161,7 +161,7 @@ test('a failed reroute is repeated when the connection returns', async () => {
   store.dispatch(retryReroute());
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(selectRideOverview(store.getState()).isOnDetour).toBe(true);
+  expect(selectRideOverview(store.getState()).isRejoining).toBe(true);
 });
 
 test('a reply that arrives after the rider is back on the route is ignored', async () => {

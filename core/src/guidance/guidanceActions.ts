@@ -20,6 +20,7 @@ import {
   findNextStopover,
   isRerouteDue,
 } from './rerouting';
+import { discardRide } from './ridePlanSlice';
 import { headToStart, joinRoute } from './startOptions';
 import type { Track } from './track';
 
@@ -119,5 +120,13 @@ export function skipNextStopover(): AppThunk<Promise<boolean>> {
     );
     await dispatch(requestReroute());
     return selectRide(getState())?.reroute?.status !== 'failed';
+  };
+}
+
+export function discardFinishedRide(): AppThunk {
+  return (dispatch, getState) => {
+    if (selectRide(getState())?.status === 'finished') {
+      dispatch(discardRide());
+    }
   };
 }

@@ -12,6 +12,10 @@ export const selectRide = (state: RootState) => state.guidance.ride;
 export const selectIsRiding = ({ guidance: { ride } }: RootState) =>
   ride !== null && ride.status !== 'finished';
 
+/** Whether the rider has a position and has begun the ride. */
+export const selectIsTracking = ({ guidance: { ride, locationPermission } }: RootState) =>
+  Boolean(ride?.fix) && ride?.status !== 'idle' && locationPermission === 'granted';
+
 /** Whether the app was closed during a ride. */
 export const selectCanResumeRide = ({ guidance, ridePlan }: RootState) =>
   guidance.ride === null && guidance.checkpoint !== null && ridePlan.plan !== null;

@@ -13,12 +13,17 @@ interface GuidanceSliceState {
   ride: GuidanceState | null;
   /** Null without an unfinished ride. */
   checkpoint: Checkpoint | null;
-  isLocationDenied: boolean;
+  /** Requested anew for each ride. */
+  locationPermission: 'unknown' | 'granted' | 'denied';
 }
 
 export const PERSISTED_GUIDANCE_KEYS = ['checkpoint'];
 
-const initialState: GuidanceSliceState = { ride: null, checkpoint: null, isLocationDenied: false };
+const initialState: GuidanceSliceState = {
+  ride: null,
+  checkpoint: null,
+  locationPermission: 'unknown',
+};
 
 export const guidanceSlice = createSlice({
   name: 'guidance',
@@ -45,19 +50,23 @@ export const guidanceSlice = createSlice({
         state.ride.isSignalWeak = true;
       }
     },
-    setIsLocationDenied(state, action: PayloadAction<boolean>) {
-      state.isLocationDenied = action.payload;
+    setLocationPermission(state, action: PayloadAction<'granted' | 'denied'>) {
+      state.locationPermission = action.payload;
     },
   },
   extraReducers: builder =>
     builder
       .addCase(startRide, state => ({
-        ...state,
+        // A ride that replaces a running one keeps its location watch.
+        locationPermission:
+          state.ride && state.locationPermission === 'granted'
+            ? ('granted' as const)
+            : ('unknown' as const),
         ride: createGuidanceState(),
         checkpoint: INITIAL_CHECKPOINT,
       }))
       .addCase(discardRide, () => initialState),
 });
 
-export const { updateRide, resumeRide, endRide, reportSignalLoss, setIsLocationDenied } =
+export const { updateRide, resumeRide, endRide, reportSignalLoss, setLocationPermission } =
   guidanceSlice.actions;

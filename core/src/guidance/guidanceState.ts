@@ -1,8 +1,8 @@
 import type { Maneuver } from '../api/generated';
+import type { Stretch } from '../geometry/line';
 import type { Position } from '../geometry/position';
 import type { Detour } from './detour';
 import type { FixFilter } from './locationFix';
-import type { Stretch } from './ridePlan';
 
 /** `idle` lasts until the rider is at the start or has chosen how to get onto the route. */
 export type RideStatus = 'idle' | 'active' | 'offRoute' | 'finished';
@@ -54,6 +54,8 @@ export interface GuidanceState extends Checkpoint, FixFilter {
   offRouteSinceMs: number | null;
   backwardsSinceMs: number | null;
   isWrongWay: boolean;
+  /** False for a finished ride that the rider has ended early. */
+  hasArrived: boolean;
   /** Stretches outside the matching window that the rider has been following. */
   followedStretches: Stretch[];
   /** Where and when `record.traveledM` last grew. */
@@ -85,6 +87,7 @@ export function createGuidanceState(checkpoint = INITIAL_CHECKPOINT): GuidanceSt
     offRouteSinceMs: null,
     backwardsSinceMs: null,
     isWrongWay: false,
+    hasArrived: false,
     followedStretches: [],
     odometer: null,
     announced: NOTHING_ANNOUNCED,

@@ -1,9 +1,8 @@
-import { getPositionAt } from '../geometry/line';
+import { getPositionAt, type Stretch } from '../geometry/line';
 import { getDistanceM, type Position } from '../geometry/position';
 import type { GuidanceState } from './guidanceState';
-import type { LocationFix } from './locationFix';
+import { isReachable, type LocationFix } from './locationFix';
 import { findCheapest, listProjections, type Projection } from './projection';
-import type { Stretch } from './ridePlan';
 import { findGap, getBearingAfter, getTurnAngleDeg, type Track } from './track';
 
 export const OFF_ROUTE_DISTANCE_M = 40;
@@ -14,6 +13,7 @@ const WINDOW_MARGIN_M = 100;
 /** The route between two positions is assumed to be at most this many times the straight line. */
 const MAX_WINDING_FACTOR = 3;
 const MAX_EXTRA_ADVANCE_M = 5;
+const MAX_SPEED_AGE_S = 3;
 // The cost of a candidate is its offset in metres, plus these.
 const COST_PER_METER_AHEAD = 0.3;
 const COST_PER_METER_BEHIND = 0.6;
@@ -61,9 +61,23 @@ export function matchNearProgress(track: Track, state: GuidanceState, fix: Locat
 }
 
 /** Keeps a noisy fix near a sharp bend from pulling the progress around that bend at once. */
-export function limitAdvance(track: Track, progressM: number, matchedM: number, fix: LocationFix) {
+export function limitAdvance(
+  track: Track,
+  previous: GuidanceState,
+  fix: LocationFix,
+  matchedM: number,
+): number {
+  const { progressM } = previous;
+  const wasFollowing =
+    previous.odometer && previous.offRouteSinceMs === null && !previous.isWrongWay;
+  if (!wasFollowing || !previous.fix || !isReachable(previous.fix, fix)) {
+    return matchedM;
+  }
+  const elapsedS = (fix.timestampMs - previous.fix.timestampMs) / 1000;
   const straightM = getDistanceM(getPositionAt(track.line, progressM), fix);
-  const limitM = progressM + straightM + MAX_EXTRA_ADVANCE_M;
+  const hasSpeed = fix.speedMps && elapsedS <= MAX_SPEED_AGE_S;
+  const reachM = hasSpeed ? Math.min(straightM, fix.speedMps! * elapsedS) : straightM;
+  const limitM = progressM + reachM + MAX_EXTRA_ADVANCE_M;
   return findGap(track, limitM) ? matchedM : Math.min(matchedM, limitM);
 }
 

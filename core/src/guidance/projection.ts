@@ -1,6 +1,5 @@
-import { findSegmentIndex, getPositionAt, type MeasuredLine } from '../geometry/line';
+import { findSegmentIndex, getPositionAt, type MeasuredLine, type Stretch } from '../geometry/line';
 import { getDistanceM, METERS_PER_DEGREE, type Position } from '../geometry/position';
-import type { Stretch } from './ridePlan';
 import { findGap, type Track } from './track';
 
 /** A shorter segment has no usable direction. */

@@ -22,8 +22,8 @@ export type Instruction =
 /** Everything that the Navigation screen shows for one state. */
 export interface RideOverview {
   instruction: Instruction;
-  /** Whether the rider is following a reroute back to the planned route. */
-  isOnDetour: boolean;
+  /** Whether a reroute leads to the planned route, and not merely past a skipped stopover. */
+  isRejoining: boolean;
   nextStopover: RouteWaypoint | undefined;
   remainingM: number;
   /** Null before the first fix. */
@@ -77,8 +77,13 @@ export function getRideOverview(planned: Track, state: GuidanceState): RideOverv
     record.traveledM >= MIN_AVERAGED_DISTANCE_M ? getAverageSpeedMps(record) : PLANNING_SPEED_MPS;
   return {
     instruction: getInstruction(planned, track, state),
-    isOnDetour: progressM < (track.detourStretch?.endM ?? 0),
-    nextStopover: findNextStopover(planned, state),
+    isRejoining:
+      progressM < (track.detourStretch?.endM ?? 0) &&
+      (state.isHeadingToStart || state.detour!.leaveM >= state.skippedUntilM),
+    nextStopover:
+      fix && state.status !== 'idle' && !state.isHeadingToStart
+        ? findNextStopover(planned, state)
+        : undefined,
     remainingM,
     arrivalAtMs: fix && fix.timestampMs + (remainingM / speedMps) * 1000,
     rider: getRider(track, state),

@@ -1,10 +1,7 @@
 import type { Route, RouteRequest } from '../api/generated';
+import type { Stretch } from '../geometry/line';
 
-/** A range of distances along a line. */
-export interface Stretch {
-  startM: number;
-  endM: number;
-}
+export type { Stretch };
 
 /** A route, a tour, or a bare line of at least 2 positions. */
 export type RideRoute = Pick<Route, 'geometry'> &

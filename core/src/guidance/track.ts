@@ -1,7 +1,7 @@
 import type { Maneuver, RouteNode, RouteSection, RouteWaypoint } from '../api/generated';
-import { getPositionAt, type MeasuredLine, measureLine } from '../geometry/line';
+import { getPositionAt, type MeasuredLine, measureLine, type Stretch } from '../geometry/line';
 import { type Coordinates, getBearingDeg } from '../geometry/position';
-import type { RideRoute, Stretch } from './ridePlan';
+import type { RideRoute } from './ridePlan';
 
 /** A shorter interruption of the node network, such as a crossing, does not end a signed leg. */
 const MAX_UNSIGNED_M = 150;

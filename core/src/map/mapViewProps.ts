@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 
 import type { ColorScheme } from '../design/colors';
+import type { Stretch } from '../geometry/line';
 import type { BoundingBox, Coordinates, Position } from '../geometry/position';
 
 export type MapStyle = 'street' | 'aerial' | 'city';
@@ -45,6 +46,8 @@ export interface MapContent {
   nodes?: MapNode[];
   places?: MapPlace[];
   routeLine?: Coordinates;
+  /** Segments of `routeLine` that are not drawn. */
+  routeGaps?: Stretch[];
   /** Muted lines beneath the route, such as loop suggestions that are not selected. */
   alternativeLines?: Coordinates[];
   routeNodes?: MapNode[];

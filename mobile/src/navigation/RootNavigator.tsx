@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { RideLayout } from '../components/guidance/RideLayout';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { MyToursScreen } from '../screens/MyToursScreen';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -25,7 +26,12 @@ export function RootNavigator() {
   const navigationTheme = useThemedStyles(createNavigationTheme);
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <RideLayout routeName={state.routes[state.index]?.name}>{children}</RideLayout>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Auth" component={AuthNavigator} />
         <Stack.Screen

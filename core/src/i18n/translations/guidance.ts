@@ -5,6 +5,7 @@ export const guidance = defineTranslations(
   {
     ...instructions.en,
     navigate: 'Navigate',
+    plannedRoute: 'Your planned route',
     mapLabel: 'Navigation map',
     remaining: 'Remaining',
     arrival: 'Arrival',
@@ -29,9 +30,9 @@ export const guidance = defineTranslations(
       joinNearest: 'Join it {{distance}} from here',
     },
     offRoute: {
-      title: 'Off route',
+      rerouted: 'Follow the arrow to the new route.',
       rerouting: 'Finding a new route…',
-      bearing: 'The route is to the {{direction}}',
+      bearing: 'Off route. Head {{direction}}',
       startBearing: 'The start is to the {{direction}}',
       failed: 'No new route available. Follow the arrow.',
       offline: 'You are offline. Follow the arrow.',
@@ -79,6 +80,7 @@ export const guidance = defineTranslations(
   {
     ...instructions.de,
     navigate: 'Navigieren',
+    plannedRoute: 'Deine geplante Route',
     mapLabel: 'Navigationskarte',
     remaining: 'Noch',
     arrival: 'Ankunft',
@@ -106,9 +108,9 @@ export const guidance = defineTranslations(
       joinNearest: 'In {{distance}} einsteigen',
     },
     offRoute: {
-      title: 'Route verlassen',
+      rerouted: 'Folge dem Pfeil zur neuen Route.',
       rerouting: 'Neue Route wird gesucht…',
-      bearing: 'Die Route liegt im {{direction}}',
+      bearing: 'Route verlassen. Fahre nach {{direction}}',
       startBearing: 'Der Start liegt im {{direction}}',
       failed: 'Keine neue Route verfügbar. Folge dem Pfeil.',
       offline: 'Du bist offline. Folge dem Pfeil.',

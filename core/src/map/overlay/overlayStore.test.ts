@@ -60,3 +60,15 @@ test('new content keeps the live content', () => {
 
   expect(store.getData().rider.features).toHaveLength(1);
 });
+
+test.each(['route', 'routeHead'] as const)('%s leaves out a gap', overlayId => {
+  // The segment from longitude 0.050 to 0.051.
+  const store = createOverlayStore({ routeLine, routeGaps: [{ startM: 5560, endM: 5671 }] });
+
+  store.updateLiveContent({ riddenFraction: 0.01 });
+
+  const [before, after] = store
+    .getData()
+    [overlayId].features.map(({ geometry }) => (geometry as LineString).coordinates);
+  expect([before.at(-1)[0], after[0][0]]).toEqual([0.05, 0.051]);
+});

@@ -2,6 +2,7 @@ import { selectDisplayedRoute } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 
 import { ActionBar } from '../common/ActionBar';
+import { NavigatePlanButton } from '../guidance/NavigatePlanButton';
 import { SavePlanButton } from '../tours/SavePlanButton';
 
 /** The row pinned beneath the sheet. Renders nothing until the plan has a route. */
@@ -10,6 +11,7 @@ export function PlannerActions() {
 
   return hasRoute ? (
     <ActionBar>
+      <NavigatePlanButton />
       <SavePlanButton />
     </ActionBar>
   ) : null;

@@ -1,0 +1,108 @@
+import { useIsFocused } from '@react-navigation/native';
+import { getBoundingBox, toCoordinate } from '@spokeway/core/geometry/position';
+import {
+  selectActiveTrack,
+  selectRide,
+  selectRideOverview,
+} from '@spokeway/core/guidance/guidanceSelectors';
+import type { RideOverview } from '@spokeway/core/guidance/rideOverview';
+import { getTrackMapContent } from '@spokeway/core/guidance/trackMapContent';
+import type { MapCamera, MapViewHandle, RiderMarker } from '@spokeway/core/map/mapViewProps';
+import { useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
+import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { useTheme } from '../../theme/theme';
+
+/** `free` leaves the camera where the rider has moved it. */
+export type CameraMode = 'follow' | 'overview' | 'free';
+
+const FOLLOW_ZOOM = 16;
+const OFF_ROUTE_ZOOM = 15;
+const FIX_INTERVAL_MS = 1000;
+/** Shifts the rider towards the bottom by this share of the visible map, to show the way ahead. */
+const LOOK_AHEAD_SHARE = 0.4;
+
+interface RideMapProps {
+  cameraMode: CameraMode;
+  coveredTop: number;
+  coveredBottom: number;
+  onCameraGesture(): void;
+}
+
+function getFollowCamera(rider: RiderMarker, { instruction }: RideOverview): MapCamera {
+  return {
+    center: rider,
+    zoom: instruction.kind === 'bearing' ? OFF_ROUTE_ZOOM : FOLLOW_ZOOM,
+    headingDeg: rider.headingDeg ?? 0,
+    durationMs: FIX_INTERVAL_MS,
+  };
+}
+
+/** A fix moves the rider and the camera through the map's handle, and renders nothing. */
+export function RideMap({ cameraMode, coveredTop, coveredBottom, onCameraGesture }: RideMapProps) {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { colorScheme } = useTheme();
+  const store = useAppStore();
+  const mapRef = useRef<MapViewHandle>(null);
+  const mapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  const track = useAppSelector(selectActiveTrack)!;
+  const hasFix = useAppSelector(state => Boolean(selectRide(state)?.fix));
+  const content = useMemo(() => getTrackMapContent(track), [track]);
+  const routeBox = useMemo(() => getBoundingBox(track.coordinates), [track]);
+  const visibleHeight = useWindowDimensions().height - coveredTop - coveredBottom;
+  const top =
+    coveredTop + (cameraMode === 'follow' ? Math.max(visibleHeight, 0) * LOOK_AHEAD_SHARE : 0);
+  const insets = useMemo(
+    () => ({ top, right: 0, bottom: coveredBottom, left: 0 }),
+    [top, coveredBottom],
+  );
+
+  useLiveContent(mapRef, cameraMode === 'follow');
+  useEffect(() => {
+    if (cameraMode === 'overview') {
+      const fix = selectRide(store.getState())?.fix;
+      const coordinates = fix ? [...track.coordinates, toCoordinate(fix)] : track.coordinates;
+      mapRef.current?.fitBounds(getBoundingBox(coordinates));
+    }
+  }, [cameraMode, hasFix, insets, store, track]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={t('guidance.mapLabel')}
+      mapStyle={mapStyle}
+      colorScheme={colorScheme}
+      initialBounds={routeBox}
+      insets={insets}
+      content={content}
+      onCameraGesture={onCameraGesture}
+    />
+  );
+}
+
+function useLiveContent(mapRef: RefObject<MapViewHandle | null>, isFollowing: boolean) {
+  const store = useAppStore();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    let shownOverview: RideOverview | null = null;
+    function showOverview() {
+      const overview = selectRideOverview(store.getState());
+      if (!overview || overview === shownOverview || !isFocused) {
+        return;
+      }
+      shownOverview = overview;
+      const { rider, riddenFraction } = overview;
+      mapRef.current?.updateLiveContent({ rider, riddenFraction });
+      if (rider && isFollowing) {
+        mapRef.current?.moveCamera(getFollowCamera(rider, overview));
+      }
+    }
+    showOverview();
+    return store.subscribe(showOverview);
+  }, [isFocused, isFollowing, mapRef, store]);
+}
