@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { saveRoute } from '@spokeway/core/downloads/downloadActions';
+import type { RouteDownload } from '@spokeway/core/downloads/downloadContent';
+import { removeGpxExtension } from '@spokeway/core/gpx/fileName';
+import { useAppDispatch } from '@spokeway/core/store/hooks';
+import { useTranslation } from 'react-i18next';
+
+import { useBanner } from '../../hooks/useBanner';
+import { usePlatform } from '../../platform/PlatformContext';
+import { IconButton } from '../common/IconButton';
+import { useDownloadAction } from './useDownloadAction';
+
+/** Saves a route or a tour into My downloads. */
+export function DownloadGpxButton(routeDownload: RouteDownload) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { downloads } = usePlatform();
+  const { showBanner } = useBanner();
+
+  const { run, isRunning } = useDownloadAction(async () => {
+    const { fileName } = await dispatch(saveRoute(downloads, routeDownload));
+    showBanner(t('downloads.saved', { name: removeGpxExtension(fileName) }), {
+      action: { label: t('downloads.show'), onPress: () => navigation.navigate('MyDownloads') },
+    });
+  });
+
+  return (
+    <IconButton
+      variant="tonal"
+      icon="tray-arrow-down"
+      label={t('downloads.downloadGpx')}
+      isLoading={isRunning}
+      onPress={run}
+    />
+  );
+}
