@@ -2,6 +2,7 @@ import { getPositionAt, measureLine } from '../geometry/line';
 import {
   type BoundingBox,
   getBoundingBox,
+  getDistanceM,
   isInsideBox,
   METERS_PER_DEGREE,
   type Position,
@@ -14,7 +15,7 @@ import type { StoredRide } from './download';
 /** The map reaches at least this far to each side of the line. */
 export const CORRIDOR_MARGIN_M = 750;
 const SAMPLE_STEP_M = 250;
-const SAMPLES_PER_RECTANGLE = 24;
+const MAX_RECTANGLE_DIAGONAL_M = 6000;
 // The server renders zoom 6 to 14. A few low-zoom tiles cover a whole tour.
 const OVERVIEW_ZOOMS = { minZoom: 6, maxZoom: 11 };
 const DETAIL_ZOOMS = { minZoom: 12, maxZoom: 14 };
@@ -25,15 +26,7 @@ export function getCorridorAreas(ride: StoredRide, regionBox: BoundingBox): Pack
   if (samples.length === 0) {
     return [];
   }
-  const boxes: BoundingBox[] = [];
-  for (let index = 0; index < samples.length; index += SAMPLES_PER_RECTANGLE) {
-    const uncovered = samples
-      .slice(index, index + SAMPLES_PER_RECTANGLE)
-      .filter(position => !boxes.some(box => isInsideBox(position, box)));
-    if (uncovered.length > 0) {
-      boxes.push(getBoundingBox(uncovered.map(toCoordinate)));
-    }
-  }
+  const boxes = groupSamples(samples);
   return [
     { box: addMargin(getBoundingBox(samples.map(toCoordinate))), ...OVERVIEW_ZOOMS },
     ...boxes.map(box => ({ box: addMargin(box), ...DETAIL_ZOOMS })),
@@ -49,6 +42,31 @@ function sampleRide({ route, gaps = [] }: StoredRide): Position[] {
     .filter(distM => !isInsideGap(distM, gaps))
     .sort((first, second) => first - second)
     .map(distM => getPositionAt(line, distM));
+}
+
+/** Grows one box along the samples, and starts the next when it would become too large. */
+function groupSamples(samples: Position[]): BoundingBox[] {
+  const boxes: BoundingBox[] = [];
+  for (const sample of samples) {
+    if (boxes.some(box => isInsideBox(sample, box))) {
+      continue;
+    }
+    const grownBox = boxes.length > 0 ? extendBox(boxes.at(-1)!, sample) : null;
+    if (grownBox && getDiagonalM(grownBox) <= MAX_RECTANGLE_DIAGONAL_M) {
+      boxes[boxes.length - 1] = grownBox;
+    } else {
+      boxes.push(getBoundingBox([toCoordinate(sample)]));
+    }
+  }
+  return boxes;
+}
+
+function extendBox({ west, south, east, north }: BoundingBox, position: Position): BoundingBox {
+  return getBoundingBox([[west, south], [east, north], toCoordinate(position)]);
+}
+
+function getDiagonalM({ west, south, east, north }: BoundingBox): number {
+  return getDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
 }
 
 function addMargin({ west, south, east, north }: BoundingBox): BoundingBox {
