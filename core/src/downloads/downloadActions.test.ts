@@ -22,6 +22,9 @@ const createMatchHandler = (unmatchedStretches = []) => () => ({
   data: { route: ROUTE, unmatchedStretches, routingMode: 'beautiful', roundTrip: false },
 });
 
+// The API cache's timers would keep the process alive.
+jest.useFakeTimers();
+
 let server;
 let services;
 let store;
