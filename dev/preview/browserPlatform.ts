@@ -1,10 +1,13 @@
+import { DownloadLibrary } from '@spokeway/core/downloads/downloadLibrary';
 import type { KeyValueStorage } from '@spokeway/core/store/coreServices';
 
 import { createLocationService } from '../../mobile/src/platform/location/createLocationService';
 import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
 import { createMapView } from '../../web/src/map/createMapView';
+import { browserFileExchange, browserFileSystem } from './browserFiles';
 import { browserLocationSource } from './browserLocationSource';
 import { browserRideServices } from './browserRideServices';
+import { fakeOfflinePacks } from './fakeOfflinePacks';
 import { fakeSocialLogin } from './fakeSocialLogin';
 import { exposeMap } from './previewMaps';
 
@@ -36,6 +39,8 @@ export const browserPlatform: Platform = {
   ...browserRideServices,
   buildSettings,
   connectivity: browserConnectivity,
+  downloads: { library: new DownloadLibrary(browserFileSystem), packs: fakeOfflinePacks },
+  fileExchange: browserFileExchange,
   getLanguageTags: () => navigator.languages,
   keyValueStorage: {
     ...createBrowserStorage(''),

@@ -1,5 +1,7 @@
 import { createMemoryStorage } from '../../core/test/createTestStore';
+import { createFakeDownloadServices } from '../../core/test/downloadBuilders';
 import type { Platform } from '../src/platform/platform';
+import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
 import { createFakeRideServices } from './fakeRideServices';
@@ -26,6 +28,8 @@ export function createFakePlatform() {
     ...createFakeRideServices(),
     buildSettings: { apiUrl: 'https://api.spokeway.test', mapboxAccessToken: null },
     connectivity: createFakeConnectivity(),
+    downloads: createFakeDownloadServices(),
+    fileExchange: createFakeFileExchange(),
     getLanguageTags: () => ['en-GB'],
     keyValueStorage: createMemoryStorage(),
     location: createFakeLocation(),

@@ -31,7 +31,11 @@ test('a gap is left out', () => {
     [createPosition(20_000), createPosition(20_100)],
   );
 
-  expect([0, 10_000, 20_100].map(eastM => isCovered(areas, createPosition(eastM)))).toEqual([true, false, true]);
+  expect([0, 10_000, 20_100].map(eastM => isCovered(areas, createPosition(eastM)))).toEqual([
+    true,
+    false,
+    true,
+  ]);
 });
 
 test('a line outside the region has no area', () => {

@@ -18,9 +18,11 @@ const TRACK_WITH_GAP = createGpxText(
   [createPosition(1500), createPosition(2000)],
 );
 
-const createMatchHandler = (unmatchedStretches = []) => () => ({
-  data: { route: ROUTE, unmatchedStretches, routingMode: 'beautiful', roundTrip: false },
-});
+const createMatchHandler =
+  (unmatchedStretches = []) =>
+  () => ({
+    data: { route: ROUTE, unmatchedStretches, routingMode: 'beautiful', roundTrip: false },
+  });
 
 // The API cache's timers would keep the process alive.
 jest.useFakeTimers();
@@ -40,7 +42,8 @@ beforeEach(async () => {
 });
 
 const importFile = file => store.dispatch(importGpxFile(services, file));
-const importText = async text => services.library.readContent(await importFile(createPickedFile(text)));
+const importText = async text =>
+  services.library.readContent(await importFile(createPickedFile(text)));
 
 test('a saved route keeps its nodes beside the GPX file', async () => {
   const download = await store.dispatch(saveRoute(services, createRouteDownload()));
@@ -80,7 +83,9 @@ test.each([
 });
 
 test('a track outside the region is not sent to the server', async () => {
-  const { summary } = await importText(createGpxText([createPosition(90_000), createPosition(91_000)]));
+  const { summary } = await importText(
+    createGpxText([createPosition(90_000), createPosition(91_000)]),
+  );
 
   expect(summary.matchStatus).toBe('outsideRegion');
   expect(server.getRequests('POST /route/match')).toEqual([]);
@@ -102,7 +107,9 @@ test('a track that was imported offline is matched later', async () => {
 
   await store.dispatch(matchPendingDownloads(services));
 
-  expect(await services.library.listDownloads()).toMatchObject([{ summary: { matchStatus: 'full' } }]);
+  expect(await services.library.listDownloads()).toMatchObject([
+    { summary: { matchStatus: 'full' } },
+  ]);
 });
 
 test('a file over the size limit is refused without being read', async () => {

@@ -62,7 +62,9 @@ test('concurrent downloads of one title get distinct names', async () => {
 });
 
 test.each([0, 1, 2, 3, 4, 5])('a kill after %d changes of a save leaves nothing', async count => {
-  await expect(createKilledLibrary(count).addDownload('Loop', GPX_BYTES, CONTENT)).rejects.toThrow();
+  await expect(
+    createKilledLibrary(count).addDownload('Loop', GPX_BYTES, CONTENT),
+  ).rejects.toThrow();
 
   expect(await listAfterRestart()).toEqual([]);
   expect(listFilePaths()).toEqual([]);

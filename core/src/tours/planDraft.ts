@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { TFunction } from 'i18next';
 
+import type { Formatters } from '../format/createFormatters';
 import { getRouteRequest } from '../planner/plan';
 import { selectCurrentRoute, selectPlan } from '../planner/plannerSelectors';
 import type { RootState } from '../store/createStore';
@@ -14,3 +16,12 @@ export const selectPlanDraft = createSelector(
   (plan, route, source): TourDraft | null =>
     route && { request: getRouteRequest(plan), route, source: isTour(source) ? source : null },
 );
+
+/** The source tour's title, or one made of the distance. */
+export function getDraftTitle(t: TFunction, formatters: Formatters, draft: TourDraft): string {
+  // Waypoint labels would put a home address into a title that may be published.
+  const defaultTitle = t(`tours.save.default${draft.request.roundTrip ? 'RoundTrip' : 'OneWay'}`, {
+    distance: formatters.formatDistance(draft.route.distanceM).replace(/\s/g, ' '),
+  });
+  return draft.source?.title ?? defaultTitle;
+}

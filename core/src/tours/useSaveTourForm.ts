@@ -5,6 +5,7 @@ import { useRequireSignIn } from '../account/useRequireSignIn';
 import type { Tour } from '../api/generated';
 import { useFormatters } from '../format/useFormatters';
 import { useAppDispatch } from '../store/hooks';
+import { getDraftTitle } from './planDraft';
 import { saveNewTour, saveTour, type TourDraft } from './saveTour';
 import { useTourForm } from './useTourForm';
 
@@ -14,17 +15,13 @@ export type SaveMode = 'default' | 'new' | 'replace';
 /** Asks for the texts of `draft`, signs the user in if necessary, and saves. */
 export function useSaveTourForm(draft: TourDraft, onSaved: (tour: Tour) => void) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const formatters = useFormatters();
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const [conflictingTour, setConflictingTour] = useState<Tour | null>(null);
   const [lastMode, setLastMode] = useState<SaveMode>('default');
-  // Waypoint labels would put a home address into a title that may be published.
-  const defaultTitle = t(`tours.save.default${draft.request.roundTrip ? 'RoundTrip' : 'OneWay'}`, {
-    distance: formatDistance(draft.route.distanceM).replace(/\s/g, ' '),
-  });
   const form = useTourForm({
-    title: draft.source?.title ?? defaultTitle,
+    title: getDraftTitle(t, formatters, draft),
     description: draft.source?.description ?? '',
   });
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RideLayout } from '../components/guidance/RideLayout';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
+import { MyDownloadsScreen } from '../screens/MyDownloadsScreen';
 import { MyToursScreen } from '../screens/MyToursScreen';
 import { AboutScreen } from '../screens/AboutScreen';
 import { DeparturesScreen } from '../screens/DeparturesScreen';
@@ -43,6 +44,7 @@ export function RootNavigator() {
         <Stack.Screen name="TourMap" component={TourMapScreen} />
         <Stack.Screen name="TourExperiences" component={TourExperiencesScreen} />
         <Stack.Screen name="PublishTour" component={PublishTourScreen} />
+        <Stack.Screen name="MyDownloads" component={MyDownloadsScreen} />
         <Stack.Screen name="MyTours" component={MyToursScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />

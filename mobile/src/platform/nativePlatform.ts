@@ -1,8 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { DownloadLibrary } from '@spokeway/core/downloads/downloadLibrary';
 import { getLocales } from 'react-native-localize';
 
 import { buildSettings } from './buildSettings';
+import { createOfflinePacks } from './downloads/createOfflinePacks';
+import { nativeFileExchange } from './downloads/nativeFileExchange';
+import { nativeFileSystem } from './downloads/nativeFileSystem';
 import { keychainStorage } from './keychainStorage';
 import { createLocationService } from './location/createLocationService';
 import { nativeLocationSource } from './location/nativeLocationSource';
@@ -20,6 +24,11 @@ export const nativePlatform: Platform = {
     subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
   },
   foregroundService: nativeForegroundService,
+  downloads: {
+    library: new DownloadLibrary(nativeFileSystem),
+    packs: createOfflinePacks(buildSettings),
+  },
+  fileExchange: nativeFileExchange,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   keepAwake: nativeKeepAwake,
   keyValueStorage: createAsyncStorage('spokeway'),

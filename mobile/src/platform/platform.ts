@@ -1,8 +1,10 @@
 import type { SocialLogin } from '@spokeway/core/account/socialLogin';
+import type { DownloadServices } from '@spokeway/core/downloads/downloadServices';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/coreServices';
 import type { ComponentType } from 'react';
 
+import type { FileExchange } from './downloads/fileExchange';
 import type { LocationService } from './location/locationService';
 import type { ForegroundService, KeepAwake, Speech } from './rideServices';
 
@@ -20,6 +22,8 @@ export interface Connectivity {
 export interface Platform {
   buildSettings: BuildSettings;
   connectivity: Connectivity;
+  downloads: DownloadServices;
+  fileExchange: FileExchange;
   foregroundService: ForegroundService;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): readonly string[];

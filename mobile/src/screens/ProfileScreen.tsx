@@ -12,6 +12,7 @@ import { WelcomeCard } from '../components/account/WelcomeCard';
 import { Card } from '../components/common/Card';
 import { OfflineNotice } from '../components/common/OfflineNotice';
 import { Screen } from '../components/common/Screen';
+import { MyDownloadsRow } from '../components/downloads/MyDownloadsRow';
 import { BlockedUsersRow, MyToursRow } from '../components/tours/TourProfileRows';
 
 export function ProfileScreen() {
@@ -26,6 +27,7 @@ export function ProfileScreen() {
       {user ? <UserCard user={user} /> : <WelcomeCard />}
       <Card hasDividers>
         <MyToursRow />
+        <MyDownloadsRow />
       </Card>
       <SettingsSection />
       <AboutRow />

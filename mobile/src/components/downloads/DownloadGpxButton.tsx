@@ -10,8 +10,8 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { IconButton } from '../common/IconButton';
 import { useDownloadAction } from './useDownloadAction';
 
-/** Saves a route or a tour into My downloads. */
-export function DownloadGpxButton(routeDownload: RouteDownload) {
+/** Saves a route or a tour into My downloads. Null disables the button. */
+export function DownloadGpxButton({ routeDownload }: { routeDownload: RouteDownload | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -19,6 +19,9 @@ export function DownloadGpxButton(routeDownload: RouteDownload) {
   const { showBanner } = useBanner();
 
   const { run, isRunning } = useDownloadAction(async () => {
+    if (!routeDownload) {
+      return;
+    }
     const { fileName } = await dispatch(saveRoute(downloads, routeDownload));
     showBanner(t('downloads.saved', { name: removeGpxExtension(fileName) }), {
       action: { label: t('downloads.show'), onPress: () => navigation.navigate('MyDownloads') },
@@ -30,6 +33,7 @@ export function DownloadGpxButton(routeDownload: RouteDownload) {
       variant="tonal"
       icon="tray-arrow-down"
       label={t('downloads.downloadGpx')}
+      isDisabled={!routeDownload}
       isLoading={isRunning}
       onPress={run}
     />

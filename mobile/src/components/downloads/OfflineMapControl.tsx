@@ -24,7 +24,13 @@ import { ProgressBar } from './ProgressBar';
 import { useDownloadAction } from './useDownloadAction';
 
 /** Offers, tracks or confirms the offline map of a download. */
-export function OfflineMapControl({ download, packs }: { download: Download; packs: OfflinePacks }) {
+export function OfflineMapControl({
+  download,
+  packs,
+}: {
+  download: Download;
+  packs: OfflinePacks;
+}) {
   const { id, fileName, offlineMap } = download;
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();

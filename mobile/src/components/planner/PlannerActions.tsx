@@ -2,6 +2,7 @@ import { selectDisplayedRoute } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 
 import { ActionBar } from '../common/ActionBar';
+import { DownloadPlanButton } from '../downloads/DownloadPlanButton';
 import { NavigatePlanButton } from '../guidance/NavigatePlanButton';
 import { SavePlanButton } from '../tours/SavePlanButton';
 
@@ -13,6 +14,7 @@ export function PlannerActions() {
     <ActionBar>
       <NavigatePlanButton />
       <SavePlanButton />
+      <DownloadPlanButton />
     </ActionBar>
   ) : null;
 }

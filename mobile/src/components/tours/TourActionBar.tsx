@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
+import { DownloadGpxButton } from '../downloads/DownloadGpxButton';
 import { useStartRide } from '../guidance/useStartRide';
 import { useOpenInPlanner } from '../planner/useOpenInPlanner';
 
@@ -22,6 +23,7 @@ export function TourActionBar({ tour }: { tour: Tour }) {
         style={styles.mainButton}
       />
       <Button variant="tonal" label={t('tours.detail.edit')} onPress={() => openTour(tour)} />
+      <DownloadGpxButton routeDownload={{ title, route: tour, tourId, routingMode }} />
     </ActionBar>
   );
 }
