@@ -10,6 +10,7 @@ import { browserRideServices } from './browserRideServices';
 import { fakeOfflinePacks } from './fakeOfflinePacks';
 import { fakeSocialLogin } from './fakeSocialLogin';
 import { exposeMap } from './previewMaps';
+import { withRouteObserver, withSimulatedRide } from './simulator/rideSimulator';
 
 function createBrowserStorage(keyPrefix: string): KeyValueStorage {
   return {
@@ -46,8 +47,8 @@ export const browserPlatform: Platform = {
     ...createBrowserStorage(''),
     getAllKeys: async () => Object.keys(localStorage),
   },
-  location: createLocationService(browserLocationSource),
-  MapView: createMapView({ ...buildSettings, onMapCreated: exposeMap }),
+  location: createLocationService(withSimulatedRide(browserLocationSource)),
+  MapView: withRouteObserver(createMapView({ ...buildSettings, onMapCreated: exposeMap })),
   secureStorage: createBrowserStorage('keychain:'),
   socialLogin: fakeSocialLogin,
 };

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../mobile/src/App';
 import { browserPlatform } from './browserPlatform';
 import { SimulatedSafeArea } from './SimulatedSafeArea';
+import { SimulatorPanel } from './simulator/SimulatorPanel';
 
 const MAX_PHONE_WIDTH = 600;
 
@@ -11,6 +12,7 @@ createRoot(document.getElementById('root')!).render(
   window.innerWidth > MAX_PHONE_WIDTH ? (
     <div className="desk">
       <iframe className="phone" title="Spokeway" src={window.location.href} />
+      <SimulatorPanel />
     </div>
   ) : (
     <SimulatedSafeArea>

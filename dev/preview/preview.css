@@ -52,3 +52,50 @@ textarea {
   height: min(844px, 100vh - 52px);
   width: 390px;
 }
+
+.simulator {
+  background: #ffffff;
+  border-radius: 16px;
+  color: #14201f;
+  display: grid;
+  font:
+    14px/1.4 '-apple-system',
+    sans-serif;
+  gap: 10px;
+  left: calc(50% + 230px);
+  padding: 16px;
+  position: absolute;
+  width: 190px;
+}
+
+.simulator h2,
+.simulator p {
+  margin: 0;
+}
+
+.simulator h2 {
+  font: 17px Comfortaa-Bold;
+}
+
+.simulator button {
+  background: #ddf6f3;
+  border: 0;
+  border-radius: 18px;
+  color: #00707a;
+  cursor: pointer;
+  font: inherit;
+  height: 36px;
+}
+
+.simulator button[aria-pressed='true'] {
+  background: #00707a;
+  color: #ffffff;
+}
+
+.simulator input {
+  accent-color: #00707a;
+}
+
+.simulator input[type='range'] {
+  width: 100%;
+}
