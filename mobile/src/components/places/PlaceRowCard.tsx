@@ -28,7 +28,7 @@ export const PlaceRowCard = memo(function PlaceRowCard({ place }: PlaceRowCardPr
   return (
     <Card onPress={() => openPlace(place)} style={styles.card}>
       <PlacePicture place={place} iconSize={32} style={styles.thumbnail} />
-      <View style={styles.texts}>
+      <View testID="place" style={styles.texts}>
         {!!placeLine && (
           <Text variant="captionStrong" color="accent" numberOfLines={1}>
             {placeLine}
