@@ -1,12 +1,28 @@
 import type { DepartureBoard, ReachableStationList } from '@spokeway/core/api/generated';
 
 import { expect, test } from './support/fixtures';
-import { allowLocation, findPlace, getDepartureRows, openPlace, openPlaces } from './support/places';
-import { findCentralNodes, getWaypointRows, openPlanner, planRoute, waitForRoute } from './support/planner';
+import {
+  allowLocation,
+  findPlace,
+  getDepartureRows,
+  openPlace,
+  openPlaces,
+} from './support/places';
+import {
+  findCentralNodes,
+  getWaypointRows,
+  openPlanner,
+  planRoute,
+  waitForRoute,
+} from './support/planner';
 
 const DEPARTURES_URL = /\/stops\/.+\/departures/;
 
-test('acceptance 7: "Use as destination" makes a sight the last waypoint', async ({ page, api, t }) => {
+test('acceptance 7: "Use as destination" makes a sight the last waypoint', async ({
+  page,
+  api,
+  t,
+}) => {
   const sight = await findPlace(api, { category: 'sight' });
   await openPlanner(page, t);
   await planRoute(page, await findCentralNodes(api, 1));
@@ -22,7 +38,11 @@ test('acceptance 7: "Use as destination" makes a sight the last waypoint', async
   expect(route.waypoints.map(waypoint => waypoint.placeId)).toEqual([null, sight.id]);
 });
 
-test('acceptance 8: the monitor shows up to 10 departures and refreshes after 60 s', async ({ page, api, t }) => {
+test('acceptance 8: the monitor shows up to 10 departures and refreshes after 60 s', async ({
+  page,
+  api,
+  t,
+}) => {
   const station = await findPlace(api, { subcategory: 'trainStation' });
   await page.clock.install();
   await openPlaces(page, t);

@@ -26,7 +26,12 @@ export function buildPlace(overrides: Partial<TestPlace> = {}): TestPlace {
 }
 
 export const STATION = {
-  ...buildPlace({ id: 'station-1', name: 'Central', category: 'transitStop', subcategory: 'trainStation' }),
+  ...buildPlace({
+    id: 'station-1',
+    name: 'Central',
+    category: 'transitStop',
+    subcategory: 'trainStation',
+  }),
   stopId: 'stop-1',
 };
 

@@ -1,5 +1,9 @@
 import type { Page, Route } from '@playwright/test';
-import type { DepartureBoard, PlaceDetail, ReachableStationList } from '@spokeway/core/api/generated';
+import type {
+  DepartureBoard,
+  PlaceDetail,
+  ReachableStationList,
+} from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
 import { pressMap, showOnMap, waitForMap } from '../support/map';
@@ -120,7 +124,12 @@ test('place detail with a photo', async ({ page, api, t, captureScreenshot }) =>
 });
 
 test('departure monitor', async ({ page, api, t, captureScreenshot }) => {
-  const states = [{ delayMin: 0 }, { delayMin: 4 }, { cancelled: true }, { delayMin: null, direction: LONG_NAME }];
+  const states = [
+    { delayMin: 0 },
+    { delayMin: 4 },
+    { cancelled: true },
+    { delayMin: null, direction: LONG_NAME },
+  ];
   await changeReplies<DepartureBoard>(page, DEPARTURES_URL, board => ({
     ...board,
     items: board.items.map((departure, index) => ({ ...departure, ...states[index] })),

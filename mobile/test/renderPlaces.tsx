@@ -1,30 +1,17 @@
-
-import { createFakeServer, type FakeServer } from '../../core/test/fakeServer';
 import { createPosition, createRoute, REGION } from '../../core/test/routeBuilders';
-import { RootNavigator } from '../src/navigation/RootNavigator';
-import { createFakePlatform } from './fakePlatform';
+import { buildPageReply } from '../../core/test/tourBuilders';
 import { pressControl } from './interactions';
-import { renderWithProviders } from './renderWithProviders';
-
-export function buildPage(items: unknown[], nextCursor: string | null = null) {
-  return { data: { items, nextCursor } };
-}
+import { type Handlers, renderApp } from './renderTours';
 
 /** Renders the app on its Places tab, on a device that is at the centre of `REGION`. */
-export async function renderPlaces(handlers: FakeServer['handlers']) {
-  const platform = createFakePlatform();
-  platform.location.emitFix(createPosition(0));
-  const server = createFakeServer({
+export async function renderPlaces(handlers: Handlers) {
+  const rendered = await renderApp({
     'GET /region': () => ({ data: REGION }),
-    'GET /tours': () => buildPage([]),
+    'GET /tours': () => buildPageReply([]),
     'POST /route': ({ body }) => ({ data: createRoute(body) }),
     ...handlers,
   });
-  const result = await renderWithProviders(<RootNavigator />, {
-    platform,
-    server,
-    hasNavigationContainer: false,
-  });
+  rendered.platform.location.emitFix(createPosition(0));
   await pressControl('tab', 'Places');
-  return result;
+  return rendered;
 }

@@ -4,7 +4,11 @@ import { createFormatters } from '../format/createFormatters';
 import { createI18n, type Language } from '../i18n/createI18n';
 import { describeDeparture } from './departureTexts';
 
-function describeWith(overrides: Partial<Departure>, clock = BOARD_CLOCK, language: Language = 'en') {
+function describeWith(
+  overrides: Partial<Departure>,
+  clock = BOARD_CLOCK,
+  language: Language = 'en',
+) {
   const { t } = createI18n(language);
   return describeDeparture(t, createFormatters(language), buildDeparture(overrides), clock);
 }
@@ -41,5 +45,7 @@ test.each([
 });
 
 test('the accessible name omits an unknown platform', () => {
-  expect(describeWith({ platform: null }).accessibilityLabel).toBe('RE 6 to Northtown, 14:26, On time');
+  expect(describeWith({ platform: null }).accessibilityLabel).toBe(
+    'RE 6 to Northtown, 14:26, On time',
+  );
 });

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeServer } from '../../../core/test/fakeServer';
 import { REGION } from '../../../core/test/routeBuilders';
 import { pressButton } from '../../test/interactions';
+import { advanceTime } from '../../test/renderTours';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { AboutScreen } from './AboutScreen';
 
@@ -11,11 +12,15 @@ const CONFIG = { contactEmail: 'hello@example.com', termsUrl: null, privacyUrl: 
 
 async function renderAbout(handlers: Parameters<typeof createFakeServer>[0]) {
   await renderWithProviders(<AboutScreen />, { server: createFakeServer(handlers) });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 }
 
 test("credits the region's elevation data and city map", async () => {
-  const region = { ...REGION, elevationAttribution: '© Heights', cityMap: { attribution: '© City' } };
+  const region = {
+    ...REGION,
+    elevationAttribution: '© Heights',
+    cityMap: { attribution: '© City' },
+  };
   await renderAbout({ 'GET /region': () => ({ data: region }) });
 
   expect(screen.getByText('© Heights')).toBeOnTheScreen();

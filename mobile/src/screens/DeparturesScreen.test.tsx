@@ -2,18 +2,23 @@ import { api } from '@spokeway/core/api/generated';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorReply } from '../../../core/test/accountBuilders';
-import type { FakeReply } from '../../../core/test/fakeServer';
 import { buildBoard, buildDeparture, STATION } from '../../../core/test/placeBuilders';
+import { createFakeServer, type FakeReply } from '../../../core/test/fakeServer';
+import { createPosition } from '../../../core/test/routeBuilders';
+import { renderWithProviders } from '../../test/renderWithProviders';
+import { DeparturesScreen } from './DeparturesScreen';
 import { pressButton } from '../../test/interactions';
-import { buildPage, renderPlaces } from '../../test/renderPlaces';
+import { advanceTime } from '../../test/renderTours';
+import { buildPageReply } from '../../../core/test/tourBuilders';
+import { renderPlaces } from '../../test/renderPlaces';
 
 const DEPARTURES = `GET /stops/${STATION.stopId}/departures`;
 const UNAVAILABLE_REPLY = buildErrorReply(503, 'departures_unavailable');
-const LAST_UPDATE_TEXT = 'Live data unavailable. Last update 14:21';
+const LAST_UPDATE_TEXT = 'Live data unavailable\nLast update 14:21';
 
 async function renderMonitor(reply: FakeReply = { data: buildBoard() }) {
   const result = await renderPlaces({
-    'GET /places': () => buildPage([STATION]),
+    'GET /places': () => buildPageReply([STATION]),
     [DEPARTURES]: () => reply,
   });
   await pressButton(/Central/);
@@ -21,7 +26,7 @@ async function renderMonitor(reply: FakeReply = { data: buildBoard() }) {
 }
 
 function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  return advanceTime(seconds * 1000);
 }
 
 test.each([
@@ -112,4 +117,30 @@ test.each([
   await renderMonitor(reply);
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+async function renderNearestStop(stops: (typeof STATION)[]) {
+  const server = createFakeServer({
+    'GET /places': () => buildPageReply(stops),
+    [DEPARTURES]: () => ({ data: buildBoard() }),
+  });
+  const route = { params: { position: createPosition(2400) } };
+  await renderWithProviders(<DeparturesScreen route={route} />, { server });
+  await advanceTime();
+  return server;
+}
+
+test('a position opens its nearest stop', async () => {
+  const server = await renderNearestStop([STATION]);
+
+  expect(server.getRequests('GET /places')).toMatchObject([
+    { params: { category: 'transitStop', ...createPosition(2400) } },
+  ]);
+  expect(screen.getByText('Departures · 600 m from you')).toBeOnTheScreen();
+});
+
+test('a position in a region without stops says so', async () => {
+  await renderNearestStop([]);
+
+  expect(screen.getByText('No stop nearby')).toBeOnTheScreen();
 });

@@ -1,24 +1,31 @@
 import type { ReachableStation } from '@spokeway/core/api/generated';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildErrorReply } from '../../../core/test/accountBuilders';
 import { BOARD_CLOCK, buildDeparture, STATION } from '../../../core/test/placeBuilders';
 import { createPosition, createRoute } from '../../../core/test/routeBuilders';
 import { pressButton } from '../../test/interactions';
-import { buildPage, renderPlaces } from '../../test/renderPlaces';
+import { advanceTime } from '../../test/renderTours';
+import { buildPageReply } from '../../../core/test/tourBuilders';
+import { renderPlaces } from '../../test/renderPlaces';
 
-const REACHABLE_STATION = { stop: STATION, distanceM: 3000, durationS: 720, departures: [buildDeparture()] };
+const REACHABLE_STATION = {
+  stop: STATION,
+  distanceM: 3000,
+  durationS: 720,
+  departures: [buildDeparture()],
+};
 
 function renderTab(items: ReachableStation[] = [REACHABLE_STATION]) {
   return renderPlaces({
-    'GET /places': () => buildPage([STATION]),
+    'GET /places': () => buildPageReply([STATION]),
     'GET /stations/reachable': () => ({ data: { ...BOARD_CLOCK, items, nextCursor: null } }),
   });
 }
 
 async function openStations() {
   await pressButton(/Get home by train/);
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 }
 
 test('shows the ride to a station with the time of arrival', async () => {
@@ -81,7 +88,7 @@ test('a route that arrives after the rider has left starts no guidance', async (
   await pressButton('Ride there');
   await pressButton('Back');
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   expect(screen.getByRole('heading', { name: 'Places' })).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useReachableStations } from '@spokeway/core/departures/liveQueries';
 import type { Position } from '@spokeway/core/geometry/position';
-import { useRiderPosition } from '@spokeway/core/places/useRiderPosition';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { DeparturesFailure } from '../components/departures/DeparturesFailure';
 import { DepartureSkeleton } from '../components/departures/DepartureSkeleton';
 import { LiveStatusLine } from '../components/departures/LiveStatusLine';
 import { StationCard } from '../components/departures/StationCard';
+import { useLocatedRider } from '../hooks/useLocatedRider';
 import type { RootStackParamList } from '../navigation/paramLists';
 import { usePlatform } from '../platform/PlatformContext';
 
@@ -30,7 +30,7 @@ export function GetHomeByTrainScreen({ route: { params } }: GetHomeByTrainScreen
 function StationsNearRider() {
   const { t } = useTranslation();
   const { location } = usePlatform();
-  const { position, failure, isLocating, locateRider } = useRiderPosition(location.getCurrentFix);
+  const { position, failure, isLocating, locateRider } = useLocatedRider();
   // The position that an earlier screen stored may be hours old.
   const [isPositionCurrent, setIsPositionCurrent] = useState(false);
 

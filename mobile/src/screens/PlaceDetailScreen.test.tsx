@@ -6,13 +6,14 @@ import type { FakeReply } from '../../../core/test/fakeServer';
 import { buildPlace } from '../../../core/test/placeBuilders';
 import { createPosition } from '../../../core/test/routeBuilders';
 import { pressButton } from '../../test/interactions';
-import { buildPage, renderPlaces } from '../../test/renderPlaces';
+import { buildPageReply } from '../../../core/test/tourBuilders';
+import { renderPlaces } from '../../test/renderPlaces';
 
 const CASTLE = buildPlace();
 
 async function renderDetail(reply: FakeReply = { data: CASTLE }) {
   const result = await renderPlaces({
-    'GET /places': () => buildPage([CASTLE]),
+    'GET /places': () => buildPageReply([CASTLE]),
     [`GET /places/${CASTLE.id}`]: () => reply,
   });
   await pressButton(/Moat Castle/);
@@ -20,7 +21,9 @@ async function renderDetail(reply: FakeReply = { data: CASTLE }) {
 }
 
 test('credits the photo', async () => {
-  await renderDetail({ data: buildPlace({ imageUrl: 'https://photo.test/1', imageCredit: 'Alex' }) });
+  await renderDetail({
+    data: buildPlace({ imageUrl: 'https://photo.test/1', imageCredit: 'Alex' }),
+  });
 
   expect(screen.getByText('Photo: Alex')).toBeOnTheScreen();
 });

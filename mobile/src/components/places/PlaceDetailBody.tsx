@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../common/ActionBar';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
 import { useOpenInPlanner } from '../planner/useOpenInPlanner';
 import { WaypointRoleButtons } from '../planner/WaypointRoleButtons';
 import { TOP_BAR_HEIGHT, TourTopBar } from '../tours/TourTopBar';
@@ -27,6 +28,10 @@ export function PlaceDetailBody({ place }: { place: PlaceDetail }) {
   const [isPictureHidden, setIsPictureHidden] = useState(false);
   const heightFraction = place.imageUrl ? PHOTO_HEIGHT_FRACTION : ICON_HEIGHT_FRACTION;
   const height = useWindowDimensions().height * heightFraction;
+  // The status bar is legible on a tint, but not on every photo.
+  const pictureStyle = place.imageUrl
+    ? { height, marginTop: top }
+    : { height: top + height, paddingTop: top / 2 };
 
   return (
     <View style={styles.fill}>
@@ -36,11 +41,7 @@ export function PlaceDetailBody({ place }: { place: PlaceDetail }) {
           setIsPictureHidden(nativeEvent.contentOffset.y > height - TOP_BAR_HEIGHT)
         }
       >
-        <PlacePicture
-          place={place}
-          iconSize={height * 0.5}
-          style={{ height: top + height, paddingTop: top / 2 }}
-        />
+        <PlacePicture place={place} iconSize={height * 0.5} style={pictureStyle} />
         <View style={styles.content}>
           <PlaceSummary place={place} />
           <OfflineNotice />
@@ -49,7 +50,10 @@ export function PlaceDetailBody({ place }: { place: PlaceDetail }) {
         </View>
       </ScrollView>
       <ActionBar>
-        <View style={styles.fill}>
+        <View style={styles.actions}>
+          <Text variant="captionStrong" color="textSecondary" aria-hidden>
+            {t('places.useAs')}
+          </Text>
           <WaypointRoleButtons
             suggestedRole="destination"
             onSelect={role => openPlaceAs(place, role)}
@@ -82,5 +86,6 @@ export function PlaceDetailSkeleton() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  actions: { flex: 1, gap: SPACING.xs, marginTop: -SPACING.xs },
   content: { gap: SPACING.lg, padding: SPACING.lg },
 });

@@ -79,7 +79,7 @@ function ListHeader({ rider, offersTrain }: Pick<PlaceListProps, 'rider' | 'offe
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs },
+  header: { gap: SPACING.sm },
   order: { alignItems: 'center', flexDirection: 'row', minHeight: 36 },
   orderText: { flex: 1 },
 });

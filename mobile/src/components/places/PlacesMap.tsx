@@ -1,19 +1,14 @@
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
-import {
-  type BoundingBox,
-  getBoundingBox,
-  type Position,
-  toCoordinate,
-} from '@spokeway/core/geometry/position';
-import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
+import type { MapStyle } from '@spokeway/core/map/mapViewProps';
 import type { PlaceFilter } from '@spokeway/core/places/placeFilter';
 import type { PlaceSearch } from '@spokeway/core/places/usePlaceSearch';
 import { usePlacesMapContent } from '@spokeway/core/places/usePlacesMapContent';
-import { finishLocating } from '@spokeway/core/places/riderPositionSlice';
-import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { getInitialBounds } from '@spokeway/core/places/placesCamera';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,10 +20,7 @@ import { Skeleton } from '../common/Skeleton';
 import { MapStyleButton } from '../planner/MapStyleButton';
 import { MyLocationButton } from '../planner/MyLocationButton';
 import { PlaceMapCard } from './PlaceMapCard';
-
-const NEARBY_ZOOM = 14;
-/** Half the side of the first view around the rider: about 2 km. */
-const NEARBY_MARGIN_DEG = 0.02;
+import { usePlacesCamera } from './usePlacesCamera';
 
 interface PlacesMapProps {
   filter: PlaceFilter;
@@ -38,7 +30,6 @@ interface PlacesMapProps {
 
 export function PlacesMap(props: PlacesMapProps) {
   const { data: region, error, isFetching, refetch } = useGetRegionQuery();
-  const { position } = props;
 
   if (!region) {
     return error ? (
@@ -47,13 +38,9 @@ export function PlacesMap(props: PlacesMapProps) {
       <Skeleton height="100%" borderRadius={0} />
     );
   }
-  const nearbyBounds = position && {
-    west: position.lon - NEARBY_MARGIN_DEG,
-    south: position.lat - NEARBY_MARGIN_DEG,
-    east: position.lon + NEARBY_MARGIN_DEG,
-    north: position.lat + NEARBY_MARGIN_DEG,
-  };
-  return <LoadedMap {...props} defaultBounds={nearbyBounds ?? region.boundingBox} />;
+  return (
+    <LoadedMap {...props} defaultBounds={getInitialBounds(region.boundingBox, props.position)} />
+  );
 }
 
 function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
@@ -61,8 +48,7 @@ function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
-  const dispatch = useAppDispatch();
-  const mapRef = useRef<MapViewHandle>(null);
+  const { mapRef, resultBounds, showRider } = usePlacesCamera(search, position);
   const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
   const [mapStyle = defaultMapStyle, setMapStyle] = useState<MapStyle>();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -72,17 +58,6 @@ function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
   const bottom = selection ? cardHeight : 0;
   const content = useMemo(() => ({ places, selection }), [places, selection]);
   const insets = useMemo(() => ({ top: 0, right: 0, bottom, left: 0 }), [bottom]);
-  const resultBounds = useResultBounds(mapRef, search);
-
-  useEffect(() => {
-    const marker = position && { ...position, headingDeg: null };
-    mapRef.current?.updateLiveContent({ rider: marker });
-  }, [position]);
-
-  function showRider(center: Position) {
-    dispatch(finishLocating({ fix: center }));
-    mapRef.current?.moveCamera({ center, zoom: NEARBY_ZOOM });
-  }
 
   return (
     <View style={styles.map}>
@@ -122,21 +97,6 @@ function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
       )}
     </View>
   );
-}
-
-/** The box around the results of a text search, which the camera follows. */
-function useResultBounds(mapRef: RefObject<MapViewHandle | null>, search: PlaceSearch) {
-  const results = search.hasSearchText ? search.items : undefined;
-  const bounds = useMemo(
-    () => (results?.length ? getBoundingBox(results.map(toCoordinate)) : null),
-    [results],
-  );
-  useEffect(() => {
-    if (bounds) {
-      mapRef.current?.fitBounds(bounds);
-    }
-  }, [bounds, mapRef]);
-  return bounds;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,6 @@ export function PositionNotice({ failure }: { failure: PositionFailure }) {
 
   return (
     <Notice
-      tone="info"
       icon="map-marker-off-outline"
       message={t(`places.location.${failure}`)}
       action={
