@@ -1,10 +1,11 @@
 import { getPositionAt, type MeasuredLine, measureLine } from '../src/geometry/line';
-import { METERS_PER_DEGREE, type Position, toCoordinate } from '../src/geometry/position';
+import { toCoordinate } from '../src/geometry/position';
 import { advanceGuidance } from '../src/guidance/advanceGuidance';
 import { createGuidanceState, type GuidanceState } from '../src/guidance/guidanceState';
 import type { LocationFix } from '../src/guidance/locationFix';
 import type { RideRoute } from '../src/guidance/ridePlan';
 import { getBearingAfter, type Track } from '../src/guidance/track';
+import { offsetPosition } from './offsetPosition';
 import { createPosition } from './routeBuilders';
 
 /** Metres east and north of the test region's centre. */
@@ -43,13 +44,6 @@ function createGaussianGenerator(seed: number): () => number {
   let state = (seed * 7919 + 1) % 2_147_483_647;
   const getUniform = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
   return () => Math.sqrt(-2 * Math.log(getUniform())) * Math.cos(2 * Math.PI * getUniform());
-}
-
-export function offsetPosition({ lat, lon }: Position, eastM: number, northM: number): Position {
-  return {
-    lat: lat + northM / METERS_PER_DEGREE,
-    lon: lon + eastM / METERS_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
-  };
 }
 
 /** One fix per second from the start of `line` to its end. */

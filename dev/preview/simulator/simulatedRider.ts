@@ -8,7 +8,7 @@ import {
 import { findCheapest, listProjections } from '@spokeway/core/guidance/projection';
 import { createTrack, getBearingAfter, type Track } from '@spokeway/core/guidance/track';
 
-import { offsetPosition } from '../../../core/test/rideSimulation';
+import { offsetPosition } from '../../../core/test/offsetPosition';
 
 /** `leave` turns right and stops this far from the route. */
 const LEAVE_DISTANCE_M = 120;
