@@ -54,6 +54,6 @@ const createStyles = ({ colors }: Theme) =>
       flexShrink: 1,
     },
     header: { alignItems: 'center', flexDirection: 'row', padding: SPACING.sm },
-    title: { flex: 1, margin: SPACING.sm },
+    title: { flex: 1, margin: SPACING.sm, minWidth: 0 },
     content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   });

@@ -88,7 +88,7 @@ export function FeaturedTourSkeleton({ style }: { style: StyleProp<ViewStyle> })
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    cover: { height: COVER_HEIGHT },
+    cover: { height: COVER_HEIGHT, paddingLeft: SPACING.xxl, paddingTop: SPACING.xl },
     badge: {
       alignItems: 'center',
       backgroundColor: colors.raised,

@@ -22,7 +22,7 @@ export function OfflineToursNotice({ hasItems }: { hasItems: boolean }) {
   return (
     <Notice
       icon="cloud-off-outline"
-      message={t('common.offlineNotice')}
+      message={t(hasUser ? 'common.offlineTitle' : 'common.offlineNotice')}
       action={hasUser ? action : undefined}
       style={styles.notice}
     />

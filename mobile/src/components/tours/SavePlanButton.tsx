@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Tour } from '@spokeway/core/api/generated';
 import { useRequireSignIn } from '@spokeway/core/account/useRequireSignIn';
+import type { Tour } from '@spokeway/core/api/generated';
 import { loadTour } from '@spokeway/core/planner/planEdits';
 import { useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
 import { selectPlanDraft } from '@spokeway/core/tours/planDraft';
@@ -8,7 +8,7 @@ import type { TourDraft } from '@spokeway/core/tours/saveTour';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common/Button';
+import { SecondaryAction } from '../common/SecondaryAction';
 import { SaveTourSheet } from './SaveTourSheet';
 
 /** Signs the user in, asks for a name, saves the Planner's plan and opens Tour Detail. */
@@ -28,8 +28,8 @@ export function SavePlanButton() {
 
   return (
     <>
-      <Button
-        variant="tonal"
+      <SecondaryAction
+        icon="content-save-outline"
         label={t('common.save')}
         isDisabled={!canSave}
         onPress={() => requireSignIn('save', () => setDraft(selectPlanDraft(store.getState())))}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
+import { SecondaryAction } from '../common/SecondaryAction';
 import { DownloadGpxButton } from '../downloads/DownloadGpxButton';
 import { useStartRide } from '../guidance/useStartRide';
 import { useOpenInPlanner } from '../planner/useOpenInPlanner';
@@ -22,7 +23,11 @@ export function TourActionBar({ tour }: { tour: Tour }) {
         onPress={() => startRide({ title, route: tour, tourId, routingMode })}
         style={styles.mainButton}
       />
-      <Button variant="tonal" label={t('tours.detail.edit')} onPress={() => openTour(tour)} />
+      <SecondaryAction
+        icon="pencil-outline"
+        label={t('tours.detail.edit')}
+        onPress={() => openTour(tour)}
+      />
       <DownloadGpxButton routeDownload={{ title, route: tour, tourId, routingMode }} />
     </ActionBar>
   );

@@ -11,6 +11,7 @@ interface TourCoverProps {
   tour: Pick<TourCard, 'id' | 'shape' | 'coverImageUrl'>;
   /** In hundredths of the cover's shorter side. */
   lineWidth: number;
+  /** Padding moves the shape only. */
   style: StyleProp<ViewStyle>;
 }
 
@@ -23,38 +24,42 @@ export function TourCover({ tour, lineWidth, style }: TourCoverProps) {
 
   return (
     <View aria-hidden style={[styles.cover, style]}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={startColor} />
-            <Stop offset="1" stopColor={endColor} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${SHAPE_BOX_SIZE} ${SHAPE_BOX_SIZE}`}
-        style={StyleSheet.absoluteFill}
-      >
-        <Polyline
-          points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
-          fill="none"
-          stroke={ON_TOUR_GRADIENT}
-          strokeWidth={lineWidth}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        <Circle
-          cx={points[0]?.x}
-          cy={points[0]?.y}
-          r={lineWidth * 1.7}
-          fill={colors.nodeBadge}
-          stroke={colors.onNodeBadge}
-          strokeWidth={lineWidth / 2}
-        />
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+              <Stop offset="0" stopColor={startColor} />
+              <Stop offset="1" stopColor={endColor} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <View style={styles.shape}>
+        <Svg
+          style={StyleSheet.absoluteFill}
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${SHAPE_BOX_SIZE} ${SHAPE_BOX_SIZE}`}
+        >
+          <Polyline
+            points={points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
+            fill="none"
+            stroke={ON_TOUR_GRADIENT}
+            strokeWidth={lineWidth}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          <Circle
+            cx={points[0]?.x}
+            cy={points[0]?.y}
+            r={lineWidth * 1.7}
+            fill={colors.nodeBadge}
+            stroke={colors.onNodeBadge}
+            strokeWidth={lineWidth / 2}
+          />
+        </Svg>
+      </View>
       {tour.coverImageUrl && (
         <Image
           key={tour.coverImageUrl}
@@ -66,4 +71,4 @@ export function TourCover({ tour, lineWidth, style }: TourCoverProps) {
   );
 }
 
-const styles = StyleSheet.create({ cover: { overflow: 'hidden' } });
+const styles = StyleSheet.create({ cover: { overflow: 'hidden' }, shape: { flex: 1 } });
