@@ -24,7 +24,8 @@ export function NavigateDownloadButton({ download }: { download: Download }) {
       showBanner(t('downloads.tooShort'), { tone: 'warning' });
       return;
     }
-    const notice = getMatchNotice(t, summary);
+    // Guidance itself points out a line without any turns.
+    const notice = summary.matchStatus === 'partial' && getMatchNotice(t, summary);
     const title = removeGpxExtension(download.fileName);
     startRide({ ...ride, title, tourId: summary.tourId, warnings: notice ? [notice] : [] });
   });
