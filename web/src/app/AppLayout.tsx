@@ -2,6 +2,7 @@ import { useSessionExpiryBanner } from '@spokeway/core/account/accountHooks';
 import { selectSignInReason } from '@spokeway/core/account/accountSlice';
 import { useAccountSync } from '@spokeway/core/account/useAccountSync';
 import { useAppSelector } from '@spokeway/core/store/hooks';
+import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
 import { lazy, Suspense, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
@@ -21,6 +22,7 @@ export function AppLayout() {
   const signInReason = useAppSelector(selectSignInReason);
   const isNavigating = useNavigation().state !== 'idle';
   useAccountSync(BUILD_SETTINGS.apiUrl);
+useSavedToursSync();
   useSessionExpiryBanner(useBanner());
 
   return (

@@ -3,15 +3,17 @@ import { TokenStore } from '@spokeway/core/account/tokenStore';
 import { createHttpClient } from '@spokeway/core/api/httpClient';
 import type { ListableStorage } from '@spokeway/core/store/coreServices';
 import { createStore } from '@spokeway/core/store/createStore';
+import { del, get, keys, set } from 'idb-keyval';
 import { persistStore } from 'redux-persist';
 
 import { BUILD_SETTINGS } from './services';
 
+/** IndexedDB, because the stored tours would exceed the quota of `localStorage`. */
 const browserStorage: ListableStorage = {
-  getAllKeys: async () => Object.keys(localStorage),
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: () => keys<string>(),
+  getItem: async key => (await get<string>(key)) ?? null,
+  setItem: set,
+  removeItem: del,
 };
 
 /** Creates the store and starts to rehydrate it. */

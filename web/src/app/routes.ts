@@ -13,6 +13,9 @@ function definePage(path: string, loadModule: () => Promise<{ default: Component
 }
 
 const pages: RouteObject[] = [
+  definePage(PATHS.planner, () => import('../pages/PlannerPage')),
+  definePage(PATHS.print, () => import('../pages/PrintPlanPage')),
+  definePage(PATHS.printTour, () => import('../pages/PrintTourPage')),
   definePage(PATHS.signIn, () => import('../pages/SignInPage')),
   definePage(PATHS.register, () => import('../pages/SignInPage')),
   definePage(PATHS.resetPassword, () => import('../pages/SignInPage')),

@@ -2,7 +2,7 @@ import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 import type { MapSettings } from '@spokeway/core/map/mapViewProps';
 import { createContext, use } from 'react';
 
-import type { WebMapSettings } from '../map/createMapView';
+import type { WebMapViewProps } from '../map/webMapViewProps';
 
 export const BUILD_SETTINGS: MapSettings = {
   apiUrl: import.meta.env.API_URL,
@@ -10,7 +10,7 @@ export const BUILD_SETTINGS: MapSettings = {
 };
 
 /** What an entry point hands to the app. */
-export interface Services extends Pick<WebMapSettings, 'onMapCreated'> {
+export interface Services extends Pick<WebMapViewProps, 'onMapCreated'> {
   socialLogin: SocialLogin;
 }
 

@@ -1,27 +1,31 @@
 import { STREET_SOURCE_ID } from '@spokeway/core/map/base/streetSource';
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@spokeway/core/map/camera';
-import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import type { OverlayStore } from '@spokeway/core/map/overlay/overlayStore';
 import { MapLibreMap, type VectorTileSource } from 'maplibre-gl';
 
 import { fitBounds, reportCameraChanges } from './camera';
-import { handlePresses, showPointerOverMarkers } from './gestures';
+import { handleContextMenu, handleMouse } from './desktopGestures';
+import { handlePresses } from './gestures';
 import { type MarkerImages, provideMarkerImages } from './markerImages';
 import { syncOverlayData } from './overlays';
+import type { WebMapViewProps } from './webMapViewProps';
+
+const PRINT_PIXEL_RATIO = 2;
 
 interface CreateMapOptions {
   container: HTMLElement;
   store: OverlayStore;
   markerImages: MarkerImages;
-  getProps(): MapViewProps;
+  getProps(): WebMapViewProps;
 }
 
 /** A map without a style. `map.remove()` releases everything that this function sets up. */
 export function createMap({ container, store, markerImages, getProps }: CreateMapOptions) {
-  const { isInteractive = true, initialBounds, insets, accessibilityLabel } = getProps();
+  const { isInteractive = true, isPrintable = false, initialBounds, insets, accessibilityLabel } = getProps();
   const map = new MapLibreMap({
     container,
     interactive: isInteractive,
+...(isPrintable && { canvasContextAttributes: { preserveDrawingBuffer: true }, pixelRatio: PRINT_PIXEL_RATIO }),
     attributionControl: false,
     minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
@@ -34,7 +38,8 @@ export function createMap({ container, store, markerImages, getProps }: CreateMa
   reportCameraChanges(map, getProps);
   if (isInteractive) {
     handlePresses(map, store, getProps);
-    showPointerOverMarkers(map);
+handleMouse(map, store, getProps);
+handleContextMenu(map, getProps);
   }
   return map;
 }

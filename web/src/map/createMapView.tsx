@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { useBaseMap } from '@spokeway/core/map/base/useBaseMap';
-import type { MapSettings, MapViewProps } from '@spokeway/core/map/mapViewProps';
+import type { MapSettings } from '@spokeway/core/map/mapViewProps';
 import { useOverlayStore } from '@spokeway/core/map/overlay/overlayStore';
 import { type MapLibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
@@ -13,16 +13,12 @@ import { MapAttribution } from './MapAttribution';
 import styles from './MapView.module.css';
 import { preloadMarkerImages } from './markerImages';
 import { addOverlays } from './overlays';
+import type { WebMapViewProps } from './webMapViewProps';
 
 const AERIAL_TILE_URL =
   'https://api.mapbox.com/styles/v1/mapbox/satellite-v9/tiles/512/{z}/{x}/{y}';
 
-export interface WebMapSettings extends MapSettings {
-  /** Receives each MapLibre instance, for example to add controls. */
-  onMapCreated?(map: MapLibreMap): void;
-}
-
-export type WebMapViewProps = MapViewProps & Pick<WebMapSettings, 'onMapCreated'>;
+export type WebMapSettings = MapSettings & Pick<WebMapViewProps, 'onMapCreated'>;
 
 export function createMapView(settings: WebMapSettings): ComponentType<WebMapViewProps> {
   setWorkerUrl(workerUrl);

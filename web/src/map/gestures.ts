@@ -1,16 +1,17 @@
 import type { Position } from '@spokeway/core/geometry/position';
 import type { MapFeatureRef, MapViewProps } from '@spokeway/core/map/mapViewProps';
+import type { OverlayId } from '@spokeway/core/map/overlay/overlayData';
 import type { OverlayStore } from '@spokeway/core/map/overlay/overlayStore';
 import {
   findPressedFeature,
   HIT_BOX_PX,
   PRESSABLE_OVERLAY_IDS,
 } from '@spokeway/core/map/overlay/pressedFeature';
-import type { LngLat, MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
+import type { LngLat, MapLibreMap, MapMouseEvent, MapTouchEvent, Point } from 'maplibre-gl';
 
 const LONG_PRESS_MS = 500;
-const MOVE_TOLERANCE_PX = 6;
-const PRIMARY_BUTTON = 0;
+export const MOVE_TOLERANCE_PX = 6;
+export const PRIMARY_BUTTON = 0;
 
 type PressEvent = MapMouseEvent | MapTouchEvent;
 
@@ -26,18 +27,16 @@ export function fromLngLat({ lat, lng }: LngLat): Position {
   return { lat, lon: lng };
 }
 
-function findFeature(map: MapLibreMap, { point, lngLat }: PressEvent): MapFeatureRef | null {
-  const radius = HIT_BOX_PX / 2;
+/** The features that `overlayIds` draw in a square around `point`. */
+export function queryAround(map: MapLibreMap, { x, y }: Point, radiusPx: number, overlayIds: OverlayId[]) {
   const layers = map
     .getLayersOrder()
-    .filter(id => PRESSABLE_OVERLAY_IDS.some(source => source === map.getLayer(id)?.source));
-  const features = map.queryRenderedFeatures(
-    [
-      [point.x - radius, point.y - radius],
-      [point.x + radius, point.y + radius],
-    ],
-    { layers },
-  );
+    .filter(id => overlayIds.some(source => source === map.getLayer(id)?.source));
+  return map.queryRenderedFeatures([[x - radiusPx, y - radiusPx], [x + radiusPx, y + radiusPx]], { layers });
+}
+
+export function findFeature(map: MapLibreMap, { point, lngLat }: Pick<PressEvent, 'point' | 'lngLat'>): MapFeatureRef | null {
+  const features = queryAround(map, point, HIT_BOX_PX / 2, PRESSABLE_OVERLAY_IDS);
   return findPressedFeature(features, fromLngLat(lngLat));
 }
 
@@ -115,14 +114,6 @@ export function handlePresses(
   map.on('click', event => {
     if (!shouldIgnoreClick) {
       getProps().onPress?.(fromLngLat(event.lngLat), findFeature(map, event));
-    }
-  });
-}
-
-export function showPointerOverMarkers(map: MapLibreMap): void {
-  map.on('mousemove', event => {
-    if (!map.isMoving()) {
-      map.getCanvas().style.cursor = findFeature(map, event) ? 'pointer' : '';
     }
   });
 }

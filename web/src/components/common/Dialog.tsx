@@ -1,5 +1,5 @@
 import { mdiClose } from '@mdi/js';
-import { type PropsWithChildren, useId, useLayoutEffect, useRef } from 'react';
+import { type PropsWithChildren, type SyntheticEvent, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import styles from './Dialog.module.css';
@@ -24,13 +24,22 @@ export function Dialog({ title, onClose, children }: DialogProps) {
     return () => dialog.close();
   }, []);
 
+  function requestClose(event: SyntheticEvent) {
+    // A file input's `cancel` event bubbles to here.
+    if (event.target === event.currentTarget) {
+      event.preventDefault();
+      onClose();
+    }
+  }
+
   return (
     <dialog
       ref={dialogRef}
       aria-labelledby={titleId}
       className={styles.dialog}
-      // A file input's `cancel` event bubbles to here.
-      onCancel={event => event.target === event.currentTarget && onClose()}
+onCancel={requestClose}
+// A browser closes the dialog on a repeated Escape, although `cancel` was prevented.
+onClose={({ currentTarget: dialog }) => !dialog.open && dialog.isConnected && dialog.showModal()}
     >
       <div className={styles.header}>
         <h2 id={titleId}>{title}</h2>

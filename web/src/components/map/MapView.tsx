@@ -3,7 +3,8 @@ import { useAppSelector } from '@spokeway/core/store/hooks';
 
 import { BUILD_SETTINGS, useServices } from '../../app/services';
 import { useColorScheme } from '../../hooks/useColorScheme';
-import { createMapView, type WebMapViewProps } from '../../map/createMapView';
+import { createMapView } from '../../map/createMapView';
+import type { WebMapViewProps } from '../../map/webMapViewProps';
 
 const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 const BaseMapView = createMapView(BUILD_SETTINGS);

@@ -17,3 +17,24 @@
 .place {
   border-radius: var(--radius-md);
 }
+
+.position {
+  composes: place;
+  width: 36px;
+  height: 36px;
+  background: var(--color-accent-container);
+  color: var(--color-accent);
+}
+
+.nodeWaypoint {
+  composes: node;
+  width: 28px;
+  height: 28px;
+  font-size: 13px;
+}
+
+.waypoint {
+  composes: nodeWaypoint;
+  background: var(--color-accent);
+  color: var(--color-on-accent);
+}

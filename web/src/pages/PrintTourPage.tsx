@@ -1,0 +1,26 @@
+import { useTour } from '@spokeway/core/tours/useTour';
+import { generatePath, useParams } from 'react-router';
+
+import { PATHS } from '../app/paths';
+import { ErrorState } from '../components/common/ErrorState';
+import { PrintView } from '../print/PrintView';
+import { LoadingPage } from './LoadingPage';
+import { NotFoundPage } from './NotFoundPage';
+
+export default function PrintTourPage() {
+  const { tourId = '' } = useParams();
+  const { tour, isGone, error, isFetching, refetch } = useTour(tourId);
+
+  if (tour) {
+    const backTo = generatePath(PATHS.tour, { tourId });
+    return <PrintView key={tour.version} title={tour.title} route={tour} backTo={backTo} />;
+  }
+  if (isGone) {
+    return <NotFoundPage />;
+  }
+  return error ? (
+    <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
+  ) : (
+    <LoadingPage />
+  );
+}

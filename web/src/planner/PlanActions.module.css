@@ -1,0 +1,5 @@
+.button {
+  flex: auto;
+  padding-inline: var(--space-sm);
+  font-size: 0.9375rem;
+}

@@ -1,0 +1,14 @@
+.prompt {
+  display: grid;
+  justify-items: center;
+  gap: var(--space-sm);
+  margin: var(--space-xs) 0 var(--space-sm);
+  padding: var(--space-xl);
+  border-radius: var(--radius-lg);
+  background: var(--color-surface);
+  text-align: center;
+}
+
+.loopButton {
+  margin-top: var(--space-sm);
+}

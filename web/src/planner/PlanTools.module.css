@@ -1,0 +1,13 @@
+.tools {
+  position: absolute;
+  top: var(--space-lg);
+  left: var(--space-lg);
+  display: flex;
+  border-radius: var(--radius-pill);
+  background: var(--color-raised);
+  box-shadow: var(--shadow-raised);
+}
+
+.tools button {
+  color: var(--color-text);
+}

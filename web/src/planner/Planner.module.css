@@ -1,0 +1,83 @@
+.planner {
+  display: flex;
+  height: calc(100dvh - var(--header-height));
+}
+
+.sidebar {
+  position: relative;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: clamp(400px, 22vw, 480px);
+  border-right: 1px solid var(--color-divider);
+}
+
+.content {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: var(--space-lg);
+  padding: 20px;
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
+
+.actions {
+  display: flex;
+  gap: var(--space-sm);
+  padding: var(--space-md) 20px;
+  border-top: 1px solid var(--color-divider);
+  background: var(--color-background);
+}
+
+.map {
+  position: relative;
+  display: flex;
+  flex: 1;
+  background: var(--color-surface);
+}
+
+.chartArea {
+  position: absolute;
+  inset: auto 0 0;
+  padding: 0 var(--space-xl) var(--space-xl);
+  pointer-events: none;
+}
+
+.chartCard {
+  padding: var(--space-md) var(--space-xl) var(--space-md) var(--space-lg);
+  border: 1px solid var(--color-divider);
+  border-radius: var(--radius-lg);
+  background: var(--color-raised);
+  pointer-events: auto;
+}
+
+@media (width < 900px) {
+  .planner {
+    flex-direction: column-reverse;
+    height: auto;
+  }
+
+  .sidebar {
+    width: auto;
+    border: 0;
+  }
+
+  .content {
+    padding: var(--space-lg);
+    overflow: visible;
+  }
+
+  .actions {
+    position: sticky;
+    z-index: 3;
+    bottom: 0;
+    padding-inline: var(--space-lg);
+  }
+
+  .map {
+    flex: none;
+    height: max(340px, 48svh);
+  }
+}

@@ -1,0 +1,66 @@
+import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { selectDisplayedRoute } from '@spokeway/core/planner/plannerSelectors';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import { type ReactNode, useRef } from 'react';
+
+import { ElevationChart } from '../components/route/ElevationChart';
+import { useElementSize } from '../hooks/useElementSize';
+import { useMediaQuery } from '../hooks/useMediaQuery';
+import { LoopPanel } from './LoopPanel';
+import { PlanEditor } from './PlanEditor';
+import styles from './Planner.module.css';
+import { PlannerMap } from './PlannerMap';
+import { RouteSummary } from './RouteSummary';
+import { usePlanner } from './usePlanner';
+import { usePlannerKeys } from './usePlannerKeys';
+
+interface PlannerProps {
+  /** Shown at the top of the sidebar. It holds the page's heading. */
+  header: ReactNode;
+  /** The buttons pinned beneath the sidebar while the plan has a route. */
+  actions: ReactNode;
+}
+
+/** Edits the store's plan and fills the window beneath the header. */
+export function Planner({ header, actions }: PlannerProps) {
+  const mapRef = useRef<MapViewHandle>(null);
+  const [observeMap, mapSize] = useElementSize();
+  const [observeChart, chartSize] = useElementSize();
+  const isStacked = useMediaQuery('(width < 900px)');
+  const planner = usePlanner(mapRef, mapSize, chartSize.height);
+  const { activity, loopSuggestions } = planner;
+  const planRoute = useAppSelector(selectDisplayedRoute);
+  const route = activity.kind === 'loop' ? loopSuggestions.selectedLoop : planRoute;
+  const chart = route && (
+    <ElevationChart elevation={route.elevation} onScrub={planner.highlightDistance} />
+  );
+  const sidebarChart = isStacked && chart;
+  usePlannerKeys(planner.endActivity);
+
+  return (
+    <div className={styles.planner}>
+      <div className={styles.sidebar}>
+        <div className={styles.content}>
+          {header}
+          {activity.kind === 'loop' ? (
+            <LoopPanel planner={planner} start={activity.start} chart={sidebarChart} />
+          ) : (
+            <>
+              <PlanEditor planner={planner} />
+              <RouteSummary planner={planner} chart={sidebarChart} />
+            </>
+          )}
+        </div>
+        {route && activity.kind !== 'loop' && <div className={styles.actions}>{actions}</div>}
+      </div>
+      <div ref={observeMap} className={styles.map}>
+        <PlannerMap mapRef={mapRef} planner={planner} />
+        {!isStacked && chart && (
+          <div ref={observeChart} className={styles.chartArea}>
+            <div className={styles.chartCard}>{chart}</div>
+          </div>
+        )}
+      </div>
+    </div>
+  );
+}

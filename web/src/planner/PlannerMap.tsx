@@ -1,0 +1,93 @@
+import { mdiFitToScreenOutline } from '@mdi/js';
+import { useGetRegionQuery } from '@spokeway/core/api/generated';
+import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { getContentBox, getOverviewBox } from '@spokeway/core/planner/planCamera';
+import { useAppSelector } from '@spokeway/core/store/hooks';
+import type { MapLibreMap } from 'maplibre-gl';
+import { type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '../components/common/ErrorState';
+import { IconButton } from '../components/common/IconButton';
+import { Notice } from '../components/common/Notice';
+import { MapControls } from '../components/map/MapControls';
+import { MapView } from '../components/map/MapView';
+import { LoadingPage } from '../pages/LoadingPage';
+import { MyLocationButton } from './MyLocationButton';
+import styles from './PlannerMap.module.css';
+import { PlannerPopup } from './PlannerPopup';
+import { PlanTools } from './PlanTools';
+import { useMapHandlers } from './useMapHandlers';
+import type { PlannerState } from './usePlanner';
+
+interface PlannerMapProps {
+  mapRef: Ref<MapViewHandle>;
+  planner: PlannerState;
+}
+
+export function PlannerMap({ mapRef, planner }: PlannerMapProps) {
+  const { activity, camera, content, insets } = planner;
+  const { t } = useTranslation();
+  const { data: region, error, isFetching, refetch } = useGetRegionQuery();
+  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  const [chosenMapStyle, setMapStyle] = useState<MapStyle>();
+  const mapStyle = chosenMapStyle ?? defaultMapStyle;
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const handlers = useMapHandlers(planner);
+  // A stored plan opens without the server.
+  const [storedPlanBox] = useState(() => getContentBox(content));
+  const initialBounds = storedPlanBox ?? (region && getOverviewBox(region.boundingBox));
+
+  if (!initialBounds) {
+    return error ? (
+      <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
+    ) : (
+      <LoadingPage />
+    );
+  }
+  return (
+    <div className={styles.frame}>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel={`${t('planner.map')}. ${t('web.planner.keyboardHint')}`}
+        {...{ mapStyle, initialBounds, insets, content, ...handlers }}
+        onCameraGesture={camera.onCameraGesture}
+        onCameraIdle={camera.onCameraIdle}
+        onMapCreated={createdMap => setMap(restrictGestures(createdMap))}
+      />
+      <div aria-hidden className={styles.keyboardTarget}>
+        <span>{t('web.planner.keyboardHint')}</span>
+      </div>
+      <MapControls map={map} mapStyle={mapStyle} onMapStyleChange={setMapStyle}>
+        <MyLocationButton planner={planner} />
+        {Boolean(content.waypoints?.length) && (
+          <IconButton
+            variant="floating"
+            icon={mdiFitToScreenOutline}
+            label={t('planner.showRoute')}
+            onClick={camera.fitPlan}
+          />
+        )}
+      </MapControls>
+{activity.kind !== 'move' && activity.kind !== 'loop' && <PlanTools planner={planner} />}
+      {activity.kind === 'move' && (
+        <div className={styles.hint}>
+          <Notice tone="info" action={{ label: t('common.cancel'), onPress: planner.endActivity }}>
+            {t('web.planner.moveHint')}
+          </Notice>
+        </div>
+      )}
+      {map && <PlannerPopup map={map} planner={planner} />}
+    </div>
+  );
+}
+
+/** The Planner's camera assumes north. A double click would zoom and add a waypoint at once. */
+function restrictGestures(map: MapLibreMap): MapLibreMap {
+  map.doubleClickZoom.disable();
+  map.dragRotate.disable();
+  map.touchPitch.disable();
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}

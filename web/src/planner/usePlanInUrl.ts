@@ -1,0 +1,77 @@
+import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
+import { clearPlan, replacePlan, undoEdit } from '@spokeway/core/planner/plannerSlice';
+import type { AppThunk } from '@spokeway/core/store/createStore';
+import { useAppStore } from '@spokeway/core/store/hooks';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NavigationType, useLocation, useNavigate, useNavigationType } from 'react-router';
+
+import { useBanner } from '../hooks/useBanner';
+import { decodePlan, encodePlan, getEditKey } from './planFragment';
+
+/** Returns false, and keeps the plan, when `fragment` is malformed. */
+function applyFragment(fragment: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { plan, undoStack } = getState().planner;
+    const previousPlan = undoStack.at(-1)?.plan;
+    const replacement = decodePlan(fragment);
+    if (fragment === encodePlan(plan)) {
+      return true;
+    }
+    // Undoing keeps the connection to the saved tour that is being edited.
+    if (previousPlan && fragment === encodePlan(previousPlan)) {
+      dispatch(undoEdit());
+    } else if (replacement) {
+      dispatch(replacePlan(replacement));
+    } else if (fragment === '') {
+      dispatch(clearPlan());
+    } else {
+      return false;
+    }
+    return true;
+  };
+}
+
+/** Keeps the plan and the URL fragment equal. Each edit is an entry of the browser's history. */
+export function usePlanInUrl(): void {
+  const { t } = useTranslation();
+  const { showBanner } = useBanner();
+  const store = useAppStore();
+  const navigate = useNavigate();
+  const location = useLocation();
+  const navigationType = useNavigationType();
+  const [initialLocation] = useState(location);
+  const isApplyingFragment = useRef(false);
+
+  const writeFragment = useEffectEvent((replace: boolean) => {
+    const hash = encodePlan(selectPlan(store.getState()));
+    if (hash !== window.location.hash) {
+      void navigate({ hash }, { replace, preventScrollReset: true });
+    }
+  });
+
+  const readFragment = useEffectEvent(() => {
+    // A page that opens without a fragment continues the stored plan.
+    const isRequested =
+      location === initialLocation ? location.hash !== '' : navigationType === NavigationType.Pop;
+    isApplyingFragment.current = true;
+    if (isRequested && !store.dispatch(applyFragment(location.hash))) {
+      showBanner(t('web.planner.invalidLink'), { tone: 'warning' });
+    }
+    isApplyingFragment.current = false;
+    writeFragment(true);
+  });
+
+  useEffect(() => readFragment(), [location]);
+
+  useEffect(() => {
+    let plan = selectPlan(store.getState());
+    return store.subscribe(() => {
+      const previousPlan = plan;
+      plan = selectPlan(store.getState());
+      if (plan !== previousPlan && !isApplyingFragment.current) {
+        writeFragment(getEditKey(plan) === getEditKey(previousPlan));
+      }
+    });
+  }, [store]);
+}

@@ -1,0 +1,90 @@
+@page {
+  margin: 12mm;
+}
+
+.page {
+  flex: 1;
+  background: var(--color-surface-strong);
+}
+
+.toolbar {
+  display: flex;
+  justify-content: space-between;
+  max-width: calc(210mm + 2 * var(--space-lg));
+  margin: auto;
+  padding: var(--space-lg);
+}
+
+.desk {
+  padding: 2px var(--space-lg) var(--space-xxl);
+  overflow-x: auto;
+}
+
+/* 186 mm fit between the margins of both A4 and Letter. */
+.sheet {
+  box-sizing: content-box;
+  width: 186mm;
+  min-height: 273mm;
+  margin: auto;
+  padding: 12mm;
+  background: var(--color-background);
+  box-shadow: var(--shadow-raised);
+  color: var(--color-text);
+  print-color-adjust: exact;
+}
+
+.header {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: var(--space-lg);
+}
+
+.header h1 {
+  min-width: 0;
+  font-size: var(--font-size-title);
+}
+
+.header span {
+  flex: none;
+  color: var(--color-accent);
+  font: 700 var(--font-size-body) var(--font-display);
+}
+
+.map {
+  position: relative;
+  height: 105mm;
+  margin: 3mm 0;
+  overflow: hidden;
+  border-radius: var(--radius-sm);
+}
+
+.figures {
+  display: grid;
+  grid-template-columns: 80mm 1fr;
+  align-items: center;
+  gap: 6mm;
+  margin-bottom: 3mm;
+}
+
+@media print {
+  .page {
+    background: none;
+  }
+
+  .toolbar {
+    display: none;
+  }
+
+  .desk {
+    padding: 0;
+    overflow: visible;
+    outline: none;
+  }
+
+  .sheet {
+    min-height: 0;
+    padding: 0;
+    box-shadow: none;
+  }
+}

@@ -1,0 +1,67 @@
+import { mdiArrowLeft, mdiPrinterOutline } from '@mdi/js';
+import type { Route } from '@spokeway/core/api/generated';
+import { getBoundingBox } from '@spokeway/core/geometry/position';
+import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { To } from 'react-router';
+
+import { Button, ButtonLink } from '../components/common/Button';
+import { DocumentTitle } from '../components/common/Page';
+import { MapView } from '../components/map/MapView';
+import { ElevationChart } from '../components/route/ElevationChart';
+import { RouteFigures } from '../components/route/RouteFigures';
+import { NodeStrip } from './NodeStrip';
+import styles from './PrintView.module.css';
+
+interface PrintViewProps {
+  title: string;
+  route: Route;
+  backTo: To;
+}
+
+/** The sheet has its printed size on screen too, so that the map needs no redraw for printing. */
+export function PrintView({ title, route, backTo }: PrintViewProps) {
+  const { t } = useTranslation();
+  const content = useMemo(() => getRouteMapContent(route), [route]);
+  const [isMapDrawn, setIsMapDrawn] = useState(false);
+
+  return (
+    <div className={styles.page}>
+      <DocumentTitle title={title} />
+      <div className={styles.toolbar}>
+        <ButtonLink variant="text" icon={mdiArrowLeft} to={backTo}>
+          {t('common.back')}
+        </ButtonLink>
+        <Button icon={mdiPrinterOutline} isLoading={!isMapDrawn} onClick={() => window.print()}>
+          {t('web.print.print')}
+        </Button>
+      </div>
+      <div role="region" aria-label={t('web.print.preview')} tabIndex={0} className={styles.desk}>
+        <article data-theme="light" className={styles.sheet}>
+          <header className={styles.header}>
+            <h1>{title}</h1>
+            <span>Spokeway</span>
+          </header>
+          <div className={styles.map}>
+            <MapView
+              accessibilityLabel={t('web.print.map')}
+              mapStyle="street"
+              colorScheme="light"
+              initialBounds={getBoundingBox(route.geometry.coordinates)}
+              content={content}
+              isInteractive={false}
+              isPrintable
+              onMapCreated={map => map.once('idle', () => setIsMapDrawn(true))}
+            />
+          </div>
+          <div className={styles.figures}>
+            <RouteFigures route={route} />
+            <ElevationChart elevation={route.elevation} plotHeight={40} />
+          </div>
+          <NodeStrip route={route} />
+        </article>
+      </div>
+    </div>
+  );
+}
