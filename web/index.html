@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="description" content="Plan bike tours along the numbered node network." />
+    <meta name="color-scheme" content="light dark" />
     <title>Spokeway</title>
     <link rel="icon" href="/favicon.png" />
   </head>

@@ -2,7 +2,6 @@ import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
 
 import { createContentSecurityPolicyPlugin } from './contentSecurityPolicy.ts';
-import { createDesignTokensPlugin } from './designTokens.ts';
 import { createSharedMapChunkPlugin } from './sharedMapChunk.ts';
 
 const DEFAULT_PORT = 5173;
@@ -12,7 +11,7 @@ export function createConfig(apiUrl: string): UserConfig {
   const { WEB_PORT = DEFAULT_PORT, MAPBOX_ACCESS_TOKEN = '' } = process.env;
   const address = { host: '127.0.0.1', port: Number(WEB_PORT), strictPort: true };
   return {
-    plugins: [react(), createDesignTokensPlugin(), createSharedMapChunkPlugin(), createContentSecurityPolicyPlugin(apiUrl)],
+    plugins: [react(), createSharedMapChunkPlugin(), createContentSecurityPolicyPlugin(apiUrl)],
     define: {
       'import.meta.env.API_URL': JSON.stringify(apiUrl.replace(/\/$/, '')),
       'import.meta.env.MAPBOX_ACCESS_TOKEN': JSON.stringify(MAPBOX_ACCESS_TOKEN),

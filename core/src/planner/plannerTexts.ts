@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { NETWORK_ERROR_CODE } from '../api/apiError';
+import type { Route } from '../api/generated';
+import type { Formatters } from '../format/createFormatters';
 import { getMissingPointCount, type Plan, type PlanPoint } from './plan';
 import type { RouteFailure } from './plannerSlice';
 
@@ -48,4 +50,13 @@ export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure):
   }
   const detail = code === NETWORK_ERROR_CODE ? t('planner.failure.connection') : undefined;
   return { message, detail, canRetry: true };
+}
+
+/** What tells suggested loops of a similar length apart. */
+export function getLoopFacts(t: TFunction, formatters: Formatters, loop: Route): string[] {
+  const { formatDuration, formatElevation } = formatters;
+  return [
+    loop.ascentM === null ? formatDuration(loop.durationS) : `↑ ${formatElevation(loop.ascentM)}`,
+    t('planner.loop.sights', { count: loop.sights.length }),
+  ];
 }

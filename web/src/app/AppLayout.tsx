@@ -1,6 +1,7 @@
 import { useSessionExpiryBanner } from '@spokeway/core/account/accountHooks';
 import { selectSignInReason } from '@spokeway/core/account/accountSlice';
 import { useAccountSync } from '@spokeway/core/account/useAccountSync';
+import { useClosureSync } from '@spokeway/core/closures/useRouteClosures';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
 import { lazy, Suspense, useRef } from 'react';
@@ -22,7 +23,8 @@ export function AppLayout() {
   const signInReason = useAppSelector(selectSignInReason);
   const isNavigating = useNavigation().state !== 'idle';
   useAccountSync(BUILD_SETTINGS.apiUrl);
-useSavedToursSync();
+  useSavedToursSync();
+  useClosureSync();
   useSessionExpiryBanner(useBanner());
 
   return (

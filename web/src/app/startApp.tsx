@@ -1,4 +1,3 @@
-import 'virtual:design-tokens.css';
 import '@fontsource/comfortaa/700.css';
 import '../styles/global.css';
 
@@ -9,12 +8,14 @@ import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { PersistGate } from 'redux-persist/integration/react';
 
+import { installDesignTokens } from '../styles/designTokens';
 import { createWebStore } from './createWebStore';
 import { routes } from './routes';
 import { type Services, ServicesContext } from './services';
 import { SettingsProvider } from './SettingsProvider';
 
 export function startApp(services: Services): void {
+  installDesignTokens();
   const { store, persistor } = createWebStore();
   const router = createBrowserRouter(routes);
 

@@ -18,21 +18,21 @@ export function MapAttribution({ credits, colorScheme, insets }: MapAttributionP
   const { t } = useTranslation();
   const { minorLabel: color, labelHalo: background } = MAP_COLORS[colorScheme];
   const isMapbox = credits.includes(MAPBOX_CREDIT);
-const feedbackLinks = isMapbox
-    ? [{ text: t('map.improveMap'), url: MAPBOX_FEEDBACK_URL }]
-    : [];
+  const feedbackLinks = isMapbox ? [{ text: t('map.improveMap'), url: MAPBOX_FEEDBACK_URL }] : [];
 
   return (
-<><Suspense>{isMapbox && <MapboxLogo insets={insets} />}</Suspense>
-    <div
-      className={styles.attribution}
-      style={{ right: insets.right, bottom: insets.bottom, color, background }}
-    >
-      {[...credits, ...feedbackLinks].map(({ text, url }) => (
-        <a key={text} href={url} target="_blank" rel="noreferrer">
-          {text}
-        </a>
-      ))}
-    </div></>
+    <>
+      <Suspense>{isMapbox && <MapboxLogo insets={insets} />}</Suspense>
+      <div
+        className={styles.attribution}
+        style={{ right: insets.right, bottom: insets.bottom, color, background }}
+      >
+        {[...credits, ...feedbackLinks].map(({ text, url }) => (
+          <a key={text} href={url} target="_blank" rel="noreferrer">
+            {text}
+          </a>
+        ))}
+      </div>
+    </>
   );
 }

@@ -21,11 +21,20 @@ interface CreateMapOptions {
 
 /** A map without a style. `map.remove()` releases everything that this function sets up. */
 export function createMap({ container, store, markerImages, getProps }: CreateMapOptions) {
-  const { isInteractive = true, isPrintable = false, initialBounds, insets, accessibilityLabel } = getProps();
+  const {
+    isInteractive = true,
+    isPrintable = false,
+    initialBounds,
+    insets,
+    accessibilityLabel,
+  } = getProps();
   const map = new MapLibreMap({
     container,
     interactive: isInteractive,
-...(isPrintable && { canvasContextAttributes: { preserveDrawingBuffer: true }, pixelRatio: PRINT_PIXEL_RATIO }),
+    ...(isPrintable && {
+      canvasContextAttributes: { preserveDrawingBuffer: true },
+      pixelRatio: PRINT_PIXEL_RATIO,
+    }),
     attributionControl: false,
     minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
@@ -38,8 +47,8 @@ export function createMap({ container, store, markerImages, getProps }: CreateMa
   reportCameraChanges(map, getProps);
   if (isInteractive) {
     handlePresses(map, store, getProps);
-handleMouse(map, store, getProps);
-handleContextMenu(map, getProps);
+    handleMouse(map, store, getProps);
+    handleContextMenu(map, getProps);
   }
   return map;
 }

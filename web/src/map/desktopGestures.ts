@@ -3,7 +3,13 @@ import type { OverlayId } from '@spokeway/core/map/overlay/overlayData';
 import type { OverlayStore } from '@spokeway/core/map/overlay/overlayStore';
 import type { MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 
-import { findFeature, fromLngLat, MOVE_TOLERANCE_PX, PRIMARY_BUTTON, queryAround } from './gestures';
+import {
+  findFeature,
+  fromLngLat,
+  MOVE_TOLERANCE_PX,
+  PRIMARY_BUTTON,
+  queryAround,
+} from './gestures';
 import type { WebMapViewProps } from './webMapViewProps';
 
 const ROUTE_OVERLAY_ID: OverlayId = 'route';

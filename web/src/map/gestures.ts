@@ -28,14 +28,28 @@ export function fromLngLat({ lat, lng }: LngLat): Position {
 }
 
 /** The features that `overlayIds` draw in a square around `point`. */
-export function queryAround(map: MapLibreMap, { x, y }: Point, radiusPx: number, overlayIds: OverlayId[]) {
+export function queryAround(
+  map: MapLibreMap,
+  { x, y }: Point,
+  radiusPx: number,
+  overlayIds: OverlayId[],
+) {
   const layers = map
     .getLayersOrder()
     .filter(id => overlayIds.some(source => source === map.getLayer(id)?.source));
-  return map.queryRenderedFeatures([[x - radiusPx, y - radiusPx], [x + radiusPx, y + radiusPx]], { layers });
+  return map.queryRenderedFeatures(
+    [
+      [x - radiusPx, y - radiusPx],
+      [x + radiusPx, y + radiusPx],
+    ],
+    { layers },
+  );
 }
 
-export function findFeature(map: MapLibreMap, { point, lngLat }: Pick<PressEvent, 'point' | 'lngLat'>): MapFeatureRef | null {
+export function findFeature(
+  map: MapLibreMap,
+  { point, lngLat }: Pick<PressEvent, 'point' | 'lngLat'>,
+): MapFeatureRef | null {
   const features = queryAround(map, point, HIT_BOX_PX / 2, PRESSABLE_OVERLAY_IDS);
   return findPressedFeature(features, fromLngLat(lngLat));
 }

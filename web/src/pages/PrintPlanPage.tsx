@@ -6,8 +6,7 @@ import {
   selectRouteStatus,
 } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { selectPlanDraft } from '@spokeway/core/tours/planDraft';
-import { getDraftTitle } from '@spokeway/core/tours/tourTexts';
+import { getDraftTitle, selectPlanDraft } from '@spokeway/core/tours/planDraft';
 import { useTranslation } from 'react-i18next';
 
 import { PATHS } from '../app/paths';

@@ -47,7 +47,7 @@ export function LoopPanel({ planner, start, chart }: LoopPanelProps) {
         <IconButton icon={mdiClose} label={t('common.close')} onClick={planner.endActivity} />
       </div>
       <PlannerSearch
-        placeholder={t(start ? 'planner.loop.changeStart' : 'planner.choose.start')}
+        placeholder={t(start ? 'web.planner.searchOtherStart' : 'planner.choose.start')}
         getOrigin={planner.camera.getCenter}
         onSelect={({ point }) => planner.startActivity({ kind: 'loop', start: point })}
       />
@@ -92,7 +92,14 @@ function DistanceStepper({ distanceM, shorten, lengthen }: LoopSuggestions) {
   );
 }
 
-function LoopOptions({ loops, selectedLoop, selectLoop, isLoading, error, retry }: LoopSuggestions) {
+function LoopOptions({
+  loops,
+  selectedLoop,
+  selectLoop,
+  isLoading,
+  error,
+  retry,
+}: LoopSuggestions) {
   const { t } = useTranslation();
   const formatters = useFormatters();
 

@@ -1,9 +1,5 @@
 import { mdiPlus } from '@mdi/js';
-import {
-  getMissingPointCount,
-  PLAN_MODES,
-  ROUTING_MODES,
-} from '@spokeway/core/planner/plan';
+import { getMissingPointCount, PLAN_MODES, ROUTING_MODES } from '@spokeway/core/planner/plan';
 import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { focusPlan, setRoundTrip, setRoutingMode } from '@spokeway/core/planner/plannerSlice';
 import { usePlanModeSwitch } from '@spokeway/core/planner/usePlanModeSwitch';

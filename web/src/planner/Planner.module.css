@@ -1,6 +1,6 @@
 .planner {
   display: flex;
-  height: calc(100dvh - var(--header-height));
+  height: var(--planner-height, calc(100dvh - var(--header-height)));
 }
 
 .sidebar {

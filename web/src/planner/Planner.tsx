@@ -21,7 +21,7 @@ interface PlannerProps {
   actions: ReactNode;
 }
 
-/** Edits the store's plan and fills the window beneath the header. */
+/** Edits the store's plan and fills the window beneath the header, or `--planner-height`. */
 export function Planner({ header, actions }: PlannerProps) {
   const mapRef = useRef<MapViewHandle>(null);
   const [observeMap, mapSize] = useElementSize();

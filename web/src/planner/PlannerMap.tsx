@@ -69,7 +69,7 @@ export function PlannerMap({ mapRef, planner }: PlannerMapProps) {
           />
         )}
       </MapControls>
-{activity.kind !== 'move' && activity.kind !== 'loop' && <PlanTools planner={planner} />}
+      {activity.kind !== 'move' && activity.kind !== 'loop' && <PlanTools planner={planner} />}
       {activity.kind === 'move' && (
         <div className={styles.hint}>
           <Notice tone="info" action={{ label: t('common.cancel'), onPress: planner.endActivity }}>

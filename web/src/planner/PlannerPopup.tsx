@@ -48,11 +48,16 @@ export function PlannerPopup(props: PopupProps) {
   if (activity.kind === 'candidate') {
     return <CandidatePopup {...props} candidate={activity.candidate} />;
   }
-  const item = activity.kind === 'waypoint' && items.find(({ key }) => key === activity.waypointKey);
+  const item =
+    activity.kind === 'waypoint' && items.find(({ key }) => key === activity.waypointKey);
   return item && <WaypointPopup {...props} item={item} />;
 }
 
-function CandidatePopup({ map, planner, candidate }: PopupProps & { candidate: WaypointCandidate }) {
+function CandidatePopup({
+  map,
+  planner,
+  candidate,
+}: PopupProps & { candidate: WaypointCandidate }) {
   const { t } = useTranslation();
   const { point, detail } = candidate;
 

@@ -1,7 +1,10 @@
 import { getErrorText } from '@spokeway/core/format/getErrorText';
 import type { Position } from '@spokeway/core/geometry/position';
 import { getPointName } from '@spokeway/core/planner/plannerTexts';
-import { type PlannerSearch as Search, usePlannerSearch } from '@spokeway/core/planner/usePlannerSearch';
+import {
+  type PlannerSearch as Search,
+  usePlannerSearch,
+} from '@spokeway/core/planner/usePlannerSearch';
 import type { WaypointCandidate } from '@spokeway/core/planner/waypointCandidates';
 import { type KeyboardEvent, type Ref, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +26,13 @@ interface PlannerSearchProps {
 }
 
 /** A combobox: the arrow keys move through the results, and Enter selects one. */
-export function PlannerSearch({ ref, placeholder, getOrigin, onSelect, onBlur }: PlannerSearchProps) {
+export function PlannerSearch({
+  ref,
+  placeholder,
+  getOrigin,
+  onSelect,
+  onBlur,
+}: PlannerSearchProps) {
   const { t } = useTranslation();
   const listId = useId();
   const [query, setQuery] = useState<{ text: string; origin?: Position }>({ text: '' });
@@ -105,7 +114,10 @@ function SearchStatus({ status, error, retry }: Search) {
     case 'noMatch':
       return (
         <div role="status" className={styles.noMatch}>
-          <RowContent title={t('planner.search.noMatch')} subtitle={t('planner.search.noMatchHint')} />
+          <RowContent
+            title={t('planner.search.noMatch')}
+            subtitle={t('planner.search.noMatchHint')}
+          />
         </div>
       );
     case 'failed':

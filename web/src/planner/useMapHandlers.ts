@@ -37,7 +37,11 @@ export function useMapHandlers(planner: PlannerState): Partial<WebMapViewProps> 
   }
 
   function pressMap(position: Position, feature: MapFeatureRef | null) {
-    if (activity.kind === 'loop' || activity.kind === 'move' || (feature && feature.kind !== 'node')) {
+    if (
+      activity.kind === 'loop' ||
+      activity.kind === 'move' ||
+      (feature && feature.kind !== 'node')
+    ) {
       openMenu(position, feature);
     } else if (activity.kind === 'plan') {
       addPoint(getCandidate(position, feature).point);

@@ -3,7 +3,8 @@ import { useAppDispatch } from '@spokeway/core/store/hooks';
 import { useEffect, useEffectEvent } from 'react';
 
 /** These handle undo and Escape themselves. */
-const TEXT_CONTEXT = 'dialog, textarea, input:not([type="radio"], [type="checkbox"], :placeholder-shown)';
+const TEXT_CONTEXT =
+  'dialog, textarea, input:not([type="radio"], [type="checkbox"], :placeholder-shown)';
 
 /** Ctrl+Z or Cmd+Z undoes the last edit. */
 export function usePlannerKeys(onEscape: () => void): void {

@@ -55,7 +55,9 @@ function Row({ label, legDistanceM, distM }: StripRow) {
         </span>
       )}
       <span className={styles.distances}>
-        <strong>{legDistanceM === null ? t('planner.role.start') : formatDistance(legDistanceM)}</strong>
+        <strong>
+          {legDistanceM === null ? t('planner.role.start') : formatDistance(legDistanceM)}
+        </strong>
         {legDistanceM !== null && <small>km {formatDecimal(distM / 1000)}</small>}
       </span>
     </li>

@@ -34,6 +34,7 @@ export const web = defineTranslations(
       dragHint: 'Drag a marker to move it, or drag the line to add a stopover.',
       waypoints: 'Waypoints',
       searchStopover: 'Search for a stopover',
+      searchOtherStart: 'Search for another start',
       searchResults: 'Search results',
       reorder: 'Reorder {{name}}',
       reorderInstructions:
@@ -54,7 +55,8 @@ export const web = defineTranslations(
       preview: 'Print preview',
       map: 'Map of the route',
       strip: 'Node strip',
-      stripHint: 'Cut along the dashed lines and tape the strips to your top tube. The bold distance leads to each node.',
+      stripHint:
+        'Cut along the dashed lines and tape the strips to your top tube. The bold distance leads to each node.',
       noNodes: 'This route passes no numbered nodes.',
       noRoute: 'Nothing to print yet',
       noRouteHint: 'Plan a route first.',
@@ -94,6 +96,7 @@ export const web = defineTranslations(
       dragHint: 'Ziehe eine Markierung, um sie zu versetzen, oder die Linie für ein Zwischenziel.',
       waypoints: 'Wegpunkte',
       searchStopover: 'Zwischenziel suchen',
+      searchOtherStart: 'Anderen Start suchen',
       searchResults: 'Suchergebnisse',
       reorder: '{{name}} umsortieren',
       reorderInstructions:
@@ -114,7 +117,8 @@ export const web = defineTranslations(
       preview: 'Druckvorschau',
       map: 'Karte der Route',
       strip: 'Knotenstreifen',
-      stripHint: 'An den gestrichelten Linien ausschneiden und aufs Oberrohr kleben. Fett steht die Strecke bis zum Knoten.',
+      stripHint:
+        'An den gestrichelten Linien ausschneiden und aufs Oberrohr kleben. Fett steht die Strecke bis zum Knoten.',
       noNodes: 'Diese Route führt über keine Knotenpunkte.',
       noRoute: 'Noch nichts zu drucken',
       noRouteHint: 'Plane zuerst eine Route.',

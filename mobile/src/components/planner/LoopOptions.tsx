@@ -2,6 +2,7 @@ import type { Route } from '@spokeway/core/api/generated';
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
+import { getLoopFacts } from '@spokeway/core/planner/plannerTexts';
 import type { LoopSuggestions } from '@spokeway/core/planner/useLoopSuggestions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,11 +57,7 @@ function LoopOption(props: { loop: Route; isSelected: boolean; onPress(): void }
   const { loop, isSelected, onPress } = props;
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { formatDistance, formatDuration, formatElevation } = useFormatters();
-  const details = [
-    loop.ascentM === null ? formatDuration(loop.durationS) : `↑ ${formatElevation(loop.ascentM)}`,
-    t('planner.loop.sights', { count: loop.sights.length }),
-  ];
+  const formatters = useFormatters();
 
   return (
     <Touchable
@@ -70,9 +67,9 @@ function LoopOption(props: { loop: Route; isSelected: boolean; onPress(): void }
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {formatDistance(loop.distanceM)}
+        {formatters.formatDistance(loop.distanceM)}
       </Text>
-      {details.map(detail => (
+      {getLoopFacts(t, formatters, loop).map(detail => (
         <Text
           key={detail}
           variant="caption"

@@ -1,11 +1,19 @@
 import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
-import { removeWaypoint, reorderWaypoint } from '@spokeway/core/planner/plannerSlice';
 import { getPointName } from '@spokeway/core/planner/plannerTexts';
-import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import { useWaypointActions } from '@spokeway/core/planner/useWaypointActions';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../common/OptionSheet';
 import { usePlanEdits } from './usePlanEdits';
+
+const ACTION_ICONS = {
+  earlier: 'arrow-up',
+  later: 'arrow-down',
+  move: 'cursor-move',
+  revisit: 'flag-checkered',
+  remove: 'delete-outline',
+} as const;
 
 interface WaypointMenuProps {
   index: number;
@@ -16,42 +24,23 @@ interface WaypointMenuProps {
 /** Everything that dragging does to a waypoint, without dragging. */
 export function WaypointMenu({ index, onMoveOnMap, onClose }: WaypointMenuProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { addPoint } = usePlanEdits();
+  const actions = useWaypointActions(index, usePlanEdits().addPoint, onMoveOnMap);
   const { waypoints } = useAppSelector(selectPlan);
   const waypoint = waypoints[index];
   if (!waypoint) {
     return null;
   }
 
-  const isLast = index === waypoints.length - 1;
-  const reorderBy = (offset: number) =>
-    dispatch(reorderWaypoint({ from: index, to: index + offset }));
-  const actions = [
-    { value: 'earlier', icon: 'arrow-up', isShown: index > 0, run: () => reorderBy(-1) },
-    { value: 'later', icon: 'arrow-down', isShown: !isLast, run: () => reorderBy(1) },
-    { value: 'move', icon: 'cursor-move', isShown: true, run: onMoveOnMap },
-    { value: 'revisit', icon: 'flag-checkered', isShown: !isLast, run: () => addPoint(waypoint) },
-    {
-      value: 'remove',
-      icon: 'delete-outline',
-      isShown: true,
-      run: () => dispatch(removeWaypoint(index)),
-    },
-  ] as const;
-
   return (
     <OptionSheet
       isVisible
       title={getPointName(t, waypoint)}
-      options={actions
-        .filter(action => action.isShown)
-        .map(({ value, icon }) => ({
-          value,
-          icon,
-          label: t(`planner.waypoint.${value}`),
-          isDestructive: value === 'remove',
-        }))}
+      options={actions.map(({ value }) => ({
+        value,
+        icon: ACTION_ICONS[value],
+        label: t(`planner.waypoint.${value}`),
+        isDestructive: value === 'remove',
+      }))}
       onSelect={value => actions.find(action => action.value === value)?.run()}
       onClose={onClose}
     />

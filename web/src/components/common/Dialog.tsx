@@ -37,9 +37,11 @@ export function Dialog({ title, onClose, children }: DialogProps) {
       ref={dialogRef}
       aria-labelledby={titleId}
       className={styles.dialog}
-onCancel={requestClose}
-// A browser closes the dialog on a repeated Escape, although `cancel` was prevented.
-onClose={({ currentTarget: dialog }) => !dialog.open && dialog.isConnected && dialog.showModal()}
+      onCancel={requestClose}
+      // A browser closes the dialog on a repeated Escape, although `cancel` was prevented.
+      onClose={({ currentTarget: dialog }) =>
+        !dialog.open && dialog.isConnected && dialog.showModal()
+      }
     >
       <div className={styles.header}>
         <h2 id={titleId}>{title}</h2>

@@ -1,10 +1,6 @@
-import type { Plugin } from 'vite';
+import { type ColorScheme, PALETTES } from '@spokeway/core/design/colors';
+import { FONT_SIZES, MIN_TOUCH_SIZE, RADII, SPACING } from '@spokeway/core/design/dimensions';
 
-// Relative paths make Vite compile these files along with its configuration.
-import { type ColorScheme, PALETTES } from '../../core/src/design/colors.ts';
-import { FONT_SIZES, MIN_TOUCH_SIZE, RADII, SPACING } from '../../core/src/design/dimensions.ts';
-
-const MODULE_ID = 'virtual:design-tokens.css';
 const ROOT_FONT_SIZE_PX = 16;
 
 function declareVariables<Value>(
@@ -42,11 +38,9 @@ function buildStylesheet(): string {
     }`;
 }
 
-/** Serves core's design tokens as CSS variables, such as `--color-on-accent` and `--space-lg`. */
-export function createDesignTokensPlugin(): Plugin {
-  return {
-    name: 'design-tokens',
-    resolveId: id => (id === MODULE_ID ? `\0${MODULE_ID}` : undefined),
-    load: id => (id === `\0${MODULE_ID}` ? buildStylesheet() : undefined),
-  };
+/** Declares core's design tokens as CSS variables, such as `--color-on-accent` and `--space-lg`. */
+export function installDesignTokens(): void {
+  const stylesheet = new CSSStyleSheet();
+  stylesheet.replaceSync(buildStylesheet());
+  document.adoptedStyleSheets = [stylesheet];
 }
