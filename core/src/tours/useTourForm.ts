@@ -6,7 +6,7 @@ import { getErrorText } from '../format/getErrorText';
 
 export const MAX_RATING = 5;
 
-const MAX_TEXT_LENGTHS = { title: 80, description: 2000, text: 1000, comment: 1000 };
+export const MAX_TEXT_LENGTHS = { title: 80, description: 2000, text: 1000, comment: 1000 };
 
 export type TourTextFieldName = keyof typeof MAX_TEXT_LENGTHS;
 

@@ -16,6 +16,7 @@ import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
+import { ClosureNotices } from '../route/ClosureNotices';
 import { ElevationChart } from '../route/ElevationChart';
 import { RouteFigures } from '../route/RouteFigures';
 
@@ -34,6 +35,7 @@ export function PlanHeadline({ onScrub }: { onScrub(distM: number | null): void 
       {status === 'failed' && <RouteFailureNotice />}
       {!route && status === 'updating' && <SummarySkeleton />}
       {route && <RouteFigures route={route} isStale={status !== 'ready'} />}
+      {route && <ClosureNotices geometry={route.geometry} />}
       {route && <ElevationChart elevation={route.elevation} onScrub={onScrub} />}
       {route && plan.routingMode === 'shortest' && (
         <View aria-live="polite" style={styles.unpavedNotice}>
