@@ -99,3 +99,9 @@ textarea {
 .simulator input[type='range'] {
   width: 100%;
 }
+
+/* Without a GPU, Chromium clips the wrong edge of a WebGL canvas that an opaque bar overlaps.
+   A filter gives the canvas its own render surface, which is clipped correctly. */
+.maplibregl-canvas {
+  filter: brightness(1);
+}
