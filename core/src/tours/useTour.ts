@@ -31,7 +31,9 @@ export function useTour(tourId: string) {
   // Without a session, the server would hide or trim the user's own tour.
   const isStoredOnly = useAppSelector(selectIsSessionExpired) && isStored;
   const { currentData, error, isFetching, refetch } = useGetTourQuery(tourId);
-  const isGone = !isStoredOnly && getErrorCode(error) === 'tour_not_found';
+  // After a new sign-in, `error` belongs to the anonymous request until the refetch has ended.
+  const mayExist = isStoredOnly || (isStored && isFetching);
+  const isGone = !mayExist && getErrorCode(error) === 'tour_not_found';
   const tour = isStoredOnly ? storedTour : (currentData ?? storedTour);
 
   return {
