@@ -1,0 +1,76 @@
+import { mdiCrosshairs } from '@mdi/js';
+import { useGetRegionQuery } from '@spokeway/core/api/generated';
+import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
+import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
+import type { MapLibreMap } from 'maplibre-gl';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { ErrorState } from '../../components/common/ErrorState';
+import { Icon } from '../../components/common/Icon';
+import { MapView } from '../../components/map/MapView';
+import { fromLngLat } from '../../map/gestures';
+import styles from './EditorMap.module.css';
+import { MapSearch } from './MapSearch';
+
+const STREET_ZOOM = 15.5;
+
+interface Camera {
+  center: Position;
+  zoom: number;
+}
+
+// The next page's map continues where the editor last looked.
+let lastCamera: Camera | undefined;
+
+interface EditorMapProps extends Pick<MapViewProps, 'content' | 'onPress' | 'onWaypointMove'> {
+  /** What the map shows first. */
+  focus?: BoundingBox | Position;
+  /** Receives a click on the map or, for keyboard users, the map's center. */
+  onPlace?(position: Position): void;
+}
+
+export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapProps) {
+  const { t } = useTranslation();
+  const { data: region, error, refetch } = useGetRegionQuery();
+  const mapRef = useRef<MapLibreMap>(null);
+
+  function initializeMap(map: MapLibreMap) {
+    mapRef.current = map;
+    if (!focus && lastCamera) {
+      map.jumpTo(lastCamera);
+    } else if (focus && 'lat' in focus) {
+      map.jumpTo({ center: focus, zoom: STREET_ZOOM });
+    }
+  }
+
+  if (!region) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : null;
+  }
+  return (
+    <>
+      <MapSearch onSelect={center => mapRef.current?.jumpTo({ center, zoom: STREET_ZOOM })} />
+      <MapView
+        accessibilityLabel={t('backOffice.map.label')}
+        initialBounds={focus && 'west' in focus ? focus : region.boundingBox}
+        onMapCreated={initializeMap}
+        onCameraIdle={camera => (lastCamera = camera)}
+        onPress={onPlace ? position => onPlace(position) : onPress}
+        {...mapProps}
+      />
+      {onPlace && (
+        <div className={styles.placement}>
+          <Icon path={mdiCrosshairs} size={28} className={styles.crosshair} />
+          <Button
+            variant="tonal"
+            icon={mdiCrosshairs}
+            onClick={() => onPlace(fromLngLat(mapRef.current!.getCenter()))}
+          >
+            {t('backOffice.map.placeAtCenter')}
+          </Button>
+        </div>
+      )}
+    </>
+  );
+}

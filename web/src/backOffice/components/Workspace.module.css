@@ -1,0 +1,61 @@
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--space-sm);
+  padding: var(--space-lg) 20px var(--space-md);
+}
+
+.header h1 {
+  flex: 1;
+  font-size: 1.375rem;
+}
+
+.map {
+  position: relative;
+  height: 45dvh;
+  min-height: 280px;
+  background: var(--color-surface);
+}
+
+.content {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-lg);
+  padding: var(--space-lg) 20px var(--space-xl);
+}
+
+.footer {
+  position: sticky;
+  bottom: 0;
+  padding: var(--space-md) 20px;
+  border-top: 1px solid var(--color-divider);
+  background: var(--color-background);
+}
+
+@media (width >= 860px) {
+  .workspace,
+  .full {
+    height: calc(100dvh - var(--header-height) - var(--section-tabs-height));
+  }
+
+  .workspace {
+    display: grid;
+    grid-template:
+      'header map' auto
+      'content map' minmax(0, 1fr)
+      'footer map' auto / clamp(400px, 32vw, 520px) 1fr;
+  }
+
+  .map {
+    grid-area: map;
+    height: auto;
+    border-left: 1px solid var(--color-divider);
+  }
+
+  .content {
+    padding-top: var(--space-xs);
+    overflow-y: auto;
+  }
+}
