@@ -3,13 +3,15 @@ import { matchTrackLine } from '../gpx/matchTrackLine';
 import { parseGpx } from '../gpx/parseGpx';
 import { toTrackLine } from '../gpx/trackLine';
 import type { EditableTour } from '../planner/planEdits';
+import { replacePlan } from '../planner/plannerSlice';
+import { createRoutePoint } from '../planner/planPoints';
 import type { AppThunk } from '../store/createStore';
-import { selectPlanDraft } from '../tours/planDraft';
+import type { TourDraft } from '../tours/saveTour';
 
 /** The route of the tour in the form. */
 export interface RouteSource {
   route: Route & Pick<EditableTour, 'planMode' | 'routingMode' | 'isRoundTrip'>;
-  /** What the server derives `route` from. Empty for the stored route. */
+  /** What the server derives `route` from. */
   request: Pick<NewOperatorTour, 'plan' | 'line'>;
   /** The length of a GPX line that follows no way of the map. */
   unmatchedM: number;
@@ -33,15 +35,17 @@ export function readGpxSource(
   };
 }
 
-/** The Planner's route. It is `previous` while the plan is unchanged, which keeps a GPX line. */
-export function takePlannedSource(previous: RouteSource | null): AppThunk<RouteSource | null> {
-  return (_dispatch, getState) => {
-    const draft = selectPlanDraft(getState());
-    if (!draft || draft.route.geometry === previous?.route.geometry) {
-      return previous;
-    }
-    const { planMode, routingMode, roundTrip = false } = draft.request;
-    const route = { ...draft.route, planMode, routingMode, isRoundTrip: roundTrip };
-    return { route, request: { plan: draft.request }, unmatchedM: 0 };
+export function createPlannedSource({ request, route }: TourDraft): RouteSource {
+  const { planMode, routingMode, roundTrip = false } = request;
+  return {
+    route: { ...route, planMode, routingMode, isRoundTrip: roundTrip },
+    request: { plan: request },
+    unmatchedM: 0,
   };
+}
+
+/** Opens `route` in the Planner, which shows its line until the plan is edited. */
+export function loadRoute(route: RouteSource['route']) {
+  const { waypoints, planMode, routingMode, isRoundTrip: roundTrip } = route;
+  return replacePlan({ points: waypoints.map(createRoutePoint), planMode, routingMode, roundTrip, route });
 }

@@ -2,13 +2,15 @@ import { mdiCrosshairs } from '@mdi/js';
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { MapLibreMap } from 'maplibre-gl';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Icon } from '../../components/common/Icon';
+import { MapControls } from '../../components/map/MapControls';
 import { MapView } from '../../components/map/MapView';
 import { fromLngLat } from '../../map/gestures';
 import styles from './EditorMap.module.css';
@@ -34,14 +36,15 @@ interface EditorMapProps extends Pick<MapViewProps, 'content' | 'onPress' | 'onW
 export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapProps) {
   const { t } = useTranslation();
   const { data: region, error, refetch } = useGetRegionQuery();
-  const mapRef = useRef<MapLibreMap>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [mapStyle, setMapStyle] = useState(useAppSelector(state => state.settings.defaultMapStyle));
 
-  function initializeMap(map: MapLibreMap) {
-    mapRef.current = map;
+  function initializeMap(createdMap: MapLibreMap) {
+    setMap(createdMap);
     if (!focus && lastCamera) {
-      map.jumpTo(lastCamera);
+      createdMap.jumpTo(lastCamera);
     } else if (focus && 'lat' in focus) {
-      map.jumpTo({ center: focus, zoom: STREET_ZOOM });
+      createdMap.jumpTo({ center: focus, zoom: STREET_ZOOM });
     }
   }
 
@@ -50,22 +53,24 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
   }
   return (
     <>
-      <MapSearch onSelect={center => mapRef.current?.jumpTo({ center, zoom: STREET_ZOOM })} />
+      <MapSearch onSelect={center => map?.jumpTo({ center, zoom: STREET_ZOOM })} />
       <MapView
         accessibilityLabel={t('backOffice.map.label')}
         initialBounds={focus && 'west' in focus ? focus : region.boundingBox}
+        mapStyle={mapStyle}
         onMapCreated={initializeMap}
         onCameraIdle={camera => (lastCamera = camera)}
         onPress={onPlace ? position => onPlace(position) : onPress}
         {...mapProps}
       />
+      <MapControls map={map} mapStyle={mapStyle} onMapStyleChange={setMapStyle} />
       {onPlace && (
         <div className={styles.placement}>
           <Icon path={mdiCrosshairs} size={28} className={styles.crosshair} />
           <Button
             variant="tonal"
             icon={mdiCrosshairs}
-            onClick={() => onPlace(fromLngLat(mapRef.current!.getCenter()))}
+            onClick={() => map && onPlace(fromLngLat(map.getCenter()))}
           >
             {t('backOffice.map.placeAtCenter')}
           </Button>

@@ -1,12 +1,20 @@
-.header {
+.workspace,
+.planner {
+  --planner-height: calc(100dvh - var(--header-height) - var(--section-tabs-height));
+}
+
+.heading {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: var(--space-sm);
+}
+
+.header {
   padding: var(--space-lg) 20px var(--space-md);
 }
 
-.header h1 {
+.heading h1 {
   flex: 1;
   font-size: 1.375rem;
 }
@@ -34,13 +42,9 @@
   background: var(--color-background);
 }
 
-@media (width >= 860px) {
-  .workspace,
-  .full {
-    height: calc(100dvh - var(--header-height) - var(--section-tabs-height));
-  }
-
+@media (width >= 900px) {
   .workspace {
+    height: var(--planner-height);
     display: grid;
     grid-template:
       'header map' auto

@@ -1,4 +1,5 @@
 import { mdiArrowLeft } from '@mdi/js';
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -24,7 +25,7 @@ export function Workspace({ title, backPath, action, footer, map, children }: Wo
   return (
     <div className={styles.workspace}>
       <DocumentTitle title={title} />
-      <div className={styles.header}>
+      <div className={clsx(styles.heading, styles.header)}>
         {backPath && (
           <IconButton icon={mdiArrowLeft} label={t('common.back')} onClick={() => navigate(backPath)} />
         )}
@@ -36,9 +37,4 @@ export function Workspace({ title, backPath, action, footer, map, children }: Wo
       {footer && <div className={styles.footer}>{footer}</div>}
     </div>
   );
-}
-
-/** Gives `children` the area of a workspace. */
-export function FullWorkspace({ children }: PropsWithChildren) {
-  return <div className={styles.full}>{children}</div>;
 }
