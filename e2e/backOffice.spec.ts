@@ -5,7 +5,20 @@ import type { Tour } from '@spokeway/core/api/generated';
 
 import { REPOSITORY_ROOT } from '../dev/scripts/python';
 import { createAccount, getButton, getField } from './support/account';
-import { chooseFile, computeRoute, createClosure, deleteClosures, deleteOfficialRoutes, findRemoteNodes, getLink, getMiddleStretch, openBackOffice, saveForm, signInEditorDevice, uploadGpx } from './support/backOffice';
+import {
+  chooseFile,
+  computeRoute,
+  createClosure,
+  deleteClosures,
+  deleteOfficialRoutes,
+  findRemoteNodes,
+  getLink,
+  getMiddleStretch,
+  openBackOffice,
+  saveForm,
+  signInEditorDevice,
+  uploadGpx,
+} from './support/backOffice';
 import { PREVIEW_URL, WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { pressMap, showOnMap } from './support/map';
@@ -23,7 +36,11 @@ test.afterEach(async ({ api }) => {
   await deleteClosures(api, NOTE);
 });
 
-test('an editor publishes a route from GPX, and a rider finds it under Official', async ({ api, page, t }) => {
+test('an editor publishes a route from GPX, and a rider finds it under Official', async ({
+  api,
+  page,
+  t,
+}) => {
   const route = await computeRoute(api, await findCentralNodes(api, 3));
   await openBackOffice(page, t, 'tours/new');
 
@@ -59,11 +76,22 @@ test('a closure drawn on the map changes a route', async ({ api, page, t }) => {
   expect((await computeRoute(api, nodes)).geometry).not.toEqual(openRoute.geometry);
 });
 
-test('a tour across a closure warns in Tour Detail and when navigation starts', async ({ api, context, page, t }) => {
+test('a tour across a closure warns in Tour Detail and when navigation starts', async ({
+  api,
+  context,
+  page,
+  t,
+}) => {
   const editor = await signInEditorDevice(api);
-  const plan = { waypoints: await findRemoteNodes(api), planMode: 'door', routingMode: 'convenient' };
+  const plan = {
+    waypoints: await findRemoteNodes(api),
+    planMode: 'door',
+    routingMode: 'convenient',
+  };
   const data = { kind: 'official', title: TITLE, isPublished: true, plan };
-  const tour: Tour = await (await api.post('/back-office/tours', { headers: editor.headers, data })).json();
+  const tour: Tour = await (
+    await api.post('/back-office/tours', { headers: editor.headers, data })
+  ).json();
   await createClosure(api, editor, getMiddleStretch(tour), NOTE);
   const [start] = plan.waypoints;
   await context.grantPermissions(['geolocation']);
@@ -75,19 +103,31 @@ test('a tour across a closure warns in Tour Detail and when navigation starts', 
   await openTour(page, TITLE);
   await expect(warning).toHaveCount(1);
 
-  await getButton(page, t('tours.detail.navigate')).click();
+  await getButton(page, t('guidance.navigate')).click();
   await expect(page.getByRole('heading', { name: TITLE })).toBeHidden();
   await expect(warning).toHaveCount(1);
 });
 
-test('a rider is refused by the back office and by every editor endpoint', async ({ api, page, t }) => {
+test('a rider is refused by the back office and by every editor endpoint', async ({
+  api,
+  page,
+  t,
+}) => {
   const { email, headers } = await createAccount(api);
-  const { paths } = JSON.parse(readFileSync(path.join(REPOSITORY_ROOT, 'server/openapi.json'), 'utf8'));
+  const { paths } = JSON.parse(
+    readFileSync(path.join(REPOSITORY_ROOT, 'server/openapi.json'), 'utf8'),
+  );
   const requests = Object.keys(paths)
     .filter(url => url.startsWith('/back-office/'))
-    .flatMap(url => Object.keys(paths[url]).filter(key => key !== 'parameters').map(method => ({ url, method })));
+    .flatMap(url =>
+      Object.keys(paths[url])
+        .filter(key => key !== 'parameters')
+        .map(method => ({ url, method })),
+    );
 
-  const responses = await Promise.all(requests.map(({ url, method }) => api.fetch(url, { method, headers })));
+  const responses = await Promise.all(
+    requests.map(({ url, method }) => api.fetch(url, { method, headers })),
+  );
   await openSignedIn(page, t, email, '/back-office');
 
   expect(new Set(responses.map(response => response.status()))).toEqual(new Set([403]));

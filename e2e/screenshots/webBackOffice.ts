@@ -2,7 +2,20 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createAccount, getButton, getField } from '../support/account';
-import { chooseFile, computeRoute, createClosure, deleteClosures, deleteOfficialRoutes, findRemoteNodes, getLink, getMiddleStretch, openBackOffice, saveForm, signInEditorDevice, uploadGpx } from '../support/backOffice';
+import {
+  chooseFile,
+  computeRoute,
+  createClosure,
+  deleteClosures,
+  deleteOfficialRoutes,
+  findRemoteNodes,
+  getLink,
+  getMiddleStretch,
+  openBackOffice,
+  saveForm,
+  signInEditorDevice,
+  uploadGpx,
+} from '../support/backOffice';
 import { expect, test as base } from '../support/fixtures';
 import { showOnMap, waitForMap } from '../support/map';
 import { findCentralNodes } from '../support/planner';
@@ -58,7 +71,7 @@ test('routes', async ({ api, capturePage, page, t }) => {
   await expect(getField(page, t('tours.form.title'))).toHaveValue(TITLE);
   await capturePage('tour-from-gpx');
   await getButton(page, t('backOffice.tours.draw')).click();
-  await selectView(page, t('planner.routingMode.shortest'));
+  await selectView(page, t('route.routingMode.shortest'));
   await expect(getButton(page, t('backOffice.tours.useRoute'))).toBeEnabled();
   await capturePage('tour-drawing');
   await getButton(page, t('backOffice.tours.useRoute')).click();
@@ -72,7 +85,10 @@ test('routes', async ({ api, capturePage, page, t }) => {
   await capturePage('tour-refreshed');
   await getButton(page, t('common.delete')).click();
   await capturePage('tour-delete');
-  await page.getByRole('dialog').getByRole('button', { name: t('common.delete') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.delete') })
+    .click();
   await page.getByRole('searchbox', { name: t('backOffice.tours.search') }).fill(TITLE);
   await expect(page.getByText(t('backOffice.list.noMatch'))).toBeVisible();
   await capturePage('tours-no-match');
@@ -87,7 +103,12 @@ test('sights', async ({ capturePage, page, t }) => {
   await chooseFile(page, t('backOffice.photo.add'), 'photo.jpg', Buffer.from('not a photo'));
   await expect(page.getByText(t('errors.invalid_photo'))).toBeVisible();
   await capturePage('sight-invalid-photo');
-  await chooseFile(page, t('backOffice.photo.add'), 'photo.png', await page.locator('canvas').screenshot());
+  await chooseFile(
+    page,
+    t('backOffice.photo.add'),
+    'photo.png',
+    await page.locator('canvas').screenshot(),
+  );
   await getField(page, t('backOffice.photo.credit')).fill('A. Lens');
   await capturePage('sight-photo');
 
@@ -105,7 +126,9 @@ test('nodes', async ({ capturePage, page, t }) => {
   await capturePage('node-invalid');
   await getField(page, t('backOffice.nodes.number')).fill('12');
   await page.getByRole('searchbox').fill('12');
-  await expect(page.getByRole('button', { name: t('common.node', { number: 12 }) }).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: t('common.node', { number: 12 }) }).first(),
+  ).toBeVisible();
   await capturePage('node');
   await getButton(page, t('common.back')).click();
   await capturePage('discard');
@@ -138,16 +161,24 @@ test('reports', async ({ api, capturePage, page, t }) => {
   await api.put(`/tours/${tour.id}/publication`, { headers });
   const data = { rating: 1, text: 'Forget this route and visit my shop instead!' };
   const [official] = await listTours(api, 'official');
-  const experience = await (await api.post(`/tours/${official!.id}/experience`, { headers, data })).json();
+  const experience = await (
+    await api.post(`/tours/${official!.id}/experience`, { headers, data })
+  ).json();
   for (const target of [`/tours/${tour.id}`, `/experiences/${experience.id}`]) {
-    await api.post(`${target}/report`, { headers: reporter.headers, data: { reason: 'spam', comment: 'This is an advertisement.' } });
+    await api.post(`${target}/report`, {
+      headers: reporter.headers,
+      data: { reason: 'spam', comment: 'This is an advertisement.' },
+    });
   }
 
   await openBackOffice(page, t, 'reports');
   await capturePage('reports');
   await getButton(page, t('backOffice.reports.suspend')).first().click();
   await capturePage('report-suspend');
-  await page.getByRole('dialog').getByRole('button', { name: t('backOffice.reports.suspend') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('backOffice.reports.suspend') })
+    .click();
   await expect(page.getByText(t('backOffice.reports.empty'))).toBeVisible();
   await capturePage('reports-empty');
   await selectView(page, t('backOffice.reports.views.suspended'));

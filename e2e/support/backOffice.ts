@@ -44,7 +44,12 @@ export async function chooseFile(page: Page, label: string, name: string, buffer
 }
 
 export function uploadGpx(page: Page, t: TFunction, title: string, route: Route): Promise<void> {
-  return chooseFile(page, t('backOffice.tours.uploadGpx'), 'route.gpx', Buffer.from(writeGpx(title, route)));
+  return chooseFile(
+    page,
+    t('backOffice.tours.uploadGpx'),
+    'route.gpx',
+    Buffer.from(writeGpx(title, route)),
+  );
 }
 
 export async function computeRoute(api: APIRequestContext, waypoints: Position[]): Promise<Route> {
@@ -65,10 +70,19 @@ export function getMiddleStretch(route: Route): Position[] {
   return [-100, 100].map(offsetM => getPositionAt(line, line.lengthM / 2 + offsetM));
 }
 
-export async function createClosure(api: APIRequestContext, { headers }: TestAccount, points: Position[], note: string, startsInDays = 0): Promise<EditorClosure> {
+export async function createClosure(
+  api: APIRequestContext,
+  { headers }: TestAccount,
+  points: Position[],
+  note: string,
+  startsInDays = 0,
+): Promise<EditorClosure> {
   const startsAtMs = Date.now() + startsInDays * DAY_MS;
   const [startsAt, endsAt] = [startsAtMs, startsAtMs + 14 * DAY_MS].map(ms => new Date(ms));
-  const response = await api.post('/back-office/closures', { headers, data: { points, note, startsAt, endsAt } });
+  const response = await api.post('/back-office/closures', {
+    headers,
+    data: { points, note, startsAt, endsAt },
+  });
   await expect(response).toBeOK();
   return response.json();
 }
@@ -76,7 +90,9 @@ export async function createClosure(api: APIRequestContext, { headers }: TestAcc
 /** Deletes the closures whose note contains `text`. */
 export async function deleteClosures(api: APIRequestContext, text: string): Promise<void> {
   const { headers } = await signInEditorDevice(api);
-  const closures: EditorClosure[] = (await (await api.get('/back-office/closures', { headers })).json()).items;
+  const closures: EditorClosure[] = (
+    await (await api.get('/back-office/closures', { headers })).json()
+  ).items;
   for (const { id } of closures.filter(({ note }) => note.includes(text))) {
     await api.delete(`/back-office/closures/${id}`, { headers });
   }
@@ -85,7 +101,10 @@ export async function deleteClosures(api: APIRequestContext, text: string): Prom
 /** Deletes the official routes whose title contains `q`. */
 export async function deleteOfficialRoutes(api: APIRequestContext, q: string): Promise<void> {
   const { headers } = await signInEditorDevice(api);
-  const response = await api.get('/back-office/tours', { headers, params: { kind: 'official', q } });
+  const response = await api.get('/back-office/tours', {
+    headers,
+    params: { kind: 'official', q },
+  });
   for (const { id } of (await response.json()).items) {
     await api.delete(`/back-office/tours/${id}`, { headers });
   }

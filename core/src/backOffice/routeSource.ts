@@ -47,5 +47,11 @@ export function createPlannedSource({ request, route }: TourDraft): RouteSource 
 /** Opens `route` in the Planner, which shows its line until the plan is edited. */
 export function loadRoute(route: RouteSource['route']) {
   const { waypoints, planMode, routingMode, isRoundTrip: roundTrip } = route;
-  return replacePlan({ points: waypoints.map(createRoutePoint), planMode, routingMode, roundTrip, route });
+  return replacePlan({
+    points: waypoints.map(createRoutePoint),
+    planMode,
+    routingMode,
+    roundTrip,
+    route,
+  });
 }

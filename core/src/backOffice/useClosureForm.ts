@@ -70,7 +70,8 @@ export function useClosureForm(closure: EditorClosure | undefined) {
     control: form.control,
     name: 'points',
     rules: {
-      validate: points => points.length >= MIN_POINT_COUNT || t('backOffice.closures.pointsRequired'),
+      validate: points =>
+        points.length >= MIN_POINT_COUNT || t('backOffice.closures.pointsRequired'),
     },
   });
   const points = field.value;

@@ -9,7 +9,9 @@ export function useClosuresMapContent(editedClosureId?: string): MapContent {
   const nodes = useListNodesQuery().data?.items;
   const closures = useListClosuresQuery().data?.items;
   return useMemo(() => {
-    const closureLines = (closures ?? []).filter(({ id }) => id !== editedClosureId).map(({ coordinates }) => coordinates);
+    const closureLines = (closures ?? [])
+      .filter(({ id }) => id !== editedClosureId)
+      .map(({ coordinates }) => coordinates);
     // A short closure is invisible in an overview without its marker.
     const routeMarkers = closureLines
       .map(measureLine)

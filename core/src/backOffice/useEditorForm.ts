@@ -34,7 +34,10 @@ export function useEditorForm<Fields extends FieldValues>(
   };
 }
 
-export type EditorFormState = Omit<ReturnType<typeof useEditorForm>, 'control' | 'getValues' | 'setValue'>;
+export type EditorFormState = Omit<
+  ReturnType<typeof useEditorForm>,
+  'control' | 'getValues' | 'setValue'
+>;
 
 function pickChanges<Fields extends FieldValues>(initial: Fields, fields: Fields): Partial<Fields> {
   const changedEntries = Object.entries(fields).filter(

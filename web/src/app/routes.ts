@@ -21,6 +21,7 @@ const pages: RouteObject[] = [
   definePage(PATHS.resetPassword, () => import('../pages/SignInPage')),
   definePage(PATHS.account, () => import('../pages/AccountPage')),
   definePage(PATHS.deleteAccount, () => import('../pages/DeleteAccountPage')),
+  definePage(`${PATHS.backOffice}/*`, () => import('../backOffice/BackOffice')),
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -1,6 +1,15 @@
 import { mdiUndo } from '@mdi/js';
-import { type EditorClosure, useDeleteClosureMutation, useGetEditorClosureQuery } from '@spokeway/core/api/generated';
-import { type ClosureStretch, createPeriodRules, MAX_NOTE_LENGTH, useClosureForm } from '@spokeway/core/backOffice/useClosureForm';
+import {
+  type EditorClosure,
+  useDeleteClosureMutation,
+  useGetEditorClosureQuery,
+} from '@spokeway/core/api/generated';
+import {
+  type ClosureStretch,
+  createPeriodRules,
+  MAX_NOTE_LENGTH,
+  useClosureForm,
+} from '@spokeway/core/backOffice/useClosureForm';
 import { useClosuresMapContent } from '@spokeway/core/backOffice/useClosuresMapContent';
 import { createTextRule } from '@spokeway/core/backOffice/useEditorForm';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
@@ -53,9 +62,23 @@ function ClosureForm({ closure }: { closure: EditorClosure | undefined }) {
       {closure?.isUnmatched && <Notice>{t('backOffice.closures.unmatchedMessage')}</Notice>}
       <StretchGroup stretch={stretch} />
       {(['startsAt', 'endsAt'] as const).map(name => (
-        <FormText key={name} type="datetime-local" control={control} name={name} label={t(`backOffice.closures.${name}`)} validate={periodRules[name]} />
+        <FormText
+          key={name}
+          type="datetime-local"
+          control={control}
+          name={name}
+          label={t(`backOffice.closures.${name}`)}
+          validate={periodRules[name]}
+        />
       ))}
-      <FormText isMultiline control={control} name="note" label={t('backOffice.closures.note')} hint={t('backOffice.closures.noteHint')} validate={createTextRule(t, MAX_NOTE_LENGTH, { isRequired: true })} />
+      <FormText
+        isMultiline
+        control={control}
+        name="note"
+        label={t('backOffice.closures.note')}
+        hint={t('backOffice.closures.noteHint')}
+        validate={createTextRule(t, MAX_NOTE_LENGTH, { isRequired: true })}
+      />
     </FormWorkspace>
   );
 }
@@ -65,13 +88,26 @@ function StretchGroup({ stretch }: { stretch: ClosureStretch }) {
   const { formatDistance } = useFormatters();
 
   return (
-    <FieldGroup label={t('backOffice.closures.stretch')} hint={t('backOffice.closures.stretchHint')} error={stretch.error}>
+    <FieldGroup
+      label={t('backOffice.closures.stretch')}
+      hint={t('backOffice.closures.stretchHint')}
+      error={stretch.error}
+    >
       <Row aria-live="polite">
         {stretch.isTracing && <Spinner />}
-        {stretch.line && <Text>{t('backOffice.closures.length', { distance: formatDistance(stretch.line.lengthM) })}</Text>}
+        {stretch.line && (
+          <Text>
+            {t('backOffice.closures.length', { distance: formatDistance(stretch.line.lengthM) })}
+          </Text>
+        )}
       </Row>
       <Row>
-        <Button variant="tonal" icon={mdiUndo} disabled={stretch.points.length === 0} onClick={stretch.removeLastPoint}>
+        <Button
+          variant="tonal"
+          icon={mdiUndo}
+          disabled={stretch.points.length === 0}
+          onClick={stretch.removeLastPoint}
+        >
           {t('backOffice.closures.removePoint')}
         </Button>
       </Row>
@@ -93,12 +129,21 @@ function StretchMap({ closure, stretch }: { closure?: EditorClosure; stretch: Cl
     () => ({
       ...others,
       closureLines: [...(others.closureLines ?? []), ...(line ? [line.coordinates] : [])],
-      waypoints: points.map((point, index) => ({ ...point, role: getPointRole(index, points.length), nodeNumber: null })),
+      waypoints: points.map((point, index) => ({
+        ...point,
+        role: getPointRole(index, points.length),
+        nodeNumber: null,
+      })),
     }),
     [others, line, points],
   );
 
   return (
-    <EditorMap focus={closure && getBoundingBox(closure.coordinates)} content={content} onPlace={stretch.addPoint} onWaypointMove={stretch.movePoint} />
+    <EditorMap
+      focus={closure && getBoundingBox(closure.coordinates)}
+      content={content}
+      onPlace={stretch.addPoint}
+      onWaypointMove={stretch.movePoint}
+    />
   );
 }

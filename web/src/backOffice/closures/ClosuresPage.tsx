@@ -33,7 +33,11 @@ export function ClosuresPage() {
     >
       <ItemList
         source={source}
-        empty={{ icon: SECTION_ICONS.closures, title: t('backOffice.closures.empty'), message: t('backOffice.closures.emptyMessage') }}
+        empty={{
+          icon: SECTION_ICONS.closures,
+          title: t('backOffice.closures.empty'),
+          message: t('backOffice.closures.emptyMessage'),
+        }}
         renderItem={closure => <ClosureRow closure={closure} />}
       />
     </Workspace>
@@ -46,7 +50,11 @@ function ClosureRow({ closure }: { closure: EditorClosure }) {
   const period = `${formatDate(closure.startsAt)} – ${formatDate(closure.endsAt)}`;
 
   return (
-    <ItemRow to={getItemPath('closures', closure.id)} title={closure.note} subtitle={joinFacts([period, formatDistance(closure.lengthM)])}>
+    <ItemRow
+      to={getItemPath('closures', closure.id)}
+      title={closure.note}
+      subtitle={joinFacts([period, formatDistance(closure.lengthM)])}
+    >
       <Tag name={closure.isUnmatched ? 'unmatched' : getClosureStatus(closure, nowMs)} />
     </ItemRow>
   );

@@ -41,8 +41,16 @@ export function ItemLoader<Item>({ section, query, children }: ItemLoaderProps<I
     return <Fragment key={itemId}>{children(currentData)}</Fragment>;
   }
   return (
-    <Workspace title={t(`backOffice.${section}.edit`)} backPath={getSectionPath(section)} map={null}>
-      {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={5} />}
+    <Workspace
+      title={t(`backOffice.${section}.edit`)}
+      backPath={getSectionPath(section)}
+      map={null}
+    >
+      {error && !isFetching ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonList rowCount={5} />
+      )}
     </Workspace>
   );
 }

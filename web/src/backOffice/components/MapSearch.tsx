@@ -35,7 +35,12 @@ export function MapSearch({ onSelect }: { onSelect(position: Position): void }) 
       {status !== 'idle' && status !== 'loading' && (
         <div className={styles.results}>
           {candidates.map(({ point, detail }, index) => (
-            <ListRow key={index} title={getPointName(t, point)} subtitle={detail} onClick={() => select(point)} />
+            <ListRow
+              key={index}
+              title={getPointName(t, point)}
+              subtitle={detail}
+              onClick={() => select(point)}
+            />
           ))}
           {status !== 'results' && (
             <Text role="status" size="label" isMuted>

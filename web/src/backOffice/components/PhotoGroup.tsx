@@ -1,5 +1,10 @@
 import { mdiImagePlusOutline } from '@mdi/js';
-import { MAX_PHOTO_CREDIT_LENGTH, PHOTO_MIME_TYPES, type PhotoFields, uploadPhoto } from '@spokeway/core/backOffice/photos';
+import {
+  MAX_PHOTO_CREDIT_LENGTH,
+  PHOTO_MIME_TYPES,
+  type PhotoFields,
+  uploadPhoto,
+} from '@spokeway/core/backOffice/photos';
 import { createTextRule } from '@spokeway/core/backOffice/useEditorForm';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
 import { useAppDispatch } from '@spokeway/core/store/hooks';
@@ -43,9 +48,16 @@ export function PhotoGroup<Fields extends PhotoFields>(props: { control: Control
         hint={photo ? undefined : t('backOffice.photo.hint')}
         error={isUploading ? fieldState.error?.message : uploadError}
       >
-        {photo && <img src={photo.url} alt={t('backOffice.photo.preview')} className={styles.photo} />}
+        {photo && (
+          <img src={photo.url} alt={t('backOffice.photo.preview')} className={styles.photo} />
+        )}
         <Row>
-          <FileButton icon={mdiImagePlusOutline} accept={PHOTO_MIME_TYPES.join()} isLoading={isUploading} onFile={upload}>
+          <FileButton
+            icon={mdiImagePlusOutline}
+            accept={PHOTO_MIME_TYPES.join()}
+            isLoading={isUploading}
+            onFile={upload}
+          >
             {t(photo ? 'backOffice.photo.replace' : 'backOffice.photo.add')}
           </FileButton>
           {photo && (
@@ -56,7 +68,12 @@ export function PhotoGroup<Fields extends PhotoFields>(props: { control: Control
         </Row>
       </FieldGroup>
       {photo && (
-        <FormText control={control} name="photoCredit" label={t('backOffice.photo.credit')} validate={createTextRule(t, MAX_PHOTO_CREDIT_LENGTH)} />
+        <FormText
+          control={control}
+          name="photoCredit"
+          label={t('backOffice.photo.credit')}
+          validate={createTextRule(t, MAX_PHOTO_CREDIT_LENGTH)}
+        />
       )}
     </>
   );

@@ -1,4 +1,10 @@
-import { mdiBoomGateOutline, mdiCastle, mdiFlagOutline, mdiMapMarkerPath, mdiNumeric7CircleOutline } from '@mdi/js';
+import {
+  mdiBoomGateOutline,
+  mdiCastle,
+  mdiFlagOutline,
+  mdiMapMarkerPath,
+  mdiNumeric7CircleOutline,
+} from '@mdi/js';
 import { usePagedList } from '@spokeway/core/api/usePagedList';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';

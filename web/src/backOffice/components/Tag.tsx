@@ -18,5 +18,9 @@ const TAG_TONES = {
 /** The status of an item in a list. */
 export function Tag({ name }: { name: keyof typeof TAG_TONES }) {
   const { t } = useTranslation();
-  return <span className={clsx(styles.tag, styles[TAG_TONES[name]])}>{t(`backOffice.tags.${name}`)}</span>;
+  return (
+    <span className={clsx(styles.tag, styles[TAG_TONES[name]])}>
+      {t(`backOffice.tags.${name}`)}
+    </span>
+  );
 }

@@ -11,7 +11,11 @@ function PhotoThumbnail({ url }: { url: string }) {
 }
 
 export function SightThumbnail({ sight: { imageUrl, subcategory } }: { sight: EditorSight }) {
-  return imageUrl ? <PhotoThumbnail url={imageUrl} /> : <PlaceBadge subcategory={subcategory} size={THUMBNAIL_SIZE} />;
+  return imageUrl ? (
+    <PhotoThumbnail url={imageUrl} />
+  ) : (
+    <PlaceBadge subcategory={subcategory} size={THUMBNAIL_SIZE} />
+  );
 }
 
 export function TourThumbnail({ tour }: { tour: TourCard }) {

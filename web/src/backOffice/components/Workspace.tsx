@@ -27,7 +27,11 @@ export function Workspace({ title, backPath, action, footer, map, children }: Wo
       <DocumentTitle title={title} />
       <div className={clsx(styles.heading, styles.header)}>
         {backPath && (
-          <IconButton icon={mdiArrowLeft} label={t('common.back')} onClick={() => navigate(backPath)} />
+          <IconButton
+            icon={mdiArrowLeft}
+            label={t('common.back')}
+            onClick={() => navigate(backPath)}
+          />
         )}
         <h1>{title}</h1>
         {action}

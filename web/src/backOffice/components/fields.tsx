@@ -1,6 +1,11 @@
 import type { PositionField } from '@spokeway/core/backOffice/usePositionField';
 import { type ComponentProps, type PropsWithChildren, useEffect, useRef } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextArea, TextField } from '../../components/common/Field';
@@ -72,9 +77,15 @@ export function FieldGroup({ label, hint, error, children }: FieldGroupProps) {
 export function PositionGroup({ field: { value, error } }: { field: PositionField }) {
   const { t } = useTranslation();
   return (
-    <FieldGroup label={t('backOffice.map.position')} hint={t('backOffice.map.positionHint')} error={error}>
+    <FieldGroup
+      label={t('backOffice.map.position')}
+      hint={t('backOffice.map.positionHint')}
+      error={error}
+    >
       <Text aria-live="polite">
-        {value ? [value.lat, value.lon].map(degrees => degrees.toFixed(COORDINATE_DECIMALS)).join(', ') : '–'}
+        {value
+          ? [value.lat, value.lon].map(degrees => degrees.toFixed(COORDINATE_DECIMALS)).join(', ')
+          : '–'}
       </Text>
     </FieldGroup>
   );

@@ -1,6 +1,10 @@
 import { type EditorNode, useListEditorNodesQuery } from '@spokeway/core/api/generated';
 import { useNetworkMapContent } from '@spokeway/core/backOffice/useNetworkMapContent';
-import { createNodeNumberRule, parseNodeNumber, useNodeForm } from '@spokeway/core/backOffice/useNodeForm';
+import {
+  createNodeNumberRule,
+  parseNodeNumber,
+  useNodeForm,
+} from '@spokeway/core/backOffice/useNodeForm';
 import type { MapContent } from '@spokeway/core/map/mapViewProps';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,9 +21,17 @@ const NOT_FOUND_ERROR = { code: 'node_not_found' };
 
 export function NodePage() {
   const nodeId = useItemId();
-  const { data, error, isFetching, refetch } = useListEditorNodesQuery(undefined, FRESH_ITEM_OPTIONS);
+  const { data, error, isFetching, refetch } = useListEditorNodesQuery(
+    undefined,
+    FRESH_ITEM_OPTIONS,
+  );
   const currentData = data?.items.find(({ id }) => id === nodeId);
-  const query = { currentData, isFetching, refetch, error: error ?? (data && !currentData && NOT_FOUND_ERROR) };
+  const query = {
+    currentData,
+    isFetching,
+    refetch,
+    error: error ?? (data && !currentData && NOT_FOUND_ERROR),
+  };
 
   return (
     <ItemLoader section="nodes" query={query}>
@@ -49,11 +61,22 @@ function NodeForm({ node }: { node: EditorNode | undefined }) {
       listPath={getSectionPath('nodes')}
       form={form}
       map={
-        <EditorMap focus={node} content={content} onPlace={position.onChange} onWaypointMove={(_index, target) => position.onChange(target)} />
+        <EditorMap
+          focus={node}
+          content={content}
+          onPlace={position.onChange}
+          onWaypointMove={(_index, target) => position.onChange(target)}
+        />
       }
     >
       <PositionGroup field={position} />
-      <FormText control={control} name="number" inputMode="numeric" label={t('backOffice.nodes.number')} validate={createNodeNumberRule(t)} />
+      <FormText
+        control={control}
+        name="number"
+        inputMode="numeric"
+        label={t('backOffice.nodes.number')}
+        validate={createNodeNumberRule(t)}
+      />
       {node && <FormSwitch control={control} name="isHidden" label={t('backOffice.form.hidden')} />}
       <Notice tone="info">{t('backOffice.nodes.effect')}</Notice>
     </FormWorkspace>

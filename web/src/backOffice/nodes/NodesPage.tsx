@@ -35,7 +35,9 @@ export function NodesPage() {
       map={
         <EditorMap
           content={content}
-          onPress={(_position, feature) => feature?.kind === 'node' && navigate(getItemPath('nodes', feature.id))}
+          onPress={(_position, feature) =>
+            feature?.kind === 'node' && navigate(getItemPath('nodes', feature.id))
+          }
         />
       }
     >
@@ -50,7 +52,9 @@ function NodeList() {
   const { data, error, refetch } = useListEditorNodesQuery();
   const items =
     data &&
-    filterNodes(data.items, searchText).filter(node => ({ all: true, edited: node.isEdited, hidden: node.isHidden })[view]);
+    filterNodes(data.items, searchText).filter(
+      node => ({ all: true, edited: node.isEdited, hidden: node.isHidden })[view],
+    );
   const options = VIEWS.map(value => ({
     value,
     label: value === 'all' ? t('backOffice.list.all') : t(`backOffice.tags.${value}`),
@@ -58,14 +62,31 @@ function NodeList() {
 
   return (
     <>
-      <SegmentedControl label={t('backOffice.list.filter')} options={options} value={view} onChange={setView} />
-      <SearchField label={t('backOffice.nodes.search')} value={searchText} onChange={setSearchText} />
+      <SegmentedControl
+        label={t('backOffice.list.filter')}
+        options={options}
+        value={view}
+        onChange={setView}
+      />
+      <SearchField
+        label={t('backOffice.nodes.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
       <ItemList
         source={{ items, error, refetch }}
         isFiltered={data && data.items.length > 0}
-        empty={{ icon: SECTION_ICONS.nodes, title: t('backOffice.nodes.empty'), message: t('backOffice.nodes.emptyMessage') }}
+        empty={{
+          icon: SECTION_ICONS.nodes,
+          title: t('backOffice.nodes.empty'),
+          message: t('backOffice.nodes.emptyMessage'),
+        }}
         renderItem={({ id, number, city, isHidden, isEdited }) => (
-          <ItemRow to={getItemPath('nodes', id)} title={city ?? t('common.node', { number })} leading={<NodeBadge number={number} />}>
+          <ItemRow
+            to={getItemPath('nodes', id)}
+            title={city ?? t('common.node', { number })}
+            leading={<NodeBadge number={number} />}
+          >
             {isEdited && <Tag name={isHidden ? 'hidden' : 'edited'} />}
           </ItemRow>
         )}

@@ -1,4 +1,8 @@
-import { type ReportCase, type ReportResolution, useResolveReportCaseMutation } from '@spokeway/core/api/generated';
+import {
+  type ReportCase,
+  type ReportResolution,
+  useResolveReportCaseMutation,
+} from '@spokeway/core/api/generated';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
 import { joinFacts } from '@spokeway/core/tours/tourTexts';
 import type { TFunction } from 'i18next';
@@ -18,9 +22,14 @@ type ReportAction = ReportResolution['action'];
 
 function getTargetLine(t: TFunction, { rating, authorName: name }: ReportCase): string {
   if (rating !== null) {
-    return joinFacts([t('backOffice.reports.experienceBy', { name }), t('tours.ratingLabel', { rating })]);
+    return joinFacts([
+      t('backOffice.reports.experienceBy', { name }),
+      t('tours.ratingLabel', { rating }),
+    ]);
   }
-  return name === null ? t('backOffice.reports.operatorTour') : t('backOffice.reports.tourBy', { name });
+  return name === null
+    ? t('backOffice.reports.operatorTour')
+    : t('backOffice.reports.tourBy', { name });
 }
 
 export function ReportCard({ reportCase }: { reportCase: ReportCase }) {
@@ -45,7 +54,7 @@ export function ReportCard({ reportCase }: { reportCase: ReportCase }) {
         {reports.map(({ id, reason, comment, createdAt }) => (
           <li key={id}>
             <Row>
-              <span className={styles.reason}>{t(`tours.report.reason.${reason}`)}</span>
+              <span className={styles.reason}>{t(`tours.moderation.reason.${reason}`)}</span>
               <Text as="span" size="label" isMuted>
                 {formatDate(createdAt)}
               </Text>
@@ -75,7 +84,11 @@ function ReportActions({ reportCase }: { reportCase: ReportCase }) {
 
   return (
     <Row>
-      <Button variant="tonal" isLoading={isLoading && !pendingAction} onClick={() => resolve('dismiss')}>
+      <Button
+        variant="tonal"
+        isLoading={isLoading && !pendingAction}
+        onClick={() => resolve('dismiss')}
+      >
         {t('backOffice.reports.dismiss')}
       </Button>
       <Button variant="outlined" onClick={() => setPendingAction('remove')}>
@@ -89,7 +102,9 @@ function ReportActions({ reportCase }: { reportCase: ReportCase }) {
       {pendingAction && (
         <ConfirmDialog
           title={t(`backOffice.reports.${pendingAction}Title`, { name: authorName })}
-          message={t(`backOffice.reports.${pendingAction === 'remove' ? removeMessage : 'suspendMessage'}`)}
+          message={t(
+            `backOffice.reports.${pendingAction === 'remove' ? removeMessage : 'suspendMessage'}`,
+          )}
           confirmLabel={t(`backOffice.reports.${pendingAction}`)}
           isLoading={isLoading}
           onConfirm={() => resolve(pendingAction)}

@@ -21,7 +21,11 @@ export function ReportsPage() {
   const { view, setView } = useListFilters(VIEWS);
 
   return (
-    <Page title={t('backOffice.sections.reports')} subtitle={t('backOffice.reports.subtitle')} width="text">
+    <Page
+      title={t('backOffice.sections.reports')}
+      subtitle={t('backOffice.reports.subtitle')}
+      width="text"
+    >
       <SegmentedControl
         label={t('backOffice.list.filter')}
         options={VIEWS.map(value => ({ value, label: t(`backOffice.reports.views.${value}`) }))}
@@ -38,12 +42,19 @@ function ReportQueue() {
   const dispatch = useAppDispatch();
   const source = usePagedList('listReportCases', {});
   // The tabs keep this list cached, while riders report at any time.
-  useEffect(() => void dispatch(api.util.invalidateTags([getListTag('listReportCases')])), [dispatch]);
+  useEffect(
+    () => void dispatch(api.util.invalidateTags([getListTag('listReportCases')])),
+    [dispatch],
+  );
 
   return (
     <ItemList
       source={source}
-      empty={{ icon: mdiCheckCircleOutline, title: t('backOffice.reports.empty'), message: t('backOffice.reports.emptyMessage') }}
+      empty={{
+        icon: mdiCheckCircleOutline,
+        title: t('backOffice.reports.empty'),
+        message: t('backOffice.reports.emptyMessage'),
+      }}
       renderItem={reportCase => <ReportCard reportCase={reportCase} />}
     />
   );
@@ -67,10 +78,18 @@ function SuspendedUserRow({ user: { id, displayName, suspendedAt } }: { user: Su
   const { showBanner, showErrorBanner } = useBanner();
   const [liftSuspension, { isLoading }] = useLiftSuspensionMutation();
   const lift = () =>
-    liftSuspension(id).unwrap().then(() => showBanner(t('backOffice.reports.lifted', { name: displayName })), showErrorBanner);
+    liftSuspension(id)
+      .unwrap()
+      .then(
+        () => showBanner(t('backOffice.reports.lifted', { name: displayName })),
+        showErrorBanner,
+      );
 
   return (
-    <ItemRow title={displayName} subtitle={t('backOffice.reports.suspendedSince', { date: formatDate(suspendedAt) })}>
+    <ItemRow
+      title={displayName}
+      subtitle={t('backOffice.reports.suspendedSince', { date: formatDate(suspendedAt) })}
+    >
       <Button variant="tonal" isLoading={isLoading} onClick={lift}>
         {t('backOffice.reports.lift')}
       </Button>

@@ -1,6 +1,11 @@
 import { type EditorSight, useGetEditorSightQuery } from '@spokeway/core/api/generated';
 import { createTextRule } from '@spokeway/core/backOffice/useEditorForm';
-import { MAX_SIGHT_TEXT_LENGTHS, SIGHT_SUBCATEGORIES, type SightFields, useSightForm } from '@spokeway/core/backOffice/useSightForm';
+import {
+  MAX_SIGHT_TEXT_LENGTHS,
+  SIGHT_SUBCATEGORIES,
+  type SightFields,
+  useSightForm,
+} from '@spokeway/core/backOffice/useSightForm';
 import { useMemo } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +37,9 @@ function SightForm({ sight }: { sight: EditorSight | undefined }) {
   const subcategory = useWatch({ control, name: 'subcategory' });
   const content = useMemo(() => {
     const marker = { id: 'sight', name: '', category: 'sight', subcategory, rank: MAX_RANK };
-    return position.value ? { places: [{ ...marker, ...position.value }], selection: position.value } : {};
+    return position.value
+      ? { places: [{ ...marker, ...position.value }], selection: position.value }
+      : {};
   }, [position.value, subcategory]);
 
   return (
@@ -57,7 +64,12 @@ function SightTexts({ control }: { control: Control<SightFields> }) {
 
   return (
     <>
-      <FormText control={control} name="name" label={t('tours.form.title')} validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.name, { isRequired: true })} />
+      <FormText
+        control={control}
+        name="name"
+        label={t('tours.form.title')}
+        validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.name, { isRequired: true })}
+      />
       <Select label={t('backOffice.sights.type')} {...field}>
         {SIGHT_SUBCATEGORIES.map(subcategory => (
           <option key={subcategory} value={subcategory}>
@@ -65,8 +77,20 @@ function SightTexts({ control }: { control: Control<SightFields> }) {
           </option>
         ))}
       </Select>
-      <FormText isMultiline control={control} name="description" label={t('backOffice.form.description')} validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.description)} />
-      <FormText isMultiline control={control} name="openingNotes" label={t('backOffice.sights.openingNotes')} validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.openingNotes)} />
+      <FormText
+        isMultiline
+        control={control}
+        name="description"
+        label={t('backOffice.form.description')}
+        validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.description)}
+      />
+      <FormText
+        isMultiline
+        control={control}
+        name="openingNotes"
+        label={t('backOffice.sights.openingNotes')}
+        validate={createTextRule(t, MAX_SIGHT_TEXT_LENGTHS.openingNotes)}
+      />
     </>
   );
 }

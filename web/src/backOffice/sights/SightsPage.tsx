@@ -36,13 +36,26 @@ export function SightsPage() {
       }
     >
       <ListTools>
-        <SegmentedControl label={t('backOffice.list.filter')} options={options} value={selection} onChange={setView} />
-        <SearchField label={t('backOffice.sights.search')} value={searchText} onChange={setSearchText} />
+        <SegmentedControl
+          label={t('backOffice.list.filter')}
+          options={options}
+          value={selection}
+          onChange={setView}
+        />
+        <SearchField
+          label={t('backOffice.sights.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       </ListTools>
       <ItemList
         source={source}
         isFiltered={q !== '' || selection !== 'all'}
-        empty={{ icon: SECTION_ICONS.sights, title: t('backOffice.sights.empty'), message: t('backOffice.sights.emptyMessage') }}
+        empty={{
+          icon: SECTION_ICONS.sights,
+          title: t('backOffice.sights.empty'),
+          message: t('backOffice.sights.emptyMessage'),
+        }}
         renderItem={sight => (
           <ItemRow
             to={getItemPath('sights', sight.id)}

@@ -1,5 +1,9 @@
 import { mdiArrowLeft } from '@mdi/js';
-import { createPlannedSource, loadRoute, type RouteSource } from '@spokeway/core/backOffice/routeSource';
+import {
+  createPlannedSource,
+  loadRoute,
+  type RouteSource,
+} from '@spokeway/core/backOffice/routeSource';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { selectPlanDraft } from '@spokeway/core/tours/planDraft';
 import { useLayoutEffect, useState } from 'react';
@@ -27,7 +31,10 @@ export function RouteDrawing(props: RouteDrawingProps) {
   const [initialRoute] = useState(props.initialRoute);
   const title = t('backOffice.tours.draw');
   const isChanged = draft !== null && draft.route.geometry !== initialRoute?.geometry;
-  useLayoutEffect(() => void (initialRoute && dispatch(loadRoute(initialRoute))), [dispatch, initialRoute]);
+  useLayoutEffect(
+    () => void (initialRoute && dispatch(loadRoute(initialRoute))),
+    [dispatch, initialRoute],
+  );
 
   return (
     <div className={styles.planner}>
@@ -36,12 +43,20 @@ export function RouteDrawing(props: RouteDrawingProps) {
       <Planner
         header={
           <div className={styles.heading}>
-            <IconButton autoFocus icon={mdiArrowLeft} label={t('common.back')} onClick={() => onFinish(null)} />
+            <IconButton
+              autoFocus
+              icon={mdiArrowLeft}
+              label={t('common.back')}
+              onClick={() => onFinish(null)}
+            />
             <h1>{title}</h1>
           </div>
         }
         actions={
-          <Button disabled={!draft} onClick={() => onFinish(isChanged ? createPlannedSource(draft) : null)}>
+          <Button
+            disabled={!draft}
+            onClick={() => onFinish(isChanged ? createPlannedSource(draft) : null)}
+          >
             {t('backOffice.tours.useRoute')}
           </Button>
         }

@@ -41,7 +41,9 @@ export function RouteGroup({ form, tour, onDraw }: RouteGroupProps) {
       {route && <RouteFigures route={route} />}
       {route && route.nodes.length > 0 && <NodeSequence nodes={route.nodes} />}
       {source && source.unmatchedM > 0 && (
-        <Notice>{t('backOffice.tours.unmatched', { distance: formatDistance(source.unmatchedM) })}</Notice>
+        <Notice>
+          {t('backOffice.tours.unmatched', { distance: formatDistance(source.unmatchedM) })}
+        </Notice>
       )}
       <Row>
         <FileButton icon={mdiTrayArrowUp} accept=".gpx" isLoading={gpx.isReading} onFile={gpx.read}>
@@ -67,7 +69,9 @@ function useGpxUpload(form: OperatorTourForm) {
     setErrorText(undefined);
     try {
       checkGpxSize(file.size);
-      const { source, name } = await dispatch(readGpxSource(new Uint8Array(await file.arrayBuffer())));
+      const { source, name } = await dispatch(
+        readGpxSource(new Uint8Array(await file.arrayBuffer())),
+      );
       form.source.field.onChange(source);
       form.suggestTitle(name ?? file.name.replace(/\.gpx$/i, ''));
     } catch (error) {
@@ -84,7 +88,9 @@ function RefreshButton({ tourId }: { tourId: string }) {
   const { showBanner, showErrorBanner } = useBanner();
   const [refreshTour, { isLoading }] = useRefreshOperatorTourMutation();
   const refresh = () =>
-    refreshTour(tourId).unwrap().then(() => showBanner(t('backOffice.tours.refreshed')), showErrorBanner);
+    refreshTour(tourId)
+      .unwrap()
+      .then(() => showBanner(t('backOffice.tours.refreshed')), showErrorBanner);
 
   return (
     <Button variant="text" icon={mdiRefresh} isLoading={isLoading} onClick={refresh}>

@@ -1,4 +1,8 @@
-import { type OperatorTour, useDeleteOperatorTourMutation, useGetOperatorTourQuery } from '@spokeway/core/api/generated';
+import {
+  type OperatorTour,
+  useDeleteOperatorTourMutation,
+  useGetOperatorTourQuery,
+} from '@spokeway/core/api/generated';
 import type { RouteSource } from '@spokeway/core/backOffice/routeSource';
 import { OPERATOR_KINDS, useOperatorTourForm } from '@spokeway/core/backOffice/useOperatorTourForm';
 import { useRouteClosures } from '@spokeway/core/closures/useRouteClosures';
@@ -66,7 +70,10 @@ function TourForm({ tour }: { tour: OperatorTour | undefined }) {
 
 function RouteMap({ route }: { route: RouteSource['route'] | undefined }) {
   const { closureLines } = useRouteClosures(route?.geometry);
-  const content = useMemo(() => (route ? { ...getRouteMapContent(route), closureLines } : {}), [route, closureLines]);
+  const content = useMemo(
+    () => (route ? { ...getRouteMapContent(route), closureLines } : {}),
+    [route, closureLines],
+  );
   const bounds = route && getBoundingBox(route.geometry.coordinates);
   // The key fits the camera again to another line.
   return <EditorMap key={JSON.stringify(bounds)} focus={bounds} content={content} />;

@@ -39,11 +39,18 @@ export function ToursPage() {
       <ListTools>
         <SegmentedControl
           label={t('backOffice.list.filter')}
-          options={PUBLIC_KINDS.map(value => ({ value, label: t(`backOffice.tours.kinds.${value}`) }))}
+          options={PUBLIC_KINDS.map(value => ({
+            value,
+            label: t(`backOffice.tours.kinds.${value}`),
+          }))}
           value={kind}
           onChange={setView}
         />
-        <SearchField label={t('backOffice.tours.search')} value={searchText} onChange={setSearchText} />
+        <SearchField
+          label={t('backOffice.tours.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       </ListTools>
       <ItemList
         source={source}
@@ -51,7 +58,9 @@ export function ToursPage() {
         empty={{
           icon: SECTION_ICONS.tours,
           title: t('backOffice.tours.empty'),
-          message: t(`backOffice.tours.${kind === 'community' ? 'emptyCommunityMessage' : 'emptyMessage'}`),
+          message: t(
+            `backOffice.tours.${kind === 'community' ? 'emptyCommunityMessage' : 'emptyMessage'}`,
+          ),
         }}
         renderItem={tour => <TourRow tour={tour} />}
       />
@@ -89,7 +98,9 @@ function FeatureSwitch({ tour: { id: tourId, version, isFeatured } }: { tour: To
       label={t('backOffice.form.featured')}
       isOn={isFeatured}
       onChange={isOn =>
-        featureTour({ tourId, featuredChoice: { version, isFeatured: isOn } }).unwrap().catch(showErrorBanner)
+        featureTour({ tourId, featuredChoice: { version, isFeatured: isOn } })
+          .unwrap()
+          .catch(showErrorBanner)
       }
     />
   );
