@@ -1,6 +1,7 @@
 import type { DepartureBoard, ReachableStationList } from '@spokeway/core/api/generated';
 
 import { expect, test } from './support/fixtures';
+import { waitForTracking } from './support/guidance';
 import {
   allowLocation,
   findPlace,
@@ -78,5 +79,32 @@ test('"Get home by train" starts guidance to the quickest station', async ({ pag
   );
 
   expect(route.waypoints.at(-1)?.placeId).toBe(stations[0].stop.id);
-  await expect(page.getByRole('heading', { name: 'Get home by train' })).toBeHidden();
+  await waitForTracking(page, t);
+});
+
+test('a ride continues to the nearest stop from its Departure Monitor', async ({
+  page,
+  api,
+  t,
+}) => {
+  const [node] = await findCentralNodes(api, 1);
+  await allowLocation(page, node);
+  await openPlaces(page, t);
+  await page.getByRole('button', { name: 'Get home by train' }).click();
+  await page.getByRole('button', { name: 'Ride there' }).last().click();
+  await waitForTracking(page, t);
+  const reply = page.waitForResponse(DEPARTURES_URL);
+  await page
+    .getByRole('button', { name: t('guidance.menu.departures') })
+    .first()
+    .click();
+  const { stop }: DepartureBoard = await (await reply).json();
+
+  const route = await waitForRoute(page, () =>
+    page.getByRole('button', { name: 'Ride to this stop' }).click(),
+  );
+
+  expect(route.waypoints.at(-1)?.placeId).toBe(stop.id);
+  await expect(getDepartureRows(page)).toHaveCount(0);
+  await waitForTracking(page, t);
 });

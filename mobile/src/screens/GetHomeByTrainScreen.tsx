@@ -65,7 +65,7 @@ function StationsNearRider() {
 function StationList({ position }: { position: Position }) {
   const { t } = useTranslation();
   const query = useReachableStations(position, useIsFocused());
-  const { data: list, status, refetch } = query;
+  const { data: list, status } = query;
 
   if (!list) {
     return query.error ? <DeparturesFailure {...query} /> : <DepartureSkeleton />;
@@ -83,7 +83,7 @@ function StationList({ position }: { position: Position }) {
   return (
     <>
       {departures.length > 0 && (
-        <LiveStatusLine status={status} clock={list} departures={departures} onRetry={refetch} />
+        <LiveStatusLine status={status} clock={list} departures={departures} />
       )}
       {list.items.map((station, index) => (
         <StationCard

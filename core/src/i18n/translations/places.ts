@@ -72,7 +72,7 @@ export const places = defineTranslations(
     moreTours: 'Mehr Touren anzeigen',
     location: {
       title: 'Wo bist du?',
-      denied: 'Der Standortzugriff ist aus.',
+      denied: 'Kein Zugriff auf den Standort.',
       unavailable: 'Dein Standort wurde nicht gefunden.',
       outsideArea: 'Du bist außerhalb des Planungsgebiets.',
     },

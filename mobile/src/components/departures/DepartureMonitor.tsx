@@ -66,14 +66,14 @@ export function DepartureMonitor({ stop, riderPosition }: DepartureMonitorProps)
 
 function Board({ query }: { query: LiveQuery<DepartureBoard> }) {
   const { t } = useTranslation();
-  const { data: board, status, refetch } = query;
+  const { data: board, status } = query;
 
   if (!board) {
     return query.error ? <DeparturesFailure {...query} /> : <DepartureSkeleton />;
   }
   return (
     <>
-      <LiveStatusLine status={status} clock={board} departures={board.items} onRetry={refetch} />
+      <LiveStatusLine status={status} clock={board} departures={board.items} />
       {board.items.length === 0 ? (
         <EmptyState
           icon="timetable"

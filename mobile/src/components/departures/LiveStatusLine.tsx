@@ -14,22 +14,15 @@ interface LiveStatusLineProps {
   status: LiveStatus;
   clock: BoardClock;
   departures: Departure[];
-  onRetry(): void;
 }
 
 /** Says how current the departures on the screen are. */
-export function LiveStatusLine({ status, clock, departures, onRetry }: LiveStatusLineProps) {
+export function LiveStatusLine({ status, clock, departures }: LiveStatusLineProps) {
   const { t } = useTranslation();
   const time = useFormatters().formatTime(clock.updatedAt, clock.timezone);
 
   if (status === 'unavailable') {
-    return (
-      <Notice
-        icon="cloud-off-outline"
-        message={t('departures.lastUpdate', { time })}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    );
+    return <Notice icon="cloud-off-outline" message={t('departures.lastUpdate', { time })} />;
   }
   const isLive = departures.some(({ delayMin, cancelled }) => delayMin !== null || cancelled);
   const updateText = t(isLive ? 'departures.live' : 'departures.timetableOnly', { time });

@@ -8,7 +8,7 @@ import type { PlaceSearch } from '@spokeway/core/places/usePlaceSearch';
 import { usePlacesMapContent } from '@spokeway/core/places/usePlacesMapContent';
 import { getInitialBounds } from '@spokeway/core/places/placesCamera';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,6 +58,13 @@ function LoadedMap(props: PlacesMapProps & { defaultBounds: BoundingBox }) {
   const bottom = selection ? cardHeight : 0;
   const content = useMemo(() => ({ places, selection }), [places, selection]);
   const insets = useMemo(() => ({ top: 0, right: 0, bottom, left: 0 }), [bottom]);
+
+  // Keeps the selected marker clear of its card.
+  useEffect(() => {
+    if (selection && bottom > 0) {
+      mapRef.current?.moveCamera({ center: selection });
+    }
+  }, [bottom, mapRef, selection]);
 
   return (
     <View style={styles.map}>
