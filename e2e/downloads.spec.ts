@@ -14,6 +14,7 @@ import {
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getDrawnBadges, getDrawnFeatures } from './support/map';
+import { findCentralNodes, openPlanner, planRoute } from './support/planner';
 import { createTour, openMyTours, openTour } from './support/tours';
 
 test.use({ permissions: ['geolocation'] });
@@ -85,4 +86,14 @@ test('an imported track is matched, gets an offline map, and is shared under its
   const sharedFile = await sharing;
   expect(sharedFile.suggestedFilename()).toBe('Rhein & Ruhr 2.gpx');
   expect(await readFile(await sharedFile.path(), 'utf8')).toBe(gpxText);
+});
+
+test('a planned route downloads without an account', async ({ api, page, t }) => {
+  await openPlanner(page, t);
+  await planRoute(page, await findCentralNodes(api, 2));
+
+  await getButton(page, t('downloads.downloadGpx')).click();
+  await page.getByText(t('downloads.show'), { exact: true }).click();
+
+  await expect(page.getByText(t('downloads.matchLabels.full'))).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { toTrackLine } from '../gpx/trackLine';
 import type { RidePlan } from '../guidance/ridePlan';
 import type { DownloadContent } from './download';
 
-const SHAPE_TOLERANCE_PER_LENGTH = 1 / 500;
+const SHAPE_TOLERANCE_PER_LENGTH = 1 / 1000;
 // Shorter stretches are car parks, squares and GPS drift, which need no warning.
 const MIN_REPORTED_UNMATCHED_M = 200;
 

@@ -60,9 +60,7 @@ export function DownloadCard({ download, onOpenMenu }: DownloadCardProps) {
         // A list recycles its cards, and the key resets their running states.
         <View key={download.id} style={styles.footer}>
           <View style={styles.map}>
-            {packs && summary.matchStatus !== 'outsideRegion' && (
-              <OfflineMapControl download={download} packs={packs} />
-            )}
+            {packs && <OfflineMapControl download={download} packs={packs} />}
           </View>
           <NavigateDownloadButton download={download} />
         </View>

@@ -47,18 +47,27 @@ export function OfflineMapControl({
     }
   });
 
+  if (download.summary?.matchStatus === 'outsideRegion') {
+    return (
+      <Text variant="caption" color="textSecondary">
+        {t('downloads.map.unavailable')}
+      </Text>
+    );
+  }
   if (task) {
     const cancelTask = () => dispatch(updateMapTask({ id, isCancelled: true }));
     return <MapProgress task={task} onCancel={cancelTask} />;
   }
   if (offlineMap && !isStale) {
-    const size = formatFileSize(offlineMap.sizeBytes);
     return (
       <View style={styles.row}>
         <Icon name="check-circle" size={20} color="success" />
-        <Text variant="label" color="textSecondary" style={styles.label}>
-          {t('downloads.map.available', { size })}
-        </Text>
+        <View style={styles.label}>
+          <Text variant="label">{t('downloads.map.available')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatFileSize(offlineMap.sizeBytes)}
+          </Text>
+        </View>
       </View>
     );
   }
