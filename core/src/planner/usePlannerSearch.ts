@@ -11,6 +11,8 @@ const SEARCH_DEBOUNCE_MS = 150;
 export interface PlannerSearch {
   status: 'idle' | 'loading' | 'results' | 'noMatch' | 'failed';
   candidates: WaypointCandidate[];
+  /** `candidates` belong to an earlier text. */
+  isStale: boolean;
   error: unknown;
   retry(): void;
 }
@@ -25,6 +27,8 @@ export function usePlannerSearch(text: string, origin: Position | undefined): Pl
   );
   const results = typedQuery && query && !error ? (data?.items ?? []) : [];
 
+  const isStale = isFetching || query !== typedQuery;
+
   function getStatus(): PlannerSearch['status'] {
     if (!typedQuery) {
       return 'idle';
@@ -32,7 +36,7 @@ export function usePlannerSearch(text: string, origin: Position | undefined): Pl
     if (results.length > 0) {
       return 'results';
     }
-    if (isFetching || query !== typedQuery) {
+    if (isStale) {
       return 'loading';
     }
     return error ? 'failed' : 'noMatch';
@@ -41,6 +45,7 @@ export function usePlannerSearch(text: string, origin: Position | undefined): Pl
   return {
     status: getStatus(),
     candidates: results.map(result => createSearchCandidate(t, result)),
+    isStale,
     error,
     retry: () => void refetch(),
   };

@@ -1,6 +1,6 @@
 import { useSessionExpiryBanner } from '@spokeway/core/account/accountHooks';
-import { selectSignInReason } from '@spokeway/core/account/accountSlice';
-import { useAccountSync } from '@spokeway/core/account/useAccountSync';
+import { selectIsSignedIn, selectSignInReason } from '@spokeway/core/account/accountSlice';
+import { useRequestLanguage } from '@spokeway/core/account/useRequestLanguage';
 import { useClosureSync } from '@spokeway/core/closures/useRouteClosures';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
@@ -13,16 +13,17 @@ import { Button } from '../components/common/Button';
 import { useBanner } from '../hooks/useBanner';
 import styles from './AppLayout.module.css';
 import { Header } from './Header';
-import { BUILD_SETTINGS } from './services';
 
+const AccountSync = lazy(() => import('./AccountSync'));
 const SignInDialog = lazy(() => import('../account/SignInDialog'));
 
 export function AppLayout() {
   const { t } = useTranslation();
   const mainRef = useRef<HTMLElement>(null);
   const signInReason = useAppSelector(selectSignInReason);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const isNavigating = useNavigation().state !== 'idle';
-  useAccountSync(BUILD_SETTINGS.apiUrl);
+  useRequestLanguage();
   useSavedToursSync();
   useClosureSync();
   useSessionExpiryBanner(useBanner());
@@ -39,6 +40,7 @@ export function AppLayout() {
         <Outlet />
       </main>
       <Suspense>{signInReason && <SignInDialog reason={signInReason} />}</Suspense>
+      <Suspense>{isSignedIn && <AccountSync />}</Suspense>
       <BannerHost />
       <ScrollRestoration />
     </div>

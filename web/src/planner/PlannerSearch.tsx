@@ -58,7 +58,7 @@ export function PlannerSearch({
       const index = (activeIndex + offset + candidates.length) % candidates.length;
       setActiveIndex(index);
       document.getElementById(`${listId}-${index}`)?.scrollIntoView({ block: 'nearest' });
-    } else if (event.key === 'Enter' && activeCandidate) {
+    } else if (event.key === 'Enter' && activeCandidate && !search.isStale) {
       selectCandidate(activeCandidate);
     }
   }

@@ -12,8 +12,8 @@ import { type RefObject, useEffect, useEffectEvent, useMemo, useState } from 're
 
 import { useBanner } from '../hooks/useBanner';
 
-/** The width of the map's column of buttons. */
-const CONTROLS_WIDTH_PX = 44;
+/** What the map's buttons cover along its top and right edges. */
+const CONTROLS_SIZE_PX = 44;
 
 /** What the user is doing. It decides what a click on the map means. */
 export type Activity =
@@ -46,7 +46,10 @@ export function usePlanner(
     [activity, planContent, loopContent],
   );
   const viewport = useMemo(
-    () => ({ size, insets: { top: 0, right: CONTROLS_WIDTH_PX, bottom: coveredHeight, left: 0 } }),
+    () => ({
+      size,
+      insets: { top: CONTROLS_SIZE_PX, right: CONTROLS_SIZE_PX, bottom: coveredHeight, left: 0 },
+    }),
     [size, coveredHeight],
   );
   const camera = usePlanCamera(mapRef, content, viewport, String(focusCount));

@@ -35,6 +35,7 @@
 
 .waypoint {
   composes: nodeWaypoint;
+  border-radius: var(--radius-sm);
   background: var(--color-accent);
   color: var(--color-on-accent);
 }
