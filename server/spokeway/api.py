@@ -33,6 +33,10 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
 
     ARGUMENTS_PARSER = ArgumentsParser()
 
+    def arguments(self, schema_class: type[Schema], **options: Any) -> Any:
+        # Given a class, webargs would instantiate it for every request.
+        return super().arguments(schema_class(), **options)
+
     def add_url_rule(
         self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any
     ) -> None:
