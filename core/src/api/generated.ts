@@ -1326,6 +1326,8 @@ export type SocialLoginRequest = {
   nonce?: string;
   /** Apple only. */
   authorizationCode?: string;
+  /** Apple on the web only. */
+  redirectUri?: string;
   /** Apple only: the name that Apple sends on the first sign-in. */
   displayName?: string;
   defaultMapStyle?: 'street' | 'aerial' | 'city';

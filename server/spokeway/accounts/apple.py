@@ -13,10 +13,20 @@ CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 TIMEOUT_S = 5
 
 
-def exchange_authorization_code(client_id: str, authorization_code: str) -> str | None:
-    """Return Apple's refresh token, or None when the exchange fails."""
+def exchange_authorization_code(
+    client_id: str, authorization_code: str, redirect_uri: str | None
+) -> str | None:
+    """Return Apple's refresh token, or None when the exchange fails.
+
+    Apple requires `redirect_uri` exactly when the authorization had one, as on the web.
+    """
+    redirect = {"redirect_uri": redirect_uri} if redirect_uri else {}
     response = post_form(
-        "/auth/token", client_id, grant_type="authorization_code", code=authorization_code
+        "/auth/token",
+        client_id,
+        grant_type="authorization_code",
+        code=authorization_code,
+        **redirect,
     )
     return response.json().get("refresh_token") if response else None
 

@@ -62,6 +62,7 @@ class SocialLoginRequestSchema(SignInRequestSchema):
     id_token = Token(required=True)
     nonce = Token(metadata={"description": "Apple only: the nonce before hashing."})
     authorization_code = Token(metadata={"description": "Apple only."})
+    redirect_uri = Token(metadata={"description": "Apple on the web only."})
     display_name = Text(
         validate=validate.Length(max=MAX_TOKEN_LENGTH),
         metadata={"description": "Apple only: the name that Apple sends on the first sign-in."},

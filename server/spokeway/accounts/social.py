@@ -26,6 +26,7 @@ def authenticate_social(
     language: Language,
     nonce: str | None = None,
     authorization_code: str | None = None,
+    redirect_uri: str | None = None,
     display_name: str | None = None,
     default_map_style: MapStyle = MapStyle.STREET,
 ) -> User:
@@ -49,11 +50,15 @@ def authenticate_social(
         user.email = normalize_email(claims["email"])
     db.session.commit()
     if provider is SocialProviderName.APPLE and authorization_code:
-        store_apple_refresh_token(user, claims["aud"], authorization_code)
+        store_apple_refresh_token(user, claims["aud"], authorization_code, redirect_uri)
     return user
 
 
-def store_apple_refresh_token(user: User, client_id: str, authorization_code: str) -> None:
-    if refresh_token := apple.exchange_authorization_code(client_id, authorization_code):
+def store_apple_refresh_token(
+    user: User, client_id: str, authorization_code: str, redirect_uri: str | None
+) -> None:
+    if refresh_token := apple.exchange_authorization_code(
+        client_id, authorization_code, redirect_uri
+    ):
         user.apple_client_id, user.apple_refresh_token = client_id, refresh_token
         db.session.commit()

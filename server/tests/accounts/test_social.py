@@ -153,6 +153,16 @@ def test_apple_sign_in_succeeds_when_the_code_exchange_fails(client, httpserver)
     assert log_in_with_apple(client, nonce=NONCE, authorizationCode="code").status_code == 200
 
 
+def test_code_exchange_repeats_the_redirect_uri_of_a_web_sign_in(client, httpserver):
+    httpserver.expect_request("/auth/token").respond_with_json({"refresh_token": "apple-token"})
+    redirect_uri = "https://spokeway.test/sign-in-callback.html"
+
+    log_in_with_apple(client, nonce=NONCE, authorizationCode="code", redirectUri=redirect_uri)
+
+    [form] = [request.form for request, _ in httpserver.log if request.path == "/auth/token"]
+    assert form["redirect_uri"] == redirect_uri
+
+
 @pytest.mark.parametrize("revoke_status", [200, 500])
 def test_deletion_posts_the_apple_token_for_revocation(client, httpserver, revoke_status):
     forms = []

@@ -17,14 +17,14 @@ declare const AppleID: {
 
 export async function requestAppleCredential(
   clientId: string,
-  redirectURI: string,
+  redirectUri: string,
 ): Promise<SocialCredential | null> {
   if (typeof AppleID === 'undefined') {
     await loadScript();
   }
   // The server compares the token's nonce with the SHA-256 of the one that it receives.
   const nonce = crypto.randomUUID();
-  const config = { clientId, redirectURI, scope: 'name email', usePopup: true };
+  const config = { clientId, redirectURI: redirectUri, scope: 'name email', usePopup: true };
   AppleID.auth.init({ ...config, nonce: await computeSha256(nonce) });
   try {
     const { authorization, user } = await AppleID.auth.signIn();
@@ -33,6 +33,7 @@ export async function requestAppleCredential(
       idToken: authorization.id_token,
       nonce,
       authorizationCode: authorization.code,
+      redirectUri,
       displayName: user?.name?.firstName,
     };
   } catch (error) {

@@ -23,7 +23,7 @@
   outline: 1px solid var(--color-accent);
 }
 
-.frame:has([aria-invalid='true']) {
+.frame:has(.control[aria-invalid='true']) {
   border-color: var(--color-error);
   outline-color: var(--color-error);
 }

@@ -34,6 +34,7 @@ export function MapPopup({ map, position, onClose, children, ...heading }: MapPo
       offset: MARKER_CLEARANCE_PX,
     });
     popup.setLngLat([lon, lat]).setDOMContent(container).addTo(map);
+    map.getContainer().scrollIntoView({ block: 'nearest' });
     container.querySelector<HTMLElement>('[role="dialog"]')?.focus({ preventScroll: true });
     return () => {
       // React has emptied the container by now, which moves the focus to the body.
