@@ -31,11 +31,12 @@ async function openOfficialTour(page: Page, t: TFunction, api: APIRequestContext
 }
 
 /** Moves the rider along the tour at cycling speed, by advancing the page's clock with them. */
-async function rideAlong(page: Page, tour: Tour, fromM: number, toM: number) {
+async function rideAlong(page: Page, t: TFunction, tour: Tour, fromM: number, toM: number) {
   const { lat, lon } = getPositionAt(measureLine(tour.geometry.coordinates), toM);
   const session = await page.context().newCDPSession(page);
-  // A fix without accuracy is ignored, so none pairs the old position with the new time.
+  // An inaccurate fix is ignored, so none pairs the old position with the new time.
   await moveRiderTo(page, { lat, lon }, 500);
+  await expect(page.getByText(t('guidance.weakSignal'))).toBeVisible();
   await page.evaluate(
     elapsedMs => {
       const getNow = Date.now;
@@ -52,7 +53,7 @@ test('riding', async ({ api, page, t, captureScreenshot }) => {
   const tour = await openOfficialTour(page, t, api);
   const beforeNodeM = tour.nodes.find(node => node.distM > 500)!.distM - 90;
   await startNavigation(page, t, tour);
-  await rideAlong(page, tour, 0, beforeNodeM);
+  await rideAlong(page, t, tour, 0, beforeNodeM);
   await captureScreenshot('guidance-riding');
 
   await getButton(page, t('guidance.mute')).click();
@@ -73,6 +74,8 @@ test('riding', async ({ api, page, t, captureScreenshot }) => {
   await captureScreenshot('guidance-resume');
 
   await getButton(page, t('guidance.resume.action')).click();
+  await waitForTracking(page, t);
+  await page.waitForTimeout(SETTLE_TIME_MS);
   await getButton(page, t('guidance.end.action')).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreenshot('guidance-end-confirmation');
@@ -81,7 +84,7 @@ test('riding', async ({ api, page, t, captureScreenshot }) => {
 test('problems', async ({ api, context, page, t, captureScreenshot }) => {
   const tour = await openOfficialTour(page, t, api);
   await startNavigation(page, t, tour);
-  await rideAlong(page, tour, 0, 900);
+  await rideAlong(page, t, tour, 0, 900);
   await moveRiderAlong(page, tour, 800);
   await expect(page.getByText(t('guidance.wrongWay.title'))).toBeVisible();
   await captureScreenshot('guidance-wrong-way');
@@ -127,7 +130,7 @@ test('starting and finishing', async ({ api, context, page, t, captureScreenshot
   await waitForTracking(page, t);
   for (const step of [0, 1, 2]) {
     const fromM = tour.distanceM / 3 + step * 2000;
-    await rideAlong(page, tour, fromM, fromM + 2000);
+    await rideAlong(page, t, tour, fromM, fromM + 2000);
   }
   await endRide(page, t);
   await expect(getHeading(page, t('guidance.summary.ended'))).toBeVisible();

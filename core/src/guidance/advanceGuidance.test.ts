@@ -268,6 +268,14 @@ describe('unreliable fixes', () => {
     expect(states.at(-1).status).toBe('active');
   });
 
+  test('after a signal loss around a bend, the progress catches up with the first fix', () => {
+    const bend = createLineTrack([0, 0], [600, 0], [600, 2000]);
+
+    const states = replayFixes(bend, [...firstFixes, createFix([600, 500], lastMs + 200_000)]);
+
+    expect(states.at(-1).progressM).toBeCloseTo(1100, 0);
+  });
+
   test('a break is not riding time', () => {
     const states = replayFixes(STRAIGHT, [...firstFixes, createFix([105, 0], lastMs + 3_600_000)]);
 

@@ -43,10 +43,14 @@ export function advanceGuidance(
   if (state.offRouteSinceMs !== null || state.isWrongWay) {
     return state;
   }
-  if (track.line.lengthM - state.progressM <= ARRIVAL_DISTANCE_M) {
+  if (isAtEnd(track, state.progressM)) {
     return { ...state, status: 'finished', hasArrived: true, prompts: [{ kind: 'arrived' }] };
   }
   return { ...state, ...announceManeuver(track, state) };
+}
+
+function isAtEnd({ line }: Track, distM: number): boolean {
+  return line.lengthM - distM <= ARRIVAL_DISTANCE_M;
 }
 
 function locateRider(
@@ -85,7 +89,7 @@ function locateRider(
 }
 
 function followLine(track: Track, state: GuidanceState, matchedM: number, fix: LocationFix) {
-  const next = { ...state, ...updateProgress(state, matchedM, fix.timestampMs) };
+  const next = { ...state, ...updateProgress(track, state, matchedM, fix) };
   return {
     ...next,
     status: 'active' as const,
@@ -96,10 +100,11 @@ function followLine(track: Track, state: GuidanceState, matchedM: number, fix: L
 }
 
 /** Progress moves in one direction only, so that position noise does not make it oscillate. */
-function updateProgress(state: GuidanceState, matchedM: number, timestampMs: number) {
+function updateProgress(track: Track, state: GuidanceState, matchedM: number, fix: LocationFix) {
+  const { timestampMs } = fix;
   const { progressM } = state;
   if (state.isWrongWay) {
-    const hasTurned = matchedM - progressM >= RIGHT_WAY_DISTANCE_M;
+    const hasTurned = matchedM - progressM >= RIGHT_WAY_DISTANCE_M || isAtEnd(track, matchedM);
     return hasTurned
       ? { progressM: matchedM, isWrongWay: false, announced: NOTHING_ANNOUNCED }
       : { progressM: Math.min(progressM, matchedM) };

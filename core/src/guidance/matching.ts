@@ -1,7 +1,7 @@
 import { getPositionAt, type Stretch } from '../geometry/line';
 import { getDistanceM, type Position } from '../geometry/position';
 import type { GuidanceState } from './guidanceState';
-import { isReachable, type LocationFix } from './locationFix';
+import type { LocationFix } from './locationFix';
 import { findCheapest, listProjections, type Projection } from './projection';
 import { findGap, getBearingAfter, getTurnAngleDeg, type Track } from './track';
 
@@ -13,7 +13,8 @@ const WINDOW_MARGIN_M = 100;
 /** The route between two positions is assumed to be at most this many times the straight line. */
 const MAX_WINDING_FACTOR = 3;
 const MAX_EXTRA_ADVANCE_M = 5;
-const MAX_SPEED_AGE_S = 3;
+const MAX_FIX_INTERVAL_S = 3;
+const MAX_NOISE_M = 80;
 // The cost of a candidate is its offset in metres, plus these.
 const COST_PER_METER_AHEAD = 0.3;
 const COST_PER_METER_BEHIND = 0.6;
@@ -68,15 +69,15 @@ export function limitAdvance(
   matchedM: number,
 ): number {
   const { progressM } = previous;
+  const elapsedS = (fix.timestampMs - (previous.fix?.timestampMs ?? -Infinity)) / 1000;
+  const straightM = getDistanceM(getPositionAt(track.line, progressM), fix);
   const wasFollowing =
     previous.odometer && previous.offRouteSinceMs === null && !previous.isWrongWay;
-  if (!wasFollowing || !previous.fix || !isReachable(previous.fix, fix)) {
+  if (!wasFollowing || elapsedS > MAX_FIX_INTERVAL_S || straightM > MAX_NOISE_M) {
     return matchedM;
   }
-  const elapsedS = (fix.timestampMs - previous.fix.timestampMs) / 1000;
-  const straightM = getDistanceM(getPositionAt(track.line, progressM), fix);
-  const hasSpeed = fix.speedMps && elapsedS <= MAX_SPEED_AGE_S;
-  const reachM = hasSpeed ? Math.min(straightM, fix.speedMps! * elapsedS) : straightM;
+  // Android reports an unknown speed as 0.
+  const reachM = fix.speedMps ? Math.min(straightM, fix.speedMps * elapsedS) : straightM;
   const limitM = progressM + reachM + MAX_EXTRA_ADVANCE_M;
   return findGap(track, limitM) ? matchedM : Math.min(matchedM, limitM);
 }

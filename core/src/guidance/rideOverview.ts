@@ -16,7 +16,7 @@ const MIN_AVERAGED_DISTANCE_M = 2000;
 export type Instruction =
   | { kind: 'locating' | 'wrongWay' }
   | ({ kind: 'chooseStart' } & StartOptions)
-  | { kind: 'bearing'; bearingDeg: number; distanceM: number; isRerouting: boolean }
+  | { kind: 'bearing'; bearingDeg: number; distanceM: number }
   | { kind: 'maneuver'; maneuver: Maneuver; distanceM: number; nextNode: NextNode | null };
 
 /** Everything that the Navigation screen shows for one state. */
@@ -26,7 +26,7 @@ export interface RideOverview {
   isRejoining: boolean;
   nextStopover: RouteWaypoint | undefined;
   remainingM: number;
-  /** Null before the first fix. */
+  /** Null until the ride has begun. */
   arrivalAtMs: number | null;
   rider: RiderMarker | null;
   /** The completed share of the track's line, from 0 to 1. */
@@ -42,8 +42,7 @@ function getInstruction(planned: Track, track: Track, state: GuidanceState): Ins
     return { kind: 'chooseStart', ...getStartOptions(planned, fix) };
   }
   if (status === 'offRoute') {
-    const isRerouting = state.reroute?.status === 'pending';
-    return { kind: 'bearing', ...getBearingToRoute(planned, state, fix), isRerouting };
+    return { kind: 'bearing', ...getBearingToRoute(planned, state, fix) };
   }
   if (state.isWrongWay) {
     return { kind: 'wrongWay' };
@@ -72,6 +71,7 @@ export function getRideOverview(planned: Track, state: GuidanceState): RideOverv
   const { fix, progressM, record } = state;
   const track = getActiveTrack(planned, state.detour);
   const { lengthM } = track.line;
+  const hasBegun = fix !== null && state.status !== 'idle';
   const remainingM = getRoadLengthM(track, { startM: progressM, endM: lengthM });
   const speedMps =
     record.traveledM >= MIN_AVERAGED_DISTANCE_M ? getAverageSpeedMps(record) : PLANNING_SPEED_MPS;
@@ -81,11 +81,9 @@ export function getRideOverview(planned: Track, state: GuidanceState): RideOverv
       progressM < (track.detourStretch?.endM ?? 0) &&
       (state.isHeadingToStart || state.detour!.leaveM >= state.skippedUntilM),
     nextStopover:
-      fix && state.status !== 'idle' && !state.isHeadingToStart
-        ? findNextStopover(planned, state)
-        : undefined,
+      hasBegun && !state.isHeadingToStart ? findNextStopover(planned, state) : undefined,
     remainingM,
-    arrivalAtMs: fix && fix.timestampMs + (remainingM / speedMps) * 1000,
+    arrivalAtMs: hasBegun ? fix.timestampMs + (remainingM / speedMps) * 1000 : null,
     rider: getRider(track, state),
     riddenFraction: lengthM > 0 ? progressM / lengthM : 0,
   };

@@ -77,7 +77,7 @@ export const instructions = defineTranslations(
     },
     goal: { stopover: 'Zwischenziel', arrive: 'Ziel' },
     phrase: {
-      atNode: 'am Knotenpunkt {{number}} {{action}}',
+      atNode: '{{action}} am Knoten {{number}}',
       onto: '{{action}} auf {{street}}',
       then: '{{first}}, dann {{second}}',
     },

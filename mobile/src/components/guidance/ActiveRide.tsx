@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useTheme } from '../../theme/theme';
-import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { EndRideDialog } from './EndRideDialog';
 import { InstructionCard } from './InstructionCard';
 import { type CameraMode, RideMap } from './RideMap';
@@ -37,8 +37,11 @@ export function ActiveRide() {
     <View style={styles.screen}>
       <RideMap
         cameraMode={cameraMode}
-        coveredTop={top + cardHeight}
-        coveredBottom={sheetHeight}
+        covered={{
+          top: top + cardHeight,
+          right: isTracking ? RIDING_TOUCH_SIZE : 0,
+          bottom: sheetHeight,
+        }}
         onCameraGesture={() => setCameraMode('free')}
       />
       <View style={[styles.top, { top }]}>
@@ -52,8 +55,10 @@ export function ActiveRide() {
         {isTracking && <RideMapButtons />}
       </View>
       {isTracking && cameraMode !== 'follow' && (
-        <Button
-          icon="navigation"
+        <IconButton
+          variant="filled"
+          size={RIDING_TOUCH_SIZE}
+          icon="crosshairs-gps"
           label={t('guidance.recenter')}
           onPress={() => setCameraMode('follow')}
           style={[
@@ -91,5 +96,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   top: { left: SPACING.md, pointerEvents: 'box-none', position: 'absolute', right: SPACING.md },
   cards: { gap: SPACING.sm },
-  recenter: { left: SPACING.md, minHeight: RIDING_TOUCH_SIZE, position: 'absolute' },
+  recenter: { left: SPACING.md, position: 'absolute' },
 });

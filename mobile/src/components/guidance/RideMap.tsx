@@ -7,7 +7,12 @@ import {
 } from '@spokeway/core/guidance/guidanceSelectors';
 import type { RideOverview } from '@spokeway/core/guidance/rideOverview';
 import { getTrackMapContent } from '@spokeway/core/guidance/trackMapContent';
-import type { MapCamera, MapViewHandle, RiderMarker } from '@spokeway/core/map/mapViewProps';
+import type {
+  MapCamera,
+  MapInsets,
+  MapViewHandle,
+  RiderMarker,
+} from '@spokeway/core/map/mapViewProps';
 import { useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,29 +25,33 @@ import { useTheme } from '../../theme/theme';
 export type CameraMode = 'follow' | 'overview' | 'free';
 
 const FOLLOW_ZOOM = 16;
-const OFF_ROUTE_ZOOM = 15;
+/** Off route, the camera zooms out by one level each time the distance doubles from this one. */
+const FOLLOW_ZOOM_DISTANCE_M = 50;
+const MIN_FOLLOW_ZOOM = 12;
 const FIX_INTERVAL_MS = 1000;
 /** Shifts the rider towards the bottom by this share of the visible map, to show the way ahead. */
 const LOOK_AHEAD_SHARE = 0.4;
 
 interface RideMapProps {
   cameraMode: CameraMode;
-  coveredTop: number;
-  coveredBottom: number;
+  /** The parts of the map beneath the controls. */
+  covered: Omit<MapInsets, 'left'>;
   onCameraGesture(): void;
 }
 
 function getFollowCamera(rider: RiderMarker, { instruction }: RideOverview): MapCamera {
+  const distanceM = instruction.kind === 'bearing' ? instruction.distanceM : 0;
+  const zoomOut = Math.log2(Math.max(distanceM / FOLLOW_ZOOM_DISTANCE_M, 1));
   return {
     center: rider,
-    zoom: instruction.kind === 'bearing' ? OFF_ROUTE_ZOOM : FOLLOW_ZOOM,
+    zoom: Math.max(FOLLOW_ZOOM - zoomOut, MIN_FOLLOW_ZOOM),
     headingDeg: rider.headingDeg ?? 0,
     durationMs: FIX_INTERVAL_MS,
   };
 }
 
 /** A fix moves the rider and the camera through the map's handle, and renders nothing. */
-export function RideMap({ cameraMode, coveredTop, coveredBottom, onCameraGesture }: RideMapProps) {
+export function RideMap({ cameraMode, covered, onCameraGesture }: RideMapProps) {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
@@ -53,13 +62,7 @@ export function RideMap({ cameraMode, coveredTop, coveredBottom, onCameraGesture
   const hasFix = useAppSelector(state => Boolean(selectRide(state)?.fix));
   const content = useMemo(() => getTrackMapContent(track), [track]);
   const routeBox = useMemo(() => getBoundingBox(track.coordinates), [track]);
-  const visibleHeight = useWindowDimensions().height - coveredTop - coveredBottom;
-  const top =
-    coveredTop + (cameraMode === 'follow' ? Math.max(visibleHeight, 0) * LOOK_AHEAD_SHARE : 0);
-  const insets = useMemo(
-    () => ({ top, right: 0, bottom: coveredBottom, left: 0 }),
-    [top, coveredBottom],
-  );
+  const insets = useMapInsets(cameraMode, covered);
 
   useLiveContent(mapRef, cameraMode === 'follow');
   useEffect(() => {
@@ -81,6 +84,18 @@ export function RideMap({ cameraMode, coveredTop, coveredBottom, onCameraGesture
       content={content}
       onCameraGesture={onCameraGesture}
     />
+  );
+}
+
+function useMapInsets(cameraMode: CameraMode, { top, right, bottom }: RideMapProps['covered']) {
+  const visibleHeight = Math.max(useWindowDimensions().height - top - bottom, 0);
+
+  return useMemo(
+    (): MapInsets =>
+      cameraMode === 'follow'
+        ? { top: top + visibleHeight * LOOK_AHEAD_SHARE, right: 0, bottom, left: 0 }
+        : { top, right, bottom, left: 0 },
+    [bottom, cameraMode, right, top, visibleHeight],
   );
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
 import { IconButton } from '../common/IconButton';
-import { useOpenTransit } from './RideMenu';
+import { useOpenTransit } from './useOpenTransit';
 
 export function RideMapButtons() {
   const { t } = useTranslation();

@@ -1,31 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { getPositionAt } from '@spokeway/core/geometry/line';
-import type { Position } from '@spokeway/core/geometry/position';
 import { skipNextStopover } from '@spokeway/core/guidance/guidanceActions';
-import {
-  selectActiveTrack,
-  selectRide,
-  selectRideOverview,
-} from '@spokeway/core/guidance/guidanceSelectors';
-import type { RootState } from '@spokeway/core/store/createStore';
-import { useAppDispatch, useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
+import { selectRideOverview } from '@spokeway/core/guidance/guidanceSelectors';
+import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
 import { ListRow } from '../common/ListRow';
-
-function selectRidePosition(state: RootState): Position {
-  const { fix, progressM } = selectRide(state)!;
-  const { lat, lon } = fix ?? getPositionAt(selectActiveTrack(state)!.line, progressM);
-  return { lat, lon };
-}
-
-/** Returns the function that opens a public transport screen for the rider's position. */
-export function useOpenTransit(): (screen: 'Departures' | 'GetHomeByTrain') => void {
-  const navigation = useNavigation();
-  const store = useAppStore();
-  return screen => navigation.navigate(screen, { position: selectRidePosition(store.getState()) });
-}
+import { useOpenTransit } from './useOpenTransit';
 
 export function RideMenu({ onClose, onShowRoute }: { onClose(): void; onShowRoute(): void }) {
   const { t } = useTranslation();

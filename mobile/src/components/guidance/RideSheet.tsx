@@ -46,6 +46,7 @@ export function RideSheet(props: RideSheetProps) {
       index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       topInset={insets.top}
+      animateOnMount={false}
       enableDynamicSizing={false}
       backgroundComponent={null}
       handleComponent={null}
