@@ -84,3 +84,8 @@ export function getRideLine(
     t('departures.train.arrival', { time }),
   ]);
 }
+
+/** Whether any departure has more than its timetable. */
+export function hasLiveData(departures: Departure[]): boolean {
+  return departures.some(departure => getStatus(departure) !== 'timetable');
+}

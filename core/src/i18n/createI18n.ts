@@ -15,6 +15,7 @@ import { planner } from './translations/planner';
 import { route } from './translations/route';
 import { tours } from './translations/tours';
 import { web } from './translations/web';
+import { webBrowsing } from './translations/webBrowsing';
 
 export const LANGUAGES = ['en', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -35,6 +36,7 @@ function getTranslations(language: Language) {
     route: route[language],
     tours: tours[language],
     web: web[language],
+    webBrowsing: webBrowsing[language],
   };
 }
 

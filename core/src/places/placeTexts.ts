@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
 
+import type { FeedSight } from '../api/generated';
+import type { Formatters } from '../format/createFormatters';
+import { getErrorText } from '../format/getErrorText';
 import { joinFacts } from '../tours/tourTexts';
 import { getPlaceIcon } from './placeIcons';
+import type { RideToPlace } from './useRouteToPlace';
 
 interface DescribedPlace {
   name: string;
@@ -22,4 +26,26 @@ export function getPlaceLine(t: TFunction, place: DescribedPlace, detail?: strin
 /** OpenStreetMap separates the rules of `opening_hours` with semicolons. */
 export function formatOpeningNotes(openingNotes: string): string {
   return openingNotes.replace(/\s*;\s*/g, '\n').trim();
+}
+
+/** "Castle · node 41" */
+export function getSightLine(t: TFunction, sight: FeedSight): string {
+  const number = sight.nearestNodeNumber;
+  return getPlaceLine(t, sight, number === null ? sight.city : t('places.nodeNumber', { number }));
+}
+
+/** The figures of the ride from a known position, or the reason why there are none. */
+export function getRideText(
+  t: TFunction,
+  { formatDistance, formatDuration }: Formatters,
+  { route, error, isAtPlace }: RideToPlace,
+): string {
+  if (route) {
+    const distance = formatDistance(route.distanceM);
+    return t('places.rideFigures', { distance, duration: formatDuration(route.durationS) });
+  }
+  if (isAtPlace) {
+    return t('places.youAreHere');
+  }
+  return error ? getErrorText(t, error) : t('places.findingRoute');
 }

@@ -41,3 +41,5 @@ export function useRouteToPlace(start: Position | null, place: PlaceDetail) {
 
   return { route, error, map, isAtPlace: start !== null && request === null };
 }
+
+export type RideToPlace = ReturnType<typeof useRouteToPlace>;

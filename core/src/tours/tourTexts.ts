@@ -25,3 +25,13 @@ export function getFiguresLine(formatters: Formatters, tour: TourCard): string {
     tour.ascentM !== null && `↑\u00A0${formatters.formatElevation(tour.ascentM)}`,
   ]);
 }
+
+/** "3 experiences · Round trip · by Alex" */
+export function getFactsLine(t: TFunction, tour: TourCard): string {
+  const { isOwn, isRoundTrip, ownerName, ratingCount } = tour;
+  return joinFacts([
+    ratingCount > 0 && t('tours.experiences.count', { count: ratingCount }),
+    t(isRoundTrip ? 'tours.roundTrip' : 'tours.oneWay'),
+    !isOwn && ownerName && t('tours.detail.author', { name: ownerName }),
+  ]);
+}

@@ -12,16 +12,15 @@ type LengthBand = NonNullable<ListToursApiArg['length']>;
 export const PUBLIC_KINDS: PublicKind[] = ['official', 'tip', 'community'];
 export const LENGTH_BANDS: LengthBand[] = ['short', 'medium', 'long'];
 
-interface TourFilters {
+export interface TourFilters {
   kind: PublicKind;
   searchText: string;
   length?: LengthBand;
   city?: string;
 }
 
-/** The filters of the Tours list, and the tours that match them. */
-export function useTourSearch() {
-  const [filters, setFilters] = useState<TourFilters>({ kind: 'official', searchText: '' });
+/** The tours that match `filters`, and the cities to choose from. */
+export function useFilteredTours(filters: TourFilters) {
   const { kind, length, city } = filters;
   const searchText = filters.searchText.trim();
   const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
@@ -30,15 +29,24 @@ export function useTourSearch() {
   const cities = useListTourCitiesQuery(kind).currentData?.items ?? [];
 
   return {
-    filters,
     source,
     /** Changes whenever `source` becomes another list. */
     listKey: JSON.stringify(query),
     /** The chosen city stays on offer in a segment that has no tour there. */
     cities: city && !cities.includes(city) ? [city, ...cities] : cities,
     isFiltered: Boolean(query.q || length || city),
+  };
+}
+
+/** The filters of the Tours list, and the tours that match them. */
+export function useTourSearch() {
+  const [filters, setFilters] = useState<TourFilters>({ kind: 'official', searchText: '' });
+
+  return {
+    ...useFilteredTours(filters),
+    filters,
     updateFilters: (changes: Partial<TourFilters>) => setFilters({ ...filters, ...changes }),
-    resetFilters: (nextKind = kind) => setFilters({ kind: nextKind, searchText: '' }),
+    resetFilters: (nextKind = filters.kind) => setFilters({ kind: nextKind, searchText: '' }),
   };
 }
 

@@ -1,9 +1,6 @@
+import { usePublication } from '@spokeway/core/tours/usePublication';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { getErrorCode } from '@spokeway/core/api/apiError';
-import { usePreviewPublicationQuery, usePublishTourMutation } from '@spokeway/core/api/generated';
 import { RADII } from '@spokeway/core/design/dimensions';
-import { usePublicPost } from '@spokeway/core/tours/usePublicPost';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,21 +21,8 @@ export function PublishTourScreen({
 }: NativeStackScreenProps<RootStackParamList, 'PublishTour'>) {
   const { t } = useTranslation();
   const { tourId } = route.params;
-  const { showBanner, showErrorBanner } = useBanner();
-  const { data: preview, error, isFetching, refetch } = usePreviewPublicationQuery(tourId);
-  const { needsTerms, postPublicly } = usePublicPost();
-  const [publishTour] = usePublishTourMutation();
-  const [isPublishing, setIsPublishing] = useState(false);
-
-  async function publish() {
-    setIsPublishing(true);
-    const tour = await postPublicly(() => publishTour(tourId).unwrap()).catch(showErrorBanner);
-    setIsPublishing(false);
-    if (tour) {
-      navigation.goBack();
-      showBanner(t('tours.publication.published'));
-    }
-  }
+  const { preview, error, isFetching, refetch, isTooShort, needsTerms, isPublishing, publish } =
+    usePublication(tourId, useBanner(), navigation.goBack);
 
   const publishButton = preview && (
     <Button
@@ -56,7 +40,7 @@ export function PublishTourScreen({
           {needsTerms && <TermsNotice />}
           <PublicationPreview preview={preview} />
         </>
-      ) : getErrorCode(error) === 'too_short_to_publish' ? (
+      ) : isTooShort ? (
         <EmptyState
           icon="shield-home-outline"
           title={t('tours.publication.tooShort')}

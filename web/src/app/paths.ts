@@ -7,6 +7,7 @@ export const PATHS = {
   tour: '/tours/:tourId',
   printTour: '/tours/:tourId/print',
   places: '/places',
+  place: '/places/:placeId',
   myTours: '/my-tours',
   signIn: '/sign-in',
   register: '/register',

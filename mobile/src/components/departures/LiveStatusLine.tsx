@@ -1,5 +1,5 @@
 import type { Departure } from '@spokeway/core/api/generated';
-import type { BoardClock } from '@spokeway/core/departures/departureTexts';
+import { type BoardClock, hasLiveData } from '@spokeway/core/departures/departureTexts';
 import type { LiveStatus } from '@spokeway/core/departures/liveQueries';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
@@ -24,7 +24,7 @@ export function LiveStatusLine({ status, clock, departures }: LiveStatusLineProp
   if (status === 'unavailable') {
     return <Notice icon="cloud-off-outline" message={t('departures.lastUpdate', { time })} />;
   }
-  const isLive = departures.some(({ delayMin, cancelled }) => delayMin !== null || cancelled);
+  const isLive = hasLiveData(departures);
   const updateText = t(isLive ? 'departures.live' : 'departures.timetableOnly', { time });
   return (
     <View style={styles.line}>

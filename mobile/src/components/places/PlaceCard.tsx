@@ -1,6 +1,6 @@
 import type { FeedSight } from '@spokeway/core/api/generated';
 import { FONT_SIZES, SPACING } from '@spokeway/core/design/dimensions';
-import { getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
+import { getPlaceName, getSightLine } from '@spokeway/core/places/placeTexts';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -19,8 +19,6 @@ interface PlaceCardProps {
 export function PlaceCard({ place, style }: PlaceCardProps) {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
-  const number = place.nearestNodeNumber;
-  const location = number === null ? place.city : t('places.nodeNumber', { number });
 
   return (
     <Card onPress={() => openPlace(place)} style={[styles.card, style]}>
@@ -30,7 +28,7 @@ export function PlaceCard({ place, style }: PlaceCardProps) {
           {getPlaceName(t, place)}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {getPlaceLine(t, place, location)}
+          {getSightLine(t, place)}
         </Text>
       </View>
     </Card>

@@ -20,7 +20,7 @@ import { Skeleton } from '../common/Skeleton';
 import { MapStyleButton } from '../planner/MapStyleButton';
 import { MyLocationButton } from '../planner/MyLocationButton';
 import { PlaceMapCard } from './PlaceMapCard';
-import { usePlacesCamera } from './usePlacesCamera';
+import { usePlacesCamera } from '@spokeway/core/places/usePlacesCamera';
 
 interface PlacesMapProps {
   filter: PlaceFilter;

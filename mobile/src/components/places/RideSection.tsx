@@ -1,9 +1,9 @@
+import { getRideText } from '@spokeway/core/places/placeTexts';
 import type { PlaceDetail } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { getErrorText } from '@spokeway/core/format/getErrorText';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
 import type { RiderPosition } from '@spokeway/core/places/useRiderPosition';
-import { useRouteToPlace } from '@spokeway/core/places/useRouteToPlace';
+import { type RideToPlace, useRouteToPlace } from '@spokeway/core/places/useRouteToPlace';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -49,36 +49,22 @@ export function RideSection({ place }: { place: PlaceDetail }) {
 interface RideRowProps {
   place: PlaceDetail;
   rider: RiderPosition;
-  ride: ReturnType<typeof useRouteToPlace>;
+  ride: RideToPlace;
 }
 
 /** Starts guidance. While the position is unknown, it first finds the distance and time. */
-function RideRow({ place, rider, ride: { route, error, isAtPlace } }: RideRowProps) {
+function RideRow({ place, rider, ride }: RideRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance, formatDuration } = useFormatters();
+  const formatters = useFormatters();
   const { rideToPlace, isStarting } = useRideToPlace();
   const isBusy = rider.position ? isStarting : rider.isLocating;
-
-  function getRideText(): string {
-    if (route) {
-      const distance = formatDistance(route.distanceM);
-      return t('places.rideFigures', { distance, duration: formatDuration(route.durationS) });
-    }
-    if (!rider.position) {
-      return t('places.rideHint');
-    }
-    if (isAtPlace) {
-      return t('places.youAreHere');
-    }
-    return error ? getErrorText(t, error) : t('places.findingRoute');
-  }
 
   return (
     <ListRow
       icon={rider.position ? 'navigation-variant' : 'crosshairs-gps'}
       title={t('places.rideHere')}
-      subtitle={getRideText()}
+      subtitle={rider.position ? getRideText(t, formatters, ride) : t('places.rideHint')}
       trailing={isBusy ? <ActivityIndicator color={colors.accent} /> : undefined}
       onPress={
         isBusy ? undefined : () => (rider.position ? rideToPlace(place) : rider.locateRider())

@@ -1,6 +1,5 @@
+import { useTrimComparison } from '@spokeway/core/tours/usePublication';
 import type { Tour } from '@spokeway/core/api/generated';
-import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { useTour } from '@spokeway/core/tours/useTour';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,24 +16,12 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The tour as others will get it, over the muted line of the owner's whole tour. */
 export function PublicationPreview({ preview }: { preview: Tour }) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const { tour = preview } = useTour(preview.id);
-  const notice = preview.isTrimmed
-    ? t('tours.publication.trimmedNotice', {
-        publicDistance: formatDistance(preview.distanceM),
-        distance: formatDistance(tour.distanceM),
-      })
-    : t('tours.publication.wholeNotice');
+  const { notice, wholeLine } = useTrimComparison(preview);
 
   return (
     <>
       <Card style={styles.map}>
-        <TourMap
-          route={preview}
-          wholeLine={tour.geometry.coordinates}
-          insets={NO_INSETS}
-          isInteractive={false}
-        />
+        <TourMap route={preview} wholeLine={wholeLine} insets={NO_INSETS} isInteractive={false} />
       </Card>
       <Notice tone="info" icon="shield-home-outline" message={notice} />
       <TourSummary tour={{ ...preview, kind: 'community', isOwn: false }} />

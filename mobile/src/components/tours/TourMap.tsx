@@ -1,10 +1,8 @@
+import { useTourMapContent } from '@spokeway/core/tours/useTourMapContent';
 import type { Route } from '@spokeway/core/api/generated';
-import { useRouteClosures } from '@spokeway/core/closures/useRouteClosures';
-import { type Coordinates, getBoundingBox } from '@spokeway/core/geometry/position';
+import { type Coordinates } from '@spokeway/core/geometry/position';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
-import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
@@ -25,20 +23,7 @@ export function TourMap({ route, wholeLine, mapStyle, ...mapProps }: TourMapProp
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
   const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
-  const { geometry, sections, nodes, waypoints } = route;
-  const { closureLines } = useRouteClosures(geometry);
-  const bounds = useMemo(
-    () => getBoundingBox(wholeLine ?? geometry.coordinates),
-    [geometry, wholeLine],
-  );
-  const content = useMemo(
-    () => ({
-      ...getRouteMapContent({ geometry, sections, nodes, waypoints }),
-      alternativeLines: wholeLine && [wholeLine],
-      closureLines,
-    }),
-    [geometry, sections, nodes, waypoints, wholeLine, closureLines],
-  );
+  const { bounds, content } = useTourMapContent(route, wholeLine);
 
   // The key fits the camera again when an edit has changed the line's extent.
   return (

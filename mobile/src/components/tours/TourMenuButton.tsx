@@ -1,5 +1,6 @@
+import { useTourRequests } from '@spokeway/core/tours/useTourRequests';
 import { useNavigation } from '@react-navigation/native';
-import { type Tour, useUnpublishTourMutation } from '@spokeway/core/api/generated';
+import { type Tour } from '@spokeway/core/api/generated';
 import { createUnchangedDraft, type TourDraft } from '@spokeway/core/tours/saveTour';
 import { listTourActions, type TourAction } from '@spokeway/core/tours/tourActions';
 import { useState } from 'react';
@@ -13,16 +14,12 @@ import { DeleteTourDialog } from './DeleteTourDialog';
 import { ReportSheet } from './ReportSheet';
 import { SaveTourSheet } from './SaveTourSheet';
 import { useBlocking } from './useBlocking';
-import { useSignedInRequest } from './useSignedInRequest';
 
 export function TourMenuButton({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showBanner } = useBanner();
   const { openTour } = useOpenInPlanner();
-  const { blockUser } = useBlocking();
-  const sendRequest = useSignedInRequest('community');
-  const [unpublishTour] = useUnpublishTourMutation();
+  const { blockUser, unpublishTour } = useTourRequests(useBanner());
   const options = useMenuOptions(tour);
   const [overlay, setOverlay] = useState<'menu' | 'delete' | 'report' | null>(null);
   const [draft, setDraft] = useState<TourDraft | null>(null);
@@ -32,11 +29,7 @@ export function TourMenuButton({ tour }: { tour: Tour }) {
     editInPlanner: () => openTour(tour),
     editDetails: () => setDraft(createUnchangedDraft(tour)),
     publish: () => navigation.navigate('PublishTour', { tourId: tour.id }),
-    unpublish: () =>
-      sendRequest(
-        () => unpublishTour(tour.id),
-        () => showBanner(t('tours.publication.unpublished')),
-      ),
+    unpublish: () => unpublishTour(tour.id),
     delete: () => setOverlay('delete'),
     report: () => setOverlay('report'),
     block: () => blockUser({ id: tour.ownerId!, displayName: tour.ownerName! }, navigation.goBack),

@@ -1,6 +1,6 @@
 import type { Tour } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { getKindLine, joinFacts } from '@spokeway/core/tours/tourTexts';
+import { getFactsLine, getKindLine } from '@spokeway/core/tours/tourTexts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,12 +12,8 @@ import { TourDescription } from './TourDescription';
 /** A tour's title, author, rating, figures and description. */
 export function TourSummary({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
-  const { title, description, isOwn, isRoundTrip, ownerName, rating, ratingCount } = tour;
-  const facts = joinFacts([
-    ratingCount > 0 && t('tours.experiences.count', { count: ratingCount }),
-    t(isRoundTrip ? 'tours.roundTrip' : 'tours.oneWay'),
-    !isOwn && ownerName && t('tours.detail.author', { name: ownerName }),
-  ]);
+  const { title, description, rating } = tour;
+  const facts = getFactsLine(t, tour);
 
   return (
     <View style={styles.summary}>

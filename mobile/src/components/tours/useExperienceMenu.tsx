@@ -1,4 +1,5 @@
-import { type Experience, useDeleteExperienceMutation } from '@spokeway/core/api/generated';
+import { useTourRequests } from '@spokeway/core/tours/useTourRequests';
+import { type Experience } from '@spokeway/core/api/generated';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { ExperienceSheet } from './ExperienceSheet';
 import { ReportSheet } from './ReportSheet';
 import { useBlocking } from './useBlocking';
-import { useSignedInRequest } from './useSignedInRequest';
 
 type ExperienceAction = 'edit' | 'delete' | 'report' | 'block';
 
@@ -67,10 +67,7 @@ export function useExperienceMenu() {
 
 function DeleteExperienceDialog({ tourId, onClose }: { tourId: string; onClose(): void }) {
   const { t } = useTranslation();
-  const { showBanner } = useBanner();
-  const sendRequest = useSignedInRequest('community');
-  const [deleteExperience, { isLoading }] = useDeleteExperienceMutation();
-  const reportDeletion = () => showBanner(t('tours.experiences.deleted'));
+  const { deleteExperience, isPending } = useTourRequests(useBanner());
 
   return (
     <ConfirmDialog
@@ -78,8 +75,8 @@ function DeleteExperienceDialog({ tourId, onClose }: { tourId: string; onClose()
       title={t('tours.experiences.deleteTitle')}
       message={t('tours.experiences.deleteMessage')}
       confirmLabel={t('common.delete')}
-      isConfirming={isLoading}
-      onConfirm={() => sendRequest(() => deleteExperience(tourId), reportDeletion).then(onClose)}
+      isConfirming={isPending}
+      onConfirm={() => deleteExperience(tourId).then(onClose)}
       onCancel={onClose}
     />
   );

@@ -15,13 +15,16 @@ interface NodeSequenceProps {
   hasLegDistances?: boolean;
   /** A longer sequence ends in "+N". */
   slotCount?: number;
+  /** The length of the whole sequence, when `nodes` is only its beginning. */
+  totalCount?: number;
 }
 
-export function NodeSequence({ nodes, hasLegDistances, slotCount = Infinity }: NodeSequenceProps) {
+export function NodeSequence(props: NodeSequenceProps) {
+  const { nodes, hasLegDistances, slotCount = Infinity, totalCount } = props;
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const items = getNodeSequence(nodes);
-  const { visibleItems, hiddenCount } = truncateSequence(items, slotCount);
+  const { visibleItems, hiddenCount } = truncateSequence(items, slotCount, totalCount);
   const label = t('route.nodeSequence', { numbers: items.map(item => item.number).join(', ') });
 
   if (items.length === 0) {

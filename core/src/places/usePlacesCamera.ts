@@ -1,8 +1,8 @@
-import { getBoundingBox, type Position, toCoordinate } from '@spokeway/core/geometry/position';
-import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
-import { finishLocating } from '@spokeway/core/places/riderPositionSlice';
-import type { PlaceSearch } from '@spokeway/core/places/usePlaceSearch';
-import { useAppDispatch } from '@spokeway/core/store/hooks';
+import { getBoundingBox, type Position, toCoordinate } from '../geometry/position';
+import type { MapViewHandle } from '../map/mapViewProps';
+import { finishLocating } from './riderPositionSlice';
+import type { PlaceSearch } from './usePlaceSearch';
+import { useAppDispatch } from '../store/hooks';
 import { useEffect, useMemo, useRef } from 'react';
 
 const NEARBY_ZOOM = 14;
