@@ -4,7 +4,7 @@ import { advanceGuidance } from '../src/guidance/advanceGuidance';
 import { createGuidanceState, type GuidanceState } from '../src/guidance/guidanceState';
 import type { LocationFix } from '../src/guidance/locationFix';
 import type { RideRoute } from '../src/guidance/ridePlan';
-import { getBearingAfter, type Track } from '../src/guidance/track';
+import { createTrack, getBearingAfter, type Track } from '../src/guidance/track';
 import { offsetPosition } from './offsetPosition';
 import { createPosition } from './routeBuilders';
 
@@ -32,6 +32,10 @@ const HEADING_NOISE_DEG = 15;
 export function createLineRoute(points: Point[], overrides: Partial<RideRoute> = {}): RideRoute {
   const coordinates = points.map(point => toCoordinate(createPosition(...point)));
   return { geometry: { type: 'LineString', coordinates }, ...overrides };
+}
+
+export function createLineTrack(...points: Point[]): Track {
+  return createTrack(createLineRoute(points));
 }
 
 export function createFix(point: Point, timestampMs: number, overrides = {}): LocationFix {
