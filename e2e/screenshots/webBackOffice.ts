@@ -16,6 +16,7 @@ import {
   signInEditorDevice,
   uploadGpx,
 } from '../support/backOffice';
+import { API_URL } from '../support/environment';
 import { expect, test as base } from '../support/fixtures';
 import { showOnMap, waitForMap } from '../support/map';
 import { findCentralNodes } from '../support/planner';
@@ -115,6 +116,11 @@ test('sights', async ({ capturePage, page, t }) => {
   await page.goto('/back-office/sights/unknown');
   await expect(page.getByText(t('errors.place_not_found'))).toBeVisible();
   await capturePage('sight-not-found');
+
+  await page.route(`${API_URL}/back-office/sights?*`, route => route.abort());
+  await getLink(page, t('common.back')).click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capturePage('sights-failed');
 });
 
 test('nodes', async ({ capturePage, page, t }) => {

@@ -35,5 +35,5 @@
   position: absolute;
   inset: 0;
   margin: auto;
-  opacity: 0.6;
+  opacity: 0.4;
 }

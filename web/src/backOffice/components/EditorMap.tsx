@@ -17,6 +17,8 @@ import styles from './EditorMap.module.css';
 import { MapSearch } from './MapSearch';
 
 const STREET_ZOOM = 15.5;
+/** The search field covers the top. */
+const INSETS = { top: 56, right: 0, bottom: 0, left: 0 };
 
 interface Camera {
   center: Position;
@@ -41,6 +43,9 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
 
   function initializeMap(createdMap: MapLibreMap) {
     setMap(createdMap);
+    createdMap.on('moveend', () => {
+      lastCamera = { center: fromLngLat(createdMap.getCenter()), zoom: createdMap.getZoom() };
+    });
     if (!focus && lastCamera) {
       createdMap.jumpTo(lastCamera);
     } else if (focus && 'lat' in focus) {
@@ -59,14 +64,14 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
         initialBounds={focus && 'west' in focus ? focus : region.boundingBox}
         mapStyle={mapStyle}
         onMapCreated={initializeMap}
-        onCameraIdle={camera => (lastCamera = camera)}
+        insets={INSETS}
         onPress={onPlace ? position => onPlace(position) : onPress}
         {...mapProps}
       />
       <MapControls map={map} mapStyle={mapStyle} onMapStyleChange={setMapStyle} />
       {onPlace && (
         <div className={styles.placement}>
-          <Icon path={mdiCrosshairs} size={28} className={styles.crosshair} />
+          <Icon path={mdiCrosshairs} size={56} className={styles.crosshair} />
           <Button
             variant="tonal"
             icon={mdiCrosshairs}

@@ -24,11 +24,13 @@ interface FormWorkspaceProps extends PropsWithChildren {
   listPath: string;
   form: EditorFormState;
   deletion?: Deletion;
+  /** A field that stays visible above the buttons. */
+  pinnedField?: ReactNode;
   map: ReactNode;
 }
 
 export function FormWorkspace(props: FormWorkspaceProps) {
-  const { title, listPath, form, deletion, map, children } = props;
+  const { title, listPath, form, deletion, pinnedField, map, children } = props;
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { showBanner } = useBanner();
@@ -45,6 +47,7 @@ export function FormWorkspace(props: FormWorkspaceProps) {
   const footer = (
     <Stack gap="md">
       {form.errorText && <Notice tone="error">{form.errorText}</Notice>}
+      {pinnedField}
       <Row justify="space-between">
         <Button isLoading={form.isSubmitting} onClick={form.submit}>
           {t('common.save')}

@@ -1,12 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { ApiError } from '@spokeway/core/api/apiError';
+import { getErrorText } from '@spokeway/core/format/getErrorText';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 
+import { ButtonLink } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { SkeletonList } from '../../components/common/Skeleton';
 import { getSectionPath, NEW_ITEM_ID, type Section } from '../paths';
+import { SECTION_ICONS } from './SectionTabs';
 import { Workspace } from './Workspace';
+
+const NOT_FOUND_STATUS = 404;
 
 /** A form copies its item once, so it must not start from a cached one. */
 export const FRESH_ITEM_OPTIONS = { refetchOnMountOrArgChange: true };
@@ -39,6 +46,13 @@ export function ItemLoader<Item>({ section, query, children }: ItemLoaderProps<I
   }
   if (itemId === loadedId && currentData) {
     return <Fragment key={itemId}>{children(currentData)}</Fragment>;
+  }
+  if ((error as ApiError | undefined)?.status === NOT_FOUND_STATUS) {
+    return (
+      <EmptyState heading="h1" icon={SECTION_ICONS[section]} title={getErrorText(t, error)}>
+        <ButtonLink to={getSectionPath(section)}>{t('common.back')}</ButtonLink>
+      </EmptyState>
+    );
   }
   return (
     <Workspace

@@ -17,7 +17,7 @@ import { FormWorkspace } from '../components/FormWorkspace';
 import { FRESH_ITEM_OPTIONS, ItemLoader, useItemId } from '../components/ItemLoader';
 import { getSectionPath } from '../paths';
 
-const NOT_FOUND_ERROR = { code: 'node_not_found' };
+const NOT_FOUND_ERROR = { status: 404, code: 'node_not_found' };
 
 export function NodePage() {
   const nodeId = useItemId();
@@ -44,13 +44,13 @@ function NodeForm({ node }: { node: EditorNode | undefined }) {
   const { t } = useTranslation();
   const form = useNodeForm(node);
   const { control, position } = form;
-  const nodeNumber = parseNodeNumber(useWatch({ control, name: 'number' }));
+  const nodeNumber = parseNodeNumber(useWatch({ control, name: 'number' })) ?? node?.number ?? null;
   const network = useNetworkMapContent(node?.id);
   const content = useMemo<MapContent>(
     () => ({
       ...network,
       selection: position.value,
-      waypoints: position.value ? [{ ...position.value, role: 'stop', nodeNumber }] : [],
+      waypoints: position.value ? [{ ...position.value, role: 'start', nodeNumber }] : [],
     }),
     [network, position.value, nodeNumber],
   );

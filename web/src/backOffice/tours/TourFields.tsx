@@ -46,7 +46,6 @@ export function TourFields({ control }: { control: Control<OperatorTourFields> }
         validate={createTextRule(t, MAX_CITY_LENGTH)}
       />
       <PhotoGroup control={control} />
-      <FormSwitch control={control} name="isPublished" label={t('backOffice.tours.published')} />
       <FormSwitch control={control} name="isFeatured" label={t('backOffice.form.featured')} />
     </>
   );

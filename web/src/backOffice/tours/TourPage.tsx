@@ -13,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorMap } from '../components/EditorMap';
+import { FormSwitch } from '../components/fields';
 import { FormWorkspace } from '../components/FormWorkspace';
 import { FRESH_ITEM_OPTIONS, ItemLoader, useItemId } from '../components/ItemLoader';
 import { useListFilters } from '../components/useListFilters';
@@ -60,6 +61,7 @@ function TourForm({ tour }: { tour: OperatorTour | undefined }) {
           run: () => deleteTour(tour.id).unwrap(),
         }
       }
+      pinnedField={<FormSwitch control={form.control} name="isPublished" label={t('backOffice.tours.published')} />}
       map={<RouteMap route={route} />}
     >
       <RouteGroup form={form} tour={tour} onDraw={() => setIsDrawing(true)} />
