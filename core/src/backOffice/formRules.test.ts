@@ -23,7 +23,10 @@ test.each([
   ['ost', [12]],
   ['', [1, 12]],
 ])('the search %j finds the nodes %j', (searchText, expected) => {
-  const nodes = [{ number: 1, city: null }, { number: 12, city: 'Ostheim' }] as EditorNode[];
+  const nodes = [
+    { number: 1, city: null },
+    { number: 12, city: 'Ostheim' },
+  ] as EditorNode[];
 
   expect(filterNodes(nodes, searchText).map(node => node.number)).toEqual(expected);
 });

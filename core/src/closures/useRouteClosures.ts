@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type LineString, useListClosuresQuery } from '../api/generated';
 import { useFormatters } from '../format/useFormatters';
+import type { Coordinates } from '../geometry/position';
 import { useAppSelector } from '../store/hooks';
+import { getClosureStatus } from './closurePeriod';
 import { selectClosures } from './closuresSlice';
 import { getClosureWarning } from './closureWarnings';
 import { findRouteClosures } from './routeClosures';
@@ -13,16 +15,33 @@ export function useClosureSync(): void {
   useListClosuresQuery(undefined, { refetchOnFocus: true });
 }
 
-/** The closures on a route: a warning text for each, and their lines for the map. */
-export function useRouteClosures(geometry: LineString | undefined) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+/** Fetches the closures on mount. Until then, and offline, returns the last known ones. */
+function useFreshClosures() {
   const closures = useAppSelector(selectClosures);
   const [mountedAtMs] = useState(Date.now);
   const { fulfilledTimeStamp = 0 } = useListClosuresQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const nowMs = Math.max(mountedAtMs, fulfilledTimeStamp);
+  return { closures, nowMs: Math.max(mountedAtMs, fulfilledTimeStamp) };
+}
+
+/** The stretches that routing avoids now. */
+export function useActiveClosureLines(): Coordinates[] {
+  const { closures, nowMs } = useFreshClosures();
+  return useMemo(
+    () =>
+      closures
+        .filter(closure => getClosureStatus(closure, nowMs) === 'active')
+        .map(closure => closure.coordinates),
+    [closures, nowMs],
+  );
+}
+
+/** The closures on a route: a warning text for each, and their lines for the map. */
+export function useRouteClosures(geometry: LineString | undefined) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { closures, nowMs } = useFreshClosures();
 
   return useMemo(() => {
     const matches = geometry ? findRouteClosures({ geometry }, closures, nowMs) : [];

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListNodesQuery, useListPlaceMarkersQuery } from '../api/generated';
+import { useActiveClosureLines } from '../closures/useRouteClosures';
 import type { MapContent, MapFeatureRef } from '../map/mapViewProps';
 import { getRouteMapContent } from '../route/routeMapContent';
 import { useAppSelector } from '../store/hooks';
@@ -23,6 +24,7 @@ export function usePlannerMapContent(): PlannerMapContent {
   const { t } = useTranslation();
   const nodes = useListNodesQuery().data?.items;
   const places = useListPlaceMarkersQuery(undefined).data?.items;
+  const closureLines = useActiveClosureLines();
   const plan = useAppSelector(selectPlan);
   const route = useAppSelector(selectDisplayedRoute);
 
@@ -34,8 +36,8 @@ export function usePlannerMapContent(): PlannerMapContent {
   // Without nodes, the map has room for more places at each zoom.
   const visibleNodes = plan.planMode === 'sight' ? undefined : nodes;
   const content = useMemo(
-    () => ({ ...routeContent, nodes: visibleNodes, places, waypoints }),
-    [routeContent, visibleNodes, places, waypoints],
+    () => ({ ...routeContent, nodes: visibleNodes, places, waypoints, closureLines }),
+    [routeContent, visibleNodes, places, waypoints, closureLines],
   );
 
   function findCandidate(feature: MapFeatureRef | null): WaypointCandidate | undefined {

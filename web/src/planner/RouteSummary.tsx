@@ -17,6 +17,7 @@ import { Notice } from '../components/common/Notice';
 import { SkeletonList } from '../components/common/Skeleton';
 import { Stack } from '../components/common/Stack';
 import { Text } from '../components/common/Text';
+import { ClosureNotices } from '../components/route/ClosureNotices';
 import { NodeSequence } from '../components/route/NodeSequence';
 import { RouteFigures } from '../components/route/RouteFigures';
 import { RouteShares } from '../components/route/RouteShares';
@@ -47,6 +48,7 @@ export function RouteSummary({ planner, chart }: { planner: PlannerState; chart:
           <div aria-live="polite" aria-atomic>
             <RouteFigures route={route} isStale={status !== 'ready'} />
           </div>
+          <ClosureNotices geometry={route.geometry} />
           {routingMode === 'shortest' && <Notice>{t('route.unpavedNotice')}</Notice>}
           {chart}
           <RouteDetails route={route} />

@@ -61,7 +61,13 @@ function TourForm({ tour }: { tour: OperatorTour | undefined }) {
           run: () => deleteTour(tour.id).unwrap(),
         }
       }
-      pinnedField={<FormSwitch control={form.control} name="isPublished" label={t('backOffice.tours.published')} />}
+      pinnedField={
+        <FormSwitch
+          control={form.control}
+          name="isPublished"
+          label={t('backOffice.tours.published')}
+        />
+      }
       map={<RouteMap route={route} />}
     >
       <RouteGroup form={form} tour={tour} onDraw={() => setIsDrawing(true)} />
