@@ -22,12 +22,12 @@ export function MyDownloadsScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const source = useDownloadList(usePlatform().downloads, isOnline);
-  const { startImport, isImporting, runningImport } = useGpxImport();
+  const { startImport, isImporting, canImport } = useGpxImport();
   const [menu, setMenu] = useState({ downloadId: '', isVisible: false });
   const menuDownload = source.items?.find(({ id }) => id === menu.downloadId);
   const browseTours = () => navigation.navigate('Tabs', { screen: 'Tours' }, { pop: true });
 
-  const importProps = { label: t('downloads.importGpx'), isDisabled: isImporting };
+  const importProps = { label: t('downloads.importGpx'), isDisabled: !canImport };
   const pinnedButton = (
     <Button {...importProps} icon="file-plus-outline" onPress={startImport} style={styles.fill} />
   );
@@ -44,11 +44,7 @@ export function MyDownloadsScreen() {
       isScrollable={false}
       actions={source.items?.length ? pinnedButton : null}
     >
-      {runningImport && (
-        <View style={styles.importProgress}>
-          <ImportProgressCard {...runningImport} />
-        </View>
-      )}
+      <ImportProgressCard />
       <PagedList
         source={source}
         keyExtractor={({ id }) => id}
@@ -59,7 +55,7 @@ export function MyDownloadsScreen() {
           />
         )}
         ListHeaderComponent={<OfflineNotice style={styles.notice} />}
-        emptyState={runningImport ? <View /> : emptyState}
+        emptyState={isImporting ? <View /> : emptyState}
       />
       {menuDownload && (
         <DownloadMenu
@@ -74,6 +70,5 @@ export function MyDownloadsScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  importProgress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   notice: { marginBottom: SPACING.md },
 });

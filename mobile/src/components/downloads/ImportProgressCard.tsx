@@ -1,4 +1,6 @@
 import { SPACING } from '@spokeway/core/design/dimensions';
+import { selectRunningImport } from '@spokeway/core/downloads/downloadsSlice';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -7,9 +9,15 @@ import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { ProgressBar } from './ProgressBar';
 
-export function ImportProgressCard({ name, fraction }: { name: string; fraction: number }) {
+/** Selects the progress itself, so that its many updates do not render the list. */
+export function ImportProgressCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const runningImport = useAppSelector(selectRunningImport);
+  if (!runningImport) {
+    return null;
+  }
+  const { name, fraction } = runningImport;
   const label = t('downloads.importing', { name });
 
   return (
@@ -26,6 +34,13 @@ export function ImportProgressCard({ name, fraction }: { name: string; fraction:
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: SPACING.lg, padding: SPACING.lg },
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.lg,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    padding: SPACING.lg,
+  },
   texts: { flex: 1, gap: SPACING.sm },
 });

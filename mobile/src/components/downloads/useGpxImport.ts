@@ -14,7 +14,7 @@ export function useGpxImport() {
   const dispatch = useAppDispatch();
   const { downloads, fileExchange } = usePlatform();
   const { showBanner } = useBanner();
-  const runningImport = useAppSelector(selectRunningImport);
+  const isImporting = useAppSelector(state => selectRunningImport(state) !== null);
 
   const { run, isRunning } = useDownloadAction(async () => {
     const file = await fileExchange.pickGpxFile();
@@ -26,5 +26,5 @@ export function useGpxImport() {
     }
   });
 
-  return { startImport: run, isImporting: isRunning || runningImport !== null, runningImport };
+  return { startImport: run, isImporting, canImport: !isRunning && !isImporting };
 }
