@@ -46,14 +46,16 @@ test('acceptance 9: a downloaded tour navigates offline after a restart', async 
   await openMyDownloads(page, t);
   await getButton(page, t('guidance.navigate')).click();
 
-  await expect.poll(() => getDrawnFeatures(page, 'rider')).not.toEqual([]);
   const progress = page.getByRole('progressbar', { name: t('guidance.progress') });
   await expect(progress).toHaveAttribute('aria-valuenow', '0');
   await moveRiderTo(150);
   await expect(progress).not.toHaveAttribute('aria-valuenow', '0');
-  await expect.poll(() => getDrawnFeatures(page, 'route')).not.toEqual([]);
+
+  // The drawn features can be read only from a still camera, which following the rider is not.
   await getButton(page, t('guidance.menu.open')).click();
   await getButton(page, t('guidance.menu.showRoute')).click();
+  await expect.poll(() => getDrawnFeatures(page, 'rider')).not.toEqual([]);
+  await expect.poll(() => getDrawnFeatures(page, 'route')).not.toEqual([]);
   await expect
     .poll(() => getDrawnBadges(page, 'routeNodes'))
     .toContain(String(tour.nodes[1]!.number));
