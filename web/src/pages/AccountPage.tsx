@@ -17,6 +17,7 @@ import { Card, Page } from '../components/common/Page';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { Row } from '../components/common/Stack';
 import { useMapStyleChoice } from '../components/map/useMapStyleChoice';
+import { BlockedRiders } from '../components/tours/BlockedRiders';
 import { useBanner } from '../hooks/useBanner';
 
 export default function AccountPage() {
@@ -33,6 +34,7 @@ export default function AccountPage() {
         <MapStyleSetting />
         <DisplaySettings />
       </Card>
+      {user && <BlockedRiders />}
       {user && (
         <Row justify="space-between">
           <Button variant="outlined" icon={mdiLogout} onClick={signOut}>

@@ -28,7 +28,11 @@ export default function DiscoverPage() {
     </>
   );
   const emptyState = (
-    <EmptyState icon={mdiCompassOutline} title={t('tours.discover.empty')} message={t('tours.discover.emptyMessage')}>
+    <EmptyState
+      icon={mdiCompassOutline}
+      title={t('tours.discover.empty')}
+      message={t('tours.discover.emptyMessage')}
+    >
       <Button onClick={() => source.refetch()}>{t('common.retry')}</Button>
     </EmptyState>
   );
@@ -37,7 +41,10 @@ export default function DiscoverPage() {
     <Page title={t('common.tabs.discover')} subtitle={t('webBrowsing.discoverSubtitle')}>
       <ChoiceChips
         label={t('webBrowsing.category')}
-        options={[undefined, ...FEED_CATEGORIES].map(value => ({ value, label: t(`tours.discover.category.${value ?? 'all'}`) }))}
+        options={[undefined, ...FEED_CATEGORIES].map(value => ({
+          value,
+          label: t(`tours.discover.category.${value ?? 'all'}`),
+        }))}
         value={category}
         onChange={value => updateFilters({ category: value })}
       />

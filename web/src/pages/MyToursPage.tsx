@@ -1,5 +1,9 @@
 import { mdiBike, mdiHeartOutline } from '@mdi/js';
-import { openSignInPrompt, selectCachedUser, selectIsSessionExpired } from '@spokeway/core/account/accountSlice';
+import {
+  openSignInPrompt,
+  selectCachedUser,
+  selectIsSessionExpired,
+} from '@spokeway/core/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { TOUR_COLLECTIONS, type TourCollection } from '@spokeway/core/tours/savedToursSlice';
 import { useMyTours } from '@spokeway/core/tours/useMyTours';
@@ -28,7 +32,10 @@ export default function MyToursPage() {
   const segments = hasUser && (
     <SegmentedControl
       label={t('tours.mine.title')}
-      options={TOUR_COLLECTIONS.map(value => ({ value, label: t(`tours.mine.collection.${value}`) }))}
+      options={TOUR_COLLECTIONS.map(value => ({
+        value,
+        label: t(`tours.mine.collection.${value}`),
+      }))}
       value={collection}
       onChange={value => updateFilters({ collection: value })}
     />
@@ -39,7 +46,10 @@ export default function MyToursPage() {
       {hasUser ? (
         <CollectionList collection={collection} />
       ) : (
-        <SignedOutState title={t('tours.mine.signedOut')} message={t('tours.mine.signedOutMessage')} />
+        <SignedOutState
+          title={t('tours.mine.signedOut')}
+          message={t('tours.mine.signedOutMessage')}
+        />
       )}
     </Page>
   );
@@ -50,15 +60,26 @@ function CollectionList({ collection }: { collection: TourCollection }) {
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const { source, isServerDown } = useMyTours(collection, useIsOnline());
-  const signIn = { label: t('account.signIn'), onPress: () => dispatch(openSignInPrompt('default')) };
+  const signIn = {
+    label: t('account.signIn'),
+    onPress: () => dispatch(openSignInPrompt('default')),
+  };
 
   const emptyState =
     collection === 'own' ? (
-      <EmptyState icon={mdiBike} title={t('tours.mine.empty.own')} message={t('tours.mine.emptyMessage.own')}>
+      <EmptyState
+        icon={mdiBike}
+        title={t('tours.mine.empty.own')}
+        message={t('tours.mine.emptyMessage.own')}
+      >
         <ButtonLink to={PATHS.planner}>{t('tours.planTour')}</ButtonLink>
       </EmptyState>
     ) : (
-      <EmptyState icon={mdiHeartOutline} title={t('tours.mine.empty.favorites')} message={t('webBrowsing.noFavoritesMessage')}>
+      <EmptyState
+        icon={mdiHeartOutline}
+        title={t('tours.mine.empty.favorites')}
+        message={t('webBrowsing.noFavoritesMessage')}
+      >
         <ButtonLink to={PATHS.tours}>{t('tours.browseTours')}</ButtonLink>
       </EmptyState>
     );
@@ -68,7 +89,11 @@ function CollectionList({ collection }: { collection: TourCollection }) {
       {isSessionExpired && <Notice action={signIn}>{t('account.sessionExpired')}</Notice>}
       {isServerDown && <Notice>{t('tours.mine.storedNotice')}</Notice>}
       {source.items && <OfflineNotice />}
-      <PagedList source={source} skeleton={<CardListSkeleton layout="tile" count={3} />} emptyState={emptyState}>
+      <PagedList
+        source={source}
+        skeleton={<CardListSkeleton layout="tile" count={3} />}
+        emptyState={emptyState}
+      >
         {tours => <TourCards tours={tours} showsKind />}
       </PagedList>
     </>

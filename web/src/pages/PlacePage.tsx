@@ -28,7 +28,12 @@ export default function PlacePage() {
     <>
       <DocumentTitle title={t('webBrowsing.placeUnavailable')} />
       {isRemoved ? (
-        <EmptyState heading="h1" icon={mdiMapMarkerOffOutline} title={t('webBrowsing.placeUnavailable')} message={t('errors.place_not_found')}>
+        <EmptyState
+          heading="h1"
+          icon={mdiMapMarkerOffOutline}
+          title={t('webBrowsing.placeUnavailable')}
+          message={t('errors.place_not_found')}
+        >
           <ButtonLink to={PATHS.places}>{t('webBrowsing.browsePlaces')}</ButtonLink>
         </EmptyState>
       ) : (

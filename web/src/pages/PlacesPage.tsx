@@ -37,11 +37,19 @@ export default function PlacesPage() {
   }, [position]);
 
   return (
-    <MapPage title={title} map={<PlacesMap {...{ filter, search, camera, highlightedId }} riderPosition={position} />}>
+    <MapPage
+      title={title}
+      map={<PlacesMap {...{ filter, search, camera, highlightedId }} riderPosition={position} />}
+    >
       <Stack>
         <Row justify="space-between">
           <h1>{title}</h1>
-          <Button variant="text" icon={mdiCrosshairsGps} isLoading={isLocating} onClick={() => locateRider()}>
+          <Button
+            variant="text"
+            icon={mdiCrosshairsGps}
+            isLoading={isLocating}
+            onClick={() => locateRider()}
+          >
             {t('places.nearMe')}
           </Button>
         </Row>

@@ -33,7 +33,9 @@ export default function TourPage() {
           heading="h1"
           icon={mdiMapMarkerOffOutline}
           title={t('tours.detail.unavailable')}
-          message={t(isSignedIn ? 'tours.detail.unavailableMessage' : 'webBrowsing.privateTourMessage')}
+          message={t(
+            isSignedIn ? 'tours.detail.unavailableMessage' : 'webBrowsing.privateTourMessage',
+          )}
         >
           <ButtonLink to={PATHS.tours}>{t('tours.browseTours')}</ButtonLink>
         </EmptyState>

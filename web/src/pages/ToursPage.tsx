@@ -1,5 +1,10 @@
 import { mdiBike, mdiMagnify } from '@mdi/js';
-import { LENGTH_BANDS, PUBLIC_KINDS, type TourFilters, useFilteredTours } from '@spokeway/core/tours/useTourSearch';
+import {
+  LENGTH_BANDS,
+  PUBLIC_KINDS,
+  type TourFilters,
+  useFilteredTours,
+} from '@spokeway/core/tours/useTourSearch';
 import { useTranslation } from 'react-i18next';
 
 import { PATHS } from '../app/paths';
@@ -25,7 +30,11 @@ export default function ToursPage() {
   const { source, cities, isFiltered } = useFilteredTours(filters);
 
   const emptyState = isFiltered ? (
-    <EmptyState icon={mdiMagnify} title={t('tours.list.noMatch')} message={t('tours.list.noMatchMessage')}>
+    <EmptyState
+      icon={mdiMagnify}
+      title={t('tours.list.noMatch')}
+      message={t('tours.list.noMatchMessage')}
+    >
       <Button variant="tonal" onClick={() => updateFilters({ q: '', length: '', city: '' })}>
         {t('tours.list.resetFilters')}
       </Button>
@@ -40,7 +49,11 @@ export default function ToursPage() {
     <Page title={t('common.tabs.tours')} subtitle={t('webBrowsing.toursSubtitle')}>
       <TourFilterBar filters={filters} cities={cities} onChange={updateFilters} />
       {source.items && <OfflineNotice />}
-      <PagedList source={source} skeleton={<CardListSkeleton layout="tile" />} emptyState={emptyState}>
+      <PagedList
+        source={source}
+        skeleton={<CardListSkeleton layout="tile" />}
+        emptyState={emptyState}
+      >
         {tours => <TourCards tours={tours} />}
       </PagedList>
     </Page>

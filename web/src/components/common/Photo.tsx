@@ -9,6 +9,12 @@ export function Photo({ url }: { url: string | null }) {
     return null;
   }
   return (
-    <img src={url} alt="" loading="lazy" className={styles.photo} onError={() => setFailedUrl(url)} />
+    <img
+      src={url}
+      alt=""
+      loading="lazy"
+      className={styles.photo}
+      onError={() => setFailedUrl(url)}
+    />
   );
 }

@@ -18,7 +18,9 @@ interface SelectChipProps {
 export function SelectChip({ label, placeholder, options, value, onChange }: SelectChipProps) {
   return (
     <div className={clsx(chipStyles.chip, styles.frame)} data-selected={value !== ''}>
-      <span aria-hidden>{options.find(option => option.value === value)?.label ?? placeholder}</span>
+      <span aria-hidden>
+        {options.find(option => option.value === value)?.label ?? placeholder}
+      </span>
       <Icon path={mdiMenuDown} size={18} />
       <select aria-label={label} value={value} onChange={event => onChange(event.target.value)}>
         <option value="">{placeholder}</option>

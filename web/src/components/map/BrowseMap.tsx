@@ -11,8 +11,10 @@ import { MapView } from './MapView';
 /** The column of buttons covers the right edge. */
 const INSETS = { top: 0, right: 44, bottom: 0, left: 0 };
 
-interface BrowseMapProps
-  extends Pick<MapViewProps, 'accessibilityLabel' | 'initialBounds' | 'content' | 'onPress'> {
+interface BrowseMapProps extends Pick<
+  MapViewProps,
+  'accessibilityLabel' | 'initialBounds' | 'content' | 'onPress'
+> {
   mapRef: RefObject<MapViewHandle | null>;
   /** When set, a button with this label returns the camera to `initialBounds`. */
   fitLabel?: string;
@@ -28,7 +30,13 @@ export function BrowseMap({ mapRef, fitLabel, renderPopup, ...mapProps }: Browse
 
   return (
     <>
-      <MapView ref={mapRef} mapStyle={mapStyle} insets={INSETS} onMapCreated={setMap} {...mapProps} />
+      <MapView
+        ref={mapRef}
+        mapStyle={mapStyle}
+        insets={INSETS}
+        onMapCreated={setMap}
+        {...mapProps}
+      />
       <MapControls map={map} mapStyle={mapStyle} onMapStyleChange={setMapStyle}>
         {fitLabel && (
           <IconButton

@@ -1,7 +1,11 @@
 import { mdiCloudOffOutline, mdiTimetable } from '@mdi/js';
 import { getErrorCode } from '@spokeway/core/api/apiError';
 import type { Departure, DepartureBoard } from '@spokeway/core/api/generated';
-import { type BoardClock, describeDeparture, hasLiveData } from '@spokeway/core/departures/departureTexts';
+import {
+  type BoardClock,
+  describeDeparture,
+  hasLiveData,
+} from '@spokeway/core/departures/departureTexts';
 import { type LiveQuery, useDepartureBoard } from '@spokeway/core/departures/liveQueries';
 import { PALETTES, TRANSIT_COLORS } from '@spokeway/core/design/colors';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
@@ -30,10 +34,15 @@ export function DepartureMonitor({ stopId }: { stopId: string }) {
   return (
     <Stack as="section" gap="sm">
       <h2>{t('departures.title')}</h2>
-      {!board && (error ? <DeparturesFailure {...query} /> : <SkeletonList rowCount={5} rowHeight={52} />)}
+      {!board &&
+        (error ? <DeparturesFailure {...query} /> : <SkeletonList rowCount={5} rowHeight={52} />)}
       {board && <LiveStatusLine {...query} board={board} />}
       {board?.items.length === 0 && (
-        <EmptyState icon={mdiTimetable} title={t('departures.emptyTitle')} message={t('departures.emptyMessage')} />
+        <EmptyState
+          icon={mdiTimetable}
+          title={t('departures.emptyTitle')}
+          message={t('departures.emptyMessage')}
+        />
       )}
       {!!board?.items.length && (
         <ul aria-label={t('departures.title')} className={styles.board}>
@@ -53,7 +62,10 @@ function DepartureRow({ departure, clock }: { departure: Departure; clock: Board
 
   return (
     <li className={clsx(styles.row, departure.cancelled && styles.cancelled)}>
-      <span className={styles.line} style={{ background: texts.lineColor, color: TRANSIT_COLORS.label }}>
+      <span
+        className={styles.line}
+        style={{ background: texts.lineColor, color: TRANSIT_COLORS.label }}
+      >
         {departure.line}
       </span>
       <div className={styles.direction}>
@@ -74,7 +86,10 @@ function LiveStatusLine({ board, status, refetch }: BoardQuery & { board: Depart
 
   if (status === 'unavailable') {
     return (
-      <Notice icon={mdiCloudOffOutline} action={{ label: t('common.retry'), onPress: () => refetch() }}>
+      <Notice
+        icon={mdiCloudOffOutline}
+        action={{ label: t('common.retry'), onPress: () => refetch() }}
+      >
         <Paragraphs text={t('departures.lastUpdate', { time })} />
       </Notice>
     );
@@ -95,7 +110,11 @@ function DeparturesFailure({ error, isFetching, refetch }: BoardQuery) {
 
   if (getErrorCode(error) === 'departures_not_configured') {
     return (
-      <EmptyState icon={mdiTimetable} title={t('departures.notOfferedTitle')} message={t('errors.departures_not_configured')} />
+      <EmptyState
+        icon={mdiTimetable}
+        title={t('departures.notOfferedTitle')}
+        message={t('errors.departures_not_configured')}
+      />
     );
   }
   return (

@@ -3,7 +3,12 @@ import type { PlaceDetail as DetailedPlace } from '@spokeway/core/api/generated'
 import { usePagedList } from '@spokeway/core/api/usePagedList';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
-import { formatOpeningNotes, getPlaceLine, getPlaceName, getRideText } from '@spokeway/core/places/placeTexts';
+import {
+  formatOpeningNotes,
+  getPlaceLine,
+  getPlaceName,
+  getRideText,
+} from '@spokeway/core/places/placeTexts';
 import type { RiderPosition } from '@spokeway/core/places/useRiderPosition';
 import { type RideToPlace, useRouteToPlace } from '@spokeway/core/places/useRouteToPlace';
 import { type ReactNode, useRef } from 'react';
@@ -61,7 +66,11 @@ export function PlaceDetail({ place }: { place: DetailedPlace }) {
         <DetailHeading overline={getPlaceLine(t, place, place.city)} title={name} />
         <Paragraphs text={place.description} />
         {place.openingNotes && (
-          <Fact icon={<Icon path={mdiClockOutline} size={28} />} label={t('places.openingNotes')} text={formatOpeningNotes(place.openingNotes)} />
+          <Fact
+            icon={<Icon path={mdiClockOutline} size={28} />}
+            label={t('places.openingNotes')}
+            text={formatOpeningNotes(place.openingNotes)}
+          />
         )}
       </Stack>
       {place.stopId && <DepartureMonitor stopId={place.stopId} />}
@@ -102,10 +111,19 @@ function RideSection(props: { place: DetailedPlace; rider: RiderPosition; ride: 
         />
       )}
       {rider.position ? (
-        <Fact icon={<Icon path={mdiBike} size={28} />} label={t('webBrowsing.yourRide')} text={getRideText(t, formatters, ride)} />
+        <Fact
+          icon={<Icon path={mdiBike} size={28} />}
+          label={t('webBrowsing.yourRide')}
+          text={getRideText(t, formatters, ride)}
+        />
       ) : (
         <Row>
-          <Button variant="outlined" icon={mdiCrosshairsGps} isLoading={rider.isLocating} onClick={() => rider.locateRider()}>
+          <Button
+            variant="outlined"
+            icon={mdiCrosshairsGps}
+            isLoading={rider.isLocating}
+            onClick={() => rider.locateRider()}
+          >
             {t('webBrowsing.showRide')}
           </Button>
         </Row>

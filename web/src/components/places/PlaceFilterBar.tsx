@@ -1,5 +1,9 @@
 import { mdiCastle, mdiCoffee, mdiTrain } from '@mdi/js';
-import { PLACE_CATEGORIES, type PlaceFilter, SUBCATEGORIES } from '@spokeway/core/places/placeFilter';
+import {
+  PLACE_CATEGORIES,
+  type PlaceFilter,
+  SUBCATEGORIES,
+} from '@spokeway/core/places/placeFilter';
 import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +30,11 @@ export function PlaceFilterBar({ filter, searchText, onChange }: PlaceFilterBarP
       <Row>
         <ChoiceChips
           label={t('webBrowsing.category')}
-          options={PLACE_CATEGORIES.map(value => ({ value, label: t(`places.category.${value}`), icon: CATEGORY_ICONS[value] }))}
+          options={PLACE_CATEGORIES.map(value => ({
+            value,
+            label: t(`places.category.${value}`),
+            icon: CATEGORY_ICONS[value],
+          }))}
           value={filter.category}
           onChange={category => onChange({ category, subcategory: undefined })}
         />
@@ -34,7 +42,10 @@ export function PlaceFilterBar({ filter, searchText, onChange }: PlaceFilterBarP
           <SelectChip
             label={t('webBrowsing.subcategory')}
             placeholder={t('webBrowsing.allSubcategories')}
-            options={SUBCATEGORIES[filter.category].map(value => ({ value, label: t(getPlaceIcon(value).labelKey) }))}
+            options={SUBCATEGORIES[filter.category].map(value => ({
+              value,
+              label: t(getPlaceIcon(value).labelKey),
+            }))}
             value={filter.subcategory ?? ''}
             onChange={subcategory => onChange({ subcategory })}
           />

@@ -18,13 +18,21 @@ interface PlaceListProps {
 export function PlaceList({ search, isFiltered, onReset, onHighlight }: PlaceListProps) {
   const { t } = useTranslation();
   const emptyState = isFiltered ? (
-    <EmptyState icon={mdiMagnify} title={t('places.noMatchTitle')} message={t('places.noMatchMessage')}>
+    <EmptyState
+      icon={mdiMagnify}
+      title={t('places.noMatchTitle')}
+      message={t('places.noMatchMessage')}
+    >
       <Button variant="tonal" onClick={onReset}>
         {t('places.resetFilters')}
       </Button>
     </EmptyState>
   ) : (
-    <EmptyState icon={mdiMapMarkerOutline} title={t('places.emptyTitle')} message={t('places.emptyMessage')} />
+    <EmptyState
+      icon={mdiMapMarkerOutline}
+      title={t('places.emptyTitle')}
+      message={t('places.emptyMessage')}
+    />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { mdiMapMarkerPlusOutline } from '@mdi/js';
 import { getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
-import type { Destination } from '@spokeway/core/places/routeToPlace';
+import type { NamedPlace } from '@spokeway/core/planner/planPoints';
 import type { MapLibreMap } from 'maplibre-gl';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ import { WAYPOINT_ROLES } from '@spokeway/core/planner/plan';
 
 interface PlacePopupProps {
   map: MapLibreMap;
-  place: Destination;
+  place: NamedPlace & { subcategory: string };
   onClose(): void;
 }
 
@@ -40,7 +40,12 @@ export function PlacePopup({ map, place, onClose }: PlacePopupProps) {
         </ButtonLink>
         <Popover
           renderTrigger={props => (
-            <IconButton variant="tonal" icon={mdiMapMarkerPlusOutline} label={t('places.useInPlanner')} {...props} />
+            <IconButton
+              variant="tonal"
+              icon={mdiMapMarkerPlusOutline}
+              label={t('places.useInPlanner')}
+              {...props}
+            />
           )}
         >
           {WAYPOINT_ROLES.map(role => (

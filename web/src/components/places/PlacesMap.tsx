@@ -40,17 +40,25 @@ export function PlacesMap(props: PlacesMapProps) {
         <BrowseMap
           mapRef={camera.mapRef}
           accessibilityLabel={t('places.map')}
-          initialBounds={camera.resultBounds ?? getInitialBounds(region.data.boundingBox, riderPosition)}
+          initialBounds={
+            camera.resultBounds ?? getInitialBounds(region.data.boundingBox, riderPosition)
+          }
           content={content}
-          onPress={(_position, feature) => setSelectedId(feature?.kind === 'place' ? feature.id : null)}
+          onPress={(_position, feature) =>
+            setSelectedId(feature?.kind === 'place' ? feature.id : null)
+          }
           renderPopup={map =>
-            selectedPlace && <PlacePopup map={map} place={selectedPlace} onClose={() => setSelectedId(null)} />
+            selectedPlace && (
+              <PlacePopup map={map} place={selectedPlace} onClose={() => setSelectedId(null)} />
+            )
           }
         />
       )}
       {!!error && (
         <div className={styles.mapNotice}>
-          <Notice action={{ label: t('common.retry'), onPress: () => refetch() }}>{getErrorText(t, error)}</Notice>
+          <Notice action={{ label: t('common.retry'), onPress: () => refetch() }}>
+            {getErrorText(t, error)}
+          </Notice>
         </div>
       )}
     </>

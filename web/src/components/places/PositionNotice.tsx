@@ -7,5 +7,7 @@ import { Notice } from '../common/Notice';
 /** Says why the rider's position is unknown. */
 export function PositionNotice({ failure }: { failure: PositionFailure | null }) {
   const { t } = useTranslation();
-  return failure && <Notice icon={mdiMapMarkerOffOutline}>{t(`places.location.${failure}`)}</Notice>;
+  return (
+    failure && <Notice icon={mdiMapMarkerOffOutline}>{t(`places.location.${failure}`)}</Notice>
+  );
 }

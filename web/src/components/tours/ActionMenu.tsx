@@ -8,7 +8,9 @@ import { MenuItem, Popover } from '../common/Popover';
 /** The menu of a tour or an experience. `children` are its items. */
 export function ActionMenu({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
-    <Popover renderTrigger={props => <IconButton icon={mdiDotsHorizontal} label={label} {...props} />}>
+    <Popover
+      renderTrigger={props => <IconButton icon={mdiDotsHorizontal} label={label} {...props} />}
+    >
       {children}
     </Popover>
   );
@@ -17,7 +19,11 @@ export function ActionMenu({ label, children }: PropsWithChildren<{ label: strin
 export function BlockMenuItem({ name, onClick }: { name: string; onClick(): void }) {
   const { t } = useTranslation();
   return (
-    <MenuItem icon={mdiAccountCancelOutline} description={t('tours.moderation.blockHint')} onClick={onClick}>
+    <MenuItem
+      icon={mdiAccountCancelOutline}
+      description={t('tours.moderation.blockHint')}
+      onClick={onClick}
+    >
       {t('tours.moderation.block', { name })}
     </MenuItem>
   );

@@ -65,12 +65,17 @@ function ExperienceMenu({ experience }: { experience: Experience }) {
             <MenuItem icon={mdiFlagOutline} onClick={() => setDialog('report')}>
               {t('tours.moderation.report.experience')}
             </MenuItem>
-            <BlockMenuItem name={authorName} onClick={() => blockUser({ id: authorId, displayName: authorName })} />
+            <BlockMenuItem
+              name={authorName}
+              onClick={() => blockUser({ id: authorId, displayName: authorName })}
+            />
           </>
         )}
       </ActionMenu>
       {dialog === 'edit' && <ExperienceDialog tourId={tourId} onClose={onClose} />}
-      {dialog === 'report' && <ReportDialog target={{ kind: 'experience', id }} onClose={onClose} />}
+      {dialog === 'report' && (
+        <ReportDialog target={{ kind: 'experience', id }} onClose={onClose} />
+      )}
       {dialog === 'delete' && (
         <ConfirmDialog
           title={t('tours.experiences.deleteTitle')}

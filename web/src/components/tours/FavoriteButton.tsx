@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useBanner } from '../../hooks/useBanner';
 import { IconButton } from '../common/IconButton';
 
-export function FavoriteButton({ tour, variant }: { tour: TourCard; variant?: 'plain' | 'floating' }) {
+export function FavoriteButton({
+  tour,
+  variant,
+}: {
+  tour: TourCard;
+  variant?: 'plain' | 'floating';
+}) {
   const { t } = useTranslation();
   const { showErrorBanner } = useBanner();
   const { isFavorite, toggleFavorite } = useFavorite(tour);

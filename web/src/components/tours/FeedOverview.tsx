@@ -46,7 +46,11 @@ export function FeedOverview({ rows }: { rows: FeedRow[] }) {
       <Stack key={category} as="section" gap="sm">
         <Row justify="space-between">
           <h2>{heading}</h2>
-          <ButtonLink variant="text" to={FULL_LIST_PATHS[category]} aria-label={t('webBrowsing.seeAllOf', { name: heading })}>
+          <ButtonLink
+            variant="text"
+            to={FULL_LIST_PATHS[category]}
+            aria-label={t('webBrowsing.seeAllOf', { name: heading })}
+          >
             {t('tours.discover.seeAll')}
           </ButtonLink>
         </Row>

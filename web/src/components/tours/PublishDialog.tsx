@@ -41,7 +41,11 @@ export function PublishDialog({ tourId, onClose }: { tourId: string; onClose(): 
           message={t('errors.too_short_to_publish')}
         />
       ) : error ? (
-        <ErrorState error={error} isRetrying={publication.isFetching} onRetry={publication.refetch} />
+        <ErrorState
+          error={error}
+          isRetrying={publication.isFetching}
+          onRetry={publication.refetch}
+        />
       ) : (
         <SkeletonList rowCount={2} rowHeight={180} />
       )}
@@ -57,7 +61,12 @@ function PublicationPreview({ preview }: { preview: Tour }) {
   return (
     <>
       <DetailFigure>
-        <MapView accessibilityLabel={t('tours.detail.map')} initialBounds={bounds} content={content} isInteractive={false} />
+        <MapView
+          accessibilityLabel={t('tours.detail.map')}
+          initialBounds={bounds}
+          content={content}
+          isInteractive={false}
+        />
       </DetailFigure>
       <Notice tone="info" icon={mdiShieldHomeOutline}>
         {notice}

@@ -15,10 +15,18 @@ export function TourActionBar({ tour }: { tour: Tour }) {
 
   return (
     <>
-      <Button className={styles.button} title={tour.isOwn ? undefined : t('tours.detail.editCopy')} onClick={() => openTour(tour)}>
+      <Button
+        className={styles.button}
+        title={tour.isOwn ? undefined : t('tours.detail.editCopy')}
+        onClick={() => openTour(tour)}
+      >
         {t('tours.detail.editInPlanner')}
       </Button>
-      <Button variant="tonal" className={styles.button} onClick={() => downloadGpx(tour.title, tour)}>
+      <Button
+        variant="tonal"
+        className={styles.button}
+        onClick={() => downloadGpx(tour.title, tour)}
+      >
         {t('downloads.downloadGpx')}
       </Button>
       <ButtonLink

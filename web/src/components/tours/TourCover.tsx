@@ -27,7 +27,12 @@ export function TourCover({ tour, lineWidth = 2 }: TourCoverProps) {
           stroke={ON_TOUR_GRADIENT}
           strokeWidth={lineWidth}
         />
-        <circle cx={points[0]?.x} cy={points[0]?.y} r={lineWidth * 1.7} strokeWidth={lineWidth / 2} />
+        <circle
+          cx={points[0]?.x}
+          cy={points[0]?.y}
+          r={lineWidth * 1.7}
+          strokeWidth={lineWidth / 2}
+        />
       </svg>
       <Photo url={tour.coverImageUrl} />
     </>

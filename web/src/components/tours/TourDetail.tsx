@@ -48,7 +48,9 @@ export function TourDetail({ tour }: { tour: Tour }) {
       initialBounds={bounds}
       content={content}
       onPress={() => setSight(null)}
-      renderPopup={map => sight && <PlacePopup map={map} place={sight} onClose={() => setSight(null)} />}
+      renderPopup={map =>
+        sight && <PlacePopup map={map} place={sight} onClose={() => setSight(null)} />
+      }
     />
   );
 

@@ -26,7 +26,11 @@ export function TourFilterBar({ filters, cities, onChange }: TourFilterBarProps)
         value={filters.kind}
         onChange={kind => onChange({ kind })}
       />
-      <SearchField label={t('tours.list.search')} value={filters.searchText} onChange={q => onChange({ q })} />
+      <SearchField
+        label={t('tours.list.search')}
+        value={filters.searchText}
+        onChange={q => onChange({ q })}
+      />
       <Row className={styles.chips}>
         <ChoiceChips
           label={t('webBrowsing.length')}

@@ -1,4 +1,10 @@
-import { mdiEarth, mdiFlagOutline, mdiLockOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiEarth,
+  mdiFlagOutline,
+  mdiLockOutline,
+  mdiPencilOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
 import type { Tour } from '@spokeway/core/api/generated';
 import { createUnchangedDraft, type TourDraft } from '@spokeway/core/tours/saveTour';
 import { listTourActions, type TourAction } from '@spokeway/core/tours/tourActions';
@@ -29,10 +35,16 @@ export function TourMenu({ tour }: { tour: Tour }) {
   return (
     <>
       <ActionMenu label={t('tours.detail.more')}>
-        <TourMenuItems tour={tour} onOpenDialog={setDialog} onEditDetails={() => setDraft(createUnchangedDraft(tour))} />
+        <TourMenuItems
+          tour={tour}
+          onOpenDialog={setDialog}
+          onEditDetails={() => setDraft(createUnchangedDraft(tour))}
+        />
       </ActionMenu>
       {dialog === 'publish' && <PublishDialog tourId={tour.id} onClose={onClose} />}
-      {dialog === 'report' && <ReportDialog target={{ kind: 'tour', id: tour.id }} onClose={onClose} />}
+      {dialog === 'report' && (
+        <ReportDialog target={{ kind: 'tour', id: tour.id }} onClose={onClose} />
+      )}
       {dialog === 'delete' && <DeleteTourDialog tour={tour} onClose={onClose} />}
       {draft && (
         <SaveTourDialog
@@ -70,12 +82,20 @@ function TourMenuItems({ tour, onOpenDialog, onEditDetails }: TourMenuItemsProps
       </MenuItem>
     ),
     publish: (
-      <MenuItem icon={mdiEarth} description={t('tours.publication.publishHint')} onClick={() => onOpenDialog('publish')}>
+      <MenuItem
+        icon={mdiEarth}
+        description={t('tours.publication.publishHint')}
+        onClick={() => onOpenDialog('publish')}
+      >
         {t('tours.publication.publish')}
       </MenuItem>
     ),
     unpublish: (
-      <MenuItem icon={mdiLockOutline} description={t('tours.publication.unpublishHint')} onClick={() => unpublishTour(tour.id)}>
+      <MenuItem
+        icon={mdiLockOutline}
+        description={t('tours.publication.unpublishHint')}
+        onClick={() => unpublishTour(tour.id)}
+      >
         {t('tours.publication.unpublish')}
       </MenuItem>
     ),

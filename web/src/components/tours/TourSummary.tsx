@@ -10,12 +10,19 @@ import { Text } from '../common/Text';
 import { RouteFigures } from '../route/RouteFigures';
 import { AverageRating } from './Rating';
 
-interface TourSummaryProps extends Pick<ComponentProps<typeof DetailHeading>, 'heading' | 'actions'> {
+interface TourSummaryProps extends Pick<
+  ComponentProps<typeof DetailHeading>,
+  'heading' | 'actions'
+> {
   tour: Tour;
 }
 
 /** A tour's title, author, rating, figures and description. `children` precede the description. */
-export function TourSummary({ tour, children, ...headingProps }: PropsWithChildren<TourSummaryProps>) {
+export function TourSummary({
+  tour,
+  children,
+  ...headingProps
+}: PropsWithChildren<TourSummaryProps>) {
   const { t } = useTranslation();
   return (
     <Stack>

@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import styles from './choiceFields.module.css';
 import { RATINGS, Star } from './Rating';
 
-function RadioGroup({ label, error, children }: PropsWithChildren<{ label: string; error?: string }>) {
+function RadioGroup({
+  label,
+  error,
+  children,
+}: PropsWithChildren<{ label: string; error?: string }>) {
   return (
     <fieldset className={styles.group}>
       <legend>{label}</legend>
