@@ -1,14 +1,24 @@
 """Production defaults, which gunicorn reads from the working directory."""
 
+import gc
 import os
 
+from flask import Flask
+from gunicorn.arbiter import Arbiter
+from gunicorn.glogging import Logger
 from gunicorn.workers.base import Worker
+from sqlalchemy.exc import OperationalError
+
+from spokeway import create_app
+from spokeway.database import db
+from spokeway.errors import ApiError
+from spokeway.routing.service import warm_up
 
 wsgi_app = "spokeway:create_app()"
 worker_class = "gthread"
 workers = int(os.environ.get("WEB_CONCURRENCY", 4))
 threads = 8
-# The first start compiles the routing kernels; later starts load them from numba's cache.
+# A worker that starts after a new import loads the graph itself.
 timeout = 120
 
 accesslog = "-"
@@ -16,13 +26,27 @@ accesslog = "-"
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(b)s %(M)sms"
 
 
-def post_worker_init(worker: Worker) -> None:
-    """Load the graph and the compiled kernels before the worker accepts a request."""
-    from spokeway.errors import RegionNotImportedError
-    from spokeway.routing.service import warm_up
+def on_starting(arbiter: Arbiter) -> None:
+    """Load the code, the graph and the compiled kernels once, so that the workers share them.
 
-    with worker.wsgi.app_context():
+    `preload_app` would also share one Socket.IO host id, and a worker ignores events with its own.
+    """
+    app = create_app()
+    warm_up_app(app, arbiter.log)
+    with app.app_context():
+        db.engine.dispose()
+    # A full collection would pause a request to traverse these objects, and unshare their pages.
+    gc.freeze()
+
+
+def post_worker_init(worker: Worker) -> None:
+    """Connect to the database, and load what has changed since the master started."""
+    warm_up_app(worker.wsgi, worker.log)
+
+
+def warm_up_app(app: Flask, log: Logger) -> None:
+    with app.app_context():
         try:
             warm_up()
-        except RegionNotImportedError as error:
-            worker.log.warning(error.message)
+        except (ApiError, OperationalError) as error:
+            log.warning("Starting without a loaded region: %s", type(error).__name__)

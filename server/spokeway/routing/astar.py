@@ -29,6 +29,8 @@ class SearchGraph(NamedTuple):
     arc_edge: Integers
     arc_cost: Integers
     arc_network: Integers
+    # Multiplies the cost of an edge's arcs. At least 1, which keeps the landmark bounds valid.
+    edge_factor: Floats
 
 
 class Workspace(NamedTuple):
@@ -40,8 +42,6 @@ class Workspace(NamedTuple):
     vertex_cost: Integers
     vertex_parent: Integers
     vertex_parent_arc: Integers
-    # At least 1, which keeps the landmark bounds valid.
-    edge_factor: Floats
 
 
 class Terminals(NamedTuple):
@@ -51,14 +51,13 @@ class Terminals(NamedTuple):
     costs: Integers
 
 
-def create_workspace(vertex_count: int, edge_count: int) -> Workspace:
+def create_workspace(vertex_count: int) -> Workspace:
     return Workspace(
         stamp_counter=np.zeros(1, dtype=np.int64),
         vertex_stamp=np.zeros(vertex_count, dtype=np.int64),
         vertex_cost=np.empty(vertex_count, dtype=np.int64),
         vertex_parent=np.empty(vertex_count, dtype=np.int32),
         vertex_parent_arc=np.empty(vertex_count, dtype=np.int32),
-        edge_factor=np.ones(edge_count, dtype=np.float32),
     )
 
 
@@ -94,7 +93,7 @@ def search_path(
                 best_cost, best_target = cost + targets.costs[index], index
         for arc in range(graph.vertex_first_arc[vertex], graph.vertex_first_arc[vertex + 1]):
             head = graph.arc_head[arc]
-            arc_cost = int(graph.arc_cost[arc] * space.edge_factor[graph.arc_edge[arc]])
+            arc_cost = int(graph.arc_cost[arc] * graph.edge_factor[graph.arc_edge[arc]])
             if follow_signs and graph.arc_network[arc] != Network.TOURIST:
                 arc_cost *= get_off_network_factor(graph, graph.arc_edge[arc])
             head_cost = cost + arc_cost

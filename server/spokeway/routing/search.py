@@ -4,6 +4,7 @@ from collections import deque
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from datetime import UTC, datetime
+from threading import Lock
 from typing import NamedTuple
 
 import numpy as np
@@ -40,9 +41,10 @@ class Link(NamedTuple):
 class Search:
     """Finds paths in one routing mode. Obtain it from `SearchPool`; it is not thread-safe."""
 
-    def __init__(self, graph: Graph, mode: RoutingMode, workspace: astar.Workspace) -> None:
+    def __init__(self, pool: "SearchPool", mode: RoutingMode, edge_factor: Floats) -> None:
+        graph = pool.graph
+        self.pool = pool
         self.streets = streets = graph.streets
-        self.workspace = workspace
         self.closed_stretches: dict[int, list[EdgeStretch]] = {}
         self.search_graph = astar.SearchGraph(
             vertex_first_arc=streets.vertex_first_arc,
@@ -52,17 +54,18 @@ class Search:
             arc_edge=streets.arc_edge,
             arc_cost=graph.profiles[mode].arc_cost,
             arc_network=streets.arc_network,
+            edge_factor=edge_factor,
         )
 
     @contextmanager
     def raise_costs(self, edges: Integers, factor: float | Floats) -> Iterator[None]:
         """Multiply the cost of `edges` by `factor`, which is at least 1, inside the block."""
-        previous_factors = self.workspace.edge_factor[edges]
-        self.workspace.edge_factor[edges] = previous_factors * factor
+        previous_factors = self.search_graph.edge_factor[edges]
+        self.search_graph.edge_factor[edges] = previous_factors * factor
         try:
             yield
         finally:
-            self.workspace.edge_factor[edges] = previous_factors
+            self.search_graph.edge_factor[edges] = previous_factors
 
     @contextmanager
     def close_stretches(self, stretches: dict[int, list[EdgeStretch]]) -> Iterator[None]:
@@ -98,14 +101,15 @@ class Search:
         ends = [link for target in targets for link in self.list_links(target, is_source=False)]
         if not self.get_components(starts) & self.get_components(ends):
             return None
-        cost, source_vertex, end_index, arcs = astar.search_path(
-            self.search_graph,
-            self.workspace,
-            create_terminals(starts),
-            create_terminals(ends),
-            follow_signs,
-            direct_leg.cost if direct_leg else NO_COST_LIMIT,
-        )
+        with self.pool.workspace_lock:
+            cost, source_vertex, end_index, arcs = astar.search_path(
+                self.search_graph,
+                self.pool.workspace,
+                create_terminals(starts),
+                create_terminals(ends),
+                follow_signs,
+                direct_leg.cost if direct_leg else NO_COST_LIMIT,
+            )
         if end_index == astar.NONE:
             return direct_leg
         start = min((s for s in starts if s.vertex == source_vertex), key=lambda link: link.cost)
@@ -136,7 +140,7 @@ class Search:
         arc = self.streets.edge_arcs[edge, int(end_m < start_m)]
         if arc == NO_ARC:
             return None
-        arc_cost = self.search_graph.arc_cost[arc] * self.workspace.edge_factor[edge]
+        arc_cost = self.search_graph.arc_cost[arc] * self.search_graph.edge_factor[edge]
         share = abs(end_m - start_m) / self.streets.edge_length_m[edge]
         cost = arc_cost * share
         if edge in self.closed_stretches:
@@ -170,26 +174,26 @@ def create_terminals(links: list[Link]) -> astar.Terminals:
 
 
 class SearchPool:
-    """Lends graph-sized workspaces to threads, so that no request allocates or clears one."""
+    """Lends graph-sized arrays to threads, so that no request allocates or clears one."""
 
     def __init__(self, graph: Graph, closures: list[MatchedClosure]) -> None:
         self.graph = graph
         self.closures = closures
-        self.idle_workspaces: deque[astar.Workspace] = deque()
+        # A worker has one core's share, so more workspaces would add memory but no throughput.
+        self.workspace = astar.create_workspace(len(graph.streets.vertex_component))
+        self.workspace_lock = Lock()
+        self.idle_edge_factors: deque[Floats] = deque()
 
     @contextmanager
     def open_search(self, mode: RoutingMode, *, avoid_closures: bool = True) -> Iterator[Search]:
         closures = self.closures if avoid_closures else []
         try:
-            workspace = self.idle_workspaces.pop()
+            edge_factor = self.idle_edge_factors.pop()
         except IndexError:
-            streets = self.graph.streets
-            workspace = astar.create_workspace(
-                len(streets.vertex_component), len(streets.edge_arcs)
-            )
-        search = Search(self.graph, mode, workspace)
+            edge_factor = np.ones(len(self.graph.streets.edge_arcs), dtype=np.float32)
+        search = Search(self, mode, edge_factor)
         try:
             with search.close_stretches(group_closed_stretches(closures, datetime.now(UTC))):
                 yield search
         finally:
-            self.idle_workspaces.append(workspace)
+            self.idle_edge_factors.append(edge_factor)
