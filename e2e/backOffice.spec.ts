@@ -1,29 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import type { Tour } from '@spokeway/core/api/generated';
 
 import { REPOSITORY_ROOT } from '../dev/scripts/python';
 import { createAccount, getButton, getField } from './support/account';
 import {
   chooseFile,
   computeRoute,
-  createClosure,
   deleteClosures,
   deleteOfficialRoutes,
   findRemoteNodes,
   getLink,
   getMiddleStretch,
   openBackOffice,
+  openTourOnPhone,
+  publishClosedTour,
   saveForm,
-  signInEditorDevice,
   uploadGpx,
 } from './support/backOffice';
-import { PREVIEW_URL, WEB_OPTIONS } from './support/environment';
+import { WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { pressMap, showOnMap } from './support/map';
 import { findCentralNodes } from './support/planner';
-import { openTab, openTour } from './support/tours';
 import { listSeriousAxeFindings, openSignedIn } from './support/web';
 
 const TITLE = 'Uploaded Heron Trail';
@@ -52,9 +50,7 @@ test('an editor publishes a route from GPX, and a rider finds it under Official'
   expect(await listSeriousAxeFindings(page)).toEqual([]);
   await saveForm(page, t);
 
-  await page.goto(PREVIEW_URL);
-  await openTab(page, t, 'tours');
-  await openTour(page, TITLE);
+  await openTourOnPhone(page, t, TITLE);
   await expect(page.getByText(t('route.followNumbers'))).toBeAttached();
   await expect(page.locator('img[src*="/photos/"]').last()).not.toHaveJSProperty('naturalWidth', 0);
 });
@@ -82,25 +78,12 @@ test('a tour across a closure warns in Tour Detail and when navigation starts', 
   page,
   t,
 }) => {
-  const editor = await signInEditorDevice(api);
-  const plan = {
-    waypoints: await findRemoteNodes(api),
-    planMode: 'door',
-    routingMode: 'convenient',
-  };
-  const data = { kind: 'official', title: TITLE, isPublished: true, plan };
-  const tour: Tour = await (
-    await api.post('/back-office/tours', { headers: editor.headers, data })
-  ).json();
-  await createClosure(api, editor, getMiddleStretch(tour), NOTE);
-  const [start] = plan.waypoints;
+  const [start] = (await publishClosedTour(api, TITLE, NOTE)).waypoints;
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: start!.lat, longitude: start!.lon });
   const warning = page.getByText(NOTE).filter({ visible: true });
 
-  await page.goto(PREVIEW_URL);
-  await openTab(page, t, 'tours');
-  await openTour(page, TITLE);
+  await openTourOnPhone(page, t, TITLE);
   await expect(warning).toHaveCount(1);
 
   await getButton(page, t('guidance.navigate')).click();
@@ -142,4 +125,45 @@ test('a form asks before it discards changes', async ({ page, t }) => {
   await getButton(page, t('common.cancel')).click();
 
   await expect(getField(page, t('tours.form.title'))).toHaveValue('Old Mill');
+});
+
+test('an editor adds a node and then hides it', async ({ api, page, t }) => {
+  const number = '987';
+  const searchNodes = async () =>
+    (await (await api.get('/geocode', { params: { q: number } })).json()).items;
+  const [position] = getMiddleStretch(await computeRoute(api, await findRemoteNodes(api)));
+  await openBackOffice(page, t, 'nodes/new');
+  await showOnMap(page, position!, 16);
+  await pressMap(page, position!);
+  await getField(page, t('backOffice.nodes.number')).fill(number);
+  await saveForm(page, t);
+  expect(await searchNodes()).toHaveLength(1);
+
+  await page
+    .getByRole('listitem')
+    .filter({ hasText: number })
+    .filter({ hasText: t('backOffice.tags.edited') })
+    .click();
+  await page.getByRole('switch', { name: t('backOffice.form.hidden') }).check();
+  await saveForm(page, t);
+
+  expect(await searchNodes()).toEqual([]);
+});
+
+test('an editor adds a sight and then hides it', async ({ api, page, t }) => {
+  const name = `Mill ${randomUUID().slice(0, 8)}`;
+  const searchPlaces = async () =>
+    (await (await api.get('/places', { params: { q: name } })).json()).items;
+  await openBackOffice(page, t, 'sights/new');
+  await showOnMap(page, (await findRemoteNodes(api))[0]!, 16);
+  await getButton(page, t('backOffice.map.placeAtCenter')).click();
+  await getField(page, t('tours.form.title')).fill(name);
+  await page.keyboard.press('Enter');
+  await getLink(page, name).click();
+  expect(await searchPlaces()).toHaveLength(1);
+
+  await page.getByRole('switch', { name: t('backOffice.form.hidden') }).check();
+  await saveForm(page, t);
+
+  expect(await searchPlaces()).toEqual([]);
 });

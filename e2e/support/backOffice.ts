@@ -1,13 +1,20 @@
 import type { APIRequestContext, Locator, Page } from '@playwright/test';
-import type { EditorClosure, NetworkNode, Route, Session } from '@spokeway/core/api/generated';
+import type {
+  EditorClosure,
+  NetworkNode,
+  Route,
+  Session,
+  Tour,
+} from '@spokeway/core/api/generated';
 import { getPositionAt, measureLine } from '@spokeway/core/geometry/line';
 import { getDistanceM, type Position } from '@spokeway/core/geometry/position';
 import { writeGpx } from '@spokeway/core/gpx/writeGpx';
 import type { TFunction } from 'i18next';
 
 import { getButton, getField, type TestAccount } from './account';
-import { WEB_URL } from './environment';
+import { PREVIEW_URL, WEB_URL } from './environment';
 import { expect } from './fixtures';
+import { openTab, openTour } from './tours';
 
 /** The editor of the development seed. */
 const EDITOR = { email: 'editor@spokeway.test', password: 'spokeway-dev' };
@@ -85,6 +92,34 @@ export async function createClosure(
   });
   await expect(response).toBeOK();
   return response.json();
+}
+
+/** Publishes an official route between the remote nodes, and closes its middle. */
+export async function publishClosedTour(
+  api: APIRequestContext,
+  title: string,
+  note: string,
+): Promise<Tour> {
+  const editor = await signInEditorDevice(api);
+  const plan = {
+    waypoints: await findRemoteNodes(api),
+    planMode: 'door',
+    routingMode: 'convenient',
+  };
+  const data = { kind: 'official', title, isPublished: true, plan };
+  const tour: Tour = await (
+    await api.post('/back-office/tours', { headers: editor.headers, data })
+  ).json();
+  await createClosure(api, editor, getMiddleStretch(tour), note);
+  return tour;
+}
+
+/** Leaves the web client for an official route in the phone preview. */
+export async function openTourOnPhone(page: Page, t: TFunction, title: string): Promise<void> {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(PREVIEW_URL);
+  await openTab(page, t, 'tours');
+  await openTour(page, title);
 }
 
 /** Deletes the closures whose note contains `text`. */
