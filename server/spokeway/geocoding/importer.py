@@ -2,18 +2,23 @@
 
 import statistics
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 
+import numpy as np
 import shapely
+from scipy.spatial import cKDTree
 from sqlalchemy import delete
 
 from spokeway.database import copy_rows, db
 from spokeway.geocoding.models import Address, Street
 from spokeway.geocoding.osm_reader import NamedWay, OsmAddress, read_addresses_and_ways
 from spokeway.places.cities import CityIndex, load_city_index
-from spokeway.places.distance import Position, Positioned, measure_distance_m
+from spokeway.places.distance import Position, Positioned
+from spokeway.region.bounding_box import BoundingBox
 from spokeway.region.context import ImportContext
+from spokeway.routing.arrays import Floats
+from spokeway.routing.geometry import project_coordinates
 
 # Within this distance of a street's centre, a namesake without addr:city is a part of it.
 SAME_STREET_DISTANCE_M = 1500
@@ -32,7 +37,9 @@ StreetMap = dict[tuple[str, str], StreetParts]
 
 
 def import_addresses(context: ImportContext) -> None:
-    streets = group_by_street(*read_addresses_and_ways(context), load_city_index())
+    streets = group_by_street(
+        *read_addresses_and_ways(context), load_city_index(), context.clip_box
+    )
     db.session.execute(delete(Address))
     db.session.execute(delete(Street))
     copy_rows(Street.__tablename__, STREET_COLUMN_NAMES, build_street_rows(streets))
@@ -40,7 +47,7 @@ def import_addresses(context: ImportContext) -> None:
 
 
 def group_by_street(
-    addresses: list[OsmAddress], ways: list[NamedWay], city_index: CityIndex
+    addresses: list[OsmAddress], ways: list[NamedWay], city_index: CityIndex, box: BoundingBox
 ) -> StreetMap:
     """Group by addr:city, which is the town that people type, and place the rest by position."""
     streets: StreetMap = defaultdict(StreetParts)
@@ -48,26 +55,41 @@ def group_by_street(
         if address.city:
             streets[address.street, address.city].addresses.append(address)
 
-    centers_by_name: dict[str, dict[str, Positioned]] = defaultdict(dict)
-    for (name, city), parts in streets.items():
-        centers_by_name[name][city] = find_central_item(parts.addresses)
-
     unplaced: list[OsmAddress | NamedWay] = [*(a for a in addresses if not a.city), *ways]
     cities = city_index.get_names([item.lat for item in unplaced], [item.lon for item in unplaced])
-    for item, city in zip(unplaced, cities, strict=True):
+    namesake_cities = find_namesake_cities(streets, unplaced, box)
+    for item, city, namesake_city in zip(unplaced, cities, namesake_cities, strict=True):
+        parts = streets[get_street_name(item), namesake_city or city]
         if isinstance(item, NamedWay):
-            city = choose_city(item, city, centers_by_name[item.name])
-            streets[item.name, city].ways.append(item)
+            parts.ways.append(item)
         else:
-            city = choose_city(item, city, centers_by_name[item.street])
-            streets[item.street, city].addresses.append(item)
+            parts.addresses.append(item)
     return streets
 
 
-def choose_city(item: Positioned, default_city: str, centers: dict[str, Positioned]) -> str:
-    """Return the city of the nearest namesake in `centers` if it is near, else `default_city`."""
-    distances_m = [(measure_distance_m(item, center), city) for city, center in centers.items()]
-    return min([*distances_m, (SAME_STREET_DISTANCE_M, default_city)])[1]
+def get_street_name(item: OsmAddress | NamedWay) -> str:
+    return item.name if isinstance(item, NamedWay) else item.street
+
+
+def find_namesake_cities(
+    streets: StreetMap, items: list[OsmAddress | NamedWay], box: BoundingBox
+) -> list[str]:
+    """Return, per item, the city of the nearest street of its name, or "" if none is near."""
+    name_indices = {name: index for index, (name, _) in enumerate(streets)}
+
+    def to_points(names: Iterable[str], positions: Iterable[Positioned]) -> Floats:
+        # The third axis keeps different names farther apart than SAME_STREET_DISTANCE_M.
+        levels_m = [name_indices.get(name, -1) * 2 * SAME_STREET_DISTANCE_M for name in names]
+        coordinates = np.array([(p.lon, p.lat) for p in positions]).reshape(-1, 2)
+        return np.column_stack([project_coordinates(coordinates, box), levels_m])
+
+    centers = (find_central_item(parts.addresses) for parts in streets.values())
+    _, street_indices = cKDTree(to_points((name for name, _ in streets), centers)).query(
+        to_points(map(get_street_name, items), items), distance_upper_bound=SAME_STREET_DISTANCE_M
+    )
+    # The index of a missing neighbour is the number of streets.
+    cities = [*(city for _, city in streets), ""]
+    return [cities[index] for index in np.ravel(street_indices)]
 
 
 def find_central_item(items: Sequence[Positioned]) -> Positioned:
