@@ -2,9 +2,9 @@ import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { clearPlan, replacePlan, undoEdit } from '@spokeway/core/planner/plannerSlice';
 import type { AppThunk } from '@spokeway/core/store/createStore';
 import { useAppStore } from '@spokeway/core/store/hooks';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationType, useLocation, useNavigate, useNavigationType } from 'react-router';
+import { useLocation, useNavigate } from 'react-router';
 
 import { useBanner } from '../hooks/useBanner';
 import { decodePlan, encodePlan, getEditKey } from './planFragment';
@@ -39,8 +39,6 @@ export function usePlanInUrl(): void {
   const store = useAppStore();
   const navigate = useNavigate();
   const location = useLocation();
-  const navigationType = useNavigationType();
-  const [initialLocation] = useState(location);
   const isApplyingFragment = useRef(false);
 
   const writeFragment = useEffectEvent((replace: boolean) => {
@@ -51,18 +49,29 @@ export function usePlanInUrl(): void {
   });
 
   const readFragment = useEffectEvent(() => {
-    // A page that opens without a fragment continues the stored plan.
-    const isRequested =
-      location === initialLocation ? location.hash !== '' : navigationType === NavigationType.Pop;
+    if (window.location.pathname !== location.pathname) {
+      return;
+    }
     isApplyingFragment.current = true;
-    if (isRequested && !store.dispatch(applyFragment(location.hash))) {
+    if (!store.dispatch(applyFragment(window.location.hash))) {
       showBanner(t('web.planner.invalidLink'), { tone: 'warning' });
     }
     isApplyingFragment.current = false;
     writeFragment(true);
   });
 
-  useEffect(() => readFragment(), [location]);
+  // The router's location renders late, and skips an entry that the user leaves at once.
+  useEffect(() => {
+    const listener = () => readFragment();
+    if (window.location.hash) {
+      readFragment();
+    }
+    window.addEventListener('popstate', listener);
+    return () => window.removeEventListener('popstate', listener);
+  }, []);
+
+  // A link to this page without a fragment continues the stored plan.
+  useEffect(() => writeFragment(true), [location]);
 
   useEffect(() => {
     let plan = selectPlan(store.getState());
