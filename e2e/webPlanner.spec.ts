@@ -5,7 +5,7 @@ import { getPositionAt, measureLine } from '@spokeway/core/geometry/line';
 import { getButton } from './support/account';
 import { WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { pressMap } from './support/map';
+import { pressMap, waitForMap } from './support/map';
 import { findCentralNodes, showPositions, waitForCamera, waitForRoute } from './support/planner';
 import {
   dragOnMap,
@@ -69,6 +69,19 @@ test('the keyboard reorders waypoints and undoes that', async ({ api, page, t })
   await expect(getWaypoints(page, t)).toContainText([first, second, third]);
 });
 
+test('Enter on the focused map offers its center as a waypoint', async ({ page, t }) => {
+  await page.goto('/');
+  await waitForMap(page);
+
+  await page.locator('canvas').press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+
+  await expect(getWaypoints(page, t)).toContainText([t('planner.role.start')]);
+  await expect(page.locator('canvas')).toBeFocused();
+});
+
 test('the URL follows the plan through back, forward and reload', async ({ api, page, t }) => {
   const nodes = await findCentralNodes(api, 3);
   await openPlan(page, nodes);
@@ -109,7 +122,7 @@ test('Download GPX saves the route as a track', async ({ api, page, t }) => {
   await openPlan(page, await findCentralNodes(api, 2));
 
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, t('downloads.downloadGpx')).click();
+  await getButton(page, t('web.planner.downloadGpx')).click();
   const download = await downloadEvent;
 
   expect(download.suggestedFilename()).toMatch(/ km tour\.gpx$/);

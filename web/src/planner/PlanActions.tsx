@@ -43,7 +43,7 @@ export function PlanActions() {
         disabled={!draft}
         onClick={() => draft && downloadGpx(getDraftTitle(t, formatters, draft), draft.route)}
       >
-        {t('downloads.downloadGpx')}
+        {t('web.planner.downloadGpx')}
       </Button>
       <IconButton
         variant="tonal"

@@ -4,7 +4,7 @@ import type { AppThunk } from '@spokeway/core/store/createStore';
 import { useAppStore } from '@spokeway/core/store/hooks';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocation, useNavigate } from 'react-router';
+import { NavigationType, useLocation, useNavigate, useNavigationType } from 'react-router';
 
 import { useBanner } from '../hooks/useBanner';
 import { decodePlan, encodePlan, getEditKey } from './planFragment';
@@ -39,6 +39,7 @@ export function usePlanInUrl(): void {
   const store = useAppStore();
   const navigate = useNavigate();
   const location = useLocation();
+  const navigationType = useNavigationType();
   const isApplyingFragment = useRef(false);
 
   const writeFragment = useEffectEvent((replace: boolean) => {
@@ -60,18 +61,25 @@ export function usePlanInUrl(): void {
     writeFragment(true);
   });
 
-  // The router's location renders late, and skips an entry that the user leaves at once.
+  // A page that opens without a fragment continues the stored plan. `popstate` is used because
+  // the router's location renders late, and skips an entry that the user leaves at once.
   useEffect(() => {
     const listener = () => readFragment();
     if (window.location.hash) {
       readFragment();
+    } else {
+      writeFragment(true);
     }
     window.addEventListener('popstate', listener);
     return () => window.removeEventListener('popstate', listener);
   }, []);
 
-  // A link to this page without a fragment continues the stored plan.
-  useEffect(() => writeFragment(true), [location]);
+  // The header's link to this page has no fragment. The browser may have gone back since then.
+  useEffect(() => {
+    if (navigationType !== NavigationType.Pop && !location.hash && !window.location.hash) {
+      writeFragment(true);
+    }
+  }, [location, navigationType]);
 
   useEffect(() => {
     let plan = selectPlan(store.getState());
