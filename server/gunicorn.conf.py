@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from spokeway import create_app
 from spokeway.database import db
 from spokeway.errors import ApiError
+from spokeway.logs import redact_record
 from spokeway.routing.service import warm_up
 
 wsgi_app = "spokeway:create_app()"
@@ -41,6 +42,8 @@ def on_starting(arbiter: Arbiter) -> None:
 
 def post_worker_init(worker: Worker) -> None:
     """Connect to the database, and load what has changed since the master started."""
+    # gunicorn logs the whole URL of a malformed or failed request.
+    worker.log.error_log.addFilter(redact_record)
     warm_up_app(worker.wsgi, worker.log)
 
 

@@ -22,6 +22,7 @@ from spokeway.config import load_config
 from spokeway.database import init_database
 from spokeway.jobs import init_jobs
 from spokeway.live_updates import init_live_updates
+from spokeway.logs import redact_record
 from spokeway.mail import init_mail
 from spokeway.middleware import init_middleware
 from spokeway.rate_limits import init_rate_limits
@@ -45,6 +46,7 @@ def create_app(config_overrides: Mapping[str, object] | None = None) -> Flask:
     """Build the application from the environment; `config_overrides` take precedence."""
     app = Flask(__name__, static_folder=None)
     app.config.update(load_config(config_overrides or {}))
+    app.logger.addFilter(redact_record)
     init_database(app)
     init_middleware(app)
     init_rate_limits(app)

@@ -1,6 +1,7 @@
 """Settings, read from the environment."""
 
 import os
+import re
 from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
@@ -37,6 +38,7 @@ DEPENDENT_SETTINGS = {
 }
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+ORIGIN_PATTERN = re.compile(r"https?://[\w.-]+(:\d+)?")
 REDIS_TIMEOUT_S = 1
 SMTP_STARTTLS_PORT = 587
 SMTP_TLS_PORT = 465
@@ -60,7 +62,7 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         "OPENAPI_VERSION": "3.1.0",
         "APPLE_BASE_URL": "https://appleid.apple.com",
         "BCRYPT_ROUNDS": 12,
-        "CORS_ORIGINS": split_list(os.environ.get("CORS_ORIGINS", "")),
+        "CORS_ORIGINS": parse_origins(os.environ.get("CORS_ORIGINS", "")),
         "GOOGLE_KEY_SET_URL": "https://www.googleapis.com/oauth2/v3/certs",
         "JWT_COOKIE_SECURE": True,
         "LIVE_UPDATES_QUEUE_URL": settings["REDIS_URL"],
@@ -121,5 +123,12 @@ def read_integer(settings: Mapping[str, object], name: str, default: int) -> int
     return int(value)
 
 
-def split_list(comma_separated: str) -> list[str]:
-    return [item.strip() for item in comma_separated.split(",") if item.strip()]
+def parse_origins(comma_separated: str) -> list[str]:
+    """Flask-CORS would read a wildcard as a pattern, and allow credentials from every match."""
+    origins = [item.removesuffix("/") for item in comma_separated.replace(",", " ").split()]
+    for origin in origins:
+        if not ORIGIN_PATTERN.fullmatch(origin):
+            raise ConfigurationError(
+                f"CORS_ORIGINS has {origin!r}, expected an origin such as https://www.example.org"
+            )
+    return origins

@@ -1,6 +1,7 @@
 """The SQLAlchemy session, the model base class and bulk loading."""
 
 from collections.abc import Iterable, Sequence
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import cast
@@ -11,6 +12,7 @@ from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import sql
 from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -34,7 +36,15 @@ db = SQLAlchemy(metadata=Model.metadata)
 
 def init_database(app: Flask) -> None:
     db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes Flask-SQLAlchemy's own.
+    app.teardown_appcontext(close_session)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def close_session(_: BaseException | None) -> None:
+    """The final rollback fails on a lost connection, which must not replace a finished reply."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def copy_rows(

@@ -1,14 +1,8 @@
 """Separate processes with the production configuration, with Redis running and with it down."""
 
 import os
-import socket
-import subprocess
-import sys
-import time
 import uuid
-from contextlib import contextmanager
 from datetime import UTC, datetime
-from pathlib import Path
 
 import httpx
 import pytest
@@ -18,9 +12,13 @@ from spokeway.accounts.deletion import erase_expired_data
 from spokeway.jobs import enqueue_job
 from tests.accounts.api_calls import EMAIL, build_headers, log_in, register
 from tests.support.accounts import create_user, list_user_ids, sign_in_device
-
-TIMEOUT_S = 90
-POLL_INTERVAL_S = 0.1
+from tests.support.processes import (
+    TIMEOUT_S,
+    reserve_closed_port,
+    run_gunicorn,
+    run_module,
+    wait_until,
+)
 
 
 @pytest.fixture(scope="module")
@@ -32,52 +30,12 @@ def redis_url():
 
 @pytest.fixture(scope="module")
 def client_without_redis(create_isolated_app):
-    with socket.socket() as closed_port:
-        closed_port.bind(("127.0.0.1", 0))
-        redis_url = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
-        with (
-            run_gunicorn(create_isolated_app(), redis_url) as url,
-            httpx.Client(base_url=url, timeout=TIMEOUT_S) as client,
-        ):
-            yield client
-
-
-@contextmanager
-def run_module(app, redis_url, command, pass_fds=()):
-    """Run `python -m COMMAND` on the database of `app`."""
-    settings = {
-        "DATABASE_URL": app.config["DATABASE_URL"],
-        "DATA_DIRECTORY": str(app.config["DATA_DIRECTORY"]),
-        "SECRET_KEY": app.config["SECRET_KEY"],
-        "MAIL_SERVER": app.config["MAIL_SERVER"],
-        "MAIL_DEFAULT_SENDER": app.config["MAIL_DEFAULT_SENDER"],
-        "REDIS_URL": redis_url,
-    }
-    with subprocess.Popen(
-        [sys.executable, "-m", *command.split()],
-        cwd=Path(__file__).parents[1],
-        env=os.environ | settings,
-        pass_fds=pass_fds,
-    ) as process:
-        try:
-            yield
-        finally:
-            process.terminate()
-
-
-@contextmanager
-def run_gunicorn(app, redis_url):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        options = f"--bind fd://{listener.fileno()} --threads 4 --graceful-timeout 1"
-        command = f"gunicorn {options} spokeway:create_app()"
-        with run_module(app, redis_url, command, pass_fds=[listener.fileno()]):
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_S
-    while not condition() and time.monotonic() < deadline:
-        time.sleep(POLL_INTERVAL_S)
+    with (
+        reserve_closed_port() as port,
+        run_gunicorn(create_isolated_app(), f"redis://127.0.0.1:{port}") as url,
+        httpx.Client(base_url=url, timeout=TIMEOUT_S) as client,
+    ):
+        yield client
 
 
 def test_a_worker_runs_the_erase_job(create_isolated_app, redis_url):

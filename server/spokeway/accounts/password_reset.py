@@ -34,7 +34,7 @@ def request_password_reset(email: str, language: Language) -> None:
 @shared_task(autoretry_for=(MailDeliveryError,), retry_backoff=10, max_retries=4)
 def send_reset_code(email: str, language: str) -> None:
     user = find_password_user(email)
-    if user is None:
+    if user is None or user.email is None:
         return
     code = f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}}"
     values = {
@@ -49,7 +49,9 @@ def send_reset_code(email: str, language: str) -> None:
     )
     db.session.commit()
     text = PASSWORD_RESET_TEXTS[Language(language)]
-    send_mail(email, text.subject, text.body.format(code=code, lifetime_min=CODE_LIFETIME_MIN))
+    body = text.body.format(code=code, lifetime_min=CODE_LIFETIME_MIN)
+    # `email` can be another mailbox that only equals the account's after lowercasing.
+    send_mail(user.email, text.subject, body)
 
 
 def reset_password(email: str, code: str, password: str) -> User:

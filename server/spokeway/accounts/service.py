@@ -49,9 +49,14 @@ def find_password_user(email: str) -> User | None:
 
 def authenticate_password(email: str, password: str) -> User:
     user = find_password_user(email)
-    if not check_password(password, user.password_hash if user else None) or user is None:
-        raise InvalidCredentialsError("email or password is incorrect")
-    return user
+    password_hash = user.password_hash if user else None
+    if check_password(password, password_hash) and user:
+        # A reset during the slow check has revoked the sessions already. A later one waits for
+        # this lock, and so also revokes the session that the caller is about to commit.
+        db.session.refresh(user, with_for_update={"read": True})
+        if user.password_hash == password_hash:
+            return user
+    raise InvalidCredentialsError("email or password is incorrect")
 
 
 def update_profile(user: User, changes: dict[str, Any]) -> User:

@@ -1,13 +1,33 @@
 """Edits of rows that an import also writes."""
 
 from collections.abc import Mapping
+from typing import TypeVar
 
+from psycopg.errors import LockNotAvailable
+from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError
+
+from spokeway.backoffice.errors import ImportRunningError
 from spokeway.database import db
-from spokeway.errors import OutsidePlanningAreaError
 from spokeway.places.cities import get_city_name
 from spokeway.places.models import Place
-from spokeway.region.service import get_current_region, increment_content_version
+from spokeway.region.service import check_inside_planning_area, increment_content_version
 from spokeway.routing.models import NetworkNode
+
+ROW_LOCK_TIMEOUT_S = 2
+
+ImportedRow = TypeVar("ImportedRow", Place, NetworkNode)
+
+
+def lock_row(model: type[ImportedRow], row_id: str) -> ImportedRow | None:
+    """An import locks these rows until it commits, which is too long for a request to wait."""
+    db.session.execute(select(func.set_config("lock_timeout", f"{ROW_LOCK_TIMEOUT_S}s", True)))
+    try:
+        return db.session.get(model, row_id, with_for_update=True)
+    except OperationalError as error:
+        if isinstance(error.orig, LockNotAvailable):
+            raise ImportRunningError(f"A region import has locked row_id={row_id!r}") from error
+        raise
 
 
 def apply_changes(row: Place | NetworkNode, changes: Mapping[str, object]) -> None:
@@ -24,12 +44,6 @@ def apply_changes(row: Place | NetworkNode, changes: Mapping[str, object]) -> No
 def build_position_columns(*, lat: float, lon: float) -> dict[str, object]:
     check_inside_planning_area(lat=lat, lon=lon)
     return {"lat": lat, "lon": lon, "city": get_city_name(lat=lat, lon=lon)}
-
-
-def check_inside_planning_area(*, lat: float, lon: float) -> None:
-    box = get_current_region().bounding_box
-    if not box.contains(lat=lat, lon=lon):
-        raise OutsidePlanningAreaError(f"lat={lat}, lon={lon} is outside bounding_box={box}")
 
 
 def commit_content() -> None:

@@ -3,6 +3,11 @@ from http import HTTPStatus
 from spokeway.errors import ApiError
 
 
+class ImportRunningError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "import_running"
+
+
 class NodeNotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
     code = "node_not_found"

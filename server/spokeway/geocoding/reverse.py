@@ -6,12 +6,11 @@ from geoalchemy2 import Geography
 from sqlalchemy import ColumnElement, func, select
 
 from spokeway.database import db
-from spokeway.errors import OutsidePlanningAreaError
 from spokeway.geocoding.models import Address, Street
 from spokeway.places.cities import get_city_name
 from spokeway.places.distance import Position, build_sql_distance_m
 from spokeway.region.bounding_box import BoundingBox
-from spokeway.region.service import get_current_region
+from spokeway.region.service import check_inside_planning_area
 
 MAX_ADDRESS_DISTANCE_M = 30
 MAX_STREET_DISTANCE_M = 150
@@ -25,11 +24,7 @@ class PositionLabel:
 
 def find_label(position: Position) -> PositionLabel:
     """Return the nearest address, else the nearest street, else only the city."""
-    box = get_current_region().bounding_box
-    if not box.contains(lat=position.lat, lon=position.lon):
-        raise OutsidePlanningAreaError(
-            f"lat={position.lat}, lon={position.lon} is outside bounding_box={box}"
-        )
+    check_inside_planning_area(lat=position.lat, lon=position.lon)
     return (
         find_address_label(position)
         or find_street_label(position)

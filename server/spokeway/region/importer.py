@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import click
-from sqlalchemy import delete, func, select, text
+from sqlalchemy import func, insert, select, text, update
 
 from spokeway.database import db
 from spokeway.geocoding.importer import import_addresses
@@ -75,19 +75,19 @@ def prepare_context(
 
 
 def replace_region_row(config: RegionConfig, import_id: str) -> None:
-    db.session.execute(delete(Region))
-    db.session.add(
-        Region(
-            import_id=import_id,
-            name=config.name,
-            timezone=config.timezone,
-            elevation_attribution=config.elevation_attribution,
-            city_map=config.city_map,
-            efa_url=config.departures["efa_url"] if config.departures else None,
-            **dataclasses.asdict(config.bounding_box),
-        )
-    )
-    db.session.flush()
+    values = {
+        "import_id": import_id,
+        "imported_at": func.now(),
+        "name": config.name,
+        "timezone": config.timezone,
+        "elevation_attribution": config.elevation_attribution,
+        "city_map": config.city_map,
+        "efa_url": config.departures["efa_url"] if config.departures else None,
+        **dataclasses.asdict(config.bounding_box),
+    }
+    # A concurrent increment of content_version follows an updated row, but misses a replaced one.
+    if not db.session.scalar(update(Region).values(values).returning(Region.import_id)):
+        db.session.execute(insert(Region).values(values))
 
 
 def delete_unused_import_directories() -> None:

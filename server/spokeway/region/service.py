@@ -1,7 +1,7 @@
 from sqlalchemy import select, update
 
 from spokeway.database import db
-from spokeway.errors import RegionNotImportedError
+from spokeway.errors import OutsidePlanningAreaError, RegionNotImportedError
 from spokeway.region.models import Region
 
 
@@ -11,6 +11,12 @@ def get_current_region() -> Region:
     if region is None:
         raise RegionNotImportedError
     return region
+
+
+def check_inside_planning_area(*, lat: float, lon: float) -> None:
+    box = get_current_region().bounding_box
+    if not box.contains(lat=lat, lon=lon):
+        raise OutsidePlanningAreaError(f"lat={lat}, lon={lon} is outside bounding_box={box}")
 
 
 def increment_content_version() -> None:

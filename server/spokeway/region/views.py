@@ -4,6 +4,7 @@ from spokeway.api import Blueprint
 from spokeway.region import service
 from spokeway.region.models import Region
 from spokeway.region.schemas import HealthSchema, RegionSchema
+from spokeway.routing.router import get_router
 
 blueprint = Blueprint("region", __name__)
 
@@ -19,4 +20,6 @@ def get_region() -> Region:
 @blueprint.response(HTTPStatus.OK, HealthSchema)
 def get_health() -> Region:
     """200 when the database is reachable and a region is imported, otherwise 503."""
+    # Raises if the import's graph files are missing or have another format version.
+    get_router()
     return service.get_current_region()

@@ -1,10 +1,12 @@
 import re
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
 
-from tests.accounts.api_calls import EMAIL, get_error, get_profile, log_in, refresh
+from spokeway.accounts import service
+from tests.accounts.api_calls import EMAIL, get_error, get_profile, log_in, refresh, register
 
 NEW_PASSWORD = "a new password"
 
@@ -96,3 +98,22 @@ def test_a_server_without_mail_settings_says_so(app, client, monkeypatch):
     monkeypatch.setitem(app.config, "MAIL_SERVER", None)
 
     assert get_error(request_code(client)) == (503, "mail_unavailable")
+
+
+def test_the_code_goes_to_the_stored_address_and_not_to_the_typed_one(client, outbox):
+    register(client, email="alex@bike.example")
+
+    request_code(client, email="alex@bi\N{KELVIN SIGN}e.example")
+
+    assert outbox[-1].recipients == ["alex@bike.example"]
+
+
+def test_a_login_with_the_old_password_fails_if_a_reset_commits_during_it(app, code, monkeypatch):
+    def accept_password_after_reset(password, password_hash):
+        with ThreadPoolExecutor() as executor:
+            executor.submit(reset_password, app.test_client(), code)
+        return True
+
+    monkeypatch.setattr(service, "check_password", accept_password_after_reset)
+
+    assert get_error(log_in(app.test_client())) == (401, "invalid_credentials")

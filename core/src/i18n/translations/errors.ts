@@ -37,6 +37,7 @@ export const errors = defineTranslations(
     version_conflict: 'This tour was changed on another device.',
     author_not_suspendable: 'Only riders can be suspended.',
     closure_not_found: 'This closure no longer exists.',
+    import_running: 'The map is being updated. Please save again in a few minutes.',
     invalid_closure_length: 'A closed stretch must be between 5 m and 20 km long.',
     invalid_photo: 'This file is damaged, or not a JPEG, PNG or WebP photo.',
     node_not_found: 'This node no longer exists.',
@@ -81,6 +82,8 @@ export const errors = defineTranslations(
     version_conflict: 'Diese Tour wurde auf einem anderen Gerät geändert.',
     author_not_suspendable: 'Nur Konten von Radfahrenden können gesperrt werden.',
     closure_not_found: 'Diese Sperrung gibt es nicht mehr.',
+    import_running:
+      'Die Karte wird gerade aktualisiert. Bitte speichere in ein paar Minuten erneut.',
     invalid_closure_length: 'Ein gesperrter Abschnitt muss zwischen 5 m und 20 km lang sein.',
     invalid_photo: 'Diese Datei ist beschädigt oder kein JPEG-, PNG- oder WebP-Foto.',
     node_not_found: 'Diesen Knotenpunkt gibt es nicht mehr.',

@@ -3,7 +3,12 @@ from typing import Any
 from sqlalchemy import JSON, func, select
 
 from spokeway.accounts.models import generate_id
-from spokeway.backoffice.edits import apply_changes, build_position_columns, commit_content
+from spokeway.backoffice.edits import (
+    apply_changes,
+    build_position_columns,
+    commit_content,
+    lock_row,
+)
 from spokeway.backoffice.errors import NodeNotFoundError
 from spokeway.database import db
 from spokeway.routing.geometry import COORDINATE_DECIMALS
@@ -35,7 +40,7 @@ def create_node(number: int, *, lat: float, lon: float) -> NetworkNode:
 
 
 def update_node(node_id: str, changes: dict[str, Any]) -> NetworkNode:
-    node = db.session.get(NetworkNode, node_id, with_for_update=True)
+    node = lock_row(NetworkNode, node_id)
     if node is None:
         raise NodeNotFoundError(f"node_id={node_id!r} does not exist")
     lat, lon = changes.get("lat", node.lat), changes.get("lon", node.lon)

@@ -3,7 +3,12 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, select, true
 
-from spokeway.backoffice.edits import apply_changes, build_position_columns, commit_content
+from spokeway.backoffice.edits import (
+    apply_changes,
+    build_position_columns,
+    commit_content,
+    lock_row,
+)
 from spokeway.database import db
 from spokeway.pagination import Page, fetch_page
 from spokeway.photos.storage import get_url_path
@@ -39,7 +44,7 @@ def list_sights(q: str, selection: SightSelection, cursor: str | None, limit: in
 
 
 def get_sight(place_id: str, *, lock: bool = False) -> Place:
-    place = db.session.get(Place, place_id, with_for_update=lock)
+    place = lock_row(Place, place_id) if lock else db.session.get(Place, place_id)
     if place is None or place.category != Category.SIGHT:
         raise PlaceNotFoundError(place_id)
     return place
