@@ -26,7 +26,8 @@ export function Planner({ size, initialBounds }: { size: MapSize; initialBounds:
 
   return (
     <>
-      <View aria-hidden={search !== null} style={StyleSheet.absoluteFill}>
+      {/* In a flattened view, a change of `aria-hidden` would detach the native map. */}
+      <View collapsable={false} aria-hidden={search !== null} style={StyleSheet.absoluteFill}>
         <PlannerMap
           {...{ mapRef, map, initialBounds }}
           handlers={panelState.mapHandlers}

@@ -8,11 +8,11 @@ function createService(permission = 'granted') {
     openSettings: async () => {},
     watchPosition,
   });
-  function emitPosition(coords = {}) {
+  function emitPosition(coords = {}, timestamp = Date.now()) {
     const [onPosition] = watchPosition.mock.lastCall;
     onPosition({
       coords: { latitude: 51.5, longitude: 7.2, accuracy: 5, heading: 90, speed: 4, ...coords },
-      timestamp: 1000,
+      timestamp,
     });
   }
   return { service, emitPosition, stopWatch, watchPosition };
@@ -64,4 +64,27 @@ test('starts no watch without the permission', async () => {
 
   expect(await service.getCurrentFix()).toEqual({ failure: 'denied' });
   expect(watchPosition).not.toHaveBeenCalled();
+});
+
+test('skips a cached fix that is older than 2 minutes', async () => {
+  const { service, emitPosition } = createService();
+  const result = service.getCurrentFix();
+  await jest.advanceTimersByTimeAsync(0);
+
+  emitPosition({ latitude: 48 }, Date.now() - 120_001);
+  emitPosition({ latitude: 51.5 }, Date.now() - 120_000);
+
+  expect(await result).toMatchObject({ fix: { lat: 51.5 } });
+});
+
+test('waits for a fix after a transient POSITION_UNAVAILABLE error', async () => {
+  const { service, emitPosition, watchPosition } = createService();
+  const result = service.getCurrentFix();
+  await jest.advanceTimersByTimeAsync(0);
+  const [, onError] = watchPosition.mock.lastCall;
+
+  onError({ code: 2 });
+  emitPosition();
+
+  expect(await result).toMatchObject({ fix: { lat: 51.5 } });
 });

@@ -1,6 +1,8 @@
 import type { LocationFailure, LocationFix, LocationService } from './locationService';
 
 const FIX_TIMEOUT_MS = 15_000;
+/** A watch can start with a cached fix of any age. */
+const MAX_FIX_AGE_MS = 120_000;
 const PERMISSION_DENIED_CODE = 1;
 
 /** A position in the shape of the W3C Geolocation API. */
@@ -87,8 +89,17 @@ export function createLocationService(source: LocationSource): LocationService {
     return new Promise(resolve => {
       const timeout = setTimeout(() => settleRequest({ failure: 'unavailable' }), FIX_TIMEOUT_MS);
       const stopWatching = watchFixes(
-        fix => settleRequest({ fix }),
-        failure => settleRequest({ failure }),
+        fix => {
+          if (Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS) {
+            settleRequest({ fix });
+          }
+        },
+        failure => {
+          // Both systems also report 'unavailable' while they search for the first fix.
+          if (failure === 'denied') {
+            settleRequest({ failure });
+          }
+        },
       );
       function settleRequest(result: Parameters<typeof resolve>[0]) {
         clearTimeout(timeout);

@@ -10,13 +10,16 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: 1000,
   fastestInterval: 1000,
+  maximumAge: 10_000,
 };
 
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
   enableBackgroundLocationUpdates: true,
-  locationProvider: 'auto',
+  // 'auto' uses GPS alone on Android, which has no fix indoors or with the approximate permission.
+  // Without Play services, the library falls back to GPS.
+  locationProvider: 'playServices',
 });
 
 async function requestAndroidPermission(): Promise<LocationPermission> {

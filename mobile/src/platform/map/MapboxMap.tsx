@@ -59,6 +59,9 @@ export function MapboxMap({ ref, settings, isSdkReady, ...props }: MapboxMapProp
           styleJSON={styleJson}
           projection="mercator"
           scaleBarEnabled={false}
+          // The map has no compass that would undo these gestures. `moveCamera` can still rotate.
+          rotateEnabled={false}
+          pitchEnabled={false}
           // A SurfaceView ignores rounded corners and screen transitions on Android.
           surfaceView={isInteractive}
           {...getOrnamentPositions(insets)}

@@ -5,8 +5,7 @@ import type { OverlayLayer } from '@spokeway/core/map/overlay/overlayLayers';
 import type { OverlayStore } from '@spokeway/core/map/overlay/overlayStore';
 import { HIT_BOX_PX } from '@spokeway/core/map/overlay/pressedFeature';
 import { type ComponentProps, memo, useMemo, useSyncExternalStore } from 'react';
-
-const HIT_BOX = { width: HIT_BOX_PX, height: HIT_BOX_PX };
+import { PixelRatio, Platform } from 'react-native';
 
 export type SourcePressHandler = NonNullable<ComponentProps<typeof ShapeSource>['onPress']>;
 
@@ -24,11 +23,17 @@ export const OverlaySource = memo(function OverlaySource(props: OverlaySourcePro
   const layerElements = useMemo(() => layers.map(renderLayer), [layers]);
 
   return (
-    <ShapeSource id={id} shape={shape} hitbox={HIT_BOX} onPress={onPress}>
+    <ShapeSource id={id} shape={shape} hitbox={getHitBox()} onPress={onPress}>
       {layerElements}
     </ShapeSource>
   );
 });
+
+/** The library reads the size in points on iOS, but in physical pixels on Android. */
+function getHitBox() {
+  const size = HIT_BOX_PX * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+  return { width: size, height: size };
+}
 
 /** The library takes the style specification's properties in one object, in camel case. */
 function renderLayer({ id, type, filter, minzoom, layout, paint }: OverlayLayer) {

@@ -2,6 +2,7 @@ import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import type { MapViewHandle, MapViewProps } from '@spokeway/core/map/mapViewProps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { createMapView } from './createMapView';
@@ -48,6 +49,7 @@ function getElement(type: string, id?: string) {
 }
 
 beforeEach(jest.clearAllMocks);
+afterEach(jest.restoreAllMocks);
 
 test('explains a missing token and leaves the SDK alone', async () => {
   await renderMap({}, null);
@@ -96,4 +98,23 @@ test('a press on a node reports the node', async () => {
   pressSource({ features: shape.features, coordinates: { latitude: 51.5, longitude: 7 } });
 
   expect(onPress).toHaveBeenCalledWith(POSITION, { kind: 'node', id: 'n1' });
+});
+
+test.each([
+  ['ios', 20],
+  ['android', 60],
+] as const)('the hit box on %s is %d wide at a pixel ratio of 3', async (system, expectedWidth) => {
+  jest.replaceProperty(Platform, 'OS', system);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+  await renderMap();
+  await layOutMap();
+
+  expect(getElement('ShapeSource', 'nodes').props.hitbox.width).toBe(expectedWidth);
+});
+
+test('gestures neither rotate nor tilt the map', async () => {
+  await renderMap();
+
+  expect((await layOutMap()).props).toMatchObject({ rotateEnabled: false, pitchEnabled: false });
 });
