@@ -20,7 +20,7 @@ interface Press {
   /** Set when the press began on a draggable waypoint. */
   waypointIndex: number | null;
   draggedTo: Position | null;
-  longPressTimer?: number;
+  longPressTimer?: ReturnType<typeof setTimeout>;
 }
 
 export function fromLngLat({ lat, lng }: LngLat): Position {
@@ -54,6 +54,10 @@ export function findFeature(
   return findPressedFeature(features, fromLngLat(lngLat));
 }
 
+function getDurationMs(start: PressEvent, end: PressEvent): number {
+  return end.originalEvent.timeStamp - start.originalEvent.timeStamp;
+}
+
 /** Reports presses, long presses and waypoint drags, from a mouse or a finger. */
 export function handlePresses(
   map: MapLibreMap,
@@ -73,36 +77,43 @@ export function handlePresses(
       // Keeps the map from panning.
       event.preventDefault();
     } else if (getProps().onLongPress) {
-      press.longPressTimer = window.setTimeout(() => {
-        shouldIgnoreClick = true;
-        getProps().onLongPress?.(fromLngLat(event.lngLat));
-      }, LONG_PRESS_MS);
+      press.longPressTimer = setTimeout(reportLongPress, LONG_PRESS_MS, event);
     }
+  }
+
+  function reportLongPress(start: PressEvent) {
+    cancelPress();
+    shouldIgnoreClick = true;
+    getProps().onLongPress?.(fromLngLat(start.lngLat));
   }
 
   function movePress(event: PressEvent) {
     if (!press || (!press.draggedTo && event.point.dist(press.start.point) < MOVE_TOLERANCE_PX)) {
       return;
     }
-    window.clearTimeout(press.longPressTimer);
-    if (press.waypointIndex !== null) {
-      press.draggedTo = fromLngLat(event.lngLat);
-      store.updateLiveContent({
-        draggedWaypoint: { index: press.waypointIndex, position: press.draggedTo },
-      });
+    if (press.waypointIndex === null) {
+      cancelPress();
+      return;
     }
+    press.draggedTo = fromLngLat(event.lngLat);
+    store.updateLiveContent({
+      draggedWaypoint: { index: press.waypointIndex, position: press.draggedTo },
+    });
   }
 
-  function endPress() {
+  function endPress(event: PressEvent) {
     if (press?.draggedTo && press.waypointIndex !== null) {
       shouldIgnoreClick = true;
       getProps().onWaypointMove?.(press.waypointIndex, press.draggedTo);
+    } else if (press?.longPressTimer && getDurationMs(press.start, event) >= LONG_PRESS_MS) {
+      // A busy page handles the release before the overdue timer.
+      reportLongPress(press.start);
     }
     cancelPress();
   }
 
   function cancelPress() {
-    window.clearTimeout(press?.longPressTimer);
+    clearTimeout(press?.longPressTimer);
     if (press?.draggedTo) {
       store.updateLiveContent({ draggedWaypoint: null });
     }
@@ -115,7 +126,7 @@ export function handlePresses(
   map.on('touchmove', movePress);
   map.on('mouseup', endPress);
   map.on('touchend', event => {
-    endPress();
+    endPress(event);
     if (shouldIgnoreClick && event.originalEvent.cancelable) {
       // Otherwise the browser emulates a mouse press, which would count as a second press.
       event.originalEvent.preventDefault();
