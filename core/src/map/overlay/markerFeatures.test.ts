@@ -84,3 +84,14 @@ describe('a press', () => {
     expect(findPressedFeature([], POSITION)).toBeNull();
   });
 });
+
+test('route nodes that are 500 m apart both have a badge at zoom 11', () => {
+  const nodes = [
+    { ...POSITION, id: 'a', number: 41 },
+    { lat: POSITION.lat + 0.0045, lon: POSITION.lon, id: 'b', number: 42 },
+  ];
+
+  const minZooms = getValues(markers.buildRouteNodeFeatures(nodes), 'minZoom');
+
+  expect(Math.max(...minZooms)).toBe(11);
+});

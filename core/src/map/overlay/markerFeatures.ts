@@ -15,7 +15,8 @@ import { collectFeatures, createPoint } from './features';
 import { getMinZooms } from './thinning';
 
 const NODE_THINNING = { spacingPx: 34, firstZoom: 8, lastZoom: 14 };
-const ROUTE_NODE_THINNING = { spacingPx: 22, firstZoom: 6, lastZoom: 14 };
+/** Filters see whole zooms, so the spacing on the screen is up to twice this. */
+const ROUTE_NODE_THINNING = { spacingPx: 16, firstZoom: 6, lastZoom: 14 };
 const ROUTE_MARKER_THINNING = { spacingPx: 48, firstZoom: 9, lastZoom: 16 };
 const PLACE_THINNING = { spacingPx: 64, firstZoom: 6, lastZoom: 16 };
 /** Beside nodes, a place appears one zoom later for each step of rank below the maximum. */

@@ -51,7 +51,10 @@ export function buildOverlayLayers(colorScheme: ColorScheme): [OverlayId, Overla
     places: [createIcons('places', { 'icon-size': interpolateByZoom({ 10: 0.8, 15: 1 }) })],
     nodes: [createBadges('nodes', [8, 0.6], [14, 1])],
     routeMarkers: [createIcons('route-markers')],
-    routeNodes: [createBadges('route-nodes', [8, 0.7], [13, 1])],
+    routeNodes: [
+      createThinnedNodeDots(colorScheme),
+      createBadges('route-nodes', [8, 0.7], [13, 1]),
+    ],
     waypoints: [createBadges('waypoints', [8, 0.85], [13, 1.1])],
     highlight: [createHalo('highlight-halo', accent, 15), createDot(accent, routeCasing)],
     rider: [createHalo('rider-halo', accent, 32), createRider()],
@@ -111,6 +114,22 @@ function createBadges(id: string, ...sizeStops: [ZoomStop, ZoomStop]): SymbolLay
     // Expressions have no array constructor; this one yields [offsetX, 0].
     'icon-offset': ['interpolate', ['linear'], ['get', 'offsetX'], ...offsets],
   } as SymbolLayer['layout']);
+}
+
+/** Marks each node of the route that has no room for its badge at this zoom. */
+function createThinnedNodeDots(colorScheme: ColorScheme): CircleLayer {
+  const { nodeBadge, onNodeBadge } = PALETTES[colorScheme];
+  return {
+    id: 'route-node-dots',
+    type: 'circle',
+    filter: ['all', ['has', 'kind'], ['!', IS_VISIBLE_AT_ZOOM]],
+    paint: {
+      'circle-color': nodeBadge,
+      'circle-radius': 3.5,
+      'circle-stroke-color': onNodeBadge,
+      'circle-stroke-width': 1.5,
+    },
+  };
 }
 
 function createPlaceLabels(colorScheme: ColorScheme): SymbolLayer {
