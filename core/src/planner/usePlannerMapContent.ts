@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListNodesQuery, useListPlaceMarkersQuery } from '../api/generated';
+import { useRetriedData } from '../api/useRetriedData';
 import { useActiveClosureLines } from '../closures/useRouteClosures';
 import type { MapContent, MapFeatureRef } from '../map/mapViewProps';
 import { getRouteMapContent } from '../route/routeMapContent';
@@ -22,8 +23,8 @@ export interface PlannerMapContent {
 
 export function usePlannerMapContent(): PlannerMapContent {
   const { t } = useTranslation();
-  const nodes = useListNodesQuery().data?.items;
-  const places = useListPlaceMarkersQuery(undefined).data?.items;
+  const nodes = useRetriedData(useListNodesQuery())?.items;
+  const places = useRetriedData(useListPlaceMarkersQuery(undefined))?.items;
   const closureLines = useActiveClosureLines();
   const plan = useAppSelector(selectPlan);
   const route = useAppSelector(selectDisplayedRoute);
