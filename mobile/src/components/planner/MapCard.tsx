@@ -1,7 +1,7 @@
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Theme } from '../../theme/theme';
@@ -55,7 +55,11 @@ export function MapCard(props: MapCardProps) {
         </View>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
       </View>
-      {children}
+      {children && (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
     </Animated.View>
   );
 }
@@ -75,5 +79,6 @@ const createStyles = ({ floatingStyle }: Theme) =>
     },
     header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
     texts: { flex: 1 },
+    content: { gap: SPACING.sm },
     close: { marginHorizontal: -SPACING.xs },
   });

@@ -54,7 +54,7 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.pill,
       paddingVertical: 2,
       position: 'absolute',
-      top: -8,
+      top: 3,
       width: LABEL_WIDTH,
     },
   });
