@@ -57,6 +57,8 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('round-trip-incomplete');
 
   await waitForRoute(page, () => pressMap(page, nodes[2]));
+  await capturePlanner('added-node');
+
   await showWholeRoute(page, t);
   await capturePlanner('route');
 

@@ -66,6 +66,14 @@ export function getWaypointRole(plan: Plan, index: number): WaypointRole {
   return index === plan.waypoints.length - 1 && !plan.roundTrip ? 'destination' : 'stop';
 }
 
+/** The roles that a waypoint of `plan` can have. */
+export function getAvailableRoles({ waypoints, roundTrip }: Plan): WaypointRole[] {
+  if (roundTrip) {
+    return ['start', 'stop'];
+  }
+  return waypoints.length > MIN_ONE_WAY_POINT_COUNT ? WAYPOINT_ROLES : ['start', 'destination'];
+}
+
 /** The role of a waypoint that is added without a choice of role, as by a long press. */
 export function getNextRole({ waypoints, isStartMissing }: Plan): WaypointRole {
   return waypoints.length === 0 || isStartMissing ? 'start' : 'destination';

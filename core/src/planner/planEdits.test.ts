@@ -8,7 +8,13 @@ import { createPosition, createRoute } from '../../test/routeBuilders';
 import type { AppStore } from '../store/createStore';
 import { findLegInsertionIndex } from './insertionIndex';
 import { getWaypointRole } from './plan';
-import { addPlaceWaypoint, addWaypoint, moveWaypoint, switchPlanMode } from './planEdits';
+import {
+  addPlaceWaypoint,
+  addWaypoint,
+  changeWaypointRole,
+  moveWaypoint,
+  switchPlanMode,
+} from './planEdits';
 import { selectPlan } from './plannerSelectors';
 import { setRoundTrip, undoEdit } from './plannerSlice';
 import { createMapPoint, createPlacePoint } from './planPoints';
@@ -147,6 +153,27 @@ describe('moveWaypoint', () => {
     store.dispatch(moveWaypoint(1, createMapPoint({ lat: 0, lon: 0 })));
 
     expect(getLabels(store)).toEqual(['A', 'B']);
+  });
+});
+
+describe('changeWaypointRole', () => {
+  test.each([
+    ['start', ['Castle', 'A', 'B', 'C']],
+    ['stop', ['A', 'Castle', 'B', 'C']],
+  ] as const)('turns the destination into a %s', (role, expectedLabels) => {
+    addPoints(store, { A, B, C, Castle: CASTLE });
+
+    store.dispatch(changeWaypointRole(3, role));
+
+    expect(getLabels(store)).toEqual(expectedLabels);
+  });
+
+  test('turns a lone start into the destination', () => {
+    addPoints(store, { A });
+
+    store.dispatch(changeWaypointRole(0, 'destination'));
+
+    expect(getWaypointRole(getPlan(), 0)).toBe('destination');
   });
 });
 

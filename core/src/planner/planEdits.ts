@@ -99,6 +99,18 @@ export function moveWaypoint(index: number, point: PlanPoint): PlanEdit {
   };
 }
 
+/** Moves the waypoint at `index` to the list index that `role` would have given it. */
+export function changeWaypointRole(index: number, role: WaypointRole): AppThunk {
+  return (dispatch, getState) => {
+    const plan = selectPlan(getState());
+    const waypoint = plan.waypoints[index]!;
+    const waypoints = plan.waypoints.filter(other => other !== waypoint);
+    const newIndex = findInsertionIndex({ ...plan, waypoints }, null, waypoint, role);
+    waypoints.splice(newIndex, 0, waypoint);
+    dispatch(setWaypoints({ waypoints, isStartMissing: role !== 'start' }));
+  };
+}
+
 /**
  * Returns the number of waypoints that `planMode` cannot keep. Unless that is 0 or the rider has
  * confirmed the loss, the plan stays unchanged.

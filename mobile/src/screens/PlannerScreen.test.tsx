@@ -77,6 +77,32 @@ describe('planning on the map', () => {
   });
 });
 
+describe('a tap on a node in node mode', () => {
+  beforeEach(async () => {
+    await renderPlanner();
+    await pressControl('Nodes', 'checkbox');
+    for (const node of NODES) {
+      await pressMap(node, { kind: 'node', id: node.id });
+    }
+  });
+
+  test('adds it as the destination', () => {
+    expect(screen.getByRole('radio', { name: 'Destination' })).toBeChecked();
+  });
+
+  test('raises a card that can make it the start', async () => {
+    await pressControl('Start', 'radio');
+
+    expect(getWaypoints().map(waypoint => waypoint.nodeNumber)).toEqual([43, 41, 42]);
+  });
+
+  test('raises a card that leaves after 8 s', async () => {
+    await advanceTime(8000);
+
+    expect(screen.queryByRole('radio', { name: 'Stopover' })).toBeNull();
+  });
+});
+
 describe('without dragging', () => {
   beforeEach(async () => {
     await renderPlanner();
@@ -213,4 +239,16 @@ test('a retry opens the map once the server answers', async () => {
   await pressControl('Retry');
 
   expect(getMap()).toBeOnTheScreen();
+});
+
+test('nodes that failed to load appear once the server answers', async () => {
+  const server = createPlannerServer();
+  const { 'GET /nodes': listNodes } = server.handlers;
+  delete server.handlers['GET /nodes'];
+  await renderPlanner(server);
+  server.handlers['GET /nodes'] = listNodes;
+
+  await advanceTime(11_000);
+
+  expect(getMap().props.content.nodes).toEqual(NODES);
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../common/IconButton';
+import { AddedNodeCard } from './AddedNodeCard';
 
 /** The map's attribution lies between the buttons and the sheet. */
 const ATTRIBUTION_HEIGHT = 28;
@@ -14,10 +15,11 @@ const ATTRIBUTION_HEIGHT = 28;
 interface PlanMapButtonsProps {
   sheetHeight: number;
   camera: PlanCamera;
+  addedNodeIndex: number | null;
 }
 
-/** Undo and "show the whole route", above the sheet. */
-export function PlanMapButtons({ sheetHeight, camera }: PlanMapButtonsProps) {
+/** Above the sheet: undo, then the card of a node that was just added or "show the whole route". */
+export function PlanMapButtons({ sheetHeight, camera, addedNodeIndex }: PlanMapButtonsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector(selectCanUndo);
@@ -33,7 +35,8 @@ export function PlanMapButtons({ sheetHeight, camera }: PlanMapButtonsProps) {
           onPress={() => dispatch(undoEdit())}
         />
       )}
-      {hasRoute && !camera.isFollowing && (
+      {addedNodeIndex !== null && <AddedNodeCard waypointIndex={addedNodeIndex} />}
+      {addedNodeIndex === null && hasRoute && !camera.isFollowing && (
         <IconButton
           variant="floating"
           icon="fit-to-screen-outline"
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     pointerEvents: 'box-none',
     position: 'absolute',
+    right: SPACING.lg,
   },
 });

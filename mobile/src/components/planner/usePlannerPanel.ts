@@ -8,6 +8,7 @@ import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useState } from 'react';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useAddedNode } from './useAddedNode';
 import { usePlanEdits } from './usePlanEdits';
 
 /** What covers the bottom of the map. It also decides what a press on the map means. */
@@ -31,6 +32,7 @@ export function usePlannerPanel(
   const [opened, setOpened] = useState({ panel: COLLAPSED_PLAN, focusCount });
   const panel = opened.focusCount === focusCount ? opened.panel : COLLAPSED_PLAN;
   const { addPoint, movePoint } = usePlanEdits();
+  const { addedNodeIndex, trackAddedNode } = useAddedNode();
 
   const openPanel = (nextPanel: Panel) => setOpened({ panel: nextPanel, focusCount });
   const closePanel = () => openPanel(COLLAPSED_PLAN);
@@ -56,6 +58,7 @@ export function usePlannerPanel(
       onWaypointPress(feature.index);
     } else if (planMode === 'node' && (feature ? feature.kind === 'node' : isCollapsedPlan)) {
       placePoint(point);
+      trackAddedNode();
     } else if (candidate) {
       openPanel({ kind: 'candidate', candidate });
     } else if (!isCollapsedPlan) {
@@ -67,6 +70,7 @@ export function usePlannerPanel(
     panel,
     openPanel,
     closePanel,
+    addedNodeIndex,
     mapHandlers: {
       onPress: pressMap,
       onLongPress: (position: Position) => placePoint(createMapPoint(position)),
