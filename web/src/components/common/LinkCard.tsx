@@ -11,7 +11,7 @@ export type CardLayout = 'lead' | 'tile' | 'smallTile' | 'row';
 interface LinkCardProps extends HTMLAttributes<HTMLLIElement> {
   to: string;
   title: string;
-  overline: string;
+  overline?: string;
   layout: CardLayout;
   picture: ReactNode;
   /** A button in the card's corner. */

@@ -33,8 +33,8 @@
 }
 
 /* Keeps a focused control from scrolling to beneath the pinned buttons. */
-html:has(.actions) {
-  scroll-padding-bottom: 96px;
+.content :is(a, button) {
+  scroll-margin-bottom: 96px;
 }
 
 .side {

@@ -20,9 +20,12 @@ export function SightCards({ sights }: { sights: FeedSight[] }) {
           layout="smallTile"
           to={getPlacePath(sight.id)}
           title={getPlaceName(t, sight)}
-          overline={getSightLine(t, sight)}
           picture={<PlacePicture place={sight} />}
-        />
+        >
+          <Text size="caption" isMuted>
+            {getSightLine(t, sight)}
+          </Text>
+        </LinkCard>
       ))}
     </CardList>
   );

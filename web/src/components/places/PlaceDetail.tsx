@@ -2,6 +2,7 @@ import { mdiBike, mdiClockOutline, mdiCrosshairsGps } from '@mdi/js';
 import type { PlaceDetail as DetailedPlace } from '@spokeway/core/api/generated';
 import { usePagedList } from '@spokeway/core/api/usePagedList';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
+import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
 import {
   formatOpeningNotes,
@@ -36,20 +37,28 @@ import { PositionNotice } from './PositionNotice';
 
 const TOURS_PER_PAGE = 5;
 
+/** The smallest box that holds `box` and has `center` in its middle. */
+function centerBox({ west, south, east, north }: BoundingBox, { lat, lon }: Position): BoundingBox {
+  const lonSpan = Math.max(east - lon, lon - west);
+  const latSpan = Math.max(north - lat, lat - south);
+  return { west: lon - lonSpan, south: lat - latSpan, east: lon + lonSpan, north: lat + latSpan };
+}
+
 export function PlaceDetail({ place }: { place: DetailedPlace }) {
   const { t } = useTranslation();
   const mapRef = useRef<MapViewHandle>(null);
   const rider = useBrowserPosition();
   const ride = useRouteToPlace(rider.position, place);
   const name = getPlaceName(t, place);
+  const bounds = ride.route ? ride.map.bounds : centerBox(ride.map.bounds, place);
 
   // The key fits the camera again when the ride's route arrives.
   const map = (
     <BrowseMap
-      key={JSON.stringify(ride.map.bounds)}
+      key={JSON.stringify(bounds)}
       mapRef={mapRef}
       accessibilityLabel={t('places.mapOfPlace', { name })}
-      initialBounds={ride.map.bounds}
+      initialBounds={bounds}
       content={ride.map.content}
     />
   );

@@ -7,11 +7,9 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  background:
+  background-image:
     radial-gradient(60% 36% at 22% 104%, var(--hill) 99%, transparent),
-    radial-gradient(70% 30% at 88% 104%, var(--hill) 99%, transparent),
-    light-dark(var(--pale-tint), color-mix(in srgb, var(--deep-tint) 45%, var(--color-surface)));
-  color: light-dark(var(--deep-tint), var(--pale-tint));
+    radial-gradient(70% 30% at 88% 104%, var(--hill) 99%, transparent);
 }
 
 .picture svg {

@@ -2,6 +2,7 @@ import { mdiMapMarkerPlusOutline } from '@mdi/js';
 import { getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
 import type { NamedPlace } from '@spokeway/core/planner/planPoints';
 import type { MapLibreMap } from 'maplibre-gl';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPlacePath } from '../../app/links';
@@ -24,6 +25,11 @@ interface PlacePopupProps {
 export function PlacePopup({ map, place, onClose }: PlacePopupProps) {
   const { t } = useTranslation();
   const { openPlaceAs } = useOpenInPlanner();
+
+  // In a narrow window, the map scrolls away with the page.
+  useEffect(() => {
+    map.getContainer().scrollIntoView({ block: 'nearest' });
+  }, [map, place.id]);
 
   return (
     <MapPopup

@@ -26,22 +26,24 @@ export function PlacesMap(props: PlacesMapProps) {
   const { filter, search, camera, riderPosition, highlightedId } = props;
   const { t } = useTranslation();
   const region = useGetRegionQuery();
+  const regionBox = region.data?.boundingBox;
   const markers = usePlacesMapContent(filter, search);
   const { places } = markers;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedPlace = places?.find(place => place.id === selectedId);
   const selection = search.items?.find(place => place.id === highlightedId) ?? selectedPlace;
   const content = useMemo(() => ({ places, selection }), [places, selection]);
-  const { error, refetch } = region.data ? markers : region;
+  const { error, refetch } = regionBox ? markers : region;
 
   return (
     <>
-      {region.data && (
+      {regionBox && (
         <BrowseMap
           mapRef={camera.mapRef}
           accessibilityLabel={t('places.map')}
           initialBounds={
-            camera.resultBounds ?? getInitialBounds(region.data.boundingBox, riderPosition)
+            camera.resultBounds ??
+            (riderPosition ? getInitialBounds(regionBox, riderPosition) : regionBox)
           }
           content={content}
           onPress={(_position, feature) =>

@@ -1,6 +1,5 @@
-import { mdiBoomGateAlertOutline, mdiShieldHomeOutline } from '@mdi/js';
+import { mdiShieldHomeOutline } from '@mdi/js';
 import type { RouteSight, Tour } from '@spokeway/core/api/generated';
-import { useRouteClosures } from '@spokeway/core/closures/useRouteClosures';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
 import { useRouteHighlight } from '@spokeway/core/route/useRouteHighlight';
 import { useTourMapContent } from '@spokeway/core/tours/useTourMapContent';
@@ -14,6 +13,7 @@ import { Stack } from '../common/Stack';
 import { BrowseMap } from '../map/BrowseMap';
 import { MapPage } from '../map/MapPage';
 import { PlacePopup } from '../places/PlacePopup';
+import { ClosureNotices } from '../route/ClosureNotices';
 import { ElevationChart } from '../route/ElevationChart';
 import { NodeSequence } from '../route/NodeSequence';
 import { RouteShares } from '../route/RouteShares';
@@ -101,15 +101,10 @@ function TourOverview({ tour }: { tour: Tour }) {
 
 function TourNotices({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
-  const { warnings } = useRouteClosures(tour.geometry);
 
   return (
     <>
-      {warnings.map(({ id, text }) => (
-        <Notice key={id} icon={mdiBoomGateAlertOutline}>
-          {text}
-        </Notice>
-      ))}
+      <ClosureNotices geometry={tour.geometry} />
       {tour.routingMode === 'shortest' && <Notice>{t('route.unpavedNotice')}</Notice>}
       {tour.isTrimmed && (
         <Notice tone="info" icon={mdiShieldHomeOutline}>
