@@ -1,6 +1,7 @@
 import { getButton } from '../support/account';
 import { deleteClosures, deleteOfficialRoutes, publishClosedTour } from '../support/backOffice';
 import { expect, test } from '../support/fixtures';
+import { waitForTracking } from '../support/guidance';
 import { waitForMap } from '../support/map';
 import { openTab, openTour } from '../support/tours';
 
@@ -25,6 +26,6 @@ test('a tour across a closure', async ({ api, captureScreenshot, context, page, 
 
   await getButton(page, t('guidance.navigate')).click();
   await expect(getButton(page, t('common.close'))).toBeVisible();
-  await waitForMap(page);
+  await waitForTracking(page, t);
   await captureScreenshot('closure-navigation');
 });

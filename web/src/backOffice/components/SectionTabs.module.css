@@ -58,3 +58,19 @@
     display: none;
   }
 }
+
+/* All tabs fit once only the current one shows its label. */
+@media (width < 700px) {
+  .tabs {
+    justify-content: space-between;
+    gap: 0;
+    padding: 0 var(--space-xs);
+  }
+
+  .tab:not([aria-current]) .label {
+    position: absolute;
+    width: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+  }
+}

@@ -31,7 +31,7 @@ export function SectionTabs() {
       {SECTIONS.map(section => (
         <NavLink key={section} to={getSectionPath(section)} className={styles.tab}>
           <Icon path={SECTION_ICONS[section]} />
-          {t(`backOffice.sections.${section}`)}
+          <span className={styles.label}>{t(`backOffice.sections.${section}`)}</span>
           {section === 'reports' && reports.length > 0 && (
             <span className={styles.count}>
               {reports.length}

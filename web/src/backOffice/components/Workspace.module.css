@@ -42,6 +42,13 @@
   background: var(--color-background);
 }
 
+/* The sticky footer must not cover the focused field. */
+@media (width < 900px) {
+  html:has(.footer) {
+    scroll-padding-bottom: 140px;
+  }
+}
+
 @media (width >= 900px) {
   .workspace {
     height: var(--planner-height);
