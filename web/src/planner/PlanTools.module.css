@@ -5,7 +5,9 @@
   display: flex;
   border-radius: var(--radius-pill);
   background: var(--color-raised);
-  box-shadow: var(--shadow-raised);
+  box-shadow:
+    0 0 0 1px var(--color-divider),
+    var(--shadow-raised);
 }
 
 .tools button {

@@ -65,7 +65,9 @@
 
   .floating {
     background-color: var(--color-raised);
-    box-shadow: var(--shadow-raised);
+    box-shadow:
+      0 0 0 1px var(--color-divider),
+      var(--shadow-raised);
     color: var(--color-text);
   }
 }
