@@ -2,7 +2,7 @@ import NativeSpeech from '@mhpdev/react-native-speech';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { PALETTES } from '@spokeway/core/design/colors';
 import type { Language } from '@spokeway/core/i18n/createI18n';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import type { ForegroundService, KeepAwake, Speech } from './rideServices';
@@ -28,10 +28,6 @@ export const nativeKeepAwake: KeepAwake = {
 };
 
 async function startAndroidService(title: string, text: string): Promise<void> {
-  // Without this permission the service still runs, but its notification is hidden.
-  if (Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
-    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
-  }
   // The library stops the service when its task settles, so this task never does.
   await BackgroundService.start(() => new Promise(() => {}), {
     taskName: 'guidance',
@@ -40,6 +36,20 @@ async function startAndroidService(title: string, text: string): Promise<void> {
     taskIcon: { name: 'ic_notification', type: 'drawable' },
     color: PALETTES.light.accent,
     foregroundServiceType: ['location'],
+  });
+  // The service cannot start once the screen is locked, so it must not wait for this prompt.
+  if (Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
+    requestNotificationPermission().catch(console.warn);
+  }
+}
+
+/** Without this permission the service still runs, but its notification is hidden. */
+async function requestNotificationPermission(): Promise<void> {
+  const result = await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+  enqueueOperation(async () => {
+    if (result === 'granted' && BackgroundService.isRunning()) {
+      await BackgroundService.updateNotification({});
+    }
   });
 }
 
@@ -52,9 +62,11 @@ function enqueueOperation(operation: () => Promise<void>): void {
 
 export const nativeForegroundService: ForegroundService = {
   start({ title, text }) {
-    // iOS needs no service: the `location` background mode keeps the app running during a watch.
-    if (Platform.OS !== 'android') {
-      return () => {};
+    if (Platform.OS === 'ios') {
+      // Implemented in ios/Spokeway/RideSession.m.
+      const session: { start(): void; stop(): void } = NativeModules.RideSession;
+      session.start();
+      return () => session.stop();
     }
     enqueueOperation(() => startAndroidService(title, text));
     return () => enqueueOperation(() => BackgroundService.stop());
