@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { selectIsInForeground } from '../api/deviceSelectors';
 import { api } from '../api/generated';
 import type { Position } from '../geometry/position';
 import { useAppSelector } from '../store/hooks';
@@ -34,7 +35,7 @@ interface QueryState<Data> extends Pick<LiveQuery<Data>, 'isFetching' | 'refetch
 
 /** Milliseconds between refreshes, or 0 while the screen is covered or the app is inactive. */
 function usePollingInterval(isVisible: boolean): number {
-  const isInForeground = useAppSelector(state => state[api.reducerPath].config.focused);
+  const isInForeground = useAppSelector(selectIsInForeground);
   return isVisible && isInForeground ? REFRESH_INTERVAL_MS : 0;
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { api } from '@spokeway/core/api/generated';
+import { selectIsInForeground } from '@spokeway/core/api/deviceSelectors';
 import { type RiderPosition, useRiderPosition } from '@spokeway/core/places/useRiderPosition';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useEffect, useEffectEvent } from 'react';
@@ -12,7 +12,7 @@ import { usePlatform } from '../platform/PlatformContext';
  */
 export function useLocatedRider(): RiderPosition {
   const rider = useRiderPosition(usePlatform().location.getCurrentFix);
-  const isInForeground = useAppSelector(state => state[api.reducerPath].config.focused);
+  const isInForeground = useAppSelector(selectIsInForeground);
   const isVisible = useIsFocused() && isInForeground;
 
   const renewPosition = useEffectEvent(() => {

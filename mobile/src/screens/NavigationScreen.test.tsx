@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { api } from '@spokeway/core/api/generated';
 import type { RidePlan } from '@spokeway/core/guidance/ridePlan';
 import { createManeuver } from '@spokeway/core/guidance/track';
+import { updateSettings } from '@spokeway/core/settings/settingsSlice';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Text } from 'react-native';
 
@@ -58,7 +60,7 @@ function renderApp(platform = createFakePlatform(), plan = PLAN) {
 }
 
 async function startRide(platform = createFakePlatform(), plan = PLAN) {
-  await renderApp(platform, plan);
+  const { store } = await renderApp(platform, plan);
   await pressButton('Navigate');
   let startMs = 0;
   async function ridePath(...points: Point[]) {
@@ -66,7 +68,7 @@ async function startRide(platform = createFakePlatform(), plan = PLAN) {
     startMs = fixes.at(-1).timestampMs + 1000;
     await act(async () => fixes.forEach(platform.location.emitFix));
   }
-  return { platform, ridePath };
+  return { platform, ridePath, store };
 }
 
 function createDeniedPlatform() {
@@ -118,6 +120,27 @@ test('the camera stops following after a gesture, until Recentre', async () => {
   await pressButton('Recentre');
 
   expect(moveCamera).toHaveBeenCalledTimes(1);
+});
+
+test('the camera does not move while the app is in the background', async () => {
+  const { ridePath, store } = await startRide();
+  await ridePath([0, 0], [50, 0]);
+  await act(async () => store.dispatch(api.internalActions.onFocusLost()));
+  const { moveCamera } = screen.getByTestId('map').props.handle;
+  moveCamera.mockClear();
+
+  await ridePath([50, 0], [100, 0]);
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
+test('offline, the map uses the street style, which an offline map holds', async () => {
+  const { platform, store } = await startRide();
+  await act(async () => store.dispatch(updateSettings({ defaultMapStyle: 'aerial' })));
+
+  await act(async () => platform.connectivity.setIsOnline(false));
+
+  expect(screen.getByTestId('map').props.mapStyle).toBe('street');
 });
 
 test('muting silences the prompts', async () => {

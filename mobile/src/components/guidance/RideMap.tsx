@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { selectIsInForeground } from '@spokeway/core/api/deviceSelectors';
 import { getBoundingBox, toCoordinate } from '@spokeway/core/geometry/position';
 import {
   selectActiveTrack,
@@ -18,6 +19,7 @@ import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme/theme';
 
@@ -57,7 +59,9 @@ export function RideMap({ cameraMode, covered, onCameraGesture }: RideMapProps) 
   const { colorScheme } = useTheme();
   const store = useAppStore();
   const mapRef = useRef<MapViewHandle>(null);
-  const mapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
+  // An offline map holds the street style only.
+  const mapStyle = useIsOnline() ? defaultMapStyle : 'street';
   const track = useAppSelector(selectActiveTrack)!;
   const hasFix = useAppSelector(state => Boolean(selectRide(state)?.fix));
   const content = useMemo(() => getTrackMapContent(track), [track]);
@@ -101,13 +105,14 @@ function useMapInsets(cameraMode: CameraMode, { top, right, bottom }: RideMapPro
 
 function useLiveContent(mapRef: RefObject<MapViewHandle | null>, isFollowing: boolean) {
   const store = useAppStore();
-  const isFocused = useIsFocused();
+  const isInForeground = useAppSelector(selectIsInForeground);
+  const isVisible = useIsFocused() && isInForeground;
 
   useEffect(() => {
     let shownOverview: RideOverview | null = null;
     function showOverview() {
       const overview = selectRideOverview(store.getState());
-      if (!overview || overview === shownOverview || !isFocused) {
+      if (!overview || overview === shownOverview || !isVisible) {
         return;
       }
       shownOverview = overview;
@@ -119,5 +124,5 @@ function useLiveContent(mapRef: RefObject<MapViewHandle | null>, isFollowing: bo
     }
     showOverview();
     return store.subscribe(showOverview);
-  }, [isFocused, isFollowing, mapRef, store]);
+  }, [isFollowing, isVisible, mapRef, store]);
 }

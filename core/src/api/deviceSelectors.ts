@@ -1,0 +1,3 @@
+import type { RootState } from '../store/createStore';
+
+export const selectIsInForeground = (state: RootState) => state.api.config.focused;
