@@ -1,7 +1,7 @@
 import type { Closure } from '../api/generated';
-import { getPositionAt, measureLine } from '../geometry/line';
+import { getPositionAt, measureLine, type Stretch } from '../geometry/line';
 import { listProjections, type Projection } from '../guidance/projection';
-import type { RideRoute, Stretch } from '../guidance/ridePlan';
+import type { RideRoute } from '../guidance/ridePlan';
 import { createTrack, type Track } from '../guidance/track';
 import { getClosureStatus } from './closurePeriod';
 

@@ -5,6 +5,7 @@ import { simplifyLine } from '../geometry/simplify';
 import type { GpxTrack } from '../gpx/parseGpx';
 import { toTrackLine } from '../gpx/trackLine';
 import type { RidePlan } from '../guidance/ridePlan';
+import { getRoadLengthM } from '../guidance/track';
 import type { DownloadContent } from './download';
 
 const SHAPE_TOLERANCE_PER_LENGTH = 1 / 1000;
@@ -46,13 +47,9 @@ export function createTrackContent(track: GpxTrack): DownloadContent {
 export function applyMatch({ summary, ride }: DownloadContent, match: LineMatch): DownloadContent {
   const { maneuvers, nodes, sections } = match.route;
   const gaps = ride.gaps ?? [];
-  const isPartial = match.unmatchedStretches.some(({ startM, endM }) => {
-    const gapLengthM = gaps.reduce(
-      (sum, gap) => sum + Math.max(Math.min(endM, gap.endM) - Math.max(startM, gap.startM), 0),
-      0,
-    );
-    return endM - startM - gapLengthM >= MIN_REPORTED_UNMATCHED_M;
-  });
+  const isPartial = match.unmatchedStretches.some(
+    stretch => getRoadLengthM({ gaps }, stretch) >= MIN_REPORTED_UNMATCHED_M,
+  );
   // The match's waypoints only shape the line; guidance would announce them as stopovers.
   const route = { geometry: ride.route.geometry, maneuvers, nodes, sections };
   return {

@@ -1,8 +1,7 @@
 import type { LineString } from '../api/generated';
-import { measureLine } from '../geometry/line';
+import { measureLine, type Stretch } from '../geometry/line';
 import { type Position, toCoordinate } from '../geometry/position';
 import { simplifyLine } from '../geometry/simplify';
-import type { Stretch } from '../guidance/ridePlan';
 
 /** The limit of `POST /route/match`. */
 export const MAX_LINE_POINT_COUNT = 20_000;

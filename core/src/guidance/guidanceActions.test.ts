@@ -2,6 +2,7 @@ import { createMemoryStorage, createTestStore } from '../../test/createTestStore
 import { createFakeServer } from '../../test/fakeServer';
 import { createFix, createLineRoute, type Point, simulatePath } from '../../test/rideSimulation';
 import { createPosition, createRoute } from '../../test/routeBuilders';
+import { MAX_LINE_POINT_COUNT } from '../gpx/trackLine';
 import type { AppStore } from '../store/createStore';
 import {
   guideToStart,
@@ -16,9 +17,10 @@ import {
   selectRide,
   selectRideOverview,
 } from './guidanceSelectors';
-import { endRide, resumeRide } from './guidanceSlice';
+import { endRide, reportSignalLoss, resumeRide } from './guidanceSlice';
 import type { LocationFix } from './locationFix';
 import { startRide } from './ridePlanSlice';
+import { createManeuver } from './track';
 
 jest.useFakeTimers({ advanceTimers: true });
 
@@ -80,6 +82,44 @@ test('skipping the next stopover rejoins beyond it and keeps the others', async 
   expect(listWaypointsAhead(store)).toEqual(['C', 'D']);
   expect(selectRide(store.getState()).detour.rejoinM).toBeCloseTo(2750, -1);
 });
+
+test.each([
+  { thenType: null, expected: { type: 'stopover', distM: 4000 } },
+  { thenType: 'left', expected: { type: 'left', distM: 2000 } },
+])(
+  'offline, a skipped stopover with thenType=$thenType is not the next maneuver',
+  async ({ thenType, expected }) => {
+    const store = await createTestStore(createFakeServer());
+    const maneuvers = [
+      { ...createManeuver('stopover', ROUTE.waypoints[1].distM), thenType },
+      createManeuver('stopover', ROUTE.waypoints[2].distM),
+    ];
+    store.dispatch(startRide({ title: 'Tour', route: { ...ROUTE, maneuvers } }));
+    await ridePath(store, [0, 0], [100, 0]);
+
+    await store.dispatch(skipNextStopover());
+
+    expect(selectRideOverview(store.getState()).instruction.maneuver).toMatchObject({
+      type: expected.type,
+      distM: expect.closeTo(expected.distM, -1),
+    });
+  },
+);
+
+test.each([
+  { speedMps: 5, expectedCount: 1 },
+  { speedMps: 0, expectedCount: 0 },
+])(
+  'a signal loss at $speedMps m/s gives $expectedCount prompts',
+  async ({ speedMps, expectedCount }) => {
+    const { store } = await startTestRide();
+    await sendFixes(store, [createFix([0, 0], 0), createFix([5, 0], 1000, { speedMps })]);
+
+    store.dispatch(reportSignalLoss());
+
+    expect(selectRide(store.getState()).prompts).toHaveLength(expectedCount);
+  },
+);
 
 test('the turn from a reroute onto the planned line is a maneuver', async () => {
   const server = createFakeServer({
@@ -219,6 +259,27 @@ describe('storage', () => {
     const store = await createTestStore(createFakeServer(), storage);
 
     expect(selectCanResumeRide(store.getState())).toBe(false);
+  });
+
+  test("the largest imported line fits into Android's limit of 2 MB per value", async () => {
+    const storage = createMemoryStorage();
+    const store = await createTestStore(createFakeServer(), storage);
+    // 500 km, the limit of `POST /route/match`, with a maneuver and a section every 200 m.
+    const points = Array.from({ length: MAX_LINE_POINT_COUNT }, (_, index) => [index * 25, index]);
+    const distancesM = Array.from({ length: 2500 }, (_, index) => index * 200);
+    const section = { wayType: 'quietRoad', surface: 'unpaved', network: 'signposted' };
+    const route = createLineRoute(points, {
+      maneuvers: distancesM.map(distM => ({
+        ...createManeuver('slightRight', distM),
+        streetName: 'Friedrich-Ebert-Straße',
+      })),
+      sections: distancesM.map(startM => ({ ...section, startM, endM: startM + 200 })),
+    });
+
+    store.dispatch(startRide({ title: 'Track', route }));
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect((await storage.getItem('persist:ridePlan')).length).toBeLessThan(2_000_000);
   });
 
   test('fixes do not rewrite the route', async () => {

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/createStore';
 import { getActiveTrack } from './detour';
 import { getRideOverview } from './rideOverview';
-import { createTrack } from './track';
+import { createTrack, removeStopovers } from './track';
 
 export const selectRidePlan = (state: RootState) => state.ridePlan.plan;
 
@@ -21,8 +21,9 @@ export const selectCanResumeRide = ({ guidance, ridePlan }: RootState) =>
   guidance.ride === null && guidance.checkpoint !== null && ridePlan.plan !== null;
 
 export const selectPlannedTrack = createSelector(
-  [selectRidePlan],
-  plan => plan && createTrack(plan.route, plan.gaps),
+  [selectRidePlan, (state: RootState) => selectRide(state)?.skippedUntilM ?? 0],
+  (plan, skippedUntilM) =>
+    plan && removeStopovers(createTrack(plan.route, plan.gaps), skippedUntilM),
 );
 
 export function selectActiveTrack(state: RootState) {

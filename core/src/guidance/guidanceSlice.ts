@@ -7,6 +7,7 @@ import {
   INITIAL_CHECKPOINT,
 } from './guidanceState';
 import { discardRide, startRide } from './ridePlanSlice';
+import { MIN_RIDING_SPEED_MPS } from './rideRecord';
 
 interface GuidanceSliceState {
   /** Null without a ride, and after a restart until the rider resumes. */
@@ -45,9 +46,14 @@ export const guidanceSlice = createSlice({
         state.ride.status = 'finished';
       }
     },
-    reportSignalLoss(state) {
-      if (state.ride) {
-        state.ride.isSignalWeak = true;
+    reportSignalLoss({ ride }) {
+      if (!ride || ride.isSignalWeak) {
+        return;
+      }
+      ride.isSignalWeak = true;
+      // During a break indoors the signal comes and goes, which needs no prompt.
+      if ((ride.fix?.speedMps ?? 0) >= MIN_RIDING_SPEED_MPS) {
+        ride.prompts = [{ kind: 'signalLost' }];
       }
     },
     setLocationPermission(state, action: PayloadAction<'granted' | 'denied'>) {

@@ -17,7 +17,7 @@ export type VoicePrompt =
     }
   | { kind: 'start'; followNodeNumber: number | null }
   | { kind: 'bearing'; bearingDeg: number; distanceM: number }
-  | { kind: 'offRoute' | 'newRoute' | 'backOnRoute' | 'wrongWay' | 'arrived' };
+  | { kind: 'offRoute' | 'newRoute' | 'backOnRoute' | 'wrongWay' | 'signalLost' | 'arrived' };
 
 export interface RideRecord {
   /** The timestamp of the first fix on the ride. */

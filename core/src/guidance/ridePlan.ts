@@ -1,8 +1,6 @@
 import type { Route, RouteRequest } from '../api/generated';
 import type { Stretch } from '../geometry/line';
 
-export type { Stretch };
-
 /** A route, a tour, or a bare line of at least 2 positions. */
 export type RideRoute = Pick<Route, 'geometry'> &
   Partial<Pick<Route, 'maneuvers' | 'nodes' | 'sections' | 'waypoints'>>;

@@ -10,7 +10,7 @@ const MIN_STEP_PER_ACCURACY = 4;
 const MAX_WINDING_FACTOR = 2;
 const MAX_WINDING_MARGIN_M = 60;
 /** Time beyond what this speed needs for a step is a break. */
-const MIN_RIDING_SPEED_MPS = 1;
+export const MIN_RIDING_SPEED_MPS = 1;
 const NODE_RADIUS_M = 40;
 
 type Odometry = Pick<GuidanceState, 'record' | 'odometer'>;

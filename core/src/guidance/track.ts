@@ -63,8 +63,19 @@ export function createTrack(route: RideRoute, gaps: Stretch[] = []): Track {
   };
 }
 
+/** Removes the stopovers up to `untilM` from the maneuvers, and keeps the turns that follow them. */
+export function removeStopovers(track: Track, untilM: number): Track {
+  const maneuvers = track.maneuvers.flatMap((maneuver): Maneuver[] => {
+    if (maneuver.type !== 'stopover' || maneuver.distM > untilM) {
+      return [maneuver];
+    }
+    return maneuver.thenType ? [{ ...maneuver, type: maneuver.thenType, thenType: null }] : [];
+  });
+  return { ...track, maneuvers };
+}
+
 /** The length of `stretch` without the track's gaps. */
-export function getRoadLengthM({ gaps }: Track, { startM, endM }: Stretch): number {
+export function getRoadLengthM({ gaps }: Pick<Track, 'gaps'>, { startM, endM }: Stretch): number {
   return gaps.reduce(
     (lengthM, gap) =>
       lengthM - Math.max(Math.min(gap.endM, endM) - Math.max(gap.startM, startM), 0),
