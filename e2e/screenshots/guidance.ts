@@ -1,9 +1,14 @@
 import type { APIRequestContext, Page } from '@playwright/test';
-import type { Tour } from '@spokeway/core/api/generated';
-import { getPositionAt, measureLine } from '@spokeway/core/geometry/line';
+import type { Maneuver, Tour } from '@spokeway/core/api/generated';
+import { getPositionAt, measureLine, sliceLine } from '@spokeway/core/geometry/line';
+import { getManeuverText } from '@spokeway/core/guidance/instructionTexts';
+import { createManeuver } from '@spokeway/core/guidance/track';
 import type { TFunction } from 'i18next';
 
+import { buildClosure } from '../../core/test/closureBuilders';
 import { getButton } from '../support/account';
+import { fetchOfficialTours } from '../support/downloads';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
   endRide,
@@ -28,6 +33,14 @@ async function openOfficialTour(page: Page, t: TFunction, api: APIRequestContext
   await openTab(page, t, 'tours');
   await openTour(page, card!.title);
   return (await api.get(`/tours/${card!.id}`)).json();
+}
+
+/** Replaces fields of the server's reply, for states that the region's content may lack. */
+async function overrideReply(page: Page, path: string, fields: object): Promise<void> {
+  await page.route(`${API_URL}${path}`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
 }
 
 /** Moves the rider along the tour at cycling speed, by advancing the page's clock with them. */
@@ -79,6 +92,42 @@ test('riding', async ({ api, page, t, captureScreenshot }) => {
   await getButton(page, t('guidance.end.action')).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreenshot('guidance-end-confirmation');
+});
+
+test('notices at the start', async ({ api, page, t, captureScreenshot }) => {
+  const [tour] = await fetchOfficialTours(api);
+  const coordinates = sliceLine(measureLine(tour!.geometry.coordinates), 3000, 3400);
+  await overrideReply(page, '/closures', { items: [buildClosure({ coordinates })] });
+  await overrideReply(page, `/tours/${tour!.id}`, { maneuvers: [], nodes: [] });
+  await startNavigation(page, t, await openOfficialTour(page, t, api));
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await captureScreenshot('guidance-closure');
+
+  await page.getByText(t('common.close'), { exact: true }).click();
+  await expect(page.getByText(t('guidance.bareLine'))).toBeVisible();
+  await captureScreenshot('guidance-bare-line');
+
+  await getButton(page, t('guidance.menu.open')).click({ position: { x: 100, y: 10 } });
+  await getButton(page, t('guidance.menu.homeByTrain')).click();
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await captureScreenshot('guidance-behind-home-by-train');
+});
+
+test('maneuver icons', async ({ api, page, t, captureScreenshot }) => {
+  const [tour] = await fetchOfficialTours(api);
+  const types: Maneuver['type'][] = ['roundabout', 'slightLeft', 'sharpRight', 'keepLeft'];
+  const maneuvers = types.map((type, index) => ({
+    ...createManeuver(type, 100 + index * 70),
+    exitNumber: 3,
+    streetName: 'Friedrich-Ebert-Straße',
+  }));
+  await overrideReply(page, `/tours/${tour!.id}`, { maneuvers });
+  await startNavigation(page, t, await openOfficialTour(page, t, api));
+  for (const maneuver of maneuvers) {
+    await moveRiderAlong(page, tour!, maneuver.distM - 40);
+    await expect(page.getByText(getManeuverText(t, maneuver))).toBeVisible();
+    await captureScreenshot(`guidance-maneuver-${maneuver.type}`);
+  }
 });
 
 test('problems', async ({ api, context, page, t, captureScreenshot }) => {
