@@ -3,6 +3,7 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationSource } from './createLocationService';
 import type { LocationPermission } from './locationService';
+import { restartSilentWatch } from './restartSilentWatch';
 
 // The library's defaults, 100 m and 10 s, are too coarse for guidance.
 const WATCH_OPTIONS = {
@@ -16,7 +17,8 @@ const WATCH_OPTIONS = {
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
-  enableBackgroundLocationUpdates: true,
+  // The library ignores true. During a ride, `nativeForegroundService` keeps the app running.
+  enableBackgroundLocationUpdates: false,
   // 'auto' uses GPS alone on Android, which has no fix indoors or with the approximate permission.
   // Without Play services, the library falls back to GPS.
   locationProvider: 'playServices',
@@ -57,8 +59,8 @@ export const nativeLocationSource: LocationSource = {
       : PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION'),
   requestPermission: Platform.OS === 'ios' ? requestIosPermission : requestAndroidPermission,
   openSettings: () => Linking.openSettings(),
-  watchPosition(onPosition, onError) {
+  watchPosition: restartSilentWatch((onPosition, onError) => {
     const watchId = Geolocation.watchPosition(onPosition, onError, WATCH_OPTIONS);
     return () => Geolocation.clearWatch(watchId);
-  },
+  }),
 };
