@@ -53,6 +53,7 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
     settings: dict[str, Any] = {**os.environ, **overrides}
     check_required_settings(settings)
     check_secret_key(settings["SECRET_KEY"])
+    check_urls(settings)
     mail_port = read_integer(settings, "MAIL_PORT", default=SMTP_STARTTLS_PORT)
 
     return {
@@ -114,6 +115,13 @@ def check_secret_key(secret_key: str) -> None:
             f"SECRET_KEY must be at least {MIN_SECRET_KEY_LENGTH} random characters. "
             "Generate one with: openssl rand -hex 32"
         )
+
+
+def check_urls(settings: Mapping[str, object]) -> None:
+    for name, scheme in {"DATABASE_URL": "postgresql", "REDIS_URL": "redis"}.items():
+        if "://" not in str(settings[name]):
+            # The value can hold a password, which a library's own error would quote.
+            raise ConfigurationError(f"{name} is not a URL such as {scheme}://host")
 
 
 def read_integer(settings: Mapping[str, object], name: str, default: int) -> int:

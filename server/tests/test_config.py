@@ -17,6 +17,8 @@ VALID_SETTINGS = {
         ({"SECRET_KEY": ""}, "SECRET_KEY"),
         ({"SECRET_KEY": VALID_SETTINGS["SECRET_KEY"][:-1]}, "SECRET_KEY"),
         ({"SECRET_KEY": "changeme" * 8}, "SECRET_KEY"),
+        ({"DATABASE_URL": "host=localhost dbname=spokeway"}, "DATABASE_URL"),
+        ({"REDIS_URL": "localhost:6379"}, "REDIS_URL"),
         ({"TRUSTED_PROXY_COUNT": "yes"}, "TRUSTED_PROXY_COUNT"),
         ({"MAIL_SERVER": "mail.example.com"}, "MAIL_DEFAULT_SENDER"),
         ({"APPLE_BUNDLE_ID": "app.spokeway"}, "APPLE_PRIVATE_KEY"),

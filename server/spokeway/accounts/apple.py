@@ -1,6 +1,7 @@
 """Apple's token endpoints. Apple requires that deleting an account revokes its token."""
 
 from datetime import UTC, datetime, timedelta
+from json import JSONDecodeError
 
 import httpx
 import jwt
@@ -28,7 +29,11 @@ def exchange_authorization_code(
         code=authorization_code,
         **redirect,
     )
-    return response.json().get("refresh_token") if response else None
+    try:
+        return response.json().get("refresh_token") if response else None
+    except JSONDecodeError:
+        current_app.logger.warning("Apple's reply to /auth/token is not JSON")
+        return None
 
 
 def revoke_refresh_token(client_id: str, refresh_token: str) -> bool:

@@ -3,6 +3,7 @@
 import hashlib
 from dataclasses import dataclass
 from functools import cache
+from json import JSONDecodeError
 from typing import Any
 
 import jwt
@@ -48,7 +49,7 @@ def verify_id_token(name: SocialProviderName, id_token: str, nonce: str | None) 
             leeway=CLOCK_SKEW_S,
             options={"require": ["exp", "sub"]},
         )
-    except jwt.PyJWKClientConnectionError as error:
+    except (jwt.PyJWKClientConnectionError, JSONDecodeError) as error:
         raise ProviderUnavailableError(f"The key set of provider={name} is unreachable") from error
     except jwt.PyJWTError as error:
         raise InvalidIdTokenError(f"idToken is invalid: {error}") from error

@@ -70,10 +70,13 @@ def remove_duplicate_sights(records: list[PlaceRecord]) -> list[PlaceRecord]:
     kept_records = []
     for record in sorted(records, key=lambda record: (-record.rank, record.id)):
         if record.category is Category.SIGHT:
-            namesakes = sights_by_name[record.name.casefold()]
-            if any(measure_distance_m(record, n) <= DUPLICATE_SIGHT_DISTANCE_M for n in namesakes):
+            same_name_sights = sights_by_name[record.name.casefold()]
+            if any(
+                measure_distance_m(record, n) <= DUPLICATE_SIGHT_DISTANCE_M
+                for n in same_name_sights
+            ):
                 continue
-            namesakes.append(record)
+            same_name_sights.append(record)
         kept_records.append(record)
     return kept_records
 

@@ -1,10 +1,9 @@
-import uuid
-
 from geoalchemy2 import Geography, Geometry, WKBElement
 from sqlalchemy import Computed, Index, Text, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from spokeway.accounts.models import generate_id
 from spokeway.database import Model
 
 
@@ -37,7 +36,7 @@ class Place(Model):
     __tablename__ = "places"
     __table_args__ = build_search_name_indexes("places")
 
-    id: Mapped[str] = mapped_column(primary_key=True, default=lambda: uuid.uuid4().hex)
+    id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)
     # Empty for an unnamed amenity, which clients label by its subcategory.
     name: Mapped[str]
     category: Mapped[str]

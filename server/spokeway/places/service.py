@@ -4,7 +4,7 @@ from typing import Any
 
 import orjson
 from geoalchemy2 import Geography
-from sqlalchemy import ColumnElement, Float, Row, and_, false, func, null, select
+from sqlalchemy import ColumnElement, Float, Row, false, func, null, select
 
 from spokeway.database import db
 from spokeway.pagination import Page, fetch_page
@@ -13,6 +13,7 @@ from spokeway.places.distance import build_sql_distance_m
 from spokeway.places.errors import PlaceNotFoundError
 from spokeway.places.models import Place
 from spokeway.routing.models import NetworkNode
+from spokeway.text_search import build_words_condition
 
 # Plaques, minor artworks and neighbourhood parks rank below this.
 MIN_ROUTE_SIGHT_RANK = 40
@@ -114,9 +115,7 @@ def build_distance_m(*, lat: float, lon: float) -> ColumnElement[float]:
 
 
 def build_text_condition(search_text: str) -> ColumnElement[bool]:
-    """Every word occurs in the name. A search key holds no LIKE wildcard."""
-    words = db.session.scalars(select(func.to_search_key(search_text))).one().split()
-    return and_(*(Place.search_name.like(f"%{word}%") for word in words)) if words else false()
+    return build_words_condition(Place.search_name, search_text, fallback=false())
 
 
 @lru_cache(maxsize=len(Category) + 1)

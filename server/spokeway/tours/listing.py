@@ -4,10 +4,11 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, and_, func, select, true
+from sqlalchemy import ColumnElement, func, select, true
 
 from spokeway.database import db
 from spokeway.pagination import Page
+from spokeway.text_search import build_words_condition
 from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
 from spokeway.tours.models import Tour, TourKind, TourRoute
 
@@ -80,9 +81,5 @@ def build_conditions(tour_filter: TourFilter) -> Iterator[ColumnElement[bool]]:
 
 
 def build_title_condition(search_text: str) -> ColumnElement[bool]:
-    """Every word of `search_text` is part of the title, in any order."""
-    # A search key holds only letters, digits and spaces, so no word has a LIKE wildcard.
-    words = db.session.execute(select(func.to_search_key(search_text))).scalar_one().split()
-    if not words:
-        return Tour.title.contains(search_text, autoescape=True)
-    return and_(*(Tour.search_title.like(f"%{word}%") for word in words))
+    has_exact_text = Tour.title.contains(search_text, autoescape=True)
+    return build_words_condition(Tour.search_title, search_text, fallback=has_exact_text)

@@ -78,10 +78,7 @@ def insert_tour(tour: Tour, request: RouteRequest, route: Route) -> None:
 
 def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
     tour = lock_own_tour(tour_id, user_id)
-    if edit.version != tour.version:
-        raise VersionConflictError(
-            f"version={edit.version} differs from the stored version={tour.version}"
-        )
+    check_version(tour, edit.version)
     if edit.request_fields:
         stored_request = build_request(tour, load_route(tour, is_public=False))
         request = dataclasses.replace(stored_request, **edit.request_fields)
@@ -96,6 +93,13 @@ def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
     tour.is_featured = False
     tour.mark_changed()
     commit_and_notify(user_id)
+
+
+def check_version(tour: Tour, version: int) -> None:
+    if version != tour.version:
+        raise VersionConflictError(
+            f"version={version} differs from the stored version={tour.version}"
+        )
 
 
 def delete_tour(tour_id: str, user_id: str) -> None:

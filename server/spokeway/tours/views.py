@@ -13,9 +13,12 @@ from spokeway.tours.models import TourKind
 TOUR_WITHOUT_ROUTE_SCHEMA = schemas.TourWithoutRouteSchema()
 
 
-def build_tour_response(card: TourCard, status: HTTPStatus = HTTPStatus.OK) -> Response:
+def build_tour_response(
+    card: TourCard, status: HTTPStatus = HTTPStatus.OK, **extra_fields: object
+) -> Response:
     # The stored route is JSON-ready; dumping its thousands of values would dominate the request.
-    response = jsonify({**TOUR_WITHOUT_ROUTE_SCHEMA.dump(card), **card.tour_route.route})
+    fields = {**TOUR_WITHOUT_ROUTE_SCHEMA.dump(card), **card.tour_route.route, **extra_fields}
+    response = jsonify(fields)
     response.status_code = status
     return response
 

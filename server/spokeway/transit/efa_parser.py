@@ -41,7 +41,7 @@ def parse_departures(body: bytes, stop_id: str) -> list[Departure]:
     try:
         events = read_stop_events(orjson.loads(body))
         departures = [parse_stop_event(event, stop_id) for event in events]
-    except (AttributeError, KeyError, TypeError, ValueError) as error:
+    except (AttributeError, KeyError, OverflowError, TypeError, ValueError) as error:
         raise DeparturesUnavailableError(
             f"The departure service's reply is malformed: {error!r}"
         ) from error

@@ -147,8 +147,15 @@ def test_the_config_lists_the_configured_providers(client):
     assert config["apple"] == {"servicesId": None}
 
 
-def test_apple_sign_in_succeeds_when_the_code_exchange_fails(client, httpserver):
-    httpserver.expect_request("/auth/token").respond_with_data(status=400)
+def test_a_key_set_that_is_not_json_makes_the_provider_unavailable(client, httpserver):
+    httpserver.expect_oneshot_request("/auth/keys").respond_with_data("<html>")
+
+    assert get_error(log_in_with_google(client)) == (503, "provider_unavailable")
+
+
+@pytest.mark.parametrize("status", [200, 400])
+def test_apple_sign_in_succeeds_when_the_code_exchange_fails(client, httpserver, status):
+    httpserver.expect_request("/auth/token").respond_with_data("<html>", status=status)
 
     assert log_in_with_apple(client, nonce=NONCE, authorizationCode="code").status_code == 200
 

@@ -107,6 +107,7 @@ def test_error_beside_a_result_is_ignored():
         {"stopEvents": "none"},
         build_efa_reply({}),
         build_efa_reply(build_stop_event("soon")),
+        build_efa_reply(build_stop_event("0001-01-01T00:00:00+01:00")),
         build_efa_reply(build_stop_event("2026-06-01T10:00:00")),
     ],
 )

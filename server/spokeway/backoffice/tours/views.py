@@ -1,24 +1,21 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Response, jsonify
+from flask import Response
 
 from spokeway.backoffice.blueprint import EditorBlueprint
 from spokeway.backoffice.tours import schemas, service
 from spokeway.pagination import Page
+from spokeway.tours import views as tour_views
 from spokeway.tours.cards import TourCard
 from spokeway.tours.schemas import TourPageSchema
-from spokeway.tours.views import TOUR_WITHOUT_ROUTE_SCHEMA
 
 blueprint = EditorBlueprint("editor_tours", __name__, cache_tags=["tours"])
 
 
 def build_tour_response(tour_id: str, status: HTTPStatus = HTTPStatus.OK) -> Response:
     card = service.get_card(tour_id)
-    fields = {**TOUR_WITHOUT_ROUTE_SCHEMA.dump(card), "cityOverride": card.tour.city_override}
-    response = jsonify({**fields, **card.tour_route.route})
-    response.status_code = status
-    return response
+    return tour_views.build_tour_response(card, status, cityOverride=card.tour.city_override)
 
 
 @blueprint.get("/tours")

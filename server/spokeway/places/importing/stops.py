@@ -89,15 +89,19 @@ def merge_stops(parts: list[tuple[Feature, str]]) -> list[PlaceRecord]:
     # Parts with an id come first, so that the others can join their stations.
     for part, city in sorted(parts, key=lambda pair: parse_ifopt_id(pair[0].tags) is None):
         ifopt_id = parse_ifopt_id(part.tags)
-        namesakes = stations_by_key[build_merge_key(part.name, city)]
-        station = stations_by_ifopt_id.get(ifopt_id) if ifopt_id else find_nearby(namesakes, part)
+        same_name_stations = stations_by_key[build_merge_key(part.name, city)]
+        station = (
+            stations_by_ifopt_id.get(ifopt_id)
+            if ifopt_id
+            else find_nearby(same_name_stations, part)
+        )
         if station is None:
             station = Station(ifopt_id, city)
             stations.append(station)
         if ifopt_id:
             stations_by_ifopt_id[ifopt_id] = station
         station.parts.append(part)
-        namesakes.append(station)
+        same_name_stations.append(station)
     return [record for record in map(build_stop_record, stations) if record]
 
 

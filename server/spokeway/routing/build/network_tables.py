@@ -53,10 +53,10 @@ def group_points(points: list[NumberedPoint], box: BoundingBox) -> list[list[Num
     for point in points:
         points_by_number[point.number].append(point)
     groups = defaultdict(list)
-    for number, namesakes in points_by_number.items():
-        xy = project_coordinates(get_coordinates(namesakes), box)
+    for number, same_number_points in points_by_number.items():
+        xy = project_coordinates(get_coordinates(same_number_points), box)
         _, labels = connected_components(cdist(xy, xy) <= SAME_NODE_DISTANCE_M)
-        for point, label in zip(namesakes, labels, strict=True):
+        for point, label in zip(same_number_points, labels, strict=True):
             groups[number, label].append(point)
     return list(groups.values())
 
