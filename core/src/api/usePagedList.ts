@@ -6,6 +6,8 @@ import type { ApiError } from './apiError';
 import { api } from './generated';
 
 const PAGE_SIZE = 40;
+/** A refetch requests its pages one after another, so it shortens a longer list to this many. */
+export const MAX_REFETCHED_PAGE_COUNT = 5;
 
 /** The endpoints that take a `cursor`, each with the cache tag that its replies provide. */
 const PAGED_ENDPOINT_TAGS = {
@@ -47,6 +49,14 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
           endpoint.initiate({ limit: PAGE_SIZE, ...filters, cursor }, options),
         );
         return data && !error ? { data } : { error: error as ApiError };
+      },
+      onQueryStarted(_request, { getCacheEntry, startReason, updateCachedData }) {
+        if (startReason !== 'nextPage' && getCacheEntry().data) {
+          updateCachedData(({ pages, pageParams }) => {
+            pages.splice(MAX_REFETCHED_PAGE_COUNT);
+            pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
+          });
+        }
       },
       providesTags: (_pages, _error, { endpointName }) => [getListTag(endpointName)],
     }),
