@@ -10,6 +10,7 @@ import { downloads } from './translations/downloads';
 import { errors } from './translations/errors';
 import { guidance } from './translations/guidance';
 import { map } from './translations/map';
+import { openingHours } from './translations/openingHours';
 import { places } from './translations/places';
 import { planner } from './translations/planner';
 import { route } from './translations/route';
@@ -31,6 +32,7 @@ function getTranslations(language: Language) {
     errors: errors[language],
     guidance: guidance[language],
     map: map[language],
+    openingHours: openingHours[language],
     places: places[language],
     planner: planner[language],
     route: route[language],

@@ -23,11 +23,6 @@ export function getPlaceLine(t: TFunction, place: DescribedPlace, detail?: strin
   return joinFacts([typeName, detail]);
 }
 
-/** OpenStreetMap separates the rules of `opening_hours` with semicolons. */
-export function formatOpeningNotes(openingNotes: string): string {
-  return openingNotes.replace(/\s*;\s*/g, '\n').trim();
-}
-
 /** "Castle · node 41" */
 export function getSightLine(t: TFunction, sight: FeedSight): string {
   const number = sight.nearestNodeNumber;

@@ -31,7 +31,7 @@ test('credits the photo', async () => {
 test('shows each opening rule on its own line', async () => {
   await renderDetail({ data: buildPlace({ openingNotes: 'Mo-Fr 10:00-17:00; Su off' }) });
 
-  expect(screen.getByText(/Su off/).props.children).toBe('Mo-Fr 10:00-17:00\nSu off');
+  expect(screen.getByText(/Sun closed/).props.children).toBe('Mon–Fri 10:00–17:00\nSun closed');
 });
 
 test('names the nearest node', async () => {

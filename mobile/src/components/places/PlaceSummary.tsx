@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Place } from '@spokeway/core/api/generated';
 import { isStop } from '@spokeway/core/departures/useStop';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { formatOpeningNotes, getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
+import { formatOpeningNotes } from '@spokeway/core/places/openingNotes';
+import { getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +38,7 @@ export function PlaceSummary({ place }: { place: Place }) {
           <ListRow
             icon="clock-outline"
             title={t('places.openingNotes')}
-            subtitle={formatOpeningNotes(openingNotes)}
+            subtitle={formatOpeningNotes(t, openingNotes)}
           />
         </Card>
       )}

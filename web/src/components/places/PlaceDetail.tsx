@@ -4,12 +4,8 @@ import { usePagedList } from '@spokeway/core/api/usePagedList';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
 import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
-import {
-  formatOpeningNotes,
-  getPlaceLine,
-  getPlaceName,
-  getRideText,
-} from '@spokeway/core/places/placeTexts';
+import { formatOpeningNotes } from '@spokeway/core/places/openingNotes';
+import { getPlaceLine, getPlaceName, getRideText } from '@spokeway/core/places/placeTexts';
 import type { RiderPosition } from '@spokeway/core/places/useRiderPosition';
 import { type RideToPlace, useRouteToPlace } from '@spokeway/core/places/useRouteToPlace';
 import { type ReactNode, useRef } from 'react';
@@ -78,7 +74,7 @@ export function PlaceDetail({ place }: { place: DetailedPlace }) {
           <Fact
             icon={<Icon path={mdiClockOutline} size={28} />}
             label={t('places.openingNotes')}
-            text={formatOpeningNotes(place.openingNotes)}
+            text={formatOpeningNotes(t, place.openingNotes)}
           />
         )}
       </Stack>
