@@ -103,6 +103,7 @@ test('a ride continues to the nearest stop from its Departure Monitor', async ({
   const route = await waitForRoute(page, () =>
     page.getByRole('button', { name: 'Ride to this stop' }).click(),
   );
+  await page.getByRole('button', { name: t('guidance.replace.confirm') }).click();
 
   expect(route.waypoints.at(-1)?.placeId).toBe(stop.id);
   await expect(getDepartureRows(page)).toHaveCount(0);

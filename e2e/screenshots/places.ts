@@ -170,6 +170,12 @@ test('get home by train', async ({ page, api, t, captureScreenshot }) => {
   await pressButton(page, t('common.retry'));
   await expect(getDepartureRows(page).first()).toBeVisible();
   await captureScreenshot('train');
+
+  await pressButton(page, t('departures.train.rideThere'));
+  await pressButton(page, t('guidance.menu.departures'));
+  await pressButton(page, t('departures.rideToStop'));
+  await waitForText(page, t('guidance.replace.title'));
+  await captureScreenshot('replace-ride');
 });
 
 test('about', async ({ page, t, captureScreenshot }) => {

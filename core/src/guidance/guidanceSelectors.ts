@@ -20,6 +20,9 @@ export const selectIsTracking = ({ guidance: { ride, locationPermission } }: Roo
 export const selectCanResumeRide = ({ guidance, ridePlan }: RootState) =>
   guidance.ride === null && guidance.checkpoint !== null && ridePlan.plan !== null;
 
+export const selectHasUnfinishedRide = (state: RootState) =>
+  selectIsRiding(state) || selectCanResumeRide(state);
+
 export const selectPlannedTrack = createSelector(
   [selectRidePlan, (state: RootState) => selectRide(state)?.skippedUntilM ?? 0],
   (plan, skippedUntilM) =>

@@ -12,7 +12,7 @@ import { api } from '../api/generated';
 import { closuresSlice } from '../closures/closuresSlice';
 import { downloadsSlice } from '../downloads/downloadsSlice';
 import { guidanceSlice, PERSISTED_GUIDANCE_KEYS } from '../guidance/guidanceSlice';
-import { ridePlanSlice } from '../guidance/ridePlanSlice';
+import { PERSISTED_RIDE_PLAN_KEYS, ridePlanSlice } from '../guidance/ridePlanSlice';
 import { PERSISTED_RIDER_POSITION_KEYS, riderPositionSlice } from '../places/riderPositionSlice';
 import { createPlannerMiddleware } from '../planner/plannerListeners';
 import { PERSISTED_PLANNER_KEYS, plannerSlice } from '../planner/plannerSlice';
@@ -21,21 +21,41 @@ import { PERSISTED_SAVED_TOURS_KEYS, savedToursSlice } from '../tours/savedTours
 import { createTourMiddleware } from '../tours/tourListeners';
 import type { CoreServices, KeyValueStorage } from './coreServices';
 import { persistSlice } from './persistSlice';
+import {
+  isValidAccount,
+  isValidClosures,
+  isValidGuidance,
+  isValidPlanner,
+  isValidRidePlan,
+  isValidSettings,
+} from './storedStateGuards';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
-    account: persistSlice(accountSlice, storage, { whitelist: PERSISTED_ACCOUNT_KEYS }),
-    closures: persistSlice(closuresSlice, storage),
+    account: persistSlice(accountSlice, storage, {
+      whitelist: PERSISTED_ACCOUNT_KEYS,
+      isValid: isValidAccount,
+    }),
+    closures: persistSlice(closuresSlice, storage, { isValid: isValidClosures }),
     downloads: downloadsSlice.reducer,
-    guidance: persistSlice(guidanceSlice, storage, { whitelist: PERSISTED_GUIDANCE_KEYS }),
-    planner: persistSlice(plannerSlice, storage, { whitelist: PERSISTED_PLANNER_KEYS }),
-    ridePlan: persistSlice(ridePlanSlice, storage),
+    guidance: persistSlice(guidanceSlice, storage, {
+      whitelist: PERSISTED_GUIDANCE_KEYS,
+      isValid: isValidGuidance,
+    }),
+    planner: persistSlice(plannerSlice, storage, {
+      whitelist: PERSISTED_PLANNER_KEYS,
+      isValid: isValidPlanner,
+    }),
+    ridePlan: persistSlice(ridePlanSlice, storage, {
+      whitelist: PERSISTED_RIDE_PLAN_KEYS,
+      isValid: isValidRidePlan,
+    }),
     savedTours: persistSlice(savedToursSlice, storage, { whitelist: PERSISTED_SAVED_TOURS_KEYS }),
     riderPosition: persistSlice(riderPositionSlice, storage, {
       whitelist: PERSISTED_RIDER_POSITION_KEYS,
     }),
-    settings: persistSlice(settingsSlice, storage),
+    settings: persistSlice(settingsSlice, storage, { isValid: isValidSettings }),
   });
 }
 

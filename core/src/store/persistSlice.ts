@@ -1,24 +1,33 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { type PersistConfig, persistReducer } from 'redux-persist';
+import { type PersistedState, persistReducer } from 'redux-persist';
 
 import type { KeyValueStorage } from './coreServices';
 
-/** The format version of every stored slice. A format change increments it and adds `migrate`. */
+/** The format version of every stored slice. A format change increments it and adds a migration. */
 export const STORED_STATE_VERSION = 1;
+
+interface PersistOptions<State> {
+  /** The keys to store. All of them by default. */
+  whitelist?: string[];
+  /** A stored state that fails this check is discarded, or it would crash every start. */
+  isValid?(state: State): boolean;
+}
 
 /** Stores a slice under its own key, so that a change rewrites no other slice. */
 export function persistSlice<State extends object>(
-  slice: { name: string; reducer: Reducer<State> },
+  slice: { name: string; reducer: Reducer<State>; getInitialState(): State },
   storage: KeyValueStorage,
-  options: Pick<PersistConfig<State>, 'whitelist' | 'migrate'> = {},
+  { whitelist, isValid = () => true }: PersistOptions<State> = {},
 ): Reducer<State> {
-  // The default timeout would rehydrate with empty state on a slow device and overwrite the data.
   const config = {
     key: slice.name,
     storage,
     version: STORED_STATE_VERSION,
+    // The default timeout would rehydrate with empty state on a slow device and overwrite the data.
     timeout: 0,
-    ...options,
+    whitelist,
+    migrate: async (stored: PersistedState) =>
+      isValid({ ...slice.getInitialState(), ...stored }) ? stored : undefined,
   };
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
 }

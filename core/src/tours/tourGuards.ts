@@ -1,8 +1,8 @@
-import type { LineString, Tour, TourCard } from '../api/generated';
+import type { LineString, Route, Tour, TourCard } from '../api/generated';
 
 const ROUTE_LISTS = ['elevation', 'waypoints', 'nodes', 'maneuvers', 'sections', 'sights'] as const;
 
-function isLine(line: LineString | undefined): boolean {
+export function isLine(line: LineString | undefined): boolean {
   const coordinates = line?.coordinates;
   return Array.isArray(coordinates) && coordinates.length >= 2 && coordinates.every(Array.isArray);
 }
@@ -17,12 +17,12 @@ export function isTourCard(value: unknown): value is TourCard {
   );
 }
 
-/** Checks the fields that rendering a tour dereferences. */
+/** Checks the fields that rendering a route dereferences. */
+export function isRoute(value: unknown): value is Route {
+  const route = (value ?? {}) as Partial<Route>;
+  return isLine(route.geometry) && ROUTE_LISTS.every(name => Array.isArray(route[name]));
+}
+
 export function isTour(value: unknown): value is Tour {
-  const tour = value as Tour;
-  return (
-    isTourCard(value) &&
-    isLine(tour.geometry) &&
-    ROUTE_LISTS.every(name => Array.isArray(tour[name]))
-  );
+  return isTourCard(value) && isRoute(value);
 }

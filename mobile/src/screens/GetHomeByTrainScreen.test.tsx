@@ -1,8 +1,10 @@
 import type { ReachableStation } from '@spokeway/core/api/generated';
-import { screen } from '@testing-library/react-native';
+import { startRide } from '@spokeway/core/guidance/ridePlanSlice';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorReply } from '../../../core/test/accountBuilders';
 import { BOARD_CLOCK, buildDeparture, STATION } from '../../../core/test/placeBuilders';
+import { createLineRoute } from '../../../core/test/rideSimulation';
 import { createPosition, createRoute } from '../../../core/test/routeBuilders';
 import { pressButton } from '../../test/interactions';
 import { advanceTime } from '../../test/renderTours';
@@ -91,4 +93,25 @@ test('a route that arrives after the rider has left starts no guidance', async (
   await advanceTime(1000);
 
   expect(screen.getByRole('heading', { name: 'Places' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Cancel', 'Orchard tour'],
+  ['Start new ride', STATION.name],
+])('during a ride, "Ride there" and "%s" leave the ride "%s"', async (answer, expectedTitle) => {
+  const { store } = await renderTab();
+  await openStations();
+  const route = createLineRoute([
+    [0, 0],
+    [500, 0],
+  ]);
+  await act(async () => store.dispatch(startRide({ title: 'Orchard tour', route })));
+
+  await pressButton('Ride there');
+  await pressButton(answer);
+
+  expect(store.getState().ridePlan).toMatchObject({
+    plan: { title: expectedTitle },
+    replacement: null,
+  });
 });

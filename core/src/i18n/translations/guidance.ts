@@ -57,6 +57,11 @@ export const guidance = defineTranslations(
       title: 'End this ride?',
       message: 'You still have {{distance}} to go.',
     },
+    replace: {
+      title: 'End your current ride?',
+      message: 'Starting “{{next}}” ends your ride “{{current}}”.',
+      confirm: 'Start new ride',
+    },
     resume: {
       title: 'Resume your ride?',
       progress: '{{distance}} ridden so far',
@@ -134,6 +139,11 @@ export const guidance = defineTranslations(
       action: 'Fahrt beenden',
       title: 'Fahrt beenden?',
       message: 'Vor dir liegen noch {{distance}}.',
+    },
+    replace: {
+      title: 'Aktuelle Fahrt beenden?',
+      message: 'Wenn du „{{next}}“ startest, endet deine Fahrt „{{current}}“.',
+      confirm: 'Neue Fahrt starten',
     },
     resume: {
       title: 'Fahrt fortsetzen?',

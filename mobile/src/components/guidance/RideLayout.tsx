@@ -10,6 +10,7 @@ import { type PropsWithChildren, useEffect, useEffectEvent, useMemo } from 'reac
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ReplaceRideDialog } from './ReplaceRideDialog';
 import { ResumeRideSheet } from './ResumeRideSheet';
 import { RideBar } from './RideBar';
 import { useRideRunner } from './useRideRunner';
@@ -43,6 +44,7 @@ export function RideLayout({ routeName, children }: PropsWithChildren<{ routeNam
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       {hasBar && <RideBar onPress={showRide} />}
       {canResume && <ResumeRideSheet onResume={showRide} />}
+      <ReplaceRideDialog />
     </View>
   );
 }
