@@ -7,7 +7,10 @@ import {
 } from '../../test/accountBuilders';
 import { createMemoryStorage, createTestStore } from '../../test/createTestStore';
 import { createFakeServer, type FakeReply, type FakeRequest } from '../../test/fakeServer';
+import { createLineRoute } from '../../test/rideSimulation';
 import { api } from '../api/generated';
+import { selectHasUnfinishedRide } from '../guidance/guidanceSelectors';
+import { startRide } from '../guidance/ridePlanSlice';
 import type { AppStore } from '../store/createStore';
 import { deleteAccount, signIn, signOut } from './accountActions';
 import { selectCachedUser, selectIsSessionExpired, selectIsSignedIn } from './accountSlice';
@@ -186,4 +189,42 @@ test('tokens that outlived a reinstallation are not sent', async () => {
   await fetchPublicContent(reinstalledStore);
 
   expect(server.getRequests('GET /config')).toMatchObject([{ authorization: undefined }]);
+});
+
+describe('a ride in progress', () => {
+  async function createRidingStore() {
+    const { server, store } = await createRevokedStore();
+    const route = createLineRoute([
+      [0, 0],
+      [500, 0],
+    ]);
+    store.dispatch(startRide({ title: 'Way home', route }));
+    return { server, store };
+  }
+
+  test('outlives an expired session', async () => {
+    const { server, store } = await createRidingStore();
+    server.handlers['POST /auth/refresh'] = () => UNAUTHORIZED;
+
+    await fetchProfile(store);
+
+    expect(selectHasUnfinishedRide(store.getState())).toBe(true);
+  });
+
+  test('is not left to the next user', async () => {
+    const { store } = await createRidingStore();
+
+    await signInTestUser(store, { id: 'user-2' });
+
+    expect(store.getState().ridePlan.plan).toBeNull();
+  });
+});
+
+test('the device still counts as offline after a sign-out without a connection', async () => {
+  const { store } = await createRevokedStore();
+  store.dispatch(api.internalActions.onOffline());
+
+  await store.dispatch(signOut());
+
+  expect(store.getState().api.config.online).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { toApiError } from '../api/apiError';
 import { api, type Session } from '../api/generated';
+import { discardRide } from '../guidance/ridePlanSlice';
 import { updateSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../store/createStore';
 import {
@@ -100,8 +101,12 @@ function requestNewTokens(): AppThunk<Promise<Session | 'expired' | 'deleted'>> 
 }
 
 function discardCachedData(): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    const isOnline = getState()[api.reducerPath].config.online;
     dispatch(clearUserData());
+    dispatch(discardRide());
     dispatch(api.util.resetApiState());
+    // The reset also restores the connectivity that was assumed at start-up.
+    dispatch(isOnline ? api.internalActions.onOnline() : api.internalActions.onOffline());
   };
 }

@@ -7,7 +7,7 @@ import { endSession } from '../account/session';
 import { api, type Tour } from '../api/generated';
 import { loadStoredTour } from './savedToursSync';
 import { openTourStorage } from './tourListeners';
-import { listStoredTourIds } from './tourStorage';
+import { listStoredTourIds, writeTour } from './tourStorage';
 
 const FIRST = buildTour({ id: 'first' });
 const SECOND = buildTour({ id: 'second' });
@@ -159,4 +159,13 @@ describe.each(['{"id":', 'null', '7', '{"id":"first","shape":{}}'])('corrupt val
 
     expect(await store.dispatch(loadStoredTour('first'))).toEqual(FIRST);
   });
+});
+
+test("start-up removes a previous user's tour that an interrupted removal left", async () => {
+  const { storage } = await startSyncedDevice([]);
+  await writeTour(storage, buildTour({ isOwn: true, ownerId: 'previous-user' }));
+
+  await startDevice(storage);
+
+  expect(await listStoredTourIds(storage)).toEqual([]);
 });

@@ -32,11 +32,15 @@ export function discardStoredTours(): StorageTask {
 /** Reads the cards at start-up. It also completes a removal that the app's exit interrupted. */
 export function loadStoredCards(): StorageTask {
   return async (dispatch, getState, { keyValueStorage }) => {
-    if (!selectCachedUser(getState())) {
+    const user = selectCachedUser(getState());
+    if (!user) {
       return dispatch(discardStoredTours());
     }
     const tourIds = await listStoredTourIds(keyValueStorage);
     const cards = await Promise.all(tourIds.map(tourId => readCard(keyValueStorage, tourId)));
+    if (cards.some(card => card?.isOwn && card.ownerId !== user.id)) {
+      return dispatch(discardStoredTours());
+    }
     dispatch(addStoredCards(cards.filter(card => card !== null)));
     for (const tourId of tourIds.filter((_, index) => cards[index] === null)) {
       await removeTour(keyValueStorage, tourId);
