@@ -1,5 +1,5 @@
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { FEED_CATEGORIES, type FeedCategory } from '@spokeway/core/tours/feedRows';
+import { FEED_CATEGORIES, type FeedCategory, type FeedRow } from '@spokeway/core/tours/feedRows';
 import { useFeed } from '@spokeway/core/tours/useFeed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +14,13 @@ import { Screen } from '../components/common/Screen';
 import { FeaturedTourSkeleton } from '../components/tours/FeaturedTourCard';
 import { FeedRowView } from '../components/tours/FeedRowView';
 import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
+import { useTabListRef } from '../hooks/useTabListRef';
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
   const [category, setCategory] = useState<FeedCategory>();
   const source = useFeed(category);
+  const listRef = useTabListRef<FeedRow>();
   const showsFeaturedSkeleton = !source.items && !source.error && category !== 'sight';
 
   return (
@@ -35,6 +37,7 @@ export function DiscoverScreen() {
       </ChipRow>
       <PagedList
         key={category}
+        ref={listRef}
         source={source}
         keyExtractor={row => row.id}
         getItemType={row => row.type}

@@ -52,5 +52,9 @@ export function TourMapScreen({ route }: NativeStackScreenProps<RootStackParamLi
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  profile: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  profile: {
+    gap: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

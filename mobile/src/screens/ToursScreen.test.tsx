@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildOfficialTour, buildPageReply } from '../../../core/test/tourBuilders';
 import { pressButton, pressControl, typeText } from '../../test/interactions';
@@ -70,4 +71,14 @@ test('a list of 10,000 tours renders only those near the viewport', async () => 
   await renderTours({ 'GET /tours': () => buildPageReply(buildTours(...ids)) });
 
   expect(screen.getAllByText(/^Tour \d+$/).length).toBeLessThan(50);
+});
+
+test('a press on the selected tab scrolls the list to its top', async () => {
+  await renderTours({ 'GET /tours': () => buildPageReply(buildTours('Forts')) });
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressControl('tab', 'Tours');
+  await advanceTime();
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { TourCard } from '@spokeway/core/api/generated';
 import { useTourSearch } from '@spokeway/core/tours/useTourSearch';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +11,13 @@ import { Screen } from '../components/common/Screen';
 import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
 import { TourFilterBar } from '../components/tours/TourFilterBar';
 import { TourRowCard } from '../components/tours/TourRowCard';
+import { useTabListRef } from '../hooks/useTabListRef';
 import type { TabParamList } from '../navigation/paramLists';
 
 export function ToursScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Tours'>) {
   const { t } = useTranslation();
   const search = useTourSearch();
+  const listRef = useTabListRef<TourCard>();
   const requestedKind = route.params?.kind;
   const showKind = useEffectEvent(search.resetFilters);
 
@@ -45,6 +48,7 @@ export function ToursScreen({ navigation, route }: BottomTabScreenProps<TabParam
       <TourFilterBar search={search} />
       <PagedList
         key={search.listKey}
+        ref={listRef}
         source={search.source}
         keyExtractor={tour => tour.id}
         renderItem={({ item }) => <TourRowCard tour={item} />}

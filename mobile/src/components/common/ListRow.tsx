@@ -16,7 +16,7 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress?(): void;
   isDestructive?: boolean;
-  /** Makes the row one choice of several, with a check mark when true. */
+  /** Makes the row one choice of several, with a radio mark. */
   isSelected?: boolean;
 }
 
@@ -38,7 +38,12 @@ export function ListRow(props: ListRowProps) {
         )}
       </View>
       {trailing}
-      {isSelected && <Icon name="check" color="accent" />}
+      {role === 'radio' && (
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          color={isSelected ? 'accent' : 'controlOutline'}
+        />
+      )}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { getErrorText } from '@spokeway/core/format/getErrorText';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,7 @@ export interface PagedListSource<Item> {
 }
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  ref?: Ref<FlashListRef<Item>>;
   source: PagedListSource<Item>;
   /** Shown when the list has loaded and holds no item. */
   emptyState: ReactElement;

@@ -1,9 +1,11 @@
+import type { Place } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import type { PlaceSearch } from '@spokeway/core/places/usePlaceSearch';
 import type { RiderPosition } from '@spokeway/core/places/useRiderPosition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTabListRef } from '../../hooks/useTabListRef';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { OfflineNotice } from '../common/OfflineNotice';
@@ -24,6 +26,7 @@ interface PlaceListProps {
 export function PlaceList({ search, rider, offersTrain, onReset }: PlaceListProps) {
   const { t } = useTranslation();
 
+  const listRef = useTabListRef<Place>();
   const emptyState = onReset ? (
     <EmptyState
       icon="map-search-outline"
@@ -41,6 +44,7 @@ export function PlaceList({ search, rider, offersTrain, onReset }: PlaceListProp
 
   return (
     <PagedList
+      ref={listRef}
       source={search}
       keyExtractor={place => place.id}
       renderItem={({ item }) => <PlaceRowCard place={item} />}

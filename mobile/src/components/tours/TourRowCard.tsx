@@ -13,7 +13,7 @@ import { AverageRating } from './AverageRating';
 import { FavoriteButton } from './FavoriteButton';
 import { TourCover } from './TourCover';
 
-const THUMBNAIL_SIZE = 84;
+const MAX_THUMBNAIL_SIZE = 84;
 
 interface TourRowCardProps {
   tour: TourCard;
@@ -57,7 +57,8 @@ export const TourRowCard = memo(function TourRowCard({ tour, showsKind }: TourRo
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, padding: 10 },
-  thumbnail: { borderRadius: RADII.md, height: THUMBNAIL_SIZE, width: THUMBNAIL_SIZE },
+  // On a narrow phone, the thumbnail shrinks so that the figures fit on one line.
+  thumbnail: { aspectRatio: 1, borderRadius: RADII.md, maxWidth: MAX_THUMBNAIL_SIZE, width: '25%' },
   texts: { flex: 1, gap: 2 },
   besideHeart: { marginRight: MIN_TOUCH_SIZE - SPACING.lg },
   figures: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
