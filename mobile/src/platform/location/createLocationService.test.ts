@@ -88,3 +88,24 @@ test('waits for a fix after a transient POSITION_UNAVAILABLE error', async () =>
 
   expect(await result).toMatchObject({ fix: { lat: 51.5 } });
 });
+
+test('a watcher does not receive a stale cached fix', () => {
+  const { service, emitPosition } = createService();
+  const onFix = jest.fn();
+  service.watchFixes(onFix, jest.fn());
+
+  emitPosition({}, Date.now() - 120_001);
+
+  expect(onFix).not.toHaveBeenCalled();
+});
+
+test('a device clock that runs ahead delays the fix by one position only', async () => {
+  const { service, emitPosition } = createService();
+  const result = service.getCurrentFix();
+  await jest.advanceTimersByTimeAsync(0);
+
+  emitPosition({}, Date.now() - 301_000);
+  emitPosition({}, Date.now() - 300_000);
+
+  expect(await result).toHaveProperty('fix');
+});

@@ -1,8 +1,8 @@
 import type { LocationFailure, LocationFix, LocationService } from './locationService';
 
 const FIX_TIMEOUT_MS = 15_000;
-/** A watch can start with a cached fix of any age. */
-const MAX_FIX_AGE_MS = 120_000;
+/** A watch can start with a cached fix of any age. Later fixes pass, as the clock may be wrong. */
+const MAX_FIRST_FIX_AGE_MS = 120_000;
 const PERMISSION_DENIED_CODE = 1;
 
 /** A position in the shape of the W3C Geolocation API. */
@@ -53,10 +53,15 @@ function toLocationFix({ coords, timestamp }: RawPosition): LocationFix {
 function createSharedWatch(source: LocationSource): LocationService['watchFixes'] {
   const watchers = new Set<Watcher>();
   let stopWatch: (() => void) | undefined;
+  let isFirstPosition = true;
 
   function publishPosition(position: RawPosition) {
-    const fix = toLocationFix(position);
-    watchers.forEach(watcher => watcher.onFix(fix));
+    const isStale = isFirstPosition && Date.now() - position.timestamp > MAX_FIRST_FIX_AGE_MS;
+    isFirstPosition = false;
+    if (!isStale) {
+      const fix = toLocationFix(position);
+      watchers.forEach(watcher => watcher.onFix(fix));
+    }
   }
 
   function publishError({ code }: { code: number }) {
@@ -73,6 +78,7 @@ function createSharedWatch(source: LocationSource): LocationService['watchFixes'
       if (watchers.size === 0) {
         stopWatch?.();
         stopWatch = undefined;
+        isFirstPosition = true;
       }
     };
   };
@@ -89,11 +95,7 @@ export function createLocationService(source: LocationSource): LocationService {
     return new Promise(resolve => {
       const timeout = setTimeout(() => settleRequest({ failure: 'unavailable' }), FIX_TIMEOUT_MS);
       const stopWatching = watchFixes(
-        fix => {
-          if (Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS) {
-            settleRequest({ fix });
-          }
-        },
+        fix => settleRequest({ fix }),
         failure => {
           // Both systems also report 'unavailable' while they search for the first fix.
           if (failure === 'denied') {
