@@ -188,5 +188,6 @@ test('departures', async ({ api, captureScreenshot, context, page, t }) => {
   await page.route(/\/stops\/.+\/departures/, route => route.abort());
   await page.reload();
   await expect(getHeading(page, t('departures.unavailable'))).toBeVisible();
+  await waitForMap(page);
   await captureScreenshot('departures-unavailable');
 });

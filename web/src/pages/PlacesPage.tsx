@@ -56,7 +56,7 @@ export default function PlacesPage() {
         <PlaceFilterBar filter={filter} searchText={getText('q')} onChange={updateFilters} />
         <PositionNotice failure={failure} />
         {search.items && <OfflineNotice />}
-        {search.items?.length !== 0 && (
+        {!!search.items?.length && (
           <Text size="label" isMuted>
             {t(position ? 'places.nearestFirst' : 'places.bestFirst')}
           </Text>

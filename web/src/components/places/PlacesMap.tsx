@@ -1,5 +1,4 @@
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
-import { getErrorText } from '@spokeway/core/format/getErrorText';
 import type { Position } from '@spokeway/core/geometry/position';
 import type { PlaceFilter } from '@spokeway/core/places/placeFilter';
 import { getInitialBounds } from '@spokeway/core/places/placesCamera';
@@ -41,10 +40,7 @@ export function PlacesMap(props: PlacesMapProps) {
         <BrowseMap
           mapRef={camera.mapRef}
           accessibilityLabel={t('places.map')}
-          initialBounds={
-            camera.resultBounds ??
-            (riderPosition ? getInitialBounds(regionBox, riderPosition) : regionBox)
-          }
+          initialBounds={camera.resultBounds ?? getInitialBounds(regionBox, riderPosition)}
           content={content}
           onPress={(_position, feature) =>
             setSelectedId(feature?.kind === 'place' ? feature.id : null)
@@ -59,7 +55,7 @@ export function PlacesMap(props: PlacesMapProps) {
       {!!error && (
         <div className={styles.mapNotice}>
           <Notice action={{ label: t('common.retry'), onPress: () => refetch() }}>
-            {getErrorText(t, error)}
+            {t('webBrowsing.mapFailed')}
           </Notice>
         </div>
       )}

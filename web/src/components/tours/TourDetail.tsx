@@ -31,7 +31,10 @@ export function TourDetail({ tour }: { tour: Tour }) {
   const highlightDistance = useRouteHighlight(mapRef, tour.geometry.coordinates);
   const [sight, setSight] = useState<RouteSight | null>(null);
   const { bounds, content: tourContent } = useTourMapContent(tour);
-  const content = useMemo(() => ({ ...tourContent, selection: sight }), [tourContent, sight]);
+  const content = useMemo(() => {
+    const places = sight ? [{ ...sight, category: 'sight', rank: 0 }] : [];
+    return { ...tourContent, places, selection: sight };
+  }, [tourContent, sight]);
 
   function showSight(selectedSight: RouteSight) {
     setSight(selectedSight);
