@@ -9,7 +9,7 @@ import { findRouteClosures, type RouteClosure } from './routeClosures';
 /** A closure that starts later than this is not met on a ride that starts now. */
 const MAX_RIDE_DURATION_MS = 12 * 3600 * 1000;
 
-export function formatDateTime({ formatDate, formatTime }: Formatters, instant: string): string {
+function formatDateTime({ formatDate, formatTime }: Formatters, instant: string): string {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }
 
