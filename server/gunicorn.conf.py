@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from spokeway import create_app
 from spokeway.database import db
 from spokeway.errors import ApiError
+from spokeway.geocoding.service import search
 from spokeway.logs import redact_record
 from spokeway.routing.service import warm_up
 
@@ -28,7 +29,7 @@ access_log_format = "%(t)s %(m)s %(U)s %(s)s %(b)s %(M)sms"
 
 
 def on_starting(arbiter: Arbiter) -> None:
-    """Load the code, the graph and the compiled kernels once, so that the workers share them.
+    """Load the code, the graph and the name indexes once, so that the workers share them.
 
     `preload_app` would also share one Socket.IO host id, and a worker ignores events with its own.
     """
@@ -51,5 +52,7 @@ def warm_up_app(app: Flask, log: Logger) -> None:
     with app.app_context():
         try:
             warm_up()
+            # Any text without a house number loads every name index.
+            search("a", origin=None)
         except (ApiError, OperationalError) as error:
             log.warning("Starting without a loaded region: %s", type(error).__name__)

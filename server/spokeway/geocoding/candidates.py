@@ -1,84 +1,74 @@
-"""The index lookups of a search. They favour recall; `ranking` does the precise matching."""
+"""The lookups of a search. Each worker keeps the names and positions in memory."""
 
 from collections import defaultdict
 from collections.abc import Sequence
+from threading import Condition
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Text, any_, case, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import InstrumentedAttribute
+import numpy as np
+from cachetools import LRUCache, cached
+from numpy.typing import NDArray
+from sqlalchemy import Row, func, literal, select
 
 from spokeway.database import db
 from spokeway.geocoding.models import Address, Street
-from spokeway.geocoding.text_matching import MIN_INFIX_LENGTH, MIN_TYPO_LENGTH, Term
-from spokeway.places.distance import Positioned, build_sql_distance_m
+from spokeway.geocoding.name_index import NameIndex
+from spokeway.geocoding.text_matching import Term
+from spokeway.places.distance import Positioned
 from spokeway.places.models import Place
+from spokeway.region.models import Region
 from spokeway.routing.models import NetworkNode
 
 MAX_CANDIDATE_COUNT = 40
-# pg_trgm's default of 0.3 misses a typo in the middle of a short name.
-MIN_TRIGRAM_SIMILARITY = 0.25
 
 Candidate = Row[*tuple[Any, ...]]
 
 
-def set_trigram_threshold() -> None:
-    """Applies until the transaction ends."""
-    db.session.execute(
-        select(func.set_config("pg_trgm.similarity_threshold", str(MIN_TRIGRAM_SIMILARITY), True))
-    )
-
-
-def find_streets(name: Term, postcode: str, origin: Positioned) -> Sequence[Candidate]:
-    has_postcode = Street.postcodes.contains([postcode]).label("has_postcode")
+def find_streets(
+    region: Region, name: Term, postcode: str, origin: Positioned
+) -> Sequence[Candidate]:
+    postcode_ids = load_street_ids_by_postcode(region.import_id).get(postcode, ())
+    index = load_street_index(region.import_id)
+    street_ids = index.find_ids(name, origin, MAX_CANDIDATE_COUNT, postcode_ids)
+    if not street_ids:
+        return []
     return db.session.execute(
         select(Street.id, Street.name, Street.search_name, Street.city, Street.lat, Street.lon)
-        .add_columns(has_postcode)
-        .where(build_name_condition(Street.search_name, name))
-        .order_by(
-            build_name_order(Street.search_name, name),
-            has_postcode.desc(),
-            build_sql_distance_m(Street.lat, Street.lon, origin),
-        )
-        .limit(MAX_CANDIDATE_COUNT)
+        .add_columns(Street.postcodes.contains([postcode]).label("has_postcode"))
+        .where(Street.id.in_(street_ids))
     ).all()
 
 
-def find_places(name: Term, origin: Positioned) -> Sequence[Candidate]:
+def find_places(region: Region, name: Term, origin: Positioned) -> Sequence[Candidate]:
+    index = load_place_index(region.import_id, region.content_version)
+    place_ids = index.find_ids(name, origin, MAX_CANDIDATE_COUNT)
+    if not place_ids:
+        return []
     return db.session.execute(
         select(Place.id, Place.name, Place.search_name, Place.city, Place.lat, Place.lon)
         .add_columns(Place.category, Place.subcategory, Place.rank)
-        .where(build_name_condition(Place.search_name, name), ~Place.is_hidden)
-        .order_by(
-            build_name_order(Place.search_name, name),
-            # An important place stays a candidate from farther away.
-            build_sql_distance_m(Place.lat, Place.lon, origin) / (Place.rank + 1),
-        )
-        .limit(MAX_CANDIDATE_COUNT)
+        .where(Place.id.in_(place_ids))
     ).all()
 
 
-def build_name_condition(column: InstrumentedAttribute[str], name: Term) -> ColumnElement[bool]:
-    # A key holds only letters, digits and spaces, so it needs no LIKE escaping.
-    key = name.key
-    if len(key) < MIN_INFIX_LENGTH:
-        return column.like(f"{key}%")
-    if len(key) < MIN_TYPO_LENGTH:
-        return column.like(f"%{key}%")
-    return column.like(f"%{key}%") | column.bool_op("%")(key) | is_any(column, name.swapped_keys)
+@cached(LRUCache(maxsize=1), condition=Condition())
+def load_street_index(import_id: str) -> NameIndex:
+    query = select(Street.id, Street.name, Street.search_name, Street.lat, Street.lon, literal(1))
+    return NameIndex(db.session.execute(query).all())
 
 
-def build_name_order(column: InstrumentedAttribute[str], name: Term) -> ColumnElement[Any]:
-    return case(
-        (column == name.key, 3),
-        (column.like(f"{name.key}%") | is_any(column, name.swapped_keys), 2),
-        (column.like(f"%{name.key}%"), 1),
-        else_=func.similarity(column, name.key),
-    ).desc()
+@cached(LRUCache(maxsize=1), condition=Condition())
+def load_place_index(import_id: str, content_version: int) -> NameIndex:
+    # An important place stays a candidate from farther away.
+    query = select(Place.id, Place.name, Place.search_name, Place.lat, Place.lon, Place.rank + 1)
+    return NameIndex(db.session.execute(query.where(~Place.is_hidden)).all())
 
 
-def is_any(column: InstrumentedAttribute[str], values: Sequence[str]) -> ColumnElement[bool]:
-    return column == any_(literal(list(values), ARRAY(Text)))
+@cached(LRUCache(maxsize=1), condition=Condition())
+def load_street_ids_by_postcode(import_id: str) -> dict[str, NDArray[np.int64]]:
+    pairs = select(Street.id, func.unnest(Street.postcodes).label("postcode")).subquery()
+    query = select(pairs.c.postcode, func.array_agg(pairs.c.id)).group_by(pairs.c.postcode)
+    return {postcode: np.array(street_ids) for postcode, street_ids in db.session.execute(query)}
 
 
 def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Address]]:

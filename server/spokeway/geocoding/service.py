@@ -6,11 +6,14 @@ from spokeway.geocoding.results import GeocodeResult
 from spokeway.geocoding.text_matching import Term, load_terms
 from spokeway.geocoding.towns import Town, TownIndex, load_town_index
 from spokeway.places.distance import Position, Positioned, measure_distance_m
+from spokeway.region.models import Region
 from spokeway.region.service import get_current_region
 
 MAX_RESULT_COUNT = 10
 MAX_READING_COUNT = 6
 MIN_GUESSED_TOWN_LENGTH = 2
+# A prefix such as "Bad" stands for at most this many towns, the largest first.
+MAX_TOWN_COUNT = 20
 # Results this far below the best one are noise.
 MAX_SCORE_GAP = 50
 
@@ -31,11 +34,10 @@ def search(text: str, origin: Position | None) -> list[GeocodeResult]:
         if towns or not node_town:
             nodes = candidates.find_nodes(node_number)
             results += [ranking.rank_node(node, node_town, towns) for node in nodes]
-    candidates.set_trigram_threshold()
     for resolved in resolve_readings(readings, terms, town_index):
-        results += search_streets(resolved, origin)
+        results += search_streets(region, resolved, origin)
         if not resolved.reading.house_number:
-            results += search_places(resolved, origin)
+            results += search_places(region, resolved, origin)
         # The remaining readings would take the house number for a part of a name.
         if any(map(ranking.is_conclusive_address, results)):
             break
@@ -58,7 +60,7 @@ def resolve_readings(
 
 def find_best_towns(typed: Term, town_index: TownIndex) -> list[Town]:
     matches = town_index.find_matches(typed)
-    return [town for match, town in matches if match == matches[0][0]]
+    return [town for match, town in matches if match == matches[0][0]][:MAX_TOWN_COUNT]
 
 
 def get_focus(resolved: ResolvedReading, origin: Position) -> Positioned:
@@ -66,9 +68,13 @@ def get_focus(resolved: ResolvedReading, origin: Position) -> Positioned:
     return resolved.towns[0] if resolved.towns else origin
 
 
-def search_streets(resolved: ResolvedReading, origin: Position) -> list[ScoredResult]:
+def search_streets(
+    region: Region, resolved: ResolvedReading, origin: Position
+) -> list[ScoredResult]:
     reading = resolved.reading
-    streets = candidates.find_streets(resolved.name, reading.postcode, get_focus(resolved, origin))
+    streets = candidates.find_streets(
+        region, resolved.name, reading.postcode, get_focus(resolved, origin)
+    )
     scored_streets = [
         (score, street)
         for street in streets
@@ -85,10 +91,12 @@ def search_streets(resolved: ResolvedReading, origin: Position) -> list[ScoredRe
     ]
 
 
-def search_places(resolved: ResolvedReading, origin: Position) -> list[ScoredResult]:
+def search_places(
+    region: Region, resolved: ResolvedReading, origin: Position
+) -> list[ScoredResult]:
     return [
         ranking.rank_place(score, place)
-        for place in candidates.find_places(resolved.name, get_focus(resolved, origin))
+        for place in candidates.find_places(region, resolved.name, get_focus(resolved, origin))
         if (score := ranking.score_candidate(resolved, place)) is not None
     ]
 

@@ -13,8 +13,6 @@ from spokeway.database import db
 MIN_TYPO_LENGTH = 4
 MIN_PREFIX_TYPO_LENGTH = 6
 MIN_INFIX_LENGTH = 3
-# A swap changes four trigrams, which leaves a name of up to this length too few to be found.
-MAX_SWAP_LOOKUP_LENGTH = 12
 
 
 class Match(IntEnum):
@@ -34,26 +32,12 @@ class Term:
     text: str
     # The result of the SQL function `to_search_key`.
     key: str
-    # The keys of `text` with each pair of neighbouring characters swapped.
-    swapped_keys: tuple[str, ...] = ()
 
 
 def load_terms(texts: Iterable[str]) -> dict[str, Term]:
-    swaps_by_text = {text: list_swapped_spellings(text) for text in texts}
-    spellings = list(set(swaps_by_text).union(*swaps_by_text.values()))
-    spelling = func.unnest(literal(spellings, ARRAY(Text))).column_valued()
-    rows = db.session.execute(select(spelling, func.to_search_key(spelling)))
-    keys = {row[0]: row[1] for row in rows}
-    return {
-        text: Term(text, keys[text], tuple(keys[swap] for swap in swaps))
-        for text, swaps in swaps_by_text.items()
-    }
-
-
-def list_swapped_spellings(text: str) -> list[str]:
-    if not MIN_TYPO_LENGTH <= len(text) <= MAX_SWAP_LOOKUP_LENGTH:
-        return []
-    return [text[:i] + text[i + 1] + text[i] + text[i + 2 :] for i in range(len(text) - 1)]
+    text = func.unnest(literal(list(set(texts)), ARRAY(Text))).column_valued()
+    rows = db.session.execute(select(text, func.to_search_key(text)))
+    return {row[0]: Term(*row) for row in rows}
 
 
 def match_name(typed: Term, name: Term) -> Match:
@@ -66,7 +50,10 @@ def match_name(typed: Term, name: Term) -> Match:
     if name_key.startswith(typed_key):
         return Match.PREFIX
     # One typo in a folded spelling, such as "strase", is several edits between the keys.
-    spellings = [(typed_key, name_key), (typed.text.casefold(), name.text.casefold())]
+    spellings = [
+        (typed_key, name_key),
+        *((fold(typed.text), fold(name.text)) for fold in (str.casefold, str.lower)),
+    ]
     if len(typed.text) >= MIN_TYPO_LENGTH and any(has_one_typo(*pair) for pair in spellings):
         return Match.TYPO
     name_words = name.key.split()

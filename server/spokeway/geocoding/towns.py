@@ -31,6 +31,7 @@ class TownIndex:
     def __init__(self, towns: list[Town]) -> None:
         self.towns = towns
         self.keys = [town.name.key for town in towns]
+        self.spaced_keys = [f" {key}" for key in self.keys]
 
     def find_matches(self, typed: Term) -> list[tuple[Match, Town]]:
         """Return the matching towns, the best match and the largest town first."""
@@ -40,7 +41,8 @@ class TownIndex:
             typed.key, self.keys, scorer=OSA.distance, score_cutoff=MAX_KEY_EDIT_COUNT
         )
         indexes = {index for _, _, index in similar}
-        indexes |= {index for index, key in enumerate(self.keys) if typed.key in key}
+        word_prefix = f" {typed.key}"
+        indexes |= {index for index, words in enumerate(self.spaced_keys) if word_prefix in words}
         matches = [(match_name(typed, self.towns[i].name), self.towns[i]) for i in sorted(indexes)]
         return sorted(
             (pair for pair in matches if pair[0] >= Match.WORD_PREFIXES),

@@ -35,6 +35,7 @@ def test_spelling_variants_are_equal(town_client, text, label):
         pytest.param("Münnsterstraße 3", "Münsterstraße 3", id="extra"),
         pytest.param("Mönsterstraße 3", "Münsterstraße 3", id="wrong"),
         pytest.param("Münsterstrase 3", "Münsterstraße 3", id="in_suffix"),
+        pytest.param("Münsterstraoe 3", "Münsterstraße 3", id="replaces_sharp_s"),
         pytest.param("aDmm 3", "Damm 3", id="swapped_in_short_name"),
     ],
 )
