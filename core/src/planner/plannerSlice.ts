@@ -47,6 +47,8 @@ export interface PlanReplacement extends Pick<Plan, 'planMode' | 'routingMode' |
   /** The route of these points, when it is known already. */
   route?: Route;
   sourceTour?: Pick<SourceTour, 'id' | 'version' | 'isOwn'>;
+  /** The replacement is an edit of the current source tour, so that Save still updates it. */
+  keepsSourceTour?: boolean;
 }
 
 export const PERSISTED_PLANNER_KEYS: (keyof PlannerState)[] = ['plan', 'sourceTour', 'lastRoute'];
@@ -137,11 +139,13 @@ export const plannerSlice = createSlice({
         state,
         action: PayloadAction<Omit<PlanReplacement, 'points'> & Pick<Plan, 'waypoints'>>,
       ) {
-        const { route, sourceTour, ...plan } = action.payload;
+        const { route, sourceTour, keepsSourceTour, ...plan } = action.payload;
         editPlan(state, { ...plan, isStartMissing: false });
         const keyedRoute = route ? { route, requestKey: getRequestKey(state.plan) } : null;
         state.lastRoute = keyedRoute;
-        state.sourceTour = sourceTour && keyedRoute ? { ...sourceTour, ...keyedRoute } : null;
+        if (!keepsSourceTour) {
+          state.sourceTour = sourceTour && keyedRoute ? { ...sourceTour, ...keyedRoute } : null;
+        }
         state.focusCount += 1;
       },
     },
