@@ -57,8 +57,6 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('round-trip-incomplete');
 
   await waitForRoute(page, () => pressMap(page, nodes[2]));
-  await capturePlanner('added-node');
-
   await showWholeRoute(page, t);
   await capturePlanner('route');
 
@@ -77,6 +75,19 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
 
   await pressButton(page, t('planner.waypoint.move'));
   await capturePlanner('move-waypoint');
+});
+
+test('card of an added node', async ({ page, api, t, captureScreenshot }) => {
+  const nodes = await findCentralNodes(api, 3);
+  await openPlanner(page, t);
+  await selectPlanMode(page, t, 'node');
+  for (const node of nodes) {
+    await waitForCamera(page);
+    await showPositions(page, nodes);
+    await pressMap(page, node);
+  }
+  await expect(page.getByRole('radio', { name: t('planner.role.stop') })).toBeVisible();
+  await captureScreenshot('planner-added-node');
 });
 
 test('search and map styles', async ({ page, api, t, capturePlanner, captureScreenshot }) => {
