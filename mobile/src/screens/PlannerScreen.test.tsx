@@ -96,7 +96,13 @@ describe('a tap on a node in node mode', () => {
     expect(getWaypoints().map(waypoint => waypoint.nodeNumber)).toEqual([43, 41, 42]);
   });
 
-  test('raises a card that leaves after 8 s', async () => {
+  test('raises a card whose close button brings the search back', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: SEARCH_LABEL })).toBeOnTheScreen();
+  });
+
+  test('raises a card that closes after 8 s', async () => {
     await advanceTime(8000);
 
     expect(screen.queryByRole('radio', { name: 'Stopover' })).toBeNull();

@@ -7,11 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
+import { IconButton } from '../common/IconButton';
 import { NodeBadge } from '../common/NodeBadge';
 import { SegmentedControl } from '../common/SegmentedControl';
 
+export interface AddedNode {
+  waypointIndex: number;
+  onClose(): void;
+}
+
 /** In node mode a press adds the node at once. This card then offers its other roles. */
-export function AddedNodeCard({ waypointIndex }: { waypointIndex: number }) {
+export function AddedNodeCard({
+  waypointIndex,
+  hasBadge,
+  onClose,
+}: AddedNode & { hasBadge: boolean }) {
   const { t } = useTranslation();
   const { floatingStyle } = useTheme();
   const dispatch = useAppDispatch();
@@ -20,8 +30,8 @@ export function AddedNodeCard({ waypointIndex }: { waypointIndex: number }) {
   const currentRole = getWaypointRole(plan, waypointIndex);
 
   return (
-    <View style={[styles.card, floatingStyle]}>
-      <NodeBadge number={number} />
+    <View style={[styles.card, floatingStyle, hasBadge && styles.cardWithBadge]}>
+      {hasBadge && <NodeBadge number={number} />}
       <View style={styles.roles}>
         <SegmentedControl
           label={t('common.node', { number })}
@@ -37,6 +47,7 @@ export function AddedNodeCard({ waypointIndex }: { waypointIndex: number }) {
           }}
         />
       </View>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }
@@ -47,8 +58,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     flex: 1,
     flexDirection: 'row',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.sm,
+    padding: 2,
   },
+  cardWithBadge: { gap: SPACING.sm, paddingLeft: SPACING.md },
   roles: { flex: 1 },
 });

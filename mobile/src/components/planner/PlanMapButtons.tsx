@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../common/IconButton';
-import { AddedNodeCard } from './AddedNodeCard';
 
 /** The map's attribution lies between the buttons and the sheet. */
 const ATTRIBUTION_HEIGHT = 28;
@@ -15,11 +14,10 @@ const ATTRIBUTION_HEIGHT = 28;
 interface PlanMapButtonsProps {
   sheetHeight: number;
   camera: PlanCamera;
-  addedNodeIndex: number | null;
 }
 
-/** Above the sheet: undo, then the card of a node that was just added or "show the whole route". */
-export function PlanMapButtons({ sheetHeight, camera, addedNodeIndex }: PlanMapButtonsProps) {
+/** Undo and "show the whole route", above the sheet. */
+export function PlanMapButtons({ sheetHeight, camera }: PlanMapButtonsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector(selectCanUndo);
@@ -35,8 +33,7 @@ export function PlanMapButtons({ sheetHeight, camera, addedNodeIndex }: PlanMapB
           onPress={() => dispatch(undoEdit())}
         />
       )}
-      {addedNodeIndex !== null && <AddedNodeCard waypointIndex={addedNodeIndex} />}
-      {addedNodeIndex === null && hasRoute && !camera.isFollowing && (
+      {hasRoute && !camera.isFollowing && (
         <IconButton
           variant="floating"
           icon="fit-to-screen-outline"
@@ -55,6 +52,5 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     pointerEvents: 'box-none',
     position: 'absolute',
-    right: SPACING.lg,
   },
 });

@@ -30,6 +30,7 @@ export function Planner({ size, initialBounds }: { size: MapSize; initialBounds:
       <View collapsable={false} aria-hidden={search !== null} style={StyleSheet.absoluteFill}>
         <PlannerMap
           {...{ mapRef, map, initialBounds }}
+          addedNode={panelState.addedNode}
           handlers={panelState.mapHandlers}
           onSearch={() => selection.openSearch()}
         />

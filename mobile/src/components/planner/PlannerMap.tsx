@@ -17,11 +17,13 @@ interface PlannerMapProps {
   map: PlannerMapState;
   initialBounds: BoundingBox;
   handlers: PanelState['mapHandlers'];
+  addedNode: PanelState['addedNode'];
   onSearch(): void;
 }
 
 /** The map and the controls that float over its top. */
-export function PlannerMap({ mapRef, map, initialBounds, handlers, onSearch }: PlannerMapProps) {
+export function PlannerMap(props: PlannerMapProps) {
+  const { mapRef, map, initialBounds, handlers, addedNode, onSearch } = props;
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
@@ -51,6 +53,7 @@ export function PlannerMap({ mapRef, map, initialBounds, handlers, onSearch }: P
         <PlannerTopBar
           mapStyleButton={<MapStyleButton mapStyle={mapStyle} onChange={setMapStyle} />}
           locationButton={<MyLocationButton onLocated={showRider} />}
+          addedNode={addedNode}
           onSearch={onSearch}
         />
       )}

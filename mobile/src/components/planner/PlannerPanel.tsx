@@ -21,7 +21,7 @@ interface PlannerPanelProps {
 /** The sheet, or the card that replaces it. */
 export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: PlannerPanelProps) {
   const { t } = useTranslation();
-  const { panel, openPanel, closePanel, addedNodeIndex } = panelState;
+  const { panel, openPanel, closePanel } = panelState;
   const cardProps = { onClose: closePanel, onHeightChange: map.setPanelHeight };
 
   switch (panel.kind) {
@@ -48,11 +48,7 @@ export function PlannerPanel({ panelState, map, selection, onPressWaypoint }: Pl
       return (
         <>
           {!panel.isExpanded && (
-            <PlanMapButtons
-              sheetHeight={map.insets.bottom}
-              camera={map.camera}
-              addedNodeIndex={addedNodeIndex}
-            />
+            <PlanMapButtons sheetHeight={map.insets.bottom} camera={map.camera} />
           )}
           <PlanSheet
             screenHeight={map.size.height}

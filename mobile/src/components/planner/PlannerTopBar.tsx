@@ -10,6 +10,7 @@ import { useThemedStyles } from '../../theme/useThemedStyles';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { type AddedNode, AddedNodeCard } from './AddedNodeCard';
 import { PlanModeChips } from './PlanModeChips';
 
 const SEARCH_HEIGHT = 48;
@@ -23,10 +24,13 @@ const MIN_WIDE_WIDTH = 360;
 interface PlannerTopBarProps {
   mapStyleButton: ReactNode;
   locationButton: ReactNode;
+  /** Its card replaces the search row, so that it covers no node. */
+  addedNode: AddedNode | null;
   onSearch(): void;
 }
 
-export function PlannerTopBar({ mapStyleButton, locationButton, onSearch }: PlannerTopBarProps) {
+export function PlannerTopBar(props: PlannerTopBarProps) {
+  const { mapStyleButton, locationButton, addedNode, onSearch } = props;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_WIDTH;
   const styles = useThemedStyles(createStyles);
@@ -35,8 +39,14 @@ export function PlannerTopBar({ mapStyleButton, locationButton, onSearch }: Plan
   return (
     <View style={[styles.bar, { top }]}>
       <View style={styles.searchRow}>
-        <SearchButton isNarrow={isNarrow} onPress={onSearch} />
-        {isNarrow && mapStyleButton}
+        {addedNode ? (
+          <AddedNodeCard {...addedNode} hasBadge={!isNarrow} />
+        ) : (
+          <>
+            <SearchButton isNarrow={isNarrow} onPress={onSearch} />
+            {isNarrow && mapStyleButton}
+          </>
+        )}
       </View>
       <View style={styles.row}>
         <View style={styles.chips}>

@@ -2,6 +2,8 @@ import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
 import { useEffect, useState } from 'react';
 
+import type { AddedNode } from './AddedNodeCard';
+
 const ADDED_NODE_CARD_DURATION_MS = 8000;
 
 /** Tracks the waypoint that `AddedNodeCard` shows, until a timeout or its removal. */
@@ -19,8 +21,11 @@ export function useAddedNode() {
     return () => clearTimeout(timer);
   }, [addedKey, index]);
 
+  const addedNode: AddedNode | null =
+    index === -1 ? null : { waypointIndex: index, onClose: () => setAddedKey(undefined) };
+
   return {
-    addedNodeIndex: index === -1 ? null : index,
+    addedNode,
     /** Call it in the event handler that has added the waypoint, before the next render. */
     trackAddedNode() {
       const previousKeys = waypoints.map(({ key }) => key);

@@ -32,7 +32,7 @@ export function usePlannerPanel(
   const [opened, setOpened] = useState({ panel: COLLAPSED_PLAN, focusCount });
   const panel = opened.focusCount === focusCount ? opened.panel : COLLAPSED_PLAN;
   const { addPoint, movePoint } = usePlanEdits();
-  const { addedNodeIndex, trackAddedNode } = useAddedNode();
+  const { addedNode, trackAddedNode } = useAddedNode();
 
   const openPanel = (nextPanel: Panel) => setOpened({ panel: nextPanel, focusCount });
   const closePanel = () => openPanel(COLLAPSED_PLAN);
@@ -70,7 +70,7 @@ export function usePlannerPanel(
     panel,
     openPanel,
     closePanel,
-    addedNodeIndex,
+    addedNode: panel.kind === 'plan' ? addedNode : null,
     mapHandlers: {
       onPress: pressMap,
       onLongPress: (position: Position) => placePoint(createMapPoint(position)),
