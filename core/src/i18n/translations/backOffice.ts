@@ -15,7 +15,6 @@ export const backOffice = defineTranslations(
     riderMessage: 'This account has no editor rights. The operator can grant them.',
     openPlanner: 'Open the Planner',
     list: {
-      more: 'Show more',
       noMatch: 'No matches',
       noMatchMessage: 'Try another search or filter.',
       filter: 'Show',
@@ -146,7 +145,6 @@ export const backOffice = defineTranslations(
     riderMessage: 'Dieses Konto hat keine Redaktionsrechte. Der Betreiber kann sie vergeben.',
     openPlanner: 'Zum Planer',
     list: {
-      more: 'Mehr anzeigen',
       noMatch: 'Keine Treffer',
       noMatchMessage: 'Ändere die Suche oder den Filter.',
       filter: 'Anzeigen',

@@ -3,22 +3,15 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ErrorState } from '../../components/common/ErrorState';
 import { RowContent } from '../../components/common/ListRow';
+import { type ListSource, PagedList } from '../../components/common/PagedList';
 import { SkeletonList } from '../../components/common/Skeleton';
 import { Row } from '../../components/common/Stack';
 import styles from './ItemList.module.css';
 
 interface ItemListProps<Item> {
-  source: {
-    items: Item[] | undefined;
-    error?: unknown;
-    refetch(): unknown;
-    hasNextPage?: boolean;
-    fetchNextPage?(): unknown;
-  };
+  source: ListSource<Item>;
   empty: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
   /** Whether an empty list is the result of a search or a filter. */
   isFiltered?: boolean;
@@ -29,35 +22,26 @@ interface ItemListProps<Item> {
 export function ItemList<Item extends { id: string }>(props: ItemListProps<Item>) {
   const { source, empty, isFiltered, renderItem } = props;
   const { t } = useTranslation();
-  const errorState = !!source.error && <ErrorState error={source.error} onRetry={source.refetch} />;
+  const noMatch = {
+    icon: mdiMagnify,
+    title: t('backOffice.list.noMatch'),
+    message: t('backOffice.list.noMatchMessage'),
+  };
 
-  if (!source.items) {
-    return errorState || <SkeletonList rowCount={6} />;
-  }
-  if (source.items.length === 0) {
-    const noMatch = {
-      icon: mdiMagnify,
-      title: t('backOffice.list.noMatch'),
-      message: t('backOffice.list.noMatchMessage'),
-    };
-    return <EmptyState {...(isFiltered ? noMatch : empty)} />;
-  }
   return (
-    <>
-      <ul className={styles.list}>
-        {source.items.map(item => (
-          <li key={item.id}>{renderItem(item)}</li>
-        ))}
-      </ul>
-      {errorState}
-      {source.hasNextPage && !errorState && (
-        <Row justify="center">
-          <Button variant="tonal" onClick={() => source.fetchNextPage?.()}>
-            {t('backOffice.list.more')}
-          </Button>
-        </Row>
+    <PagedList
+      source={source}
+      skeleton={<SkeletonList rowCount={6} />}
+      emptyState={<EmptyState {...(isFiltered ? noMatch : empty)} />}
+    >
+      {items => (
+        <ul className={styles.list}>
+          {items.map(item => (
+            <li key={item.id}>{renderItem(item)}</li>
+          ))}
+        </ul>
       )}
-    </>
+    </PagedList>
   );
 }
 

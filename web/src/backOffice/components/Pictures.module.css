@@ -7,17 +7,11 @@
 }
 
 .thumbnail {
+  position: relative;
+  display: flex;
   flex: none;
   width: 48px;
   height: 48px;
+  overflow: hidden;
   border-radius: var(--radius-md);
-  object-fit: cover;
-}
-
-.thumbnail polyline {
-  fill: none;
-  stroke: var(--color-on-node-badge);
-  stroke-linecap: round;
-  stroke-linejoin: round;
-  stroke-width: 5;
 }
