@@ -2,9 +2,6 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
-// On a cold cache, the first render also transpiles React Native's lazily loaded modules.
-jest.setTimeout(60_000);
-
 // Debounces, animations and cache expiry would otherwise outlive their test.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
