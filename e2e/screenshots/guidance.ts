@@ -96,14 +96,14 @@ test('riding', async ({ api, page, t, captureScreenshot }) => {
 
 test('notices at the start', async ({ api, page, t, captureScreenshot }) => {
   const [tour] = await fetchOfficialTours(api);
-  const coordinates = sliceLine(measureLine(tour!.geometry.coordinates), 3000, 3400);
+  const coordinates = sliceLine(measureLine(tour!.geometry.coordinates), 100, 300);
   await overrideReply(page, '/closures', { items: [buildClosure({ coordinates })] });
   await overrideReply(page, `/tours/${tour!.id}`, { maneuvers: [], nodes: [] });
   await startNavigation(page, t, await openOfficialTour(page, t, api));
   await page.waitForTimeout(SETTLE_TIME_MS);
   await captureScreenshot('guidance-closure');
 
-  await page.getByText(t('common.close'), { exact: true }).click();
+  await getButton(page, t('common.close')).click();
   await expect(page.getByText(t('guidance.bareLine'))).toBeVisible();
   await captureScreenshot('guidance-bare-line');
 
@@ -126,6 +126,7 @@ test('maneuver icons', async ({ api, page, t, captureScreenshot }) => {
   for (const maneuver of maneuvers) {
     await moveRiderAlong(page, tour!, maneuver.distM - 40);
     await expect(page.getByText(getManeuverText(t, maneuver))).toBeVisible();
+    await page.waitForTimeout(SETTLE_TIME_MS);
     await captureScreenshot(`guidance-maneuver-${maneuver.type}`);
   }
 });

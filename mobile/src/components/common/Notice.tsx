@@ -1,9 +1,11 @@
-import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { RADII, RIDING_TOUCH_SIZE, SPACING } from '@spokeway/core/design/dimensions';
+import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export const NOTICE_TONES = {
@@ -20,11 +22,13 @@ interface NoticeProps {
   tone?: NoticeTone;
   icon?: IconName;
   action?: { label: string; onPress(): void };
+  onClose?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A message inside the layout that stays while its cause lasts. */
-export function Notice({ message, tone = 'warning', icon, action, style }: NoticeProps) {
+export function Notice({ message, tone = 'warning', icon, action, onClose, style }: NoticeProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, foreground, icon: toneIcon } = NOTICE_TONES[tone];
 
@@ -38,6 +42,15 @@ export function Notice({ message, tone = 'warning', icon, action, style }: Notic
         {message}
       </Text>
       {action && <Button variant="text" style={styles.action} {...action} />}
+      {onClose && (
+        <IconButton
+          icon="close"
+          color={foreground}
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.close}
+        />
+      )}
     </View>
   );
 }
@@ -52,4 +65,5 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: SPACING.md },
   action: { maxWidth: '40%' },
+  close: { height: RIDING_TOUCH_SIZE, marginRight: -SPACING.md, width: RIDING_TOUCH_SIZE },
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { selectIsInForeground } from '@spokeway/core/api/deviceSelectors';
+import { useActiveClosureLines } from '@spokeway/core/closures/useRouteClosures';
 import { getBoundingBox, toCoordinate } from '@spokeway/core/geometry/position';
 import {
   selectActiveTrack,
@@ -64,7 +65,11 @@ export function RideMap({ cameraMode, covered, onCameraGesture }: RideMapProps) 
   const mapStyle = useIsOnline() ? defaultMapStyle : 'street';
   const track = useAppSelector(selectActiveTrack)!;
   const hasFix = useAppSelector(state => Boolean(selectRide(state)?.fix));
-  const content = useMemo(() => getTrackMapContent(track), [track]);
+  const closureLines = useActiveClosureLines();
+  const content = useMemo(
+    () => ({ ...getTrackMapContent(track), closureLines }),
+    [closureLines, track],
+  );
   const routeBox = useMemo(() => getBoundingBox(track.coordinates), [track]);
   const insets = useMapInsets(cameraMode, covered);
 

@@ -41,10 +41,7 @@ export function RideNotices() {
         <Notice
           tone={warnings.includes(startText) ? 'warning' : 'info'}
           message={startText}
-          action={{
-            label: t('common.close'),
-            onPress: () => setDismissedTexts([...dismissedTexts, startText]),
-          }}
+          onClose={() => setDismissedTexts([...dismissedTexts, startText])}
           style={style}
         />
       )}

@@ -34,3 +34,20 @@ test('a ride starts with the warning', async () => {
 
   expect(store.getState().ridePlan.plan?.warnings).toEqual([expect.stringMatching(WARNING)]);
 });
+
+test("the ride's map shows the closure", async () => {
+  await openClosedTour();
+
+  await pressButton('Navigate');
+
+  expect(screen.getByTestId('map').props.content.closureLines).toHaveLength(1);
+});
+
+test("the ride's warning can be closed", async () => {
+  await openClosedTour();
+  await pressButton('Navigate');
+
+  await pressButton('Close');
+
+  expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+});
