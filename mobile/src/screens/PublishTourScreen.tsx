@@ -12,17 +12,17 @@ import { Skeleton } from '../components/common/Skeleton';
 import { PREVIEW_MAP_HEIGHT, PublicationPreview } from '../components/tours/PublicationPreview';
 import { TermsNotice } from '../components/tours/TermsNotice';
 import { useBanner } from '../hooks/useBanner';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { RootStackParamList } from '../navigation/paramLists';
 
 /** Shows the owner the tour as others will get it, and publishes it. */
 export function PublishTourScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'PublishTour'>) {
   const { t } = useTranslation();
   const { tourId } = route.params;
   const { preview, error, isFetching, refetch, isTooShort, needsTerms, isPublishing, publish } =
-    usePublication(tourId, useBanner(), navigation.goBack);
+    usePublication(tourId, useBanner(), useCloseScreen());
 
   const publishButton = preview && (
     <Button

@@ -1,4 +1,5 @@
 import type { Tour } from '@spokeway/core/api/generated';
+import { sleep } from '@spokeway/core/time/sleep';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorReply, buildUser } from '../../../core/test/accountBuilders';
@@ -9,7 +10,7 @@ import {
   buildTour,
 } from '../../../core/test/tourBuilders';
 import { pressButton, pressControl, typeText } from '../../test/interactions';
-import { type Handlers, renderApp } from '../../test/renderTours';
+import { advanceTime, type Handlers, renderApp } from '../../test/renderTours';
 
 const ACCEPTED_TERMS = { termsAcceptedAt: '2026-05-01T10:00:00Z' };
 const COMMUNITY_TOUR = buildOfficialTour({ kind: 'community', ownerId: 'kim', ownerName: 'Kim' });
@@ -118,6 +119,24 @@ test('publishing previews the trimmed tour and accepts the terms', async () => {
 
   expect(getBodies('POST /me/terms')).toHaveLength(1);
   expect(screen.getByText('Your tour is now public')).toBeOnTheScreen();
+});
+
+test('a publication that ends after the user went back leaves Tour Detail open', async () => {
+  await renderDetail(
+    buildTour(),
+    {
+      'GET /tours/tour-1/publication/preview': replyWithTour,
+      'PUT /tours/tour-1/publication': () => sleep(1000).then(replyWithTour),
+    },
+    ACCEPTED_TERMS,
+  );
+  await selectAction('Publish');
+  await pressButton('Publish');
+  await pressButton('Back');
+
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'More actions' })).toBeOnTheScreen();
 });
 
 describe('an experience', () => {

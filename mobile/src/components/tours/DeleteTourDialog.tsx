@@ -1,20 +1,20 @@
 import { useTourRequests } from '@spokeway/core/tours/useTourRequests';
-import { useNavigation } from '@react-navigation/native';
 import { type Tour } from '@spokeway/core/api/generated';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 /** Leaves the current screen once the tour is deleted. */
 export function DeleteTourDialog({ tour, onClose }: { tour: Tour; onClose(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { deleteTour, isPending } = useTourRequests(useBanner());
 
   function leaveScreen() {
     onClose();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

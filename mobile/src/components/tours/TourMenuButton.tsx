@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { IconButton } from '../common/IconButton';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { useOpenInPlanner } from '../planner/useOpenInPlanner';
@@ -18,6 +19,7 @@ import { useBlocking } from './useBlocking';
 export function TourMenuButton({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { openTour } = useOpenInPlanner();
   const { blockUser, unpublishTour } = useTourRequests(useBanner());
   const options = useMenuOptions(tour);
@@ -32,7 +34,7 @@ export function TourMenuButton({ tour }: { tour: Tour }) {
     unpublish: () => unpublishTour(tour.id),
     delete: () => setOverlay('delete'),
     report: () => setOverlay('report'),
-    block: () => blockUser({ id: tour.ownerId!, displayName: tour.ownerName! }, navigation.goBack),
+    block: () => blockUser({ id: tour.ownerId!, displayName: tour.ownerName! }, closeScreen),
   };
 
   return (
