@@ -17,6 +17,8 @@ from spokeway.region.models import Region, get_imports_directory
 # A wide line that runs just outside a tile still covers pixels in it.
 BUFFER_FRACTION = 1 / 128
 COMPRESSION_LEVEL = 4
+# Below the stored zooms, a tile omits the areas under this fraction of its own: about 4 px².
+MIN_AREA_FRACTION = 1 / 256**2
 
 SELECT_LAYERS = text("""
     SELECT ST_AsMVT(feature, layer, :extent, 'geometry')
@@ -26,6 +28,8 @@ SELECT_LAYERS = text("""
     ) AS feature
     WHERE zoom = :stored_zoom
         AND map_features.geometry && ST_TileEnvelope(:z, :x, :y, margin => :margin)
+        AND (:z = :stored_zoom OR ST_Dimension(map_features.geometry) < 2
+            OR ST_Area(map_features.geometry) >= ST_Area(ST_TileEnvelope(:z, :x, :y)) * :min_area)
     GROUP BY layer
 """)
 
@@ -77,16 +81,23 @@ def render_and_cache_tile(import_id: str, tile: Tile) -> bytes:
 
 
 def render_tile(tile: Tile) -> bytes:
-    # Clients magnify the last zoom, so it has a finer grid.
-    extent = 4096 if tile.z == MAX_TILE_ZOOM else 2048
+    extent = get_extent(tile.z)
     parameters = {
         **vars(tile),
         "stored_zoom": max(tile.z, STORED_ZOOMS.start),
         "extent": extent,
         "buffer": int(extent * BUFFER_FRACTION),
         "margin": BUFFER_FRACTION,
+        "min_area": MIN_AREA_FRACTION,
     }
     return b"".join(db.session.scalars(SELECT_LAYERS, parameters))
+
+
+def get_extent(zoom: int) -> int:
+    """Clients magnify the last zoom. Below the stored zooms, a coarse grid does the simplifying."""
+    if zoom == MAX_TILE_ZOOM:
+        return 4096
+    return 2048 if zoom in STORED_ZOOMS else 1024
 
 
 def write_atomically(path: Path, content: bytes) -> None:

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import and_, func, or_, select
@@ -9,11 +10,13 @@ from spokeway.pagination import Page
 from spokeway.places.categories import Category
 from spokeway.places.models import Place
 from spokeway.places.service import PlaceFilter, list_places
+from spokeway.region.service import get_current_region
 from spokeway.routing.models import NetworkNode
 from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
 from spokeway.tours.models import Tour, TourKind
 
 OVERVIEW_ITEMS_PER_CATEGORY = 8
+CACHED_SIGHT_PAGE_COUNT = 32
 
 
 class FeedCategory(StrEnum):
@@ -50,7 +53,8 @@ def list_category(
     category: FeedCategory, viewer_id: str | None, cursor: str | None, limit: int
 ) -> Page[FeedItem]:
     if category is FeedCategory.SIGHT:
-        return list_sights(cursor, limit)
+        region = get_current_region()
+        return list_sights(region.import_id, region.content_version, cursor, limit)
     query = (
         select_public_cards(viewer_id)
         .where(TOUR_CONDITIONS[category])
@@ -61,7 +65,11 @@ def list_category(
     return Page(items, page.next_cursor)
 
 
-def list_sights(cursor: str | None, limit: int) -> Page[FeedItem]:
+@lru_cache(maxsize=CACHED_SIGHT_PAGE_COUNT)
+def list_sights(
+    import_id: str, content_version: int, cursor: str | None, limit: int
+) -> Page[FeedItem]:
+    """`import_id` and `content_version` serve only as parts of the cache key."""
     page = list_places(PlaceFilter(category=Category.SIGHT), cursor, limit)
     node_numbers = load_nearest_node_numbers([place.id for place in page.items])
     items = [
