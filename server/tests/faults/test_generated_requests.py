@@ -18,25 +18,31 @@ SEED = 1
 EXAMPLE_COUNT = 10
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 SOUTH_WEST, NORTH_EAST = to_position(-500, 0), to_position(3000, 400)
+# Without these, almost every request would be refused before it reaches a service.
+FIELD_CONSTRAINTS = {
+    "lat": {"minimum": SOUTH_WEST["lat"], "maximum": NORTH_EAST["lat"]},
+    "lon": {"minimum": SOUTH_WEST["lon"], "maximum": NORTH_EAST["lon"]},
+    "email": {"pattern": "^[a-z]{1,8}@example\\.com$"},
+    "version": {"minimum": 1, "maximum": 3},
+}
 
 
-def restrict_coordinates(schema_object):
-    """Random coordinates would all be refused as outside the planning area."""
+def add_field_constraints(schema_object):
     if isinstance(schema_object, dict):
-        for name in SOUTH_WEST:
+        for name, constraints in FIELD_CONSTRAINTS.items():
             is_parameter = schema_object.get("name") == name
             field = schema_object.get("schema" if is_parameter else name)
             if isinstance(field, dict):
-                field.update(minimum=SOUTH_WEST[name], maximum=NORTH_EAST[name])
+                field.update(constraints)
         schema_object = list(schema_object.values())
     if isinstance(schema_object, list):
         for child in schema_object:
-            restrict_coordinates(child)
+            add_field_constraints(child)
 
 
 def load_operations():
     document = orjson.loads(OPENAPI_PATH.read_bytes())
-    restrict_coordinates(document)
+    add_field_constraints(document)
     schema = schemathesis.openapi.from_dict(document)
     schema.config.generation.update(with_security_parameters=False)
     return [result.ok() for result in schema.get_all_operations()]
