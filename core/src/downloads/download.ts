@@ -23,8 +23,6 @@ export interface DownloadContent {
 }
 
 export interface OfflineMap {
-  /** The region import whose tiles the map holds. */
-  importId: string;
   sizeBytes: number;
 }
 

@@ -21,7 +21,7 @@ interface MapServices {
   packs: OfflinePacks;
 }
 
-/** Saves the street map along a download in place of its previous one. False if cancelled. */
+/** Saves the street map along a download that has none. False if cancelled. */
 export function saveOfflineMap(
   services: MapServices,
   download: Download,
@@ -31,15 +31,14 @@ export function saveOfflineMap(
     dispatch(startMapTask(id));
     try {
       const { ride } = await services.library.readContent(download);
-      const { boundingBox, importId } = await dispatch(fetchRegion());
+      const { boundingBox } = await dispatch(fetchRegion());
       const areas = getCorridorAreas(ride, boundingBox);
       if (areas.length === 0) {
         throw new DownloadError('map_outside_region', `Download id=${id} is outside the region`);
       }
-      await dispatch(setOfflineMap(services, id, null));
       const sizeBytes = await dispatch(replacePacks(services, id, areas));
       if (sizeBytes !== null) {
-        await dispatch(setOfflineMap(services, id, { importId, sizeBytes }));
+        await dispatch(setOfflineMap(services, id, { sizeBytes }));
       }
       return sizeBytes !== null;
     } finally {

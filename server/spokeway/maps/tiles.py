@@ -12,7 +12,7 @@ from spokeway.database import db
 from spokeway.maps.models import MAX_TILE_ZOOM, MIN_TILE_ZOOM, STORED_ZOOMS
 from spokeway.region.bounding_box import BoundingBox
 from spokeway.region.context import CLIP_MARGIN_M
-from spokeway.region.models import Region, get_imports_directory
+from spokeway.region.models import Region
 
 # A wide line that runs just outside a tile still covers pixels in it.
 BUFFER_FRACTION = 1 / 128
@@ -55,28 +55,18 @@ def get_map_box(region: Region) -> BoundingBox:
     return region.bounding_box.add_margin(CLIP_MARGIN_M)
 
 
-def get_cache_path(import_id: str, tile: Tile) -> Path:
-    return get_imports_directory() / import_id / "tiles" / f"{tile.z}/{tile.x}/{tile.y}.mvt.gz"
-
-
-def read_cached_tile(import_id: str, tile: Tile) -> bytes | None:
-    """Return the gzipped tile if it has been rendered. This needs no database connection."""
-    if not import_id.isalnum():
-        return None
-    try:
-        return get_cache_path(import_id, tile).read_bytes()
-    except OSError:
-        return None
-
-
 def is_on_map(region: Region, tile: Tile) -> bool:
     """Other tiles are never rendered, which bounds the size of the cache."""
     return MIN_TILE_ZOOM <= tile.z <= MAX_TILE_ZOOM and tile.intersects(get_map_box(region))
 
 
-def render_and_cache_tile(import_id: str, tile: Tile) -> bytes:
+def load_tile(region: Region, tile: Tile) -> bytes:
+    """Return the gzipped tile from the import's cache, and render it on first use."""
+    cache_path = region.directory / "tiles" / f"{tile.z}/{tile.x}/{tile.y}.mvt.gz"
+    if cache_path.exists():
+        return cache_path.read_bytes()
     compressed_tile = gzip.compress(render_tile(tile), COMPRESSION_LEVEL)
-    write_atomically(get_cache_path(import_id, tile), compressed_tile)
+    write_atomically(cache_path, compressed_tile)
     return compressed_tile
 
 

@@ -4,7 +4,7 @@ import gzip
 from http import HTTPStatus
 from pathlib import Path
 
-from flask import Blueprint, abort, jsonify, redirect, request, url_for
+from flask import Blueprint, abort, jsonify, request
 from werkzeug import Response
 
 from spokeway.maps import tiles
@@ -16,7 +16,7 @@ GLYPHS_DIRECTORY = Path(__file__).parent / "glyphs"
 FONT_NAMES = {path.name for path in GLYPHS_DIRECTORY.iterdir() if path.is_dir()}
 ATTRIBUTION = '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>'
 
-TILE_CACHE_CONTROL = "public, max-age=31536000, immutable"
+TILE_CACHE_CONTROL = "public, max-age=3600"
 GLYPH_CACHE_CONTROL = "public, max-age=604800"
 METADATA_CACHE_CONTROL = "public, max-age=300"
 
@@ -40,7 +40,7 @@ def get_tile_json() -> Response:
     box = tiles.get_map_box(region)
     response = jsonify(
         tilejson="2.2.0",
-        tiles=[f"{request.url_root}map/tiles/{region.import_id}/{{z}}/{{x}}/{{y}}.mvt"],
+        tiles=[f"{request.url_root}map/tiles/{{z}}/{{x}}/{{y}}.mvt"],
         minzoom=MIN_TILE_ZOOM,
         maxzoom=MAX_TILE_ZOOM,
         bounds=[box.west, box.south, box.east, box.north],
@@ -50,18 +50,16 @@ def get_tile_json() -> Response:
     return response
 
 
-@blueprint.get("/tiles/<import_id>/<int:z>/<int:x>/<int:y>.mvt")
-def get_tile(import_id: str, z: int, x: int, y: int) -> Response:
+@blueprint.get("/tiles/<int:z>/<int:x>/<int:y>.mvt")
+def get_tile(z: int, x: int, y: int) -> Response:
+    """The URL holds no import id, because phones look up their offline tiles by URL."""
     tile = tiles.Tile(z, x, y)
-    if compressed_tile := tiles.read_cached_tile(import_id, tile):
-        return build_tile_response(compressed_tile)
     region = get_current_region()
     if not tiles.is_on_map(region, tile):
         return Response(status=HTTPStatus.NO_CONTENT)
-    if import_id != region.import_id:
-        # A map that was opened before the last import still requests the previous id.
-        return redirect(url_for(".get_tile", import_id=region.import_id, z=z, x=x, y=y))
-    return build_tile_response(tiles.render_and_cache_tile(import_id, tile))
+    response = build_tile_response(tiles.load_tile(region, tile))
+    response.set_etag(region.import_id, weak=True)
+    return response.make_conditional(request)
 
 
 def build_tile_response(compressed_tile: bytes) -> Response:

@@ -28,10 +28,23 @@ def test_second_request_is_served_from_the_cache(client, tile_url, monkeypatch):
     assert client.get(tile_url).data == first_content
 
 
-def test_tile_of_a_previous_import_redirects_to_the_current_one(client, tile_url, import_osm):
+def test_tile_url_survives_a_new_import(client, tile_url, import_osm):
     import_osm()
 
-    assert get_tile_url(client, 12).endswith(client.get(tile_url).location)
+    assert get_tile_url(client, 12) == tile_url
+
+
+def test_tile_is_not_sent_again_while_the_import_is_current(client, tile_url):
+    etag = client.get(tile_url).headers["ETag"]
+
+    assert client.get(tile_url, headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_tile_is_sent_again_after_a_new_import(client, tile_url, import_osm):
+    etag = client.get(tile_url).headers["ETag"]
+    import_osm()
+
+    assert client.get(tile_url, headers={"If-None-Match": etag}).status_code == 200
 
 
 @pytest.mark.parametrize(

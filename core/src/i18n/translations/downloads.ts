@@ -40,7 +40,6 @@ export const downloads = defineTranslations(
     },
     map: {
       save: 'Save offline map',
-      update: 'Update offline map',
       saving: 'Saving map',
       cancel: 'Stop saving the map',
       available: 'Offline map saved',
@@ -110,7 +109,6 @@ export const downloads = defineTranslations(
     },
     map: {
       save: 'Offline-Karte laden',
-      update: 'Offline-Karte erneuern',
       saving: 'Karte lädt',
       cancel: 'Laden der Karte abbrechen',
       available: 'Offline-Karte',

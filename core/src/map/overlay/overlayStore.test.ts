@@ -67,8 +67,7 @@ test.each(['route', 'routeHead'] as const)('%s leaves out a gap', overlayId => {
 
   store.updateLiveContent({ riddenFraction: 0.01 });
 
-  const [before, after] = store
-    .getData()
-    [overlayId].features.map(({ geometry }) => (geometry as LineString).coordinates);
+  const { features } = store.getData()[overlayId];
+  const [before, after] = features.map(({ geometry }) => (geometry as LineString).coordinates);
   expect([before.at(-1)[0], after[0][0]]).toEqual([0.05, 0.051]);
 });

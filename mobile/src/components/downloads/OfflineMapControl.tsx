@@ -1,4 +1,3 @@
-import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import { MIN_TOUCH_SIZE, SPACING } from '@spokeway/core/design/dimensions';
 import type { OfflinePacks } from '@spokeway/core/downloads/deviceServices';
 import type { Download } from '@spokeway/core/downloads/download';
@@ -38,8 +37,6 @@ export function OfflineMapControl({
   const { library } = usePlatform().downloads;
   const { showBanner } = useBanner();
   const task = useAppSelector(state => selectMapTask(state, id));
-  const { data: region } = useGetRegionQuery();
-  const isStale = region !== undefined && region.importId !== offlineMap?.importId;
 
   const { run } = useDownloadAction(async () => {
     if (await dispatch(saveOfflineMap({ library, packs }, download))) {
@@ -58,7 +55,7 @@ export function OfflineMapControl({
     const cancelTask = () => dispatch(updateMapTask({ id, isCancelled: true }));
     return <MapProgress task={task} onCancel={cancelTask} />;
   }
-  if (offlineMap && !isStale) {
+  if (offlineMap) {
     return (
       <View style={styles.row}>
         <Icon name="check-circle" size={20} color="success" />
@@ -71,10 +68,10 @@ export function OfflineMapControl({
       </View>
     );
   }
-  const label = t(offlineMap ? 'downloads.map.update' : 'downloads.map.save');
+  const label = t('downloads.map.save');
   return (
     <Touchable aria-label={label} onPress={run} style={styles.row}>
-      <Icon name={offlineMap ? 'update' : 'map-plus'} size={20} color="accent" />
+      <Icon name="map-plus" size={20} color="accent" />
       <Text variant="labelStrong" color="accent" style={styles.label}>
         {label}
       </Text>
