@@ -81,7 +81,8 @@ test('card of an added node', async ({ page, api, t, captureScreenshot }) => {
   const nodes = await findCentralNodes(api, 3);
   await openPlanner(page, t);
   await selectPlanMode(page, t, 'node');
-  for (const node of nodes) {
+  // From west to east, since each press adds a button on the left of the map.
+  for (const node of nodes.sort((a, b) => a.lon - b.lon)) {
     await waitForCamera(page);
     await showPositions(page, nodes);
     await pressMap(page, node);

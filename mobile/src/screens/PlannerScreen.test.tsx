@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createPlannerServer, NODES } from '../../../core/test/plannerStore';
 import { createPosition, createRoute } from '../../../core/test/routeBuilders';
@@ -106,6 +107,20 @@ describe('a tap on a node in node mode', () => {
     await advanceTime(8000);
 
     expect(screen.queryByRole('radio', { name: 'Stopover' })).toBeNull();
+  });
+});
+
+describe('at a width of 320 pt', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('Save is an icon, which leaves room for Navigate', async () => {
+    await renderPlanner();
+
+    await longPressMap(A, B);
+
+    expect(screen.getByRole('button', { name: 'Save' })).not.toHaveTextContent('Save');
   });
 });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSavePlan } from '@spokeway/core/tours/useSavePlan';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common/Button';
+import { SecondaryAction } from '../common/SecondaryAction';
 import { SaveTourSheet } from './SaveTourSheet';
 
 /** Signs the user in, asks for a name, saves the Planner's plan and opens Tour Detail. */
@@ -15,8 +15,8 @@ export function SavePlanButton() {
 
   return (
     <>
-      <Button
-        variant="tonal"
+      <SecondaryAction
+        icon="content-save-outline"
         label={t('common.save')}
         isDisabled={!canSave}
         onPress={startSaving}
