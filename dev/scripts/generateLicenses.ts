@@ -19,7 +19,7 @@ function readManifest(directory: string): Manifest {
 function readCopyright(directory: string): string | null {
   const fileName = readdirSync(directory).find(name => /^licen[cs]e/i.test(name));
   const text = fileName ? readFileSync(path.join(directory, fileName), 'utf8') : '';
-  return /^[\s#*_]*(Copyright (?:\(c\)|©|\d{4}).*)$/im.exec(text)?.[1].trim() ?? null;
+  return /^[\s#*_]*(Copyright (?:\(c\)|©|\d{4}).*)$/im.exec(text)?.[1]?.trim() ?? null;
 }
 
 function describePackage(name: string) {

@@ -73,7 +73,7 @@ def test_import_updates_only_the_fields_that_no_editor_changed(app, client, osm,
     import_osm()
 
     [sight] = list_places(client)
-    assert (sight["name"], sight["imageUrl"]) == ("Editor's name", "/photo.jpg")
+    assert (sight["name"], sight["imageUrl"]) == ("Editor's name", "http://localhost/photo.jpg")
     assert sight["openingNotes"] == "24/7"
 
 
