@@ -59,7 +59,7 @@ export const guidance = defineTranslations(
     },
     replace: {
       title: 'End your current ride?',
-      message: 'Starting “{{next}}” ends your ride “{{current}}”.',
+      message: 'Starting a new ride ends “{{title}}”.',
       confirm: 'Start new ride',
     },
     resume: {
@@ -142,7 +142,7 @@ export const guidance = defineTranslations(
     },
     replace: {
       title: 'Aktuelle Fahrt beenden?',
-      message: 'Wenn du „{{next}}“ startest, endet deine Fahrt „{{current}}“.',
+      message: 'Wenn du eine neue Fahrt startest, endet „{{title}}“.',
       confirm: 'Neue Fahrt starten',
     },
     resume: {

@@ -1,5 +1,5 @@
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,11 +14,13 @@ export interface ModalSheetProps {
   title: string;
   isVisible: boolean;
   onClose(): void;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
 }
 
 /** A sheet as tall as its padded, scrolling content, which stays above the keyboard. */
 export function ModalSheet(props: PropsWithChildren<ModalSheetProps>) {
-  const { title, isVisible, onClose, children } = props;
+  const { title, isVisible, onClose, footer, children } = props;
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -35,10 +37,14 @@ export function ModalSheet(props: PropsWithChildren<ModalSheetProps>) {
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? SPACING.md : paddingBottom },
+          ]}
         >
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -55,5 +61,12 @@ const createStyles = ({ colors }: Theme) =>
     },
     header: { alignItems: 'center', flexDirection: 'row', padding: SPACING.sm },
     title: { flex: 1, margin: SPACING.sm, minWidth: 0 },
+    footer: {
+      borderTopColor: colors.divider,
+      borderTopWidth: 1,
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+    },
     content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   });

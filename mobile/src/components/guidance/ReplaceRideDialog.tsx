@@ -25,7 +25,7 @@ export function ReplaceRideDialog() {
     <ConfirmDialog
       isVisible
       title={t('guidance.replace.title')}
-      message={t('guidance.replace.message', { current: plan.title, next: replacement.title })}
+      message={t('guidance.replace.message', { title: plan.title })}
       confirmLabel={t('guidance.replace.confirm')}
       onConfirm={() => replaceRide(replacement)}
       onCancel={() => dispatch(setReplacementPlan(null))}

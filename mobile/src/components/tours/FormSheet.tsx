@@ -1,8 +1,6 @@
-import { SPACING } from '@spokeway/core/design/dimensions';
 import type { TourForm } from '@spokeway/core/tours/useTourForm';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ModalSheet } from '../common/ModalSheet';
@@ -26,10 +24,14 @@ export function FormSheet({ title, form, buttons, onClose, children }: FormSheet
         title={title}
         isVisible={!isConfirming}
         onClose={form.isDirty ? () => setIsConfirming(true) : onClose}
+        footer={
+          <>
+            {form.errorText && <Notice tone="error" message={form.errorText} />}
+            {buttons}
+          </>
+        }
       >
         {children}
-        {form.errorText && <Notice tone="error" message={form.errorText} />}
-        <View style={styles.buttons}>{buttons}</View>
       </ModalSheet>
       <ConfirmDialog
         isVisible={isConfirming}
@@ -42,5 +44,3 @@ export function FormSheet({ title, form, buttons, onClose, children }: FormSheet
     </>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } });

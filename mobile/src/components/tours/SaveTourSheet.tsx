@@ -61,9 +61,9 @@ export function SaveTourSheet({ title, draft, onSaved, onClose }: SaveTourSheetP
   return (
     <FormSheet title={title} form={form} buttons={buttons} onClose={onClose}>
       {source && !source.isOwn && <Notice tone="info" message={t('tours.save.copyNotice')} />}
+      {conflictingTour && <ConflictSummary tour={conflictingTour} />}
       <TourTextField form={form} name="title" />
       <TourTextField form={form} name="description" />
-      {conflictingTour && <ConflictSummary tour={conflictingTour} />}
     </FormSheet>
   );
 }
