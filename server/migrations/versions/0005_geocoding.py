@@ -1,4 +1,4 @@
-"""Create the address tables and the name search indexes."""
+"""Create the address tables and the index of place names."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -36,19 +36,13 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lon", sa.Double, nullable=False),
     )
-    for table_name in ("places", "streets"):
-        op.execute(
-            f"CREATE INDEX ix_{table_name}_name_prefix ON {table_name} "
-            "(search_name text_pattern_ops)"
-        )
-        op.execute(
-            f"CREATE INDEX ix_{table_name}_name_trigrams ON {table_name} "
-            "USING gin (search_name gin_trgm_ops) WITH (fastupdate = off)"
-        )
+    op.execute(
+        "CREATE INDEX ix_places_name_trigrams ON places "
+        "USING gin (search_name gin_trgm_ops) WITH (fastupdate = off)"
+    )
 
 
 def downgrade() -> None:
     op.drop_index("ix_places_name_trigrams")
-    op.drop_index("ix_places_name_prefix")
     op.drop_table("addresses")
     op.drop_table("streets")

@@ -4,14 +4,12 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from spokeway.database import Model
-from spokeway.places.models import build_search_name_indexes
 
 
 class Street(Model):
     """The ways and the addresses that share a name and a city."""
 
     __tablename__ = "streets"
-    __table_args__ = build_search_name_indexes("streets")
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     name: Mapped[str]

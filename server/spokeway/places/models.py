@@ -7,25 +7,6 @@ from spokeway.accounts.models import generate_id
 from spokeway.database import Model
 
 
-def build_search_name_indexes(table_name: str) -> tuple[Index, Index]:
-    """The prefix index and the trigram index of a table's `search_name` column."""
-    return (
-        Index(
-            f"ix_{table_name}_name_prefix",
-            "search_name",
-            postgresql_ops={"search_name": "text_pattern_ops"},
-        ),
-        Index(
-            f"ix_{table_name}_name_trigrams",
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-            # Every search would scan the pending list that an import leaves.
-            postgresql_with={"fastupdate": "off"},
-        ),
-    )
-
-
 class Place(Model):
     """A sight, a transit stop or an amenity, from the import or from an editor.
 
@@ -34,7 +15,16 @@ class Place(Model):
     """
 
     __tablename__ = "places"
-    __table_args__ = build_search_name_indexes("places")
+    __table_args__ = (
+        Index(
+            "ix_places_name_trigrams",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+            # Every search would scan the pending list that an import leaves.
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
 
     id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)
     # Empty for an unnamed amenity, which clients label by its subcategory.

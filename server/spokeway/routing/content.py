@@ -1,6 +1,6 @@
 """The network nodes and sights that a worker keeps in memory, with their spatial indexes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 
 import numpy as np
 from scipy.spatial import cKDTree
@@ -51,9 +51,8 @@ def get_sight_coordinates(sights: list[Sight]) -> Floats:
 
 
 def load_nodes() -> list[Node]:
-    query = select(NetworkNode).where(~NetworkNode.is_hidden)
-    rows = db.session.scalars(query.order_by(NetworkNode.number, NetworkNode.id))
-    return [
-        Node(row.id, row.number, row.network, row.lat, row.lon, row.city, row.points)
-        for row in rows
-    ]
+    # Plain rows load several times as fast as model instances, and every edit reloads them.
+    columns = [getattr(NetworkNode, field.name) for field in fields(Node)]
+    query = select(*columns).where(~NetworkNode.is_hidden)
+    rows = db.session.execute(query.order_by(NetworkNode.number, NetworkNode.id))
+    return [Node(*row) for row in rows]
