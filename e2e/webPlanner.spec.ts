@@ -69,6 +69,37 @@ test('the keyboard reorders waypoints and undoes that', async ({ api, page, t })
   await expect(getWaypoints(page, t)).toContainText([first, second, third]);
 });
 
+test('the mouse reorders waypoints', async ({ api, page, t }) => {
+  const nodes = await findCentralNodes(api, 3);
+  const [first, second, third] = nodes.map(({ number }) => t('common.node', { number }));
+  const getHandle = (name: string) => getButton(page, t('web.planner.reorder', { name }));
+  await openPlan(page, nodes);
+  const target = (await getHandle(first).boundingBox())!;
+
+  await getHandle(third).hover();
+  await page.mouse.down();
+  await page.mouse.move(target.x, target.y + target.height / 2, { steps: 3 });
+  await page
+    .getByText(t('web.planner.reorderPosition', { name: third, position: 1, total: 3 }))
+    .waitFor();
+  await page.mouse.up();
+
+  await expect(getWaypoints(page, t)).toContainText([third, first, second]);
+});
+
+test('Enter selects the first search result, also before it arrives', async ({ api, page, t }) => {
+  const [{ number }] = await findCentralNodes(api, 1);
+  await page.route('**/geocode?*', async route => {
+    await page.keyboard.press('Enter');
+    await route.continue();
+  });
+  await page.goto('/');
+
+  await page.getByRole('combobox').fill(String(number));
+
+  await expect(getWaypoints(page, t)).toContainText([t('common.node', { number })]);
+});
+
 test('Enter on the focused map offers its center as a waypoint', async ({ page, t }) => {
   await page.goto('/');
   await waitForMap(page);

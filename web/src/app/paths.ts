@@ -1,4 +1,4 @@
-/** Fill a parameter with React Router's `generatePath(PATHS.tour, { tourId })`. */
+/** `links.ts` fills in the parameters. */
 export const PATHS = {
   planner: '/',
   print: '/print',

@@ -1,7 +1,7 @@
 import { useTour } from '@spokeway/core/tours/useTour';
-import { generatePath, useParams } from 'react-router';
+import { useParams } from 'react-router';
 
-import { PATHS } from '../app/paths';
+import { getTourPath } from '../app/links';
 import { ErrorState } from '../components/common/ErrorState';
 import { PrintView } from '../print/PrintView';
 import { LoadingPage } from './LoadingPage';
@@ -12,7 +12,7 @@ export default function PrintTourPage() {
   const { tour, isGone, error, isFetching, refetch } = useTour(tourId);
 
   if (tour) {
-    const backTo = generatePath(PATHS.tour, { tourId });
+    const backTo = getTourPath(tourId);
     return <PrintView key={tour.version} title={tour.title} route={tour} backTo={backTo} />;
   }
   if (isGone) {

@@ -1,6 +1,6 @@
 import { mdiCrosshairsGps } from '@mdi/js';
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
-import { isInsideBox } from '@spokeway/core/geometry/position';
+import { isInsideBox, type Position } from '@spokeway/core/geometry/position';
 import { createMapPoint } from '@spokeway/core/planner/planPoints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/common/IconButton';
 import { Spinner } from '../components/common/Spinner';
 import { useBanner } from '../hooks/useBanner';
+import { getBrowserFix } from '../hooks/useBrowserPosition';
 import type { PlannerState } from './usePlanner';
-
-const LOCATION_TIMEOUT_MS = 15_000;
 
 export function MyLocationButton({ planner }: { planner: PlannerState }) {
   const { t } = useTranslation();
@@ -18,9 +17,8 @@ export function MyLocationButton({ planner }: { planner: PlannerState }) {
   const boundingBox = useGetRegionQuery().data?.boundingBox;
   const [isLocating, setIsLocating] = useState(false);
 
-  function showLocation({ coords }: GeolocationPosition) {
-    setIsLocating(false);
-    const point = createMapPoint({ lat: coords.latitude, lon: coords.longitude });
+  function showLocation(position: Position) {
+    const point = createMapPoint(position);
     if (boundingBox && !isInsideBox(point, boundingBox)) {
       planner.reportRejection('outsideArea');
     } else if (planner.activity.kind === 'loop') {
@@ -30,18 +28,18 @@ export function MyLocationButton({ planner }: { planner: PlannerState }) {
     }
   }
 
-  function reportFailure(error: GeolocationPositionError) {
-    setIsLocating(false);
-    const isDenied = error.code === error.PERMISSION_DENIED;
-    showBanner(t(isDenied ? 'web.planner.locationDenied' : 'planner.locationUnavailable'), {
-      tone: 'warning',
-    });
-  }
-
-  function findLocation() {
+  async function findLocation() {
     setIsLocating(true);
-    const options = { enableHighAccuracy: true, timeout: LOCATION_TIMEOUT_MS };
-    navigator.geolocation.getCurrentPosition(showLocation, reportFailure, options);
+    const result = await getBrowserFix();
+    setIsLocating(false);
+    if ('fix' in result) {
+      showLocation(result.fix);
+    } else {
+      const isDenied = result.failure === 'denied';
+      showBanner(t(isDenied ? 'web.planner.locationDenied' : 'planner.locationUnavailable'), {
+        tone: 'warning',
+      });
+    }
   }
 
   return (

@@ -6,8 +6,9 @@ import { getDraftTitle, selectPlanDraft } from '@spokeway/core/tours/planDraft';
 import { useSavePlan } from '@spokeway/core/tours/useSavePlan';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { generatePath, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 
+import { getTourPath } from '../app/links';
 import { PATHS } from '../app/paths';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
@@ -66,7 +67,7 @@ function SaveButton() {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { canSave, startSaving, formProps } = useSavePlan(tour =>
-    navigate(generatePath(PATHS.tour, { tourId: tour.id })),
+    navigate(getTourPath(tour.id)),
   );
 
   return (

@@ -1,8 +1,8 @@
 import { mdiFitToScreenOutline } from '@mdi/js';
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
-import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
 import { getContentBox, getOverviewBox } from '@spokeway/core/planner/planCamera';
-import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { MapLibreMap } from 'maplibre-gl';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,9 +29,7 @@ export function PlannerMap({ mapRef, planner }: PlannerMapProps) {
   const { activity, camera, content, insets } = planner;
   const { t } = useTranslation();
   const { data: region, error, isFetching, refetch } = useGetRegionQuery();
-  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
-  const [chosenMapStyle, setMapStyle] = useState<MapStyle>();
-  const mapStyle = chosenMapStyle ?? defaultMapStyle;
+  const [mapStyle, setMapStyle] = useMapStyleState();
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const handlers = useMapHandlers(planner);
   // A stored plan opens without the server.

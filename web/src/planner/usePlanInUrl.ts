@@ -9,20 +9,22 @@ import { NavigationType, useLocation, useNavigate, useNavigationType } from 'rea
 import { useBanner } from '../hooks/useBanner';
 import { decodePlan, encodePlan, getEditKey } from './planFragment';
 
-/** Returns false, and keeps the plan, when `fragment` is malformed. */
-function applyFragment(fragment: string): AppThunk<boolean> {
+/**
+ * `sourceTourId` is the saved tour that was being edited when `fragment` was written, if any.
+ * Returns false, and keeps the plan, when `fragment` is malformed.
+ */
+function applyFragment(fragment: string, sourceTourId: string | undefined): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const { plan, undoStack } = getState().planner;
+    const { plan, sourceTour, undoStack } = getState().planner;
     const previousPlan = undoStack.at(-1)?.plan;
     const replacement = decodePlan(fragment);
     if (fragment === encodePlan(plan)) {
       return true;
     }
-    // Undoing keeps the connection to the saved tour that is being edited.
     if (previousPlan && fragment === encodePlan(previousPlan)) {
       dispatch(undoEdit());
     } else if (replacement) {
-      dispatch(replacePlan(replacement));
+      dispatch(replacePlan({ ...replacement, keepsSourceTour: sourceTourId === sourceTour?.id }));
     } else if (fragment === '') {
       dispatch(clearPlan());
     } else {
@@ -41,9 +43,12 @@ export function usePlanInUrl(): void {
   const location = useLocation();
   const navigationType = useNavigationType();
   const isApplyingFragment = useRef(false);
+  const sourceTourIdsByFragment = useRef(new Map<string, string | undefined>());
 
   const writeFragment = useEffectEvent((replace: boolean) => {
-    const hash = encodePlan(selectPlan(store.getState()));
+    const { plan, sourceTour } = store.getState().planner;
+    const hash = encodePlan(plan);
+    sourceTourIdsByFragment.current.set(hash, sourceTour?.id);
     if (hash !== window.location.hash) {
       void navigate({ hash }, { replace, preventScrollReset: true });
     }
@@ -53,8 +58,9 @@ export function usePlanInUrl(): void {
     if (window.location.pathname !== location.pathname) {
       return;
     }
+    const { hash } = window.location;
     isApplyingFragment.current = true;
-    if (!store.dispatch(applyFragment(window.location.hash))) {
+    if (!store.dispatch(applyFragment(hash, sourceTourIdsByFragment.current.get(hash)))) {
       showBanner(t('web.planner.invalidLink'), { tone: 'warning' });
     }
     isApplyingFragment.current = false;

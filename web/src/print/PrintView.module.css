@@ -15,9 +15,8 @@
   padding: var(--space-lg);
 }
 
-.desk {
-  padding: 2px var(--space-lg) var(--space-xxl);
-  overflow-x: auto;
+.preview {
+  margin: 2px var(--space-lg) var(--space-xxl);
 }
 
 /* 186 mm fit between the margins of both A4 and Letter. */
@@ -67,6 +66,12 @@
   margin-bottom: 3mm;
 }
 
+@media screen {
+  .sheet {
+    zoom: var(--preview-scale);
+  }
+}
+
 @media print {
   .page {
     background: none;
@@ -76,10 +81,8 @@
     display: none;
   }
 
-  .desk {
-    padding: 0;
-    overflow: visible;
-    outline: none;
+  .preview {
+    margin: 0;
   }
 
   .sheet {

@@ -2,7 +2,7 @@ import { mdiArrowLeft, mdiPrinterOutline } from '@mdi/js';
 import type { Route } from '@spokeway/core/api/generated';
 import { getBoundingBox } from '@spokeway/core/geometry/position';
 import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
-import { useMemo, useState } from 'react';
+import { type CSSProperties, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { To } from 'react-router';
 
@@ -11,8 +11,12 @@ import { DocumentTitle } from '../components/common/Page';
 import { MapView } from '../components/map/MapView';
 import { ElevationChart } from '../components/route/ElevationChart';
 import { RouteFigures } from '../components/route/RouteFigures';
+import { useElementSize } from '../hooks/useElementSize';
 import { NodeStrip } from './NodeStrip';
 import styles from './PrintView.module.css';
+
+/** The 210 mm of A4. */
+const SHEET_WIDTH_PX = 794;
 
 interface PrintViewProps {
   title: string;
@@ -20,11 +24,17 @@ interface PrintViewProps {
   backTo: To;
 }
 
-/** The sheet has its printed size on screen too, so that the map needs no redraw for printing. */
+/**
+ * The sheet has its printed layout on screen too, so that the map needs no redraw for printing.
+ * A narrow window scales it down.
+ */
 export function PrintView({ title, route, backTo }: PrintViewProps) {
   const { t } = useTranslation();
   const content = useMemo(() => getRouteMapContent(route), [route]);
   const [isMapDrawn, setIsMapDrawn] = useState(false);
+  const [observePreview, previewSize] = useElementSize();
+  const scale = Math.min(previewSize.width / SHEET_WIDTH_PX, 1);
+  const previewStyle = { '--preview-scale': scale } as CSSProperties;
 
   return (
     <div className={styles.page}>
@@ -37,7 +47,7 @@ export function PrintView({ title, route, backTo }: PrintViewProps) {
           {t('web.print.print')}
         </Button>
       </div>
-      <div role="region" aria-label={t('web.print.preview')} tabIndex={0} className={styles.desk}>
+      <div ref={observePreview} className={styles.preview} style={previewStyle}>
         <article data-theme="light" className={styles.sheet}>
           <header className={styles.header}>
             <h1>{title}</h1>

@@ -1,0 +1,64 @@
+import type { APIRequestContext, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createAccount, getButton, getField } from './support/account';
+import { WEB_OPTIONS } from './support/environment';
+import { expect, test } from './support/fixtures';
+import { createTour, getHeading, listOwnTours } from './support/tours';
+import { getWaypoints, openSignedIn } from './support/web';
+
+const TITLE = 'Sunday round';
+
+test.use({ ...WEB_OPTIONS, viewport: { width: 1000, height: 700 } });
+
+async function openOwnTour(api: APIRequestContext, page: Page, t: TFunction, subpath = '') {
+  const account = await createAccount(api);
+  const tour = await createTour(api, account, TITLE);
+  await openSignedIn(page, t, account.email, `/tours/${tour.id}${subpath}`);
+  return { account, tour };
+}
+
+test('Save still updates the edited tour after Back and Forward', async ({ api, page, t }) => {
+  const { account, tour } = await openOwnTour(api, page, t);
+  await getButton(page, t('tours.detail.editInPlanner')).click();
+  await getWaypoints(page, t).last().getByRole('button').last().click();
+  await expect(getWaypoints(page, t)).toHaveCount(2);
+  await page.goBack();
+  await expect(getWaypoints(page, t)).toHaveCount(3);
+  await page.goForward();
+  await expect(getWaypoints(page, t)).toHaveCount(2);
+
+  await getButton(page, t('common.save')).click();
+  await getButton(page, t('tours.save.saveChanges')).click();
+
+  await expect(page).toHaveURL(`/tours/${tour.id}`);
+  expect(await listOwnTours(api, account)).toHaveLength(1);
+});
+
+test('a version from another device is replaced only on request', async ({ api, page, t }) => {
+  const { account, tour } = await openOwnTour(api, page, t);
+  await getButton(page, t('tours.detail.editInPlanner')).click();
+  await getButton(page, t('common.save')).click();
+  await getField(page, t('tours.form.title')).fill('Renamed on the web');
+  const data = { title: 'Renamed on the phone', description: '', version: tour.version };
+  await expect(await api.put(`/tours/${tour.id}`, { headers: account.headers, data })).toBeOK();
+
+  await getButton(page, t('tours.save.saveChanges')).click();
+  await expect(page.getByRole('dialog').getByText(data.title)).toBeVisible();
+  await getButton(page, t('tours.save.replace')).click();
+
+  await expect(page).toHaveURL(`/tours/${tour.id}`);
+  expect(await listOwnTours(api, account)).toMatchObject([{ title: 'Renamed on the web' }]);
+});
+
+test("a tour's print view fits a 360 px window and one PDF page", async ({ api, page, t }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openOwnTour(api, page, t, '/print');
+
+  await expect(getHeading(page, TITLE)).toBeVisible();
+  await expect(getButton(page, t('web.print.print'))).toBeEnabled();
+
+  await expect(page.getByRole('article')).toBeInViewport({ ratio: 0.99 });
+  const pdfSource = (await page.pdf({ format: 'A4' })).toString('latin1');
+  expect(pdfSource.match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
