@@ -18,10 +18,11 @@ import {
   saveForm,
   uploadGpx,
 } from './support/backOffice';
-import { WEB_OPTIONS } from './support/environment';
+import { API_URL, WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { pressMap, showOnMap } from './support/map';
 import { findCentralNodes } from './support/planner';
+import { listTours } from './support/tours';
 import { listSeriousAxeFindings, openSignedIn } from './support/web';
 
 const TITLE = 'Uploaded Heron Trail';
@@ -125,6 +126,32 @@ test('a form asks before it discards changes', async ({ page, t }) => {
   await getButton(page, t('common.cancel')).click();
 
   await expect(getField(page, t('tours.form.title'))).toHaveValue('Old Mill');
+});
+
+test('a form keeps its input when the session expires', async ({ page, t }) => {
+  await openBackOffice(page, t, 'sights/new');
+  await getField(page, t('tours.form.title')).fill('Old Mill');
+  await getButton(page, t('backOffice.map.placeAtCenter')).click();
+  await page.context().clearCookies();
+  await page.route(`${API_URL}/**`, route =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer invalid' } }),
+  );
+
+  await getButton(page, t('common.save')).click();
+
+  await expect(page.getByText(t('errors.unauthorized'))).toBeVisible();
+  await expect(getField(page, t('tours.form.title'))).toHaveValue('Old Mill');
+});
+
+test('leaving the Planner asks before it discards a drawn change', async ({ api, page, t }) => {
+  const [tour] = await listTours(api, 'official');
+  await openBackOffice(page, t, `tours/${tour!.id}`);
+  await getButton(page, t('backOffice.tours.draw')).click();
+  await getButton(page, t('planner.reverse')).click();
+
+  await getButton(page, t('common.back')).click();
+
+  await expect(page.getByRole('dialog', { name: t('tours.form.discardTitle') })).toBeVisible();
 });
 
 test('an editor adds a node and then hides it', async ({ api, page, t }) => {

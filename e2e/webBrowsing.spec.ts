@@ -34,7 +34,7 @@ test('a visitor filters the tours, downloads one and returns to the filter', asy
   await expect(getButton(page, t('tours.experiences.add'))).toBeVisible();
   expect(await listSeriousAxeFindings(page)).toEqual([]);
   const download = page.waitForEvent('download');
-  await getButton(page, t('downloads.downloadGpx')).click();
+  await getButton(page, t('web.downloadGpx')).click();
   expect((await download).suggestedFilename()).toMatch(/\.gpx$/);
 
   await page.goBack();

@@ -153,7 +153,7 @@ test('Download GPX saves the route as a track', async ({ api, page, t }) => {
   await openPlan(page, await findCentralNodes(api, 2));
 
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, t('web.planner.downloadGpx')).click();
+  await getButton(page, t('web.downloadGpx')).click();
   const download = await downloadEvent;
 
   expect(download.suggestedFilename()).toMatch(/ km tour\.gpx$/);

@@ -51,6 +51,18 @@ test('a version from another device is replaced only on request', async ({ api, 
   expect(await listOwnTours(api, account)).toMatchObject([{ title: 'Renamed on the web' }]);
 });
 
+test("the browser's Back asks before it discards a dialog's input", async ({ api, page, t }) => {
+  await openOwnTour(api, page, t);
+  await getButton(page, t('tours.detail.editInPlanner')).click();
+  await getButton(page, t('common.save')).click();
+  await getField(page, t('tours.form.description')).fill('Past the mill');
+
+  await page.evaluate(() => history.back());
+  await getButton(page, t('common.cancel')).click();
+
+  await expect(getField(page, t('tours.form.description'))).toHaveValue('Past the mill');
+});
+
 test("a tour's print view fits a 360 px window and one PDF page", async ({ api, page, t }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openOwnTour(api, page, t, '/print');

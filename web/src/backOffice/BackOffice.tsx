@@ -1,5 +1,5 @@
 import { mdiLockOutline } from '@mdi/js';
-import { selectUser } from '@spokeway/core/account/accountSlice';
+import { selectCachedUser } from '@spokeway/core/account/accountSlice';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { Navigate, type RouteObject, useRoutes } from 'react-router';
@@ -39,7 +39,8 @@ const ROUTES: RouteObject[] = [
 /** The server enforces the role. This check only spares other users a page of errors. */
 export default function BackOffice() {
   const { t } = useTranslation();
-  const user = useAppSelector(selectUser);
+  // An open form keeps its input while the editor signs in again after an expired session.
+  const user = useAppSelector(selectCachedUser);
   const page = useRoutes(ROUTES);
 
   if (user?.role === 'editor') {
@@ -55,7 +56,7 @@ export default function BackOffice() {
     <Page title={t('web.backOffice')}>
       {user ? (
         <EmptyState icon={mdiLockOutline} title={title} message={t('backOffice.riderMessage')}>
-          <ButtonLink to={PATHS.planner}>{t('backOffice.openPlanner')}</ButtonLink>
+          <ButtonLink to={PATHS.planner}>{t('web.openPlanner')}</ButtonLink>
         </EmptyState>
       ) : (
         <SignedOutState title={title} message={t('backOffice.signInMessage')} />

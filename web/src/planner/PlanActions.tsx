@@ -44,7 +44,7 @@ export function PlanActions() {
         disabled={!draft}
         onClick={() => draft && downloadGpx(getDraftTitle(t, formatters, draft), draft.route)}
       >
-        {t('web.planner.downloadGpx')}
+        {t('web.downloadGpx')}
       </Button>
       <IconButton
         variant="tonal"

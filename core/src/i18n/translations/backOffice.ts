@@ -13,7 +13,6 @@ export const backOffice = defineTranslations(
     editorsOnly: 'For editors only',
     signInMessage: 'Sign in with an editor’s account to maintain routes, sights and nodes.',
     riderMessage: 'This account has no editor rights. The operator can grant them.',
-    openPlanner: 'Open the Planner',
     list: {
       noMatch: 'No matches',
       noMatchMessage: 'Try another search or filter.',
@@ -52,7 +51,6 @@ export const backOffice = defineTranslations(
     map: {
       label: 'Editing map',
       search: 'Find on the map',
-      noResults: 'Nothing found',
       placeAtCenter: 'Place at the crosshair',
       position: 'Position',
       positionHint: 'Click the map to set the position.',
@@ -143,7 +141,6 @@ export const backOffice = defineTranslations(
     signInMessage:
       'Melde dich mit einem Redaktionskonto an, um Routen, Orte und Knoten zu pflegen.',
     riderMessage: 'Dieses Konto hat keine Redaktionsrechte. Der Betreiber kann sie vergeben.',
-    openPlanner: 'Zum Planer',
     list: {
       noMatch: 'Keine Treffer',
       noMatchMessage: 'Ändere die Suche oder den Filter.',
@@ -182,7 +179,6 @@ export const backOffice = defineTranslations(
     map: {
       label: 'Karte zum Bearbeiten',
       search: 'Auf der Karte finden',
-      noResults: 'Nichts gefunden',
       placeAtCenter: 'Am Fadenkreuz setzen',
       position: 'Position',
       positionHint: 'Klicke in die Karte, um die Position zu setzen.',

@@ -9,6 +9,7 @@ export const web = defineTranslations(
     openPlanner: 'Open the Planner',
     backToSignIn: 'Back to sign-in',
     contact: 'Contact',
+    downloadGpx: 'Download GPX',
     nameSaved: 'Your name is saved',
     notFound: {
       title: 'This page does not exist',
@@ -45,7 +46,6 @@ export const web = defineTranslations(
       loopStartHint: 'Click the map or search to set the start.',
       keyboardHint: 'Arrow keys move the map. Enter picks the point in the middle.',
       locationDenied: 'Location access is off in your browser. You can still use the search.',
-      downloadGpx: 'Download GPX',
       copyLink: 'Copy link',
       linkCopied: 'Link copied. Anyone who has it sees all the waypoints.',
       linkNotCopied: 'Copy the link from the address bar.',
@@ -71,6 +71,7 @@ export const web = defineTranslations(
     openPlanner: 'Zum Planer',
     backToSignIn: 'Zurück zur Anmeldung',
     contact: 'Kontakt',
+    downloadGpx: 'GPX laden',
     nameSaved: 'Dein Name ist gespeichert',
     notFound: {
       title: 'Diese Seite gibt es nicht',
@@ -108,7 +109,6 @@ export const web = defineTranslations(
       loopStartHint: 'Klicke den Start in der Karte an oder suche ihn.',
       keyboardHint: 'Die Pfeiltasten bewegen die Karte. Enter wählt den Punkt in der Mitte.',
       locationDenied: 'Der Standortzugriff ist im Browser aus. Du kannst trotzdem suchen.',
-      downloadGpx: 'GPX laden',
       copyLink: 'Link kopieren',
       linkCopied: 'Link kopiert. Wer ihn hat, sieht alle Wegpunkte.',
       linkNotCopied: 'Kopiere den Link aus der Adresszeile.',

@@ -6,16 +6,6 @@
   width: min(320px, calc(100% - 88px));
 }
 
-.results {
-  max-height: 30dvh;
-  margin-top: var(--space-xs);
-  padding: var(--space-sm);
-  overflow-y: auto;
-  border-radius: var(--radius-lg);
-  background: var(--color-raised);
-  box-shadow: var(--shadow-overlay);
-}
-
 .placement {
   position: absolute;
   inset: 0;

@@ -2,7 +2,7 @@ import { mdiCrosshairs } from '@mdi/js';
 import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
-import { useAppSelector } from '@spokeway/core/store/hooks';
+import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
 import type { MapLibreMap } from 'maplibre-gl';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +13,8 @@ import { Icon } from '../../components/common/Icon';
 import { MapControls } from '../../components/map/MapControls';
 import { MapView } from '../../components/map/MapView';
 import { fromLngLat } from '../../map/gestures';
+import { PlannerSearch } from '../../planner/PlannerSearch';
 import styles from './EditorMap.module.css';
-import { MapSearch } from './MapSearch';
 
 const STREET_ZOOM = 15.5;
 /** The search field covers the top. */
@@ -39,7 +39,7 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
   const { t } = useTranslation();
   const { data: region, error, refetch } = useGetRegionQuery();
   const [map, setMap] = useState<MapLibreMap | null>(null);
-  const [mapStyle, setMapStyle] = useState(useAppSelector(state => state.settings.defaultMapStyle));
+  const [mapStyle, setMapStyle] = useMapStyleState();
 
   function initializeMap(createdMap: MapLibreMap) {
     setMap(createdMap);
@@ -58,7 +58,13 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
   }
   return (
     <>
-      <MapSearch onSelect={center => map?.jumpTo({ center, zoom: STREET_ZOOM })} />
+      <div className={styles.search}>
+        <PlannerSearch
+          placeholder={t('backOffice.map.search')}
+          getOrigin={() => (map ? fromLngLat(map.getCenter()) : undefined)}
+          onSelect={({ point }) => map?.jumpTo({ center: point, zoom: STREET_ZOOM })}
+        />
+      </div>
       <MapView
         accessibilityLabel={t('backOffice.map.label')}
         initialBounds={focus && 'west' in focus ? focus : region.boundingBox}

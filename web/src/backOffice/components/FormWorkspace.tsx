@@ -6,10 +6,10 @@ import { useNavigate } from 'react-router';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { Form } from '../../components/common/Form';
+import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { Notice } from '../../components/common/Notice';
 import { Row, Stack } from '../../components/common/Stack';
 import { useBanner } from '../../hooks/useBanner';
-import { LeaveGuard } from './LeaveGuard';
 import { Workspace } from './Workspace';
 
 interface Deletion {
@@ -74,7 +74,7 @@ function DeleteButton({ deletion, onDeleted }: { deletion: Deletion; onDeleted()
   const { showErrorBanner } = useBanner();
   const [status, setStatus] = useState<'idle' | 'confirming' | 'deleting'>('idle');
 
-  function confirm() {
+  function confirmDeletion() {
     setStatus('deleting');
     void deletion
       .run()
@@ -93,7 +93,7 @@ function DeleteButton({ deletion, onDeleted }: { deletion: Deletion; onDeleted()
           message={deletion.message}
           confirmLabel={t('common.delete')}
           isLoading={status === 'deleting'}
-          onConfirm={confirm}
+          onConfirm={confirmDeletion}
           onCancel={() => setStatus('idle')}
         />
       )}

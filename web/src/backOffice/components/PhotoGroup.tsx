@@ -33,7 +33,7 @@ export function PhotoGroup<Fields extends PhotoFields>(props: { control: Control
   });
   const photo = field.value;
 
-  function upload(file: File) {
+  function uploadFile(file: File) {
     setIsUploading(true);
     setUploadError(undefined);
     void dispatch(uploadPhoto(file))
@@ -56,7 +56,7 @@ export function PhotoGroup<Fields extends PhotoFields>(props: { control: Control
             icon={mdiImagePlusOutline}
             accept={PHOTO_MIME_TYPES.join()}
             isLoading={isUploading}
-            onFile={upload}
+            onFile={uploadFile}
           >
             {t(photo ? 'backOffice.photo.replace' : 'backOffice.photo.add')}
           </FileButton>

@@ -54,7 +54,7 @@ export function FieldGroup({ label, hint, error, children }: FieldGroupProps) {
   useEffect(() => void errorRef.current?.scrollIntoView({ block: 'center' }), [error]);
 
   return (
-    <Stack gap="sm" role="group" aria-label={label}>
+    <Stack gap="md" role="group" aria-label={label}>
       <Text size="label" isStrong>
         {label}
       </Text>

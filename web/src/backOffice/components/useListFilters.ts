@@ -1,18 +1,18 @@
 import { useDebouncedValue } from '@spokeway/core/hooks/useDebouncedValue';
-import { useState } from 'react';
-import { useSearchParams } from 'react-router';
+
+import { useUrlFilters } from '../../hooks/useUrlFilters';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-/** A list's search text, and its view, which is kept in the URL. The first view is the default. */
+/** A list's view and search text, kept in the URL. The first view is the default. */
 export function useListFilters<View extends string>(views: readonly View[]) {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const [searchText, setSearchText] = useState('');
+  const { getChoice, getText, updateFilters } = useUrlFilters<'view' | 'q'>();
+  const searchText = getText('q');
   return {
-    view: views.find(view => view === searchParams.get('view')) ?? views[0]!,
-    setView: (view: View) => setSearchParams({ view }, { replace: true }),
+    view: getChoice('view', views) ?? views[0]!,
+    setView: (view: View) => updateFilters({ view }),
     searchText,
-    setSearchText,
+    setSearchText: (q: string) => updateFilters({ q }),
     q: useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS),
   };
 }

@@ -8,9 +8,9 @@ import { joinFacts } from '@spokeway/core/tours/tourTexts';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { generatePath, Link } from 'react-router';
+import { Link } from 'react-router';
 
-import { PATHS } from '../../app/paths';
+import { getTourPath } from '../../app/links';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { Row, Stack } from '../../components/common/Stack';
@@ -44,7 +44,7 @@ export function ReportCard({ reportCase }: { reportCase: ReportCase }) {
           {getTargetLine(t, reportCase)}
         </Text>
         <h2>
-          <Link to={generatePath(PATHS.tour, { tourId })}>{tourTitle}</Link>
+          <Link to={getTourPath(tourId)}>{tourTitle}</Link>
         </h2>
       </Stack>
       <blockquote className={styles.quote}>
@@ -76,7 +76,7 @@ function ReportActions({ reportCase }: { reportCase: ReportCase }) {
   const [pendingAction, setPendingAction] = useState<'remove' | 'suspend' | null>(null);
   const removeMessage = authorName === null ? 'withdrawMessage' : 'removeMessage';
 
-  const resolve = (action: ReportAction) =>
+  const applyAction = (action: ReportAction) =>
     resolveCase({ targetId, reportResolution: { action } })
       .unwrap()
       .then(() => showBanner(t(`backOffice.reports.done.${action}`)), showErrorBanner)
@@ -87,7 +87,7 @@ function ReportActions({ reportCase }: { reportCase: ReportCase }) {
       <Button
         variant="tonal"
         isLoading={isLoading && !pendingAction}
-        onClick={() => resolve('dismiss')}
+        onClick={() => applyAction('dismiss')}
       >
         {t('backOffice.reports.dismiss')}
       </Button>
@@ -107,7 +107,7 @@ function ReportActions({ reportCase }: { reportCase: ReportCase }) {
           )}
           confirmLabel={t(`backOffice.reports.${pendingAction}`)}
           isLoading={isLoading}
-          onConfirm={() => resolve(pendingAction)}
+          onConfirm={() => applyAction(pendingAction)}
           onCancel={() => setPendingAction(null)}
         />
       )}

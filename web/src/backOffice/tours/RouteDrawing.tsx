@@ -10,10 +10,11 @@ import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
+import { DiscardDialog } from '../../components/common/DiscardDialog';
 import { IconButton } from '../../components/common/IconButton';
+import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { DocumentTitle } from '../../components/common/Page';
 import { Planner } from '../../planner/Planner';
-import { LeaveGuard } from '../components/LeaveGuard';
 import styles from '../components/Workspace.module.css';
 
 interface RouteDrawingProps {
@@ -29,8 +30,9 @@ export function RouteDrawing(props: RouteDrawingProps) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectPlanDraft);
   const [initialRoute] = useState(props.initialRoute);
+  const [isConfirming, setIsConfirming] = useState(false);
   const title = t('backOffice.tours.draw');
-  const isChanged = draft !== null && draft.route.geometry !== initialRoute?.geometry;
+  const isChanged = draft?.route.geometry !== initialRoute?.geometry;
   useLayoutEffect(
     () => void (initialRoute && dispatch(loadRoute(initialRoute))),
     [dispatch, initialRoute],
@@ -40,6 +42,9 @@ export function RouteDrawing(props: RouteDrawingProps) {
     <div className={styles.planner}>
       <DocumentTitle title={title} />
       <LeaveGuard hasChanges />
+      {isConfirming && (
+        <DiscardDialog onConfirm={() => onFinish(null)} onCancel={() => setIsConfirming(false)} />
+      )}
       <Planner
         header={
           <div className={styles.heading}>
@@ -47,7 +52,7 @@ export function RouteDrawing(props: RouteDrawingProps) {
               autoFocus
               icon={mdiArrowLeft}
               label={t('common.back')}
-              onClick={() => onFinish(null)}
+              onClick={() => (isChanged ? setIsConfirming(true) : onFinish(null))}
             />
             <h1>{title}</h1>
           </div>
@@ -55,7 +60,7 @@ export function RouteDrawing(props: RouteDrawingProps) {
         actions={
           <Button
             disabled={!draft}
-            onClick={() => onFinish(isChanged ? createPlannedSource(draft) : null)}
+            onClick={() => onFinish(draft && isChanged ? createPlannedSource(draft) : null)}
           >
             {t('backOffice.tours.useRoute')}
           </Button>

@@ -46,7 +46,7 @@ export function RouteGroup({ form, tour, onDraw }: RouteGroupProps) {
         </Notice>
       )}
       <Row>
-        <FileButton icon={mdiTrayArrowUp} accept=".gpx" isLoading={gpx.isReading} onFile={gpx.read}>
+        <FileButton icon={mdiTrayArrowUp} accept=".gpx" isLoading={gpx.isReading} onFile={gpx.readFile}>
           {t('backOffice.tours.uploadGpx')}
         </FileButton>
         <Button variant="tonal" icon={mdiPencilOutline} onClick={onDraw}>
@@ -64,7 +64,7 @@ function useGpxUpload(form: OperatorTourForm) {
   const [isReading, setIsReading] = useState(false);
   const [errorText, setErrorText] = useState<string>();
 
-  async function read(file: File) {
+  async function readFile(file: File) {
     setIsReading(true);
     setErrorText(undefined);
     try {
@@ -80,20 +80,20 @@ function useGpxUpload(form: OperatorTourForm) {
     setIsReading(false);
   }
 
-  return { read, isReading, errorText };
+  return { readFile, isReading, errorText };
 }
 
 function RefreshButton({ tourId }: { tourId: string }) {
   const { t } = useTranslation();
   const { showBanner, showErrorBanner } = useBanner();
   const [refreshTour, { isLoading }] = useRefreshOperatorTourMutation();
-  const refresh = () =>
+  const refreshRoute = () =>
     refreshTour(tourId)
       .unwrap()
       .then(() => showBanner(t('backOffice.tours.refreshed')), showErrorBanner);
 
   return (
-    <Button variant="text" icon={mdiRefresh} isLoading={isLoading} onClick={refresh}>
+    <Button variant="text" icon={mdiRefresh} isLoading={isLoading} onClick={refreshRoute}>
       {t('backOffice.tours.refresh')}
     </Button>
   );

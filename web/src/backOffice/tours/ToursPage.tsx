@@ -5,9 +5,8 @@ import { useFormatters } from '@spokeway/core/format/useFormatters';
 import { getFiguresLine, joinFacts } from '@spokeway/core/tours/tourTexts';
 import { PUBLIC_KINDS } from '@spokeway/core/tours/useTourSearch';
 import { useTranslation } from 'react-i18next';
-import { generatePath } from 'react-router';
 
-import { PATHS } from '../../app/paths';
+import { getTourPath } from '../../app/links';
 import { ButtonLink } from '../../components/common/Button';
 import { Page } from '../../components/common/Page';
 import { SearchField } from '../../components/common/SearchField';
@@ -77,7 +76,7 @@ function TourRow({ tour }: { tour: TourCard }) {
   };
 
   return tour.kind === 'community' ? (
-    <ItemRow to={generatePath(PATHS.tour, { tourId: tour.id })} {...content}>
+    <ItemRow to={getTourPath(tour.id)} {...content}>
       <FeatureSwitch tour={tour} />
     </ItemRow>
   ) : (

@@ -1,6 +1,6 @@
 import { mdiFitToScreenOutline } from '@mdi/js';
-import type { MapStyle, MapViewHandle, MapViewProps } from '@spokeway/core/map/mapViewProps';
-import { useAppSelector } from '@spokeway/core/store/hooks';
+import type { MapViewHandle, MapViewProps } from '@spokeway/core/map/mapViewProps';
+import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
 import type { MapLibreMap } from 'maplibre-gl';
 import { type ReactNode, type RefObject, useState } from 'react';
 
@@ -23,9 +23,7 @@ interface BrowseMapProps extends Pick<
 
 /** A map that the user can move and restyle, but not edit. */
 export function BrowseMap({ mapRef, fitLabel, renderPopup, ...mapProps }: BrowseMapProps) {
-  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
-  const [chosenMapStyle, setMapStyle] = useState<MapStyle>();
-  const mapStyle = chosenMapStyle ?? defaultMapStyle;
+  const [mapStyle, setMapStyle] = useMapStyleState();
   const [map, setMap] = useState<MapLibreMap | null>(null);
 
   return (

@@ -1,9 +1,8 @@
 import { mdiPrinterOutline } from '@mdi/js';
 import type { Tour } from '@spokeway/core/api/generated';
 import { useTranslation } from 'react-i18next';
-import { generatePath } from 'react-router';
 
-import { PATHS } from '../../app/paths';
+import { getTourPrintPath } from '../../app/links';
 import { useOpenInPlanner } from '../../hooks/useOpenInPlanner';
 import { Button, ButtonLink } from '../common/Button';
 import { downloadGpx } from '../route/downloadGpx';
@@ -27,14 +26,14 @@ export function TourActionBar({ tour }: { tour: Tour }) {
         className={styles.button}
         onClick={() => downloadGpx(tour.title, tour)}
       >
-        {t('downloads.downloadGpx')}
+        {t('web.downloadGpx')}
       </Button>
       <ButtonLink
         variant="tonal"
         icon={mdiPrinterOutline}
         title={t('web.print.print')}
         className={styles.iconLink}
-        to={generatePath(PATHS.printTour, { tourId: tour.id })}
+        to={getTourPrintPath(tour.id)}
       >
         <span className="visually-hidden">{t('web.print.print')}</span>
       </ButtonLink>

@@ -4,12 +4,12 @@ import {
   useTourTextField,
 } from '@spokeway/core/tours/useTourForm';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Dialog } from '../common/Dialog';
+import { DiscardDialog } from '../common/DiscardDialog';
 import { TextArea, TextField } from '../common/Field';
 import { Form } from '../common/Form';
+import { LeaveGuard } from '../common/LeaveGuard';
 import { Notice } from '../common/Notice';
 import { Stack } from '../common/Stack';
 
@@ -24,7 +24,6 @@ interface TourFormDialogProps extends PropsWithChildren {
 /** A dialog that shows the form's failure, and asks before it discards the user's input. */
 export function TourFormDialog(props: TourFormDialogProps) {
   const { title, form, buttons, onSubmit, onClose, children } = props;
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -36,15 +35,9 @@ export function TourFormDialog(props: TourFormDialogProps) {
           <Stack gap="sm">{buttons}</Stack>
         </Form>
       </Dialog>
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('tours.form.discardTitle')}
-          message={t('tours.form.discardMessage')}
-          confirmLabel={t('tours.form.discard')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />}
+      {/* A successful submission can itself open another page. */}
+      <LeaveGuard hasChanges={form.isDirty && !form.isSubmitting} />
     </>
   );
 }
