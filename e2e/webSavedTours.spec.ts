@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { createAccount, getButton, getField } from './support/account';
 import { WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { createTour, getHeading, listOwnTours } from './support/tours';
+import { createTour, getHeading, listOwnTours, renameTour } from './support/tours';
 import { getWaypoints, openSignedIn } from './support/web';
 
 const TITLE = 'Sunday round';
@@ -40,11 +40,10 @@ test('a version from another device is replaced only on request', async ({ api, 
   await getButton(page, t('tours.detail.editInPlanner')).click();
   await getButton(page, t('common.save')).click();
   await getField(page, t('tours.form.title')).fill('Renamed on the web');
-  const data = { title: 'Renamed on the phone', description: '', version: tour.version };
-  await expect(await api.put(`/tours/${tour.id}`, { headers: account.headers, data })).toBeOK();
+  await renameTour(api, account, tour, 'Renamed on the phone');
 
   await getButton(page, t('tours.save.saveChanges')).click();
-  await expect(page.getByRole('dialog').getByText(data.title)).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('Renamed on the phone')).toBeVisible();
   await getButton(page, t('tours.save.replace')).click();
 
   await expect(page).toHaveURL(`/tours/${tour.id}`);

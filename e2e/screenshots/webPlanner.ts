@@ -2,7 +2,8 @@ import { createAccount, getButton, getField } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { waitForMap } from '../support/map';
 import { findCentralNodes, waitForCamera } from '../support/planner';
-import { getWaypoints, openPlan, rightClickMap, submitWebSignIn } from '../support/web';
+import { createTour, renameTour } from '../support/tours';
+import { getWaypoints, openPlan, openSignedIn, rightClickMap, submitWebSignIn } from '../support/web';
 
 const ROUND_TRIP = { planMode: 'node', roundTrip: true } as const;
 
@@ -70,6 +71,19 @@ test('failures', async ({ api, captureScreenshot, page, t }) => {
   await page.goto('/#w=broken');
   await expect(page.getByText(t('web.planner.invalidLink'))).toBeVisible();
   await captureScreenshot('planner-invalid-link');
+});
+
+test('save conflict', async ({ api, captureScreenshot, page, t }) => {
+  const account = await createAccount(api);
+  const tour = await createTour(api, account, 'Sunday round');
+  await openSignedIn(page, t, account.email, `/tours/${tour.id}`);
+  await getButton(page, t('tours.detail.editInPlanner')).click();
+  await getButton(page, t('common.save')).click();
+  await renameTour(api, account, tour, 'Sunday round with cake');
+
+  await getButton(page, t('tours.save.saveChanges')).click();
+  await expect(getButton(page, t('tours.save.replace'))).toBeVisible();
+  await captureScreenshot('planner-save-conflict');
 });
 
 test('print view', async ({ api, captureScreenshot, page, t }, { project }) => {

@@ -19,6 +19,17 @@ export async function createTour(
   return response.json();
 }
 
+/** Renames a tour from another device. */
+export async function renameTour(
+  api: APIRequestContext,
+  { headers }: TestAccount,
+  { id, description, version }: Tour,
+  title: string,
+): Promise<void> {
+  const data = { title, description, version };
+  await expect(await api.put(`/tours/${id}`, { headers, data })).toBeOK();
+}
+
 export async function listTours(api: APIRequestContext, kind: string): Promise<TourCard[]> {
   return (await (await api.get('/tours', { params: { kind } })).json()).items;
 }
