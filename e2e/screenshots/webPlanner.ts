@@ -3,7 +3,13 @@ import { expect, test } from '../support/fixtures';
 import { waitForMap } from '../support/map';
 import { findCentralNodes, waitForCamera } from '../support/planner';
 import { createTour, renameTour } from '../support/tours';
-import { getWaypoints, openPlan, openSignedIn, rightClickMap, submitWebSignIn } from '../support/web';
+import {
+  getWaypoints,
+  openPlan,
+  openSignedIn,
+  rightClickMap,
+  submitWebSignIn,
+} from '../support/web';
 
 const ROUND_TRIP = { planMode: 'node', roundTrip: true } as const;
 

@@ -66,9 +66,7 @@ export function PlanActions() {
 function SaveButton() {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { canSave, startSaving, formProps } = useSavePlan(tour =>
-    navigate(getTourPath(tour.id)),
-  );
+  const { canSave, startSaving, formProps } = useSavePlan(tour => navigate(getTourPath(tour.id)));
 
   return (
     <>

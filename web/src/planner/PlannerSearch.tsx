@@ -6,7 +6,15 @@ import {
   usePlannerSearch,
 } from '@spokeway/core/planner/usePlannerSearch';
 import type { WaypointCandidate } from '@spokeway/core/planner/waypointCandidates';
-import { type KeyboardEvent, type Ref, useEffect, useEffectEvent, useId, useState } from 'react';
+import {
+  type KeyboardEvent,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowContent } from '../components/common/ListRow';
@@ -37,7 +45,7 @@ export function PlannerSearch({
   const listId = useId();
   const [query, setQuery] = useState<{ text: string; origin?: Position }>({ text: '' });
   const [activeIndex, setActiveIndex] = useState(0);
-  const [isSelectionPending, setIsSelectionPending] = useState(false);
+  const isSelectionPending = useRef(false);
   const search = usePlannerSearch(query.text, query.origin);
   const { candidates } = search;
   const activeCandidate = candidates[activeIndex];
@@ -45,7 +53,7 @@ export function PlannerSearch({
   function changeText(text: string) {
     setQuery({ text, origin: getOrigin() });
     setActiveIndex(0);
-    setIsSelectionPending(false);
+    isSelectionPending.current = false;
   }
 
   function selectCandidate(candidate: WaypointCandidate) {
@@ -60,20 +68,25 @@ export function PlannerSearch({
       const index = (activeIndex + offset + candidates.length) % candidates.length;
       setActiveIndex(index);
       document.getElementById(`${listId}-${index}`)?.scrollIntoView({ block: 'nearest' });
-    } else if (event.key === 'Enter') {
-      setIsSelectionPending(true);
+    } else if (event.key === 'Enter' && search.isStale) {
+      isSelectionPending.current = true;
+    } else if (event.key === 'Enter' && activeCandidate) {
+      selectCandidate(activeCandidate);
     }
   }
 
-  const completeSelection = useEffectEvent(() =>
-    activeCandidate ? selectCandidate(activeCandidate) : setIsSelectionPending(false),
-  );
+  const completeSelection = useEffectEvent(() => {
+    isSelectionPending.current = false;
+    if (activeCandidate) {
+      selectCandidate(activeCandidate);
+    }
+  });
   // Enter can precede the reply for the typed text.
   useEffect(() => {
-    if (isSelectionPending && !search.isStale) {
+    if (isSelectionPending.current && !search.isStale) {
       completeSelection();
     }
-  }, [isSelectionPending, search.isStale]);
+  }, [search.isStale]);
 
   return (
     <div className={styles.search}>

@@ -16,7 +16,11 @@ export function usePlannerKeys(onEscape: () => void): void {
     }
     if (event.key === 'Escape') {
       onEscape();
-    } else if (event.key.toLowerCase() === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey) {
+    } else if (
+      event.key.toLowerCase() === 'z' &&
+      (event.ctrlKey || event.metaKey) &&
+      !event.shiftKey
+    ) {
       event.preventDefault();
       dispatch(undoEdit());
     }

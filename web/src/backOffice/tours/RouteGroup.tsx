@@ -46,7 +46,12 @@ export function RouteGroup({ form, tour, onDraw }: RouteGroupProps) {
         </Notice>
       )}
       <Row>
-        <FileButton icon={mdiTrayArrowUp} accept=".gpx" isLoading={gpx.isReading} onFile={gpx.readFile}>
+        <FileButton
+          icon={mdiTrayArrowUp}
+          accept=".gpx"
+          isLoading={gpx.isReading}
+          onFile={gpx.readFile}
+        >
           {t('backOffice.tours.uploadGpx')}
         </FileButton>
         <Button variant="tonal" icon={mdiPencilOutline} onClick={onDraw}>

@@ -35,7 +35,9 @@ export function TourFormDialog(props: TourFormDialogProps) {
           <Stack gap="sm">{buttons}</Stack>
         </Form>
       </Dialog>
-      {isConfirming && <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />
+      )}
       {/* A successful submission can itself open another page. */}
       <LeaveGuard hasChanges={form.isDirty && !form.isSubmitting} />
     </>
