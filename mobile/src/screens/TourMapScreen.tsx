@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
 import { useRouteHighlight } from '@spokeway/core/route/useRouteHighlight';
-import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTour } from '@spokeway/core/tours/useTour';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,8 +23,7 @@ export function TourMapScreen({ route }: NativeStackScreenProps<RootStackParamLi
   const { tour, isGone, error } = query;
   const mapRef = useRef<MapViewHandle>(null);
   const highlightDistance = useRouteHighlight(mapRef, tour?.geometry.coordinates);
-  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
-  const [mapStyle, setMapStyle] = useState<MapStyle>(defaultMapStyle);
+  const [mapStyle, setMapStyle] = useMapStyleState();
   const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const insets = useMemo(() => ({ top, right: 0, bottom: 0, left: 0 }), [top]);
 

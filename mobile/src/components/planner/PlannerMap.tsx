@@ -1,7 +1,7 @@
 import type { BoundingBox, Position } from '@spokeway/core/geometry/position';
-import type { MapStyle, MapViewHandle } from '@spokeway/core/map/mapViewProps';
-import { useAppSelector } from '@spokeway/core/store/hooks';
-import { type RefObject, useState } from 'react';
+import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
+import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
@@ -27,8 +27,7 @@ export function PlannerMap(props: PlannerMapProps) {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
-  const defaultMapStyle = useAppSelector(state => state.settings.defaultMapStyle);
-  const [mapStyle = defaultMapStyle, setMapStyle] = useState<MapStyle>();
+  const [mapStyle, setMapStyle] = useMapStyleState();
 
   function showRider(position: Position) {
     mapRef.current?.updateLiveContent({ rider: { ...position, headingDeg: null } });
