@@ -33,7 +33,7 @@ test('acceptance 1: two long presses draw a route with figures and a chart', asy
   await planRoute(page, await findCentralNodes(api, 2));
 
   const route = await waitForRoute(page, () =>
-    page.getByRole('radio', { name: 'Convenient' }).click(),
+    page.getByRole('radio', { name: 'Most convenient' }).click(),
   );
 
   await expect(page.getByLabel(getDistanceLabel(route.distanceM))).toBeVisible();

@@ -88,7 +88,7 @@ function checkBytecode(platform: PlatformName, bundlePath: string): void {
   }
   const directoryName = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   const hermesc = path.join(NODE_MODULES, 'hermes-compiler/hermesc', directoryName, 'hermesc');
-  runCommand(hermesc, ['-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  runCommand(hermesc, ['-w', '-O0', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
   console.log(`${platform}: hermesc compiles the bundle`);
 }
 

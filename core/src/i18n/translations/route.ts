@@ -21,7 +21,11 @@ export const route = defineTranslations(
     wayTypes: 'Way types',
     surfaces: 'Surfaces',
     signposted: '{{percent}} of the route is signposted',
-    routingMode: { beautiful: 'Most beautiful', convenient: 'Convenient', shortest: 'Shortest' },
+    routingMode: {
+      beautiful: 'Most beautiful',
+      convenient: 'Most convenient',
+      shortest: 'Shortest',
+    },
     share: {
       bikePath: 'Bike path',
       quietRoad: 'Quiet road',
