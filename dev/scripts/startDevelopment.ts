@@ -1,8 +1,11 @@
 import { spawnSync } from 'node:child_process';
+import { setTimeout } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
 
 import { PYTHON_ENVIRONMENT, PYTHON_PATH, REPOSITORY_ROOT } from './python';
+
+const HEALTH_POLL_INTERVAL_MS = 250;
 
 const {
   API_PORT = '5050',
@@ -35,26 +38,24 @@ async function isServerHealthy(): Promise<boolean> {
   );
 }
 
-function printAddressesWhenReady(): void {
-  const timer = setInterval(async () => {
-    if (await isServerHealthy()) {
-      clearInterval(timer);
-      console.log(`
+async function printAddressesWhenReady(): Promise<void> {
+  while (!(await isServerHealthy())) {
+    await setTimeout(HEALTH_POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+  console.log(`
 Spokeway is running. Ctrl-C stops it.
   Web client     http://localhost:${WEB_PORT}
   Phone preview  http://localhost:${PREVIEW_PORT}
   API            ${API_URL}
   Metro          http://localhost:${METRO_PORT}
 `);
-    }
-  }, 1000).unref();
 }
 
 requireServerPackages();
 if (!runPython('-m', 'spokeway_dev.server', 'prepare')) {
   process.exit(1);
 }
-printAddressesWhenReady();
+void printAddressesWhenReady();
 concurrently(
   [
     { name: 'server', command: `"${PYTHON_PATH}" -m spokeway_dev.server serve --reload` },

@@ -10,7 +10,7 @@ from urllib.parse import urlsplit
 
 import click
 from flask import Flask
-from werkzeug.serving import WSGIRequestHandler, run_simple
+from werkzeug.serving import WSGIRequestHandler, is_running_from_reloader, run_simple
 
 from spokeway.routing.service import warm_up
 from spokeway_dev.server.application import create_dev_app
@@ -63,8 +63,10 @@ def prepare_app(settings: DevSettings) -> Flask:
 
 
 def run_server(app: Flask, settings: DevSettings, *, reload: bool) -> None:
-    with app.app_context():
-        warm_up()
+    # With the reloader, this process only watches files, and a child process serves.
+    if not reload or is_running_from_reloader():
+        with app.app_context():
+            warm_up()
     run_simple(
         settings.host,
         settings.port,
