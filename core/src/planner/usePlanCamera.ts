@@ -40,6 +40,8 @@ export function usePlanCamera(
   );
   const hasRoute = routeLine !== undefined;
   const restingCamera = useRef<RestingCamera>(undefined);
+  // `restingCamera` is out of date until the camera is idle again.
+  const isFitting = useRef(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const previous = useRef({ focusKey: '', hasRoute });
 
@@ -48,6 +50,7 @@ export function usePlanCamera(
     if (box && isSinglePoint(box)) {
       mapRef.current?.moveCamera({ center: { lat: box.north, lon: box.west }, zoom: POINT_ZOOM });
     } else if (box) {
+      isFitting.current = true;
       mapRef.current?.fitBounds(box);
     }
   }
@@ -56,7 +59,7 @@ export function usePlanCamera(
     const isFirstRoute = hasRoute && !previous.current.hasRoute;
     const isFocused = focusKey !== previous.current.focusKey;
     previous.current = { focusKey, hasRoute };
-    const camera = restingCamera.current;
+    const camera = isFitting.current ? undefined : restingCamera.current;
     const isCovered = box && (camera ? !isBoxUncovered(box, camera, viewport) : hasRoute);
     if (isFocused || (isCovered && (isFollowing || isFirstRoute))) {
       fitPlan();
@@ -81,6 +84,7 @@ export function usePlanCamera(
       setIsFollowing(false);
     },
     onCameraIdle(camera) {
+      isFitting.current = false;
       restingCamera.current = { ...camera, insets: viewport.insets };
     },
   };
