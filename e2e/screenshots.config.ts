@@ -14,6 +14,8 @@ export default defineConfig({
   ...baseConfig,
   testDir: 'screenshots',
   testMatch: '*.ts',
+  // The scenarios create closures and reports, which would appear in each other's pictures.
+  workers: 1,
   projects: [
     { name: 'light', testIgnore: WEB_FILES, use: { colorScheme: 'light' } },
     { name: 'dark', testIgnore: WEB_FILES, use: { colorScheme: 'dark' } },
@@ -23,7 +25,7 @@ export default defineConfig({
       use: { locale: 'de-DE', viewport: SMALLEST_PHONE },
     },
     defineWebProject('web-light', { colorScheme: 'light' }),
-    defineWebProject('web-dark', { colorScheme: 'dark', viewport: { width: 1920, height: 1080 } }),
+    defineWebProject('web-dark', { colorScheme: 'dark', viewport: { width: 2560, height: 1440 } }),
     defineWebProject('web-small-german', {
       locale: 'de-DE',
       viewport: { width: 360, height: 740 },

@@ -131,9 +131,9 @@ test('nodes', async ({ capturePage, page, t }) => {
   await getButton(page, t('common.save')).click();
   await capturePage('node-invalid');
   await getField(page, t('backOffice.nodes.number')).fill('12');
-  await page.getByRole('searchbox').fill('12');
+  await page.getByRole('combobox').fill('12');
   await expect(
-    page.getByRole('button', { name: t('common.node', { number: 12 }) }).first(),
+    page.getByRole('option', { name: t('common.node', { number: 12 }) }).first(),
   ).toBeVisible();
   await capturePage('node');
   await getButton(page, t('common.back')).click();
