@@ -5,6 +5,10 @@ import { WEB_OPTIONS } from './support/environment';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
 const WEB_FILES = 'web*.ts';
+// Twice the default of 16 px, which the phone preview reads as Android's highest font scale.
+const LARGE_FONT_ARGUMENT = '--blink-settings=defaultFontSize=32';
+
+const launchOptions = baseConfig.use?.launchOptions;
 
 function defineWebProject(name: string, use: Project['use']): Project {
   return { name, testMatch: WEB_FILES, use: { ...WEB_OPTIONS, ...use } };
@@ -23,6 +27,13 @@ export default defineConfig({
       name: 'small-german',
       testIgnore: WEB_FILES,
       use: { locale: 'de-DE', viewport: SMALLEST_PHONE },
+    },
+    {
+      name: 'large-text',
+      testIgnore: WEB_FILES,
+      use: {
+        launchOptions: { ...launchOptions, args: [...launchOptions!.args!, LARGE_FONT_ARGUMENT] },
+      },
     },
     defineWebProject('web-light', { colorScheme: 'light' }),
     defineWebProject('web-dark', { colorScheme: 'dark', viewport: { width: 2560, height: 1440 } }),

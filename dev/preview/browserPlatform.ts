@@ -5,6 +5,7 @@ import { createLocationService } from '../../mobile/src/platform/location/create
 import type { Connectivity, Platform } from '../../mobile/src/platform/platform';
 import { createMapView } from '../../web/src/map/createMapView';
 import { browserFileExchange, browserFileSystem } from './browserFiles';
+import { browserSystemText } from './browserFontScale';
 import { browserLocationSource } from './browserLocationSource';
 import { browserRideServices } from './browserRideServices';
 import { fakeOfflinePacks } from './fakeOfflinePacks';
@@ -51,4 +52,5 @@ export const browserPlatform: Platform = {
   MapView: withRouteObserver(createMapView({ ...buildSettings, onMapCreated: exposeMap })),
   secureStorage: createBrowserStorage('keychain:'),
   socialLogin: fakeSocialLogin,
+  systemText: browserSystemText,
 };

@@ -1,3 +1,5 @@
+import { Text, TextInput } from 'react-native';
+
 import { createMemoryStorage } from '../../core/test/createTestStore';
 import { createFakeDownloadServices } from '../../core/test/downloadBuilders';
 import type { Platform } from '../src/platform/platform';
@@ -36,5 +38,6 @@ export function createFakePlatform() {
     MapView: FakeMapView,
     secureStorage: createMemoryStorage(),
     socialLogin: createFakeSocialLogin(),
+    systemText: { Text, TextInput },
   } satisfies Platform;
 }

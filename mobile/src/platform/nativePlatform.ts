@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { DownloadLibrary } from '@spokeway/core/downloads/downloadLibrary';
+import { Text, TextInput } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
 import { buildSettings } from './buildSettings';
@@ -37,4 +38,5 @@ export const nativePlatform: Platform = {
   secureStorage: keychainStorage,
   socialLogin: nativeSocialLogin,
   speech: nativeSpeech,
+  systemText: { Text, TextInput },
 };

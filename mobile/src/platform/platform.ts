@@ -2,7 +2,8 @@ import type { SocialLogin } from '@spokeway/core/account/socialLogin';
 import type { DownloadServices } from '@spokeway/core/downloads/downloadServices';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/coreServices';
-import type { ComponentType } from 'react';
+import type { ComponentType, RefAttributes } from 'react';
+import type { TextInput, TextInputProps, TextProps } from 'react-native';
 
 import type { FileExchange } from './downloads/fileExchange';
 import type { LocationService } from './location/locationService';
@@ -16,6 +17,12 @@ export interface BuildSettings {
 export interface Connectivity {
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** The text primitives, which apply the font scale of the system's accessibility settings. */
+export interface SystemText {
+  Text: ComponentType<TextProps>;
+  TextInput: ComponentType<TextInputProps & RefAttributes<TextInput>>;
 }
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
@@ -35,4 +42,5 @@ export interface Platform {
   secureStorage: KeyValueStorage;
   socialLogin: SocialLogin;
   speech: Speech;
+  systemText: SystemText;
 }

@@ -1,11 +1,12 @@
 import { FONT_SIZES, SPACING } from '@spokeway/core/design/dimensions';
 import type { Ref } from 'react';
 import {
-  TextInput as NativeTextInput,
+  type TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
 
+import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme/theme';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 
@@ -15,9 +16,10 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** The themed, borderless input inside `TextField` and `SearchField`. */
 export function TextInput({ style, ...props }: TextInputProps) {
+  const { systemText } = usePlatform();
   const { colors, colorScheme } = useTheme();
   return (
-    <NativeTextInput
+    <systemText.TextInput
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
