@@ -1,7 +1,8 @@
 import { BOARD_CLOCK, buildDeparture } from '../../test/placeBuilders';
 import type { Departure } from '../api/generated';
 import { createFormatters } from '../format/createFormatters';
-import { createI18n, type Language } from '../i18n/createI18n';
+import { createI18n } from '../i18n/createI18n';
+import type { Language } from '../i18n/languages';
 import { describeDeparture } from './departureTexts';
 
 function describeWith(

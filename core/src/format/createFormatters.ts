@@ -1,4 +1,4 @@
-import type { Language } from '../i18n/createI18n';
+import type { Language } from '../i18n/languages';
 
 /** A figure and its unit, for layouts that style them differently. */
 export interface Quantity {

@@ -1,11 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import { type ApiError, getErrorCode } from '../api/apiError';
-import { errors } from '../i18n/translations/errors';
-
-function isTranslatedCode(code: string | undefined): code is keyof typeof errors.en {
-  return code !== undefined && Object.hasOwn(errors.en, code);
-}
 
 /** The user's text for any thrown value or API error. It never holds the technical message. */
 export function getErrorText(t: TFunction, error: unknown): string {
@@ -14,5 +9,6 @@ export function getErrorText(t: TFunction, error: unknown): string {
     const { retryAfterS = 1 } = error as ApiError;
     return t('errors.too_many_requests', { minutes: Math.ceil(retryAfterS / 60) });
   }
-  return t(`errors.${isTranslatedCode(code) ? code : 'unknown'}`);
+  const texts: Record<string, string> = t('errors', { returnObjects: true });
+  return code !== undefined && Object.hasOwn(texts, code) ? texts[code]! : t('errors.unknown');
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Language } from '../i18n/createI18n';
+import type { Language } from '../i18n/languages';
 import { createFormatters, type Formatters } from './createFormatters';
 
 const FORMATTERS: Record<Language, Formatters> = {

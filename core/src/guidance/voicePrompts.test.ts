@@ -8,7 +8,8 @@ import {
 import { createNode, createPosition } from '../../test/routeBuilders';
 import type { Maneuver, RouteSection } from '../api/generated';
 import { createFormatters } from '../format/createFormatters';
-import { createI18n, type Language } from '../i18n/createI18n';
+import { createI18n } from '../i18n/createI18n';
+import type { Language } from '../i18n/languages';
 import type { GuidanceState } from './guidanceState';
 import { getManeuverText, getPromptText } from './instructionTexts';
 import { createManeuver, createTrack } from './track';

@@ -1,4 +1,4 @@
-import { type Language, LANGUAGES } from './createI18n';
+import { type Language, LANGUAGES } from './languages';
 
 /** `deviceLanguageTags` holds BCP 47 tags in the user's order of preference. */
 export function resolveLanguage(

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { openingHours } from '../i18n/translations/openingHours';
+import { openingHours } from '../i18n/translations/en/openingHours';
 
-type Keyword = keyof typeof openingHours.en.keywords;
+type Keyword = keyof typeof openingHours.keywords;
 
 /** A quoted comment, or a word. */
 const TOKEN_PATTERN = /"[^"]*"|[A-Za-z]+/g;
@@ -13,7 +13,7 @@ const DATE_PATTERN =
 const NTH_WEEKDAY_PATTERN = /\b(\w\w)\[(-1|[1-5])\]/g;
 
 function isKeyword(word: string): word is Keyword {
-  return Object.hasOwn(openingHours.en.keywords, word);
+  return Object.hasOwn(openingHours.keywords, word);
 }
 
 function isOsmRule(rule: string): boolean {
@@ -28,7 +28,7 @@ function translateSelectors(t: TFunction, selectors: string): string {
       const days = [firstDay, lastDay].filter(Boolean).map(formatDay);
       return `${days.join('-')} ${month}`;
     })
-    .replace(NTH_WEEKDAY_PATTERN, (_, weekday, index: keyof typeof openingHours.en.nthWeekday) =>
+    .replace(NTH_WEEKDAY_PATTERN, (_, weekday, index: keyof typeof openingHours.nthWeekday) =>
       t(`openingHours.nthWeekday.${index}`, { weekday }),
     )
     .replace(TOKEN_PATTERN, word => (isKeyword(word) ? t(`openingHours.keywords.${word}`) : word))

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ColorScheme } from '../design/colors';
-import { type Language, LANGUAGES } from '../i18n/createI18n';
+import { type Language, LANGUAGES } from '../i18n/languages';
 import type { MapStyle } from '../map/mapViewProps';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;

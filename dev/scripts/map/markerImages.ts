@@ -1,7 +1,7 @@
 import * as icons from '@mdi/js';
 import { PALETTES, PLACE_TINTS } from '@spokeway/core/design/colors';
 import { MAP_COLORS } from '@spokeway/core/design/mapColors';
-import { route } from '@spokeway/core/i18n/translations/route';
+import { route } from '@spokeway/core/i18n/translations/en/route';
 import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 
 const { accent, nodeBadge, onNodeBadge: white, shadow, error, warning } = PALETTES.light;
@@ -83,5 +83,5 @@ export const MARKER_IMAGES: MarkerImage[] = [
   ...Object.entries(MAP_COLORS).map(([colorScheme, colors]) =>
     drawDirectionArrow(colorScheme, colors.routeCasing),
   ),
-  ...Object.keys(route.en.subcategory).map(drawPlace),
+  ...Object.keys(route.subcategory).map(drawPlace),
 ];

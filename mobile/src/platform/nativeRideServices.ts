@@ -1,7 +1,7 @@
 import NativeSpeech from '@mhpdev/react-native-speech';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { PALETTES } from '@spokeway/core/design/colors';
-import type { Language } from '@spokeway/core/i18n/createI18n';
+import type { Language } from '@spokeway/core/i18n/languages';
 import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@spokeway/core/i18n/createI18n';
+import type { Language } from '@spokeway/core/i18n/languages';
 
 export interface Speech {
   /** Queues `text` behind what is being spoken. */

@@ -1,19 +1,36 @@
-import { createI18n } from '@spokeway/core/i18n/createI18n';
 import { resolveLanguage } from '@spokeway/core/i18n/resolveLanguage';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { type PropsWithChildren, useLayoutEffect, useMemo } from 'react';
+import type { i18n as I18n } from 'i18next';
+import { type PropsWithChildren, useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-/** Applies the language and theme settings to React and to the document. */
+import { loadI18n } from './loadI18n';
+
+/**
+ * Applies the language and theme settings to React and to the document. The previous language
+ * stays until the texts of the new one have loaded.
+ */
 export function SettingsProvider({ children }: PropsWithChildren) {
   const settings = useAppSelector(state => state.settings);
   const language = resolveLanguage(settings.language, navigator.languages);
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const [i18n, setI18n] = useState<I18n | null>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadI18n(language).then(loadedI18n => {
+      if (isCurrent) {
+        document.documentElement.lang = language;
+        setI18n(loadedI18n);
+      }
+    }, console.error);
+    return () => {
+      isCurrent = false;
+    };
+  }, [language]);
 
   useLayoutEffect(() => {
-    document.documentElement.lang = language;
     document.documentElement.dataset.theme = settings.theme;
-  }, [language, settings.theme]);
+  }, [settings.theme]);
 
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return i18n && <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 }

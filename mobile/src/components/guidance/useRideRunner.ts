@@ -7,7 +7,7 @@ import {
 } from '@spokeway/core/guidance/guidanceSelectors';
 import { reportSignalLoss } from '@spokeway/core/guidance/guidanceSlice';
 import { getPromptText } from '@spokeway/core/guidance/instructionTexts';
-import type { Language } from '@spokeway/core/i18n/createI18n';
+import type { Language } from '@spokeway/core/i18n/languages';
 import { useAppDispatch, useAppSelector, useAppStore } from '@spokeway/core/store/hooks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { route } from '@spokeway/core/i18n/translations/route';
+import { route } from '@spokeway/core/i18n/translations/en/route';
 import * as markers from '@spokeway/core/map/overlay/markerFeatures';
 
 import { MAP_IMAGE_ASSETS } from './mapImageAssets';
@@ -8,7 +8,7 @@ const PLACE = { ...POSITION, id: 'p', name: '', category: 'sight', rank: 90 };
 
 test('every image that a marker names is bundled', () => {
   const nodes = [{ ...POSITION, id: 'a', number: 1234567890 }];
-  const subcategories = [...Object.keys(route.en.subcategory), 'addedByNewerServer'];
+  const subcategories = [...Object.keys(route.subcategory), 'addedByNewerServer'];
   const kinds = ['ferry', 'steps', 'pushing', 'closure'] as const;
   const imageNames = [
     markers.buildNodeFeatures(nodes),

@@ -1,0 +1,3 @@
+export { downloads } from './downloads';
+export { guidance } from './guidance';
+export * from './webTables';

@@ -1,0 +1,16 @@
+export const about = {
+  title: 'About Spokeway',
+  tagline: 'Plan a bike tour, follow the numbers.',
+  region: 'Planning area: {{name}}',
+  operator: 'Operator',
+  contact: 'Contact',
+  data: 'Data and maps',
+  mapData: 'Map, routes and places',
+  osmCredit: '© OpenStreetMap contributors, Open Database Licence',
+  elevation: 'Elevation',
+  cityMap: 'City map',
+  aerial: 'Map display and aerial imagery',
+  licenses: 'Licences',
+  libraries: 'Open-source software',
+  libraryCount: '{{libraryCount}} libraries',
+};

@@ -1,0 +1,62 @@
+export const web = {
+  skipToContent: 'Skip to content',
+  accountMenu: 'Account of {{name}}',
+  myTours: 'My tours',
+  backOffice: 'Back office',
+  openPlanner: 'Open the Planner',
+  backToSignIn: 'Back to sign-in',
+  contact: 'Contact',
+  downloadGpx: 'Download GPX',
+  nameSaved: 'Your name is saved',
+  notFound: {
+    title: 'This page does not exist',
+    message: 'The link may be incomplete, or the page has moved.',
+  },
+  crash: {
+    message: 'Check your connection and reload the page. Your plan and your tours are safe.',
+    reload: 'Reload',
+  },
+  deletion: {
+    explanation:
+      'Your profile, your experiences and all your tours, including published ones, disappear at once and are erased for good within 30 days. Files that you have downloaded stay on your devices.',
+    signIn: 'Sign in first',
+    signInHint: 'Use the account that you want to delete.',
+  },
+  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  planner: {
+    prompt: {
+      door: 'Click the map to add a point, or search for an address.',
+      node: 'Click the numbered nodes in riding order.',
+      sight: 'Click a sight or a stop on the map, or search for one.',
+    },
+    dragHint: 'Drag a marker to move it, or drag the line to add a stopover.',
+    waypoints: 'Waypoints',
+    searchStopover: 'Search for a stopover',
+    searchOtherStart: 'Search for another start',
+    searchResults: 'Search results',
+    reorder: 'Reorder {{name}}',
+    reorderInstructions:
+      'Press space, move the waypoint with the up and down arrow keys, and press space again. Escape cancels.',
+    reorderPosition: '{{name}} is at position {{position}} of {{total}}.',
+    reorderCancelled: 'The order is unchanged.',
+    moveHint: 'Click its new position on the map.',
+    loopStartHint: 'Click the map or search to set the start.',
+    keyboardHint: 'Arrow keys move the map. Enter picks the point in the middle.',
+    locationDenied: 'Location access is off in your browser. You can still use the search.',
+    copyLink: 'Copy link',
+    linkCopied: 'Link copied. Anyone who has it sees all the waypoints.',
+    linkNotCopied: 'Copy the link from the address bar.',
+    invalidLink: 'This link does not hold a complete plan. Ask for it again.',
+  },
+  print: {
+    print: 'Print',
+    preview: 'Print preview',
+    map: 'Map of the route',
+    strip: 'Node strip',
+    stripHint:
+      'Cut along the dashed lines and tape the strips to your top tube. The bold distance leads to each node.',
+    noNodes: 'This route passes no numbered nodes.',
+    noRoute: 'Nothing to print yet',
+    noRouteHint: 'Plan a route first.',
+  },
+};

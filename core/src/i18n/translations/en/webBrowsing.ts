@@ -1,0 +1,18 @@
+export const webBrowsing = {
+  discoverSubtitle: 'Routes, sights and tips for your next ride',
+  toursSubtitle: 'Official routes, tour tips and rides from the community',
+  category: 'Category',
+  subcategory: 'Kind of place',
+  length: 'Length',
+  showMore: 'Show more',
+  seeAllOf: 'See all: {{name}}',
+  browsePlaces: 'Browse places',
+  noFavoritesMessage: 'Click the heart on a tour to keep it here and on your phone.',
+  privateTourMessage: 'It was deleted or is not public. If it is yours, sign in to see it.',
+  placeUnavailable: 'Place not available',
+  allSubcategories: 'All kinds',
+  showRide: 'Route from my location',
+  mapFailed: 'The map did not load.',
+  yourRide: 'Your ride',
+  reportReason: 'What is wrong?',
+};
