@@ -28,7 +28,7 @@ test('empty and importing', async ({ api, captureScreenshot, context, page, t })
   await context.setOffline(false);
 
   await importFile(page, t, 'Cafés.gpx', '<gpx><wpt lat="1" lon="2"/></gpx>');
-  await expect(page.getByText(t('downloads.gpxErrors.waypoints_only'))).toBeInViewport({
+  await expect(page.getByText(t('gpxErrors.waypoints_only'))).toBeInViewport({
     ratio: 1,
   });
   await captureScreenshot('downloads-import-error');

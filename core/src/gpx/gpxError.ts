@@ -24,7 +24,5 @@ export class GpxError extends Error {
 
 /** The user's text for a `GpxError`, or for any other error. */
 export function getGpxErrorText(t: TFunction, error: unknown): string {
-  return error instanceof GpxError
-    ? t(`downloads.gpxErrors.${error.code}`)
-    : getErrorText(t, error);
+  return error instanceof GpxError ? t(`gpxErrors.${error.code}`) : getErrorText(t, error);
 }

@@ -5,6 +5,7 @@ export { backOffice } from './backOffice';
 export { common } from './common';
 export { departures } from './departures';
 export { errors } from './errors';
+export { gpxErrors } from './gpxErrors';
 export { map } from './map';
 export { openingHours } from './openingHours';
 export { places } from './places';
