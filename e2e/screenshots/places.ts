@@ -1,23 +1,12 @@
-import type { Page, Route } from '@playwright/test';
-import type {
-  DepartureBoard,
-  PlaceDetail,
-  ReachableStationList,
-} from '@spokeway/core/api/generated';
+import type { Page } from '@playwright/test';
+import type { PlaceDetail } from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
 import { pressMap, showOnMap, waitForMap } from '../support/map';
-import {
-  allowLocation,
-  findPlace,
-  getDepartureRows,
-  getPlaceCards,
-  openPlace,
-  openPlaces,
-} from '../support/places';
+import { allowLocation, findPlace, getPlaceCards, openPlace, openPlaces } from '../support/places';
 import { findCentralNodes } from '../support/planner';
+import { changeReplies } from '../support/replies';
 
-const DEPARTURES_URL = /\/stops\/.+\/departures/;
 const LONG_NAME = 'Industriedenkmal Maschinenhalle der ehemaligen Steinkohlenzeche mit Förderturm';
 const PHOTO = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 40" width="600" height="400"><path fill="skyblue" d="M0 0h60v40H0z"/><path fill="olivedrab" d="M0 30h60v10H0z"/><path fill="sienna" d="M18 31V14l4-6 4 6v5h10v-5l4-6 4 6v17z"/></svg>',
@@ -39,13 +28,6 @@ function scrollToEnd(page: Page): Promise<void> {
       }
     }),
   );
-}
-
-function changeReplies<Reply>(page: Page, url: RegExp, changeReply: (reply: Reply) => Reply) {
-  return page.route(url, async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: changeReply(await response.json()) });
-  });
 }
 
 test('list and map', async ({ page, api, t, captureScreenshot }) => {
@@ -121,61 +103,6 @@ test('place detail with a photo', async ({ page, api, t, captureScreenshot }) =>
   await openPlace(page, t, sight);
   await waitForMap(page);
   await captureScreenshot('place-detail-photo');
-});
-
-test('departure monitor', async ({ page, api, t, captureScreenshot }) => {
-  const states = [
-    { delayMin: 0 },
-    { delayMin: 4 },
-    { cancelled: true },
-    { delayMin: null, direction: LONG_NAME },
-  ];
-  await changeReplies<DepartureBoard>(page, DEPARTURES_URL, board => ({
-    ...board,
-    items: board.items.map((departure, index) => ({ ...departure, ...states[index] })),
-  }));
-  await openPlaces(page, t);
-  await openPlace(page, t, await findPlace(api, { subcategory: 'trainStation' }));
-  await expect(getDepartureRows(page).first()).toBeVisible();
-  await captureScreenshot('departures');
-
-  await page.context().setOffline(true);
-  await waitForText(page, t('departures.unavailable'));
-  await captureScreenshot('departures-offline');
-});
-
-test('departure monitor without a list', async ({ page, api, t, captureScreenshot }) => {
-  const request = new Promise<Route>(resolve => void page.route(DEPARTURES_URL, resolve));
-  await openPlaces(page, t);
-  await openPlace(page, t, await findPlace(api, { subcategory: 'busStop' }));
-  await waitForText(page, t('departures.rideToStop'));
-  await captureScreenshot('departures-loading');
-
-  await (await request).fulfill({ status: 503, json: { code: 'departures_unavailable' } });
-  await waitForText(page, t('departures.unavailable'));
-  await captureScreenshot('departures-unavailable');
-});
-
-test('get home by train', async ({ page, api, t, captureScreenshot }) => {
-  await changeReplies<ReachableStationList>(page, /\/stations\/reachable/, list => ({
-    ...list,
-    items: list.items.map((item, index) => (index === 1 ? { ...item, departures: null } : item)),
-  }));
-  await openPlaces(page, t);
-  await pressButton(page, t('departures.train.title'));
-  await waitForText(page, t('places.location.title'));
-  await captureScreenshot('train-location-denied');
-
-  await allowLocation(page, (await findCentralNodes(api, 1))[0]);
-  await pressButton(page, t('common.retry'));
-  await expect(getDepartureRows(page).first()).toBeVisible();
-  await captureScreenshot('train');
-
-  await pressButton(page, t('departures.train.rideThere'));
-  await pressButton(page, t('guidance.menu.departures'));
-  await pressButton(page, t('departures.rideToStop'));
-  await waitForText(page, t('guidance.replace.title'));
-  await captureScreenshot('replace-ride');
 });
 
 test('about', async ({ page, t, captureScreenshot }) => {

@@ -52,7 +52,8 @@ export async function startNavigation(page: Page, t: TFunction, route: Line): Pr
 }
 
 export async function waitForTracking(page: Page, t: TFunction): Promise<void> {
-  await expect(page.getByRole('button', { name: t('guidance.mute') })).toBeVisible();
+  const name = new RegExp(`${t('guidance.mute')}|${t('guidance.unmute')}`);
+  await expect(page.getByRole('button', { name })).toBeVisible();
 }
 
 /** The completed share of the ride in percent. Use with `expect.poll`. */
