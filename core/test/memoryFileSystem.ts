@@ -63,6 +63,8 @@ export function createMemoryFileSystem(entries: FileEntries = new Map()) {
       const usedBytes = [...entries.values()].reduce((sum, bytes) => sum + (bytes?.length ?? 0), 0);
       return Math.max(files.capacityBytes - usedBytes, 0);
     },
+    /** A relative reference, which `readFile` accepts. */
+    getUri: (path: string) => path,
   };
   return files satisfies FileSystem;
 }

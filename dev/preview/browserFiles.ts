@@ -24,6 +24,7 @@ export const browserFileSystem: FileSystem = {
   move: (fromPath, toPath) => changeFiles(files => files.move(fromPath, toPath)),
   remove: path => changeFiles(files => files.remove(path)),
   getFreeBytes: async () => (await loadingFiles).getFreeBytes(),
+  getUri: path => path,
 };
 
 function toPickedFile(file: File): PickedFile {
@@ -41,8 +42,8 @@ export const browserFileExchange: FileExchange = {
       input.click();
     }),
 
-  async shareGpxFile({ fileName, filePath }) {
-    const bytes = await browserFileSystem.readFile(filePath);
+  async shareGpxFile({ fileName, fileUri }) {
+    const bytes = await browserFileSystem.readFile(fileUri);
     const href = URL.createObjectURL(new Blob([bytes.slice()], { type: GPX_MIME_TYPE }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { selectIsInForeground } from '../api/deviceSelectors';
+import { selectIsInForeground, selectIsOnline } from '../api/deviceSelectors';
 import { api } from '../api/generated';
 import type { Position } from '../geometry/position';
 import { useAppSelector } from '../store/hooks';
@@ -42,7 +42,7 @@ function usePollingInterval(isVisible: boolean): number {
 function useLiveQuery<Data>(query: QueryState<Data>, pollingInterval: number): LiveQuery<Data> {
   const { currentData, error, isFetching, refetch } = query;
   const { startedTimeStamp = 0, fulfilledTimeStamp = 0 } = query;
-  const isOnline = useAppSelector(state => state[api.reducerPath].config.online);
+  const isOnline = useAppSelector(selectIsOnline);
 
   // Polling that resumes would first wait for a whole interval.
   useEffect(() => {

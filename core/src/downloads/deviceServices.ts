@@ -17,6 +17,7 @@ export interface FileSystem {
   /** Removes a file, or a directory with its content. Accepts a missing path. */
   remove(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;
+  getUri(path: string): string;
 }
 
 export interface PickedFile {

@@ -28,9 +28,10 @@ export interface OfflineMap {
 
 export interface Download {
   id: string;
+  tourId?: string;
   fileName: string;
-  /** Relative to the documents directory, which an iOS app update moves. */
-  filePath: string;
+  /** Never stored, since an iOS app update moves the documents directory. */
+  fileUri: string;
   sizeBytes: number;
   createdAt: string;
   /** Null when neither the stored summary nor the GPX file can be read. */

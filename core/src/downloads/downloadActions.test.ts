@@ -52,10 +52,10 @@ test('a saved route keeps its nodes beside the GPX file', async () => {
 });
 
 test('an imported file is stored unchanged under its own name', async () => {
-  const { fileName, filePath } = await importFile(createPickedFile(TRACK, 'Sunday.GPX'));
+  const { fileName, fileUri } = await importFile(createPickedFile(TRACK, 'Sunday.GPX'));
 
   expect(fileName).toBe('Sunday.gpx');
-  expect(Buffer.from(await services.files.readFile(filePath)).toString()).toBe(TRACK);
+  expect(Buffer.from(await services.files.readFile(fileUri)).toString()).toBe(TRACK);
 });
 
 test('a track inside the region gains nodes', async () => {

@@ -37,10 +37,10 @@ test('a download is listed after a restart', async () => {
   expect(await listAfterRestart()).toEqual([download]);
 });
 
-test('a download has its name, size and a relative path', async () => {
+test('a download has its name, size and URI', async () => {
   expect(await addDownload('Rhein & Ruhr <Süd>/2')).toMatchObject({
     fileName: 'Rhein & Ruhr Süd 2.gpx',
-    filePath: expect.stringMatching(/^downloads\//),
+    fileUri: expect.stringMatching(/^downloads\/.+\/Rhein & Ruhr Süd 2\.gpx$/),
     sizeBytes: GPX_BYTES.length,
   });
 });
@@ -131,7 +131,7 @@ test('a corrupt ride falls back to the line of the GPX file, pending a match', a
 test('a download with no readable file is listed as damaged', async () => {
   const download = await addDownload();
   await overwriteRecord(download, 'summary', '');
-  await files.writeFile(download.filePath, Buffer.from('<gpx'));
+  await files.writeFile(download.fileUri, Buffer.from('<gpx'));
 
   expect(await listAfterRestart()).toMatchObject([{ fileName: 'Loop.gpx', summary: null }]);
 });

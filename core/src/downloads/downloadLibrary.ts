@@ -54,31 +54,30 @@ export class DownloadLibrary {
     });
   }
 
-  renameDownload({ id, filePath, sizeBytes }: Download, title: string): Promise<Download> {
+  renameDownload({ id, fileName, sizeBytes }: Download, title: string): Promise<Download> {
     return this.enqueue('write_failed', async () => {
       const name = await this.findFreeFileName(title, id);
-      const newPath = `${getDirectory(id)}/${name}`;
-      if (newPath !== filePath) {
-        await this.files.move(filePath, newPath);
+      if (name !== fileName) {
+        await this.files.move(getGpxPath(id, fileName), getGpxPath(id, name));
       }
       return this.readDownload(id, { name, sizeBytes });
     });
   }
 
-  deleteDownload({ id, filePath }: Download): Promise<void> {
+  deleteDownload({ id, fileName }: Download): Promise<void> {
     return this.enqueue('write_failed', async () => {
       // A directory without its GPX file is no longer listed, even if the app stops here.
-      await this.files.remove(filePath);
+      await this.files.remove(getGpxPath(id, fileName));
       await this.files.remove(getDirectory(id));
     });
   }
 
   /** The stored content, or the bare line of the GPX file if a record is unreadable. */
-  readContent({ id, filePath }: Download): Promise<DownloadContent> {
+  readContent({ id, fileName }: Download): Promise<DownloadContent> {
     return this.enqueue('read_failed', async () => {
       const summary = await readRecord(this.files, getDirectory(id), 'summary');
       const ride = await readRecord(this.files, getDirectory(id), 'ride');
-      return summary && ride ? { summary, ride } : this.rebuildContent(id, filePath);
+      return summary && ride ? { summary, ride } : this.rebuildContent(id, fileName);
     });
   }
 
@@ -141,14 +140,14 @@ export class DownloadLibrary {
 
   private async readDownload(id: string, { name, sizeBytes }: DirectoryEntry): Promise<Download> {
     const directory = getDirectory(id);
-    const filePath = `${directory}/${name}`;
     const summary =
       (await readRecord(this.files, directory, 'summary')) ??
-      (await this.rebuildContent(id, filePath).catch(() => null))?.summary;
+      (await this.rebuildContent(id, name).catch(() => null))?.summary;
     return {
       id,
+      tourId: summary?.tourId,
       fileName: name,
-      filePath,
+      fileUri: this.files.getUri(getGpxPath(id, name)),
       sizeBytes,
       createdAt: new Date(parseInt(id, 10)).toISOString(),
       summary: summary ?? null,
@@ -156,8 +155,9 @@ export class DownloadLibrary {
     };
   }
 
-  private async rebuildContent(id: string, filePath: string): Promise<DownloadContent> {
-    const content = createTrackContent(await parseGpx(await this.files.readFile(filePath)));
+  private async rebuildContent(id: string, fileName: string): Promise<DownloadContent> {
+    const gpxBytes = await this.files.readFile(getGpxPath(id, fileName));
+    const content = createTrackContent(await parseGpx(gpxBytes));
     const intactRide = await readRecord(this.files, getDirectory(id), 'ride');
     if (intactRide?.route.maneuvers) {
       content.ride = intactRide;
@@ -176,4 +176,8 @@ export class DownloadLibrary {
 
 function getDirectory(id: string): string {
   return `${ROOT_DIRECTORY}/${id}`;
+}
+
+function getGpxPath(id: string, fileName: string): string {
+  return `${getDirectory(id)}/${fileName}`;
 }

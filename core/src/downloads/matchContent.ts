@@ -4,7 +4,7 @@ import { matchTrackLine } from '../gpx/matchTrackLine';
 import type { AppThunk } from '../store/createStore';
 import type { DownloadContent, MatchStatus } from './download';
 import { applyMatch } from './downloadContent';
-import { fetchRegion } from './fetchRegion';
+import { loadRegionBox } from './loadRegionBox';
 
 const UNPROCESSABLE_STATUS = 422;
 
@@ -18,7 +18,7 @@ export function matchContent(content: DownloadContent): AppThunk<Promise<Downloa
 
   return async dispatch => {
     try {
-      const { boundingBox } = await dispatch(fetchRegion());
+      const boundingBox = await dispatch(loadRegionBox());
       const { geometry } = route;
       if (!geometry.coordinates.some(point => isInsideBox(toPosition(point), boundingBox))) {
         return withStatus('outsideRegion');

@@ -6,6 +6,7 @@ import {
 } from '../../test/downloadBuilders';
 import { createFakeServer } from '../../test/fakeServer';
 import { REGION } from '../../test/routeBuilders';
+import { api } from '../api/generated';
 import { deleteDownload, loadDownloads, saveRoute } from './downloadActions';
 import { selectMapTask, updateMapTask } from './downloadsSlice';
 import { STALL_TIMEOUT_MS } from './loadPacks';
@@ -83,7 +84,22 @@ test.each([
   expect(services.packs.names.size).toBe(0);
 });
 
-test('saving a map without a connection names that cause', async () => {
+test('saving a map offline fails without waiting for a stall', async () => {
+  store.dispatch(api.internalActions.onOffline());
+
+  await expect(store.dispatch(saveOfflineMap(services, download))).rejects.toMatchObject({
+    code: 'map_failed',
+  });
+});
+
+test('a cached region is not requested again', async () => {
+  await store.dispatch(api.endpoints.getRegion.initiate());
+  delete server.handlers['GET /region'];
+
+  expect(await saveMap()).toBe(true);
+});
+
+test('saving a map while the server is unreachable names that cause', async () => {
   delete server.handlers['GET /region'];
 
   expect(await saveMap()).toMatchObject({ code: 'network_error' });

@@ -1,3 +1,4 @@
+import { selectIsOnline } from '../api/deviceSelectors';
 import type { AppThunk } from '../store/createStore';
 import { getCorridorAreas } from './corridor';
 import type { OfflinePacks, PackArea } from './deviceServices';
@@ -13,8 +14,8 @@ import {
   updateDownload,
   updateMapTask,
 } from './downloadsSlice';
-import { fetchRegion } from './fetchRegion';
 import { getPackDownloadId, loadPacks } from './loadPacks';
+import { loadRegionBox } from './loadRegionBox';
 
 interface MapServices {
   library: DownloadLibrary;
@@ -27,11 +28,15 @@ export function saveOfflineMap(
   download: Download,
 ): AppThunk<Promise<boolean>> {
   const { id } = download;
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    // The map library would retry silently until `STALL_TIMEOUT_MS`.
+    if (!selectIsOnline(getState())) {
+      throw new DownloadError('map_failed', `The map of download id=${id} needs a connection`);
+    }
     dispatch(startMapTask(id));
     try {
       const { ride } = await services.library.readContent(download);
-      const { boundingBox } = await dispatch(fetchRegion());
+      const boundingBox = await dispatch(loadRegionBox());
       const areas = getCorridorAreas(ride, boundingBox);
       if (areas.length === 0) {
         throw new DownloadError('map_outside_region', `Download id=${id} is outside the region`);

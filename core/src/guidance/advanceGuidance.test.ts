@@ -6,7 +6,7 @@ import {
   simulateFixes,
   simulatePath,
 } from '../../test/rideSimulation';
-import { createGuidanceState, INITIAL_CHECKPOINT } from './guidanceState';
+import { createGuidanceState } from './guidanceState';
 import { getRideOverview } from './rideOverview';
 import { createTrack } from './track';
 
@@ -125,7 +125,7 @@ describe('progress', () => {
     { pass: 'first', progressM: 380, expectedM: 400 },
     { pass: 'second', progressM: 1580, expectedM: 1600 },
   ])('a restart resumes on the $pass pass of a section', ({ progressM, expectedM }) => {
-    const resumed = createGuidanceState({ ...INITIAL_CHECKPOINT, status: 'active', progressM });
+    const resumed = { ...createGuidanceState(), status: 'active', progressM };
 
     const [state] = replayFixes(OUT_AND_BACK, [createFix([400, 0], 0)], resumed);
 

@@ -2,7 +2,6 @@ import { api } from '../api/generated';
 import { getPositionAt } from '../geometry/line';
 import type { AppThunk } from '../store/createStore';
 import { advanceGuidance } from './advanceGuidance';
-import { toPlannedM } from './detour';
 import {
   selectIsRiding,
   selectPlannedTrack,
@@ -10,8 +9,9 @@ import {
   selectRidePlan,
 } from './guidanceSelectors';
 import { updateRide } from './guidanceSlice';
-import type { Checkpoint, GuidanceState } from './guidanceState';
+import type { GuidanceState } from './guidanceState';
 import type { LocationFix } from './locationFix';
+import { updateNavSession } from './navSession';
 import type { Projection } from './projection';
 import {
   applyReroute,
@@ -24,25 +24,6 @@ import { discardRide } from './ridePlanSlice';
 import { headToStart, joinRoute } from './startOptions';
 import type { Track } from './track';
 
-/** Progress is written to storage in steps of this size. */
-const CHECKPOINT_INTERVAL_M = 50;
-
-function updateCheckpoint(planned: Track, ride: GuidanceState, stored: Checkpoint | null) {
-  const { status, skippedUntilM, isHeadingToStart, record } = ride;
-  const progressM = toPlannedM(planned, ride.detour, ride.progressM);
-  const isCurrent =
-    stored?.status === status &&
-    stored.skippedUntilM === skippedUntilM &&
-    Math.abs(progressM - stored.progressM) < CHECKPOINT_INTERVAL_M &&
-    record.traveledM - stored.record.traveledM < CHECKPOINT_INTERVAL_M;
-  if (isCurrent) {
-    return stored;
-  }
-  return status === 'finished'
-    ? null
-    : { status, progressM, skippedUntilM, isHeadingToStart, record };
-}
-
 /** Applies one transition of the state machine, and requests a reroute if that makes one due. */
 function applyTransition(
   transition: (planned: Track, ride: GuidanceState) => GuidanceState,
@@ -54,8 +35,8 @@ function applyTransition(
       return;
     }
     const ride = transition(planned, selectRide(state)!);
-    const checkpoint = updateCheckpoint(planned, ride, state.guidance.checkpoint);
-    dispatch(updateRide({ ride, checkpoint }));
+    const session = updateNavSession(planned, ride, state.guidance.session);
+    dispatch(updateRide({ ride, session }));
     if (isRerouteDue(ride)) {
       void dispatch(requestReroute());
     }

@@ -18,7 +18,7 @@ export const selectIsTracking = ({ guidance: { ride, locationPermission } }: Roo
 
 /** Whether the app was closed during a ride. */
 export const selectCanResumeRide = ({ guidance, ridePlan }: RootState) =>
-  guidance.ride === null && guidance.checkpoint !== null && ridePlan.plan !== null;
+  guidance.ride === null && guidance.session !== null && ridePlan.plan !== null;
 
 export const selectHasUnfinishedRide = (state: RootState) =>
   selectIsRiding(state) || selectCanResumeRide(state);

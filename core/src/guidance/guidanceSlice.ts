@@ -1,11 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import {
-  type Checkpoint,
-  createGuidanceState,
-  type GuidanceState,
-  INITIAL_CHECKPOINT,
-} from './guidanceState';
+import { createGuidanceState, type GuidanceState } from './guidanceState';
+import { createNavSession, type NavSession, restoreGuidanceState } from './navSession';
 import { discardRide, startRide } from './ridePlanSlice';
 import { MIN_RIDING_SPEED_MPS } from './rideRecord';
 
@@ -13,16 +9,16 @@ interface GuidanceSliceState {
   /** Null without a ride, and after a restart until the rider resumes. */
   ride: GuidanceState | null;
   /** Null without an unfinished ride. */
-  checkpoint: Checkpoint | null;
+  session: NavSession | null;
   /** Requested anew for each ride. */
   locationPermission: 'unknown' | 'granted' | 'denied';
 }
 
-export const PERSISTED_GUIDANCE_KEYS = ['checkpoint'];
+export const PERSISTED_GUIDANCE_KEYS = ['session'];
 
 const initialState: GuidanceSliceState = {
   ride: null,
-  checkpoint: null,
+  session: null,
   locationPermission: 'unknown',
 };
 
@@ -30,18 +26,15 @@ export const guidanceSlice = createSlice({
   name: 'guidance',
   initialState,
   reducers: {
-    updateRide: (
-      state,
-      action: PayloadAction<Pick<GuidanceSliceState, 'ride' | 'checkpoint'>>,
-    ) => ({
+    updateRide: (state, action: PayloadAction<Pick<GuidanceSliceState, 'ride' | 'session'>>) => ({
       ...state,
       ...action.payload,
     }),
     resumeRide(state) {
-      state.ride = state.checkpoint && createGuidanceState(state.checkpoint);
+      state.ride = state.session && restoreGuidanceState(state.session);
     },
     endRide(state) {
-      state.checkpoint = null;
+      state.session = null;
       if (state.ride) {
         state.ride.status = 'finished';
       }
@@ -69,7 +62,7 @@ export const guidanceSlice = createSlice({
             ? ('granted' as const)
             : ('unknown' as const),
         ride: createGuidanceState(),
-        checkpoint: INITIAL_CHECKPOINT,
+        session: createNavSession(createGuidanceState()),
       }))
       .addCase(discardRide, () => initialState),
 });

@@ -28,16 +28,6 @@ export interface RideRecord {
   passedNodeNumbers: number[];
 }
 
-/** What survives the end of the app's process. Distances refer to the planned route. */
-export interface Checkpoint {
-  status: RideStatus;
-  progressM: number;
-  /** Stopovers up to this distance along the planned route are skipped. */
-  skippedUntilM: number;
-  isHeadingToStart: boolean;
-  record: RideRecord;
-}
-
 export interface RerouteAttempt {
   status: 'pending' | 'succeeded' | 'failed';
   origin: Position;
@@ -47,8 +37,14 @@ export interface RerouteAttempt {
   failureCount: number;
 }
 
-/** Here `progressM` refers to the track with `detour` inserted. */
-export interface GuidanceState extends Checkpoint, FixFilter {
+export interface GuidanceState extends FixFilter {
+  status: RideStatus;
+  /** Along the track with `detour` inserted. */
+  progressM: number;
+  /** Stopovers up to this distance along the planned route are skipped. */
+  skippedUntilM: number;
+  isHeadingToStart: boolean;
+  record: RideRecord;
   detour: Detour | null;
   reroute: RerouteAttempt | null;
   offRouteSinceMs: number | null;
@@ -66,19 +62,15 @@ export interface GuidanceState extends Checkpoint, FixFilter {
   prompts: VoicePrompt[];
 }
 
-export const INITIAL_CHECKPOINT: Checkpoint = {
-  status: 'idle',
-  progressM: 0,
-  skippedUntilM: 0,
-  isHeadingToStart: false,
-  record: { startedAtMs: null, traveledM: 0, ridingTimeS: 0, passedNodeNumbers: [] },
-};
-
 export const NOTHING_ANNOUNCED = { earlyM: -1, dueM: -1 };
 
-export function createGuidanceState(checkpoint = INITIAL_CHECKPOINT): GuidanceState {
+export function createGuidanceState(): GuidanceState {
   return {
-    ...checkpoint,
+    status: 'idle',
+    progressM: 0,
+    skippedUntilM: 0,
+    isHeadingToStart: false,
+    record: { startedAtMs: null, traveledM: 0, ridingTimeS: 0, passedNodeNumbers: [] },
     fix: null,
     outlier: null,
     isSignalWeak: false,

@@ -29,6 +29,7 @@ import {
   isValidRidePlan,
   isValidSettings,
 } from './storedStateGuards';
+import { GUIDANCE_MIGRATIONS } from './storedStateMigrations';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
@@ -41,6 +42,7 @@ function createRootReducer(storage: KeyValueStorage) {
     downloads: downloadsSlice.reducer,
     guidance: persistSlice(guidanceSlice, storage, {
       whitelist: PERSISTED_GUIDANCE_KEYS,
+      migrations: GUIDANCE_MIGRATIONS,
       isValid: isValidGuidance,
     }),
     planner: persistSlice(plannerSlice, storage, {

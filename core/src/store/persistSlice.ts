@@ -1,14 +1,20 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { type PersistedState, persistReducer } from 'redux-persist';
+import {
+  createMigrate,
+  type MigrationManifest,
+  type PersistedState,
+  persistReducer,
+} from 'redux-persist';
 
 import type { KeyValueStorage } from './coreServices';
 
 /** The format version of every stored slice. A format change increments it and adds a migration. */
-export const STORED_STATE_VERSION = 1;
+export const STORED_STATE_VERSION = 2;
 
 interface PersistOptions<State> {
   /** The keys to store. All of them by default. */
   whitelist?: string[];
+  migrations?: MigrationManifest;
   /** A stored state that fails this check is discarded, or it would crash every start. */
   isValid?(state: State): boolean;
 }
@@ -17,7 +23,7 @@ interface PersistOptions<State> {
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State>; getInitialState(): State },
   storage: KeyValueStorage,
-  { whitelist, isValid = () => true }: PersistOptions<State> = {},
+  { whitelist, migrations = {}, isValid = () => true }: PersistOptions<State> = {},
 ): Reducer<State> {
   const config = {
     key: slice.name,
@@ -26,8 +32,10 @@ export function persistSlice<State extends object>(
     // The default timeout would rehydrate with empty state on a slow device and overwrite the data.
     timeout: 0,
     whitelist,
-    migrate: async (stored: PersistedState) =>
-      isValid({ ...slice.getInitialState(), ...stored }) ? stored : undefined,
+    async migrate(stored: PersistedState, version: number) {
+      const migrated = await createMigrate(migrations)(stored, version);
+      return isValid({ ...slice.getInitialState(), ...migrated }) ? migrated : undefined;
+    },
   };
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
 }

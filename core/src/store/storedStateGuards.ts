@@ -5,7 +5,7 @@
 import type { AccountState } from '../account/accountSlice';
 import type { Closure } from '../api/generated';
 import type { Position } from '../geometry/position';
-import type { Checkpoint } from '../guidance/guidanceState';
+import type { NavSession } from '../guidance/navSession';
 import type { RidePlan } from '../guidance/ridePlan';
 import { MAP_STYLES } from '../map/mapStyles';
 import { PLAN_MODES, ROUTING_MODES } from '../planner/plan';
@@ -29,10 +29,10 @@ export function isValidClosures({ items }: { items: Closure[] }): boolean {
   return isListOf(items, closure => isListOf(closure?.coordinates, Array.isArray));
 }
 
-export function isValidGuidance({ checkpoint }: { checkpoint: Checkpoint | null }): boolean {
+export function isValidGuidance({ session }: { session: NavSession | null }): boolean {
   return (
-    checkpoint === null ||
-    (Number.isFinite(checkpoint.progressM) && Array.isArray(checkpoint.record?.passedNodeNumbers))
+    session === null ||
+    (Number.isFinite(session.progressM) && Array.isArray(session.passedNodeNumbers))
   );
 }
 

@@ -1,6 +1,6 @@
-import { api } from '@spokeway/core/api/generated';
+import { selectIsOnline } from '@spokeway/core/api/deviceSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 
 export function useIsOnline(): boolean {
-  return useAppSelector(state => state[api.reducerPath].config.online);
+  return useAppSelector(selectIsOnline);
 }

@@ -69,7 +69,7 @@ export function DownloadCard({ download, onOpenMenu }: DownloadCardProps) {
   );
 }
 
-function Thumbnail({ download: { id, summary } }: { download: Download }) {
+function Thumbnail({ download: { id, tourId, summary } }: { download: Download }) {
   const styles = useThemedStyles(createStyles);
   if (!summary) {
     return (
@@ -79,7 +79,7 @@ function Thumbnail({ download: { id, summary } }: { download: Download }) {
     );
   }
   const shape = { type: 'LineString', coordinates: summary.shape } as const;
-  const tour = { id: summary.tourId ?? id, shape, coverImageUrl: null };
+  const tour = { id: tourId ?? id, shape, coverImageUrl: null };
   return <TourCover tour={tour} lineWidth={3.2} style={styles.thumbnail} />;
 }
 

@@ -27,7 +27,7 @@ export function NavigateDownloadButton({ download }: { download: Download }) {
     // Guidance itself points out a line without any turns.
     const notice = summary.matchStatus === 'partial' && getMatchNotice(t, summary);
     const title = removeGpxExtension(download.fileName);
-    startRide({ ...ride, title, tourId: summary.tourId, warnings: notice ? [notice] : [] });
+    startRide({ ...ride, title, tourId: download.tourId, warnings: notice ? [notice] : [] });
   });
 
   return (

@@ -18,7 +18,7 @@ export function ResumeRideSheet({ onResume }: { onResume(): void }) {
   const dispatch = useAppDispatch();
   const { formatDistance } = useFormatters();
   const title = useAppSelector(state => selectRidePlan(state)?.title ?? '');
-  const traveledM = useAppSelector(state => state.guidance.checkpoint?.record.traveledM ?? 0);
+  const traveledM = useAppSelector(state => state.guidance.session?.traveledM ?? 0);
   const [isVisible, setIsVisible] = useState(true);
 
   return (

@@ -6,5 +6,5 @@ export interface FileExchange {
   /** Resolves to null when the user cancels. */
   pickGpxFile(): Promise<PickedFile | null>;
   /** Also resolves when the user cancels. */
-  shareGpxFile(file: Pick<Download, 'fileName' | 'filePath'>): Promise<void>;
+  shareGpxFile(file: Pick<Download, 'fileName' | 'fileUri'>): Promise<void>;
 }

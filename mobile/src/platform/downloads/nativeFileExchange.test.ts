@@ -4,6 +4,7 @@ import { MAX_GPX_BYTES } from '@spokeway/core/gpx/parseGpx';
 import Share from 'react-native-share';
 
 import { nativeFileExchange } from './nativeFileExchange';
+import { nativeFileSystem } from './nativeFileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -36,11 +37,13 @@ test('an oversized file of unreported size is removed unread', async () => {
 
   await expect(file.readBytes()).rejects.toMatchObject({ code: 'too_large' });
   expect(readFile).not.toHaveBeenCalled();
-  expect(unlink).toHaveBeenCalledWith('file:///cache/import.gpx');
+  expect(unlink).toHaveBeenCalledWith('/cache/import.gpx');
 });
 
 test('a file is shared from the cache under an escaped URL', async () => {
-  await nativeFileExchange.shareGpxFile({ fileName: 'No #1.gpx', filePath: 'a/No #1.gpx' });
+  const fileUri = nativeFileSystem.getUri('a/No #1.gpx');
+
+  await nativeFileExchange.shareGpxFile({ fileName: 'No #1.gpx', fileUri });
 
   expect(copyFile).toHaveBeenCalledWith('/documents/a/No #1.gpx', '/cache/share/No #1.gpx');
   expect(Share.open).toHaveBeenCalledWith(

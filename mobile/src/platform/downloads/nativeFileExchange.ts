@@ -6,7 +6,7 @@ import { GPX_MIME_TYPE } from '@spokeway/core/gpx/writeGpx';
 import Share from 'react-native-share';
 
 import type { FileExchange } from './fileExchange';
-import { readBytes, removeIfPresent, toAbsolutePath } from './nativeFileSystem';
+import { fromFileUri, readBytes, removeIfPresent, toFileUri } from './nativeFileSystem';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 
@@ -18,7 +18,7 @@ async function readPickedFile(uri: string): Promise<Uint8Array> {
   if (copy.status === 'error') {
     throw new DownloadError('read_failed', copy.copyError);
   }
-  const path = decodeURI(copy.localUri);
+  const path = fromFileUri(copy.localUri);
   try {
     // A provider may have reported no size.
     checkGpxSize((await stat(path)).size);
@@ -42,15 +42,12 @@ export const nativeFileExchange: FileExchange = {
     }
   },
 
-  async shareGpxFile({ fileName, filePath }) {
+  async shareGpxFile({ fileName, fileUri }) {
     // On Android, the library's file provider exposes the cache, but not the documents directory.
     await removeIfPresent(SHARE_DIRECTORY);
     await mkdir(SHARE_DIRECTORY);
-    await copyFile(toAbsolutePath(filePath), `${SHARE_DIRECTORY}/${fileName}`);
-    await Share.open({
-      url: `file://${SHARE_DIRECTORY}/${encodeURIComponent(fileName)}`,
-      type: GPX_MIME_TYPE,
-      failOnCancel: false,
-    });
+    const sharedPath = `${SHARE_DIRECTORY}/${fileName}`;
+    await copyFile(fromFileUri(fileUri), sharedPath);
+    await Share.open({ url: toFileUri(sharedPath), type: GPX_MIME_TYPE, failOnCancel: false });
   },
 };

@@ -12,8 +12,17 @@ import {
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { FileSystem } from '@spokeway/core/downloads/deviceServices';
 
-export function toAbsolutePath(relativePath: string): string {
+function toAbsolutePath(relativePath: string): string {
   return `${DocumentDirectoryPath}/${relativePath}`;
+}
+
+export function toFileUri(absolutePath: string): string {
+  return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** The file library accepts the scheme, but does not decode a URI. */
+export function fromFileUri(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
 
 export async function readBytes(absolutePath: string): Promise<Uint8Array> {
@@ -38,4 +47,5 @@ export const nativeFileSystem: FileSystem = {
   move: (fromPath, toPath) => moveFile(toAbsolutePath(fromPath), toAbsolutePath(toPath)),
   remove: path => removeIfPresent(toAbsolutePath(path)),
   getFreeBytes: async () => (await getFSInfo()).freeSpace,
+  getUri: path => toFileUri(toAbsolutePath(path)),
 };
