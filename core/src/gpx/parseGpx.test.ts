@@ -19,8 +19,8 @@ test('a clean file gives its name, points and length', async () => {
     name: 'Süd',
     segments: [
       [
-        { lat: 51.5, lon: 7, eleM: null },
-        { lat: 51.501, lon: 7, eleM: null },
+        { lat: 51.5, lon: 7 },
+        { lat: 51.501, lon: 7 },
       ],
     ],
     lengthM: expect.closeTo(111.2, 1),
@@ -39,6 +39,16 @@ test.each([
     Buffer.from(CLEAN_FILE.replace(/<(\/?)(\w)/g, '<$1g:$2').replace('xmlns', 'xmlns:g')),
   ],
   ['an empty ele', Buffer.from(CLEAN_FILE.replace('"7"/>', '"7"><ele></ele></trkpt>'))],
+  [
+    'sensor data under an undeclared prefix',
+    Buffer.from(
+      CLEAN_FILE.replace('"7"/>', '"7"><extensions><x:hr>90</x:hr></extensions></trkpt>'),
+    ),
+  ],
+  [
+    'an end tag in a comment inside a point',
+    Buffer.from(CLEAN_FILE.replace('"7"/>', '"7"><!--</trkpt>--></trkpt>')),
+  ],
   ['a route beside the track', Buffer.from(CLEAN_FILE.replace('<trk>', `${ROUTE}<trk>`))],
 ])('a file with %s equals the clean file', async (_, bytes) => {
   expect(await parseGpx(bytes)).toEqual(await parseText(CLEAN_FILE));
@@ -59,6 +69,8 @@ test.each([
   ['not_xml', 'lat,lon\n51.5,7'],
   ['malformed', CLEAN_FILE.slice(0, -20)],
   ['malformed', CLEAN_FILE.replace('</gpx>', '')],
+  ['malformed', CLEAN_FILE.replace('"7"/>', '"7">')],
+  ['malformed', CLEAN_FILE.replace('"7"/>', '"7"></wpt>')],
   ['not_gpx', '<kml></kml>'],
   ['waypoints_only', '<gpx><wpt lat="51.5" lon="7"/></gpx>'],
   ['no_track', '<gpx/>'],

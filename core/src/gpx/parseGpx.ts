@@ -9,14 +9,10 @@ import { splitGpx } from './splitGpx';
 export const MAX_GPX_BYTES = 10_000_000;
 const XML_DECLARATION_BYTES = 200;
 
-export interface GpxPoint extends Position {
-  eleM: number | null;
-}
-
 export interface GpxTrack {
   name: string | null;
   /** Non-empty, in file order. The gap between two segments is not part of the track. */
-  segments: GpxPoint[][];
+  segments: Position[][];
   lengthM: number;
 }
 
@@ -73,12 +69,12 @@ export async function parseGpx(
   return { name: documentName ?? paths.name, segments, lengthM: sumLengthsM(segments) };
 }
 
-function hasPoints(segment: GpxPoint[]): boolean {
+function hasPoints(segment: Position[]): boolean {
   return segment.length > 0;
 }
 
 /** With `isContinuation`, the first of `segments` extends the last segment of `paths`. */
-function appendSegments(paths: Paths, segments: GpxPoint[][], isContinuation: boolean): void {
+function appendSegments(paths: Paths, segments: Position[][], isContinuation: boolean): void {
   if (isContinuation) {
     paths.segments.at(-1)?.push(...(segments.shift() ?? []));
   }
@@ -141,25 +137,25 @@ function getChildText(parent: Element, localName: string): string | undefined {
   return getChildren(parent, localName)[0]?.textContent?.trim();
 }
 
-function readSegments(parents: Element[], pointName: string): GpxPoint[][] {
+function readSegments(parents: Element[], pointName: string): Position[][] {
   return parents.map(parent => getChildren(parent, pointName).map(readPoint));
 }
 
-function readPoint(element: Element): GpxPoint {
+function readPoint(element: Element): Position {
   const [latText, lonText] = [element.getAttribute('lat'), element.getAttribute('lon')];
   const [lat, lon] = [parseNumber(latText), parseNumber(lonText)];
   if (lat === null || lon === null || Math.abs(lat) > 90 || Math.abs(lon) > 180) {
     throw new GpxError('invalid_point', `lat=${latText}, lon=${lonText} is not a position`);
   }
-  return { lat, lon, eleM: parseNumber(getChildText(element, 'ele')) };
+  return { lat, lon };
 }
 
-function parseNumber(text: string | null | undefined): number | null {
+function parseNumber(text: string | null): number | null {
   const value = text?.trim() ? Number(text) : NaN;
   return Number.isFinite(value) ? value : null;
 }
 
-function sumLengthsM(segments: GpxPoint[][]): number {
+function sumLengthsM(segments: Position[][]): number {
   let lengthM = 0;
   for (const points of segments) {
     for (let index = 1; index < points.length; index++) {

@@ -20,32 +20,37 @@ export interface GpxPart {
 /**
  * Cuts a GPX document before points, into documents of about `PART_LENGTH` characters.
  * The elements that are open at a cut are closed in one part and reopened in the next.
+ * The content of points, such as time and heart rate, is left out: nothing reads it, and it would
+ * take most of the XML parser's time.
  */
 export function* splitGpx(text: string): Generator<GpxPart> {
   const openElements: { startTag: string; endTag: string }[] = [];
-  let reopeningTags = '';
-  let startIndex = 0;
-  let firstPointName: string | null = null;
+  let part: GpxPart = { xml: '', startIndex: 0, firstPointName: null };
+  let pendingIndex = 0;
+  let pointContentIndex: number | null = null;
 
   for (const { 0: tag, 1: name, 2: localName, index } of text.matchAll(TOKEN)) {
     if (localName === undefined) {
       continue;
     }
     const isEndTag = tag.startsWith('</');
-    if (!POINT_NAMES.includes(localName)) {
-      if (isEndTag) {
-        openElements.pop();
-      } else if (!tag.endsWith('/>')) {
-        openElements.push({ startTag: tag, endTag: `</${name}>` });
-      }
-    } else if (!isEndTag && index - startIndex >= PART_LENGTH) {
+    const isStartTag = !isEndTag && !tag.endsWith('/>');
+    const isPoint = POINT_NAMES.includes(localName);
+    if (isPoint && isEndTag) {
+      part.xml += text.slice(pendingIndex, pointContentIndex ?? index);
+      pendingIndex = index;
+    } else if (isPoint && index - part.startIndex >= PART_LENGTH) {
       const endTags = openElements.reduce((tags, { endTag }) => endTag + tags, '');
-      const xml = reopeningTags + text.slice(startIndex, index) + endTags;
-      yield { xml, startIndex, firstPointName };
-      reopeningTags = openElements.map(({ startTag }) => startTag).join('');
-      startIndex = index;
-      firstPointName = localName;
+      yield { ...part, xml: part.xml + text.slice(pendingIndex, index) + endTags };
+      const startTags = openElements.map(({ startTag }) => startTag).join('');
+      part = { xml: startTags, startIndex: index, firstPointName: localName };
+      pendingIndex = index;
+    } else if (isEndTag) {
+      openElements.pop();
+    } else if (isStartTag && !isPoint) {
+      openElements.push({ startTag: tag, endTag: `</${name}>` });
     }
+    pointContentIndex = isPoint && isStartTag ? index + tag.length : null;
   }
-  yield { xml: reopeningTags + text.slice(startIndex), startIndex, firstPointName };
+  yield { ...part, xml: part.xml + text.slice(pendingIndex) };
 }

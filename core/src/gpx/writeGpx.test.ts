@@ -31,14 +31,18 @@ test('characters that XML forbids are dropped', async () => {
   expect((await readBack('a\u0001b\uD800c 🚲', ROUTE)).name).toBe('abc 🚲');
 });
 
-test('the line becomes one segment with interpolated elevation', async () => {
+test('the line becomes one segment', async () => {
   expect((await readBack('Tour', ROUTE)).segments).toEqual([
     [
-      { lat: 51.5, lon: 7, eleM: 10 },
-      { lat: 51.5005, lon: 7, eleM: 15 },
-      { lat: 51.501, lon: 7, eleM: 20 },
+      { lat: 51.5, lon: 7 },
+      { lat: 51.5005, lon: 7 },
+      { lat: 51.501, lon: 7 },
     ],
   ]);
+});
+
+test('the elevation of each point is interpolated', () => {
+  expect(writeGpx('Tour', ROUTE).match(/(?<=<ele>)[^<]*/g)).toEqual(['10.0', '15.0', '20.0']);
 });
 
 test('a route without elevation has no ele element', () => {
