@@ -4,18 +4,20 @@ from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
-from typing import cast
+from typing import TypeVar, cast
 
 import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import sql
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import ARRAY, ColumnElement, DateTime, MetaData, Text, any_, literal
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+Value = TypeVar("Value")
 
 
 class Model(DeclarativeBase):
@@ -42,9 +44,14 @@ def init_database(app: Flask) -> None:
 
 
 def close_session(_: BaseException | None) -> None:
-    """The final rollback fails on a lost connection, which must not replace a finished reply."""
+    """The final rollback fails on a lost connection, which must not replace a finished response."""
     with suppress(OperationalError):
         db.session.close()
+
+
+def is_any_of(column: InstrumentedAttribute[Value], values: Sequence[Value]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one parameter, so that the statement stays prepared."""
+    return column == any_(literal(values, ARRAY(column.type)))
 
 
 def copy_rows(

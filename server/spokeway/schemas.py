@@ -8,6 +8,8 @@ from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 MAX_PAGE_SIZE = 100
 DEFAULT_PAGE_SIZE = 20
 MAX_SEARCH_LENGTH = 200
+# A cursor can hold a place's name, of up to 255 characters of 4 bytes each.
+MAX_CURSOR_LENGTH = 2_000
 
 # PostgreSQL stores neither NUL nor unpaired surrogates in a text column.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -62,7 +64,7 @@ class PositionSchema(RequestSchema):
 
 
 class PageQuerySchema(RequestSchema):
-    cursor = Text(load_default=None, validate=validate.Length(max=500))
+    cursor = Text(load_default=None, validate=validate.Length(max=MAX_CURSOR_LENGTH))
     limit = fields.Integer(
         load_default=DEFAULT_PAGE_SIZE, validate=validate.Range(1, MAX_PAGE_SIZE)
     )

@@ -488,10 +488,6 @@ const injectedRtkApi = api
         query: queryArg => ({ url: `/back-office/nodes`, method: 'POST', body: queryArg }),
         invalidatesTags: ['nodes', 'geocoding', 'places', 'routing'],
       }),
-      listConnections: build.query<ListConnectionsApiResponse, ListConnectionsApiArg>({
-        query: () => ({ url: `/back-office/connections` }),
-        providesTags: ['nodes', 'geocoding', 'places', 'routing'],
-      }),
       updateNode: build.mutation<UpdateNodeApiResponse, UpdateNodeApiArg>({
         query: queryArg => ({
           url: `/back-office/nodes/${encodeURIComponent(String(queryArg.nodeId))}`,
@@ -781,8 +777,6 @@ export type ListEditorNodesApiResponse = /** status 200 OK */ EditorNodeList;
 export type ListEditorNodesApiArg = void;
 export type CreateNodeApiResponse = /** status 201 Created */ EditorNode;
 export type CreateNodeApiArg = NewNode;
-export type ListConnectionsApiResponse = /** status 200 OK */ ConnectionList;
-export type ListConnectionsApiArg = void;
 export type UpdateNodeApiResponse = /** status 200 OK */ EditorNode;
 export type UpdateNodeApiArg = {
   nodeId: string;
@@ -1798,10 +1792,6 @@ export type NewNode = {
   lon: number;
   number: number;
 };
-export type ConnectionList = {
-  nextCursor: string | null;
-  items: LineString[];
-};
 export type NodeEdit = {
   lat?: number;
   lon?: number;
@@ -1944,8 +1934,6 @@ export const {
   useListEditorNodesQuery,
   useLazyListEditorNodesQuery,
   useCreateNodeMutation,
-  useListConnectionsQuery,
-  useLazyListConnectionsQuery,
   useUpdateNodeMutation,
   useListReportCasesQuery,
   useLazyListReportCasesQuery,

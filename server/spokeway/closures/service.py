@@ -9,7 +9,7 @@ from spokeway.closures.errors import ClosureNotFoundError
 from spokeway.closures.models import Closure
 from spokeway.closures.tracing import trace_closure
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.routing.closures import MatchedClosure
 from spokeway.routing.geometry import measure_point_distances_m
 from spokeway.routing.router import get_router
@@ -22,8 +22,8 @@ def list_current_closures() -> list[MatchedClosure]:
 
 
 def list_all_closures(cursor: str | None, limit: int) -> Page[dict[str, Any]]:
-    query = select(Closure).order_by(Closure.ends_at.desc(), Closure.id)
-    page = fetch_page(query, cursor, limit)
+    sort_key = SortKey(Closure.ends_at, Closure.id, is_descending=True)
+    page = fetch_page(select(Closure), sort_key, cursor, limit)
     return Page(describe_closures([row.Closure for row in page.items]), page.next_cursor)
 
 

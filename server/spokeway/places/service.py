@@ -4,12 +4,11 @@ from typing import Any
 
 import orjson
 from geoalchemy2 import Geography
-from sqlalchemy import ColumnElement, Float, Row, false, func, null, select
+from sqlalchemy import ColumnElement, Float, Row, false, func, null, select, true
 
-from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.database import db, is_any_of
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.places.categories import Category, Subcategory
-from spokeway.places.distance import build_sql_distance_m
 from spokeway.places.errors import PlaceNotFoundError
 from spokeway.places.models import Place
 from spokeway.routing.models import NetworkNode
@@ -35,6 +34,7 @@ PLACE_COLUMNS = (
     Place.stop_id,
     Place.vehicle_types,
 )
+BEST_FIRST = SortKey(~Place.is_featured, -Place.rank, Place.name, Place.id)
 
 
 @dataclass(frozen=True)
@@ -77,27 +77,34 @@ def get_visible_place(place_id: str) -> Place:
 def get_place_detail(place_id: str) -> dict[str, object]:
     place = get_visible_place(place_id)
     values = {column.key: getattr(place, column.key) for column in PLACE_COLUMNS}
-    return {**values, "nearest_node": find_nearest_node(place)}
+    return {**values, "nearest_node": load_nearest_nodes([place_id]).get(place_id)}
 
 
-def find_nearest_node(place: Place) -> Row[*tuple[Any, ...]] | None:
-    distance_m = build_sql_distance_m(NetworkNode.lat, NetworkNode.lon, place).label("distance_m")
-    query = select(NetworkNode.id, NetworkNode.number, NetworkNode.lat, NetworkNode.lon, distance_m)
-    query = query.where(~NetworkNode.is_hidden).order_by(distance_m, NetworkNode.id)
-    return db.session.execute(query.limit(1)).first()
+def load_nearest_nodes(place_ids: list[str]) -> dict[str, Row[*tuple[Any, ...]]]:
+    """Return each place's nearest visible node by place id; nothing in a region without nodes."""
+    distance_m = NetworkNode.location.op("<->", return_type=Float)(Place.location)
+    nearest_node = (
+        select(NetworkNode.id, NetworkNode.number, NetworkNode.lat, NetworkNode.lon)
+        .add_columns(distance_m.label("distance_m"))
+        .where(~NetworkNode.is_hidden)
+        .order_by(distance_m)
+        .limit(1)
+        .lateral()
+    )
+    query = select(Place.id.label("place_id"), nearest_node).join_from(Place, nearest_node, true())
+    return {
+        row.place_id: row for row in db.session.execute(query.where(is_any_of(Place.id, place_ids)))
+    }
 
 
 def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Page[Any]:
     """Return one page, nearest first if the filter has a position, otherwise best first."""
     if place_filter.lat is None or place_filter.lon is None:
-        query = select(*PLACE_COLUMNS, null().label("distance_m")).order_by(
-            Place.is_featured.desc(), Place.rank.desc(), Place.name, Place.id
-        )
+        query, sort_key = select(*PLACE_COLUMNS, null().label("distance_m")), BEST_FIRST
     else:
         distance_m = build_distance_m(lat=place_filter.lat, lon=place_filter.lon)
-        query = select(*PLACE_COLUMNS, distance_m.label("distance_m")).order_by(
-            distance_m, Place.id
-        )
+        query = select(*PLACE_COLUMNS, distance_m.label("distance_m"))
+        sort_key = SortKey(distance_m, Place.id)
     query = query.where(~Place.is_hidden)
     if place_filter.category:
         query = query.where(Place.category == place_filter.category)
@@ -105,7 +112,7 @@ def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Pa
         query = query.where(Place.subcategory == place_filter.subcategory)
     if place_filter.q:
         query = query.where(build_text_condition(place_filter.q))
-    return fetch_page(query, cursor, limit)
+    return fetch_page(query, sort_key, cursor, limit)
 
 
 def build_distance_m(*, lat: float, lon: float) -> ColumnElement[float]:

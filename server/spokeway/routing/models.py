@@ -1,9 +1,9 @@
 from typing import Any
 
-from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import Text, false
+from geoalchemy2 import Geography, Geometry, WKBElement
+from sqlalchemy import Computed, Text, false, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from spokeway.database import Model
 
@@ -23,6 +23,11 @@ class NetworkNode(Model):
     network: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
+    location: Mapped[WKBElement] = mapped_column(
+        Geography("POINT", srid=4326),
+        Computed("ST_Point(lon, lat)::geography", persisted=True),
+        deferred=True,
+    )
     city: Mapped[str | None]
     # [lon, lat] of each signpost. A large junction has several, of which lat and lon is one.
     points: Mapped[list[list[float]]] = mapped_column(JSONB)
@@ -32,9 +37,7 @@ class NetworkNode(Model):
     # The number, lat and lon in the map, by which the next import recognizes an edited node.
     imported_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
 
-    @property
-    def is_edited(self) -> bool:
-        return bool(self.edited_fields)
+    is_edited: Mapped[bool] = column_property(func.cardinality(edited_fields) > 0)
 
 
 class NetworkLine(Model):

@@ -7,7 +7,7 @@ from enum import StrEnum
 from sqlalchemy import ColumnElement, func, select, true
 
 from spokeway.database import db
-from spokeway.pagination import Page
+from spokeway.pagination import Page, SortKey
 from spokeway.text_search import build_words_condition
 from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
 from spokeway.tours.models import Tour, TourKind, TourRoute
@@ -28,13 +28,9 @@ LENGTH_CONDITIONS = {
     LengthBand.LONG: TourRoute.distance_m > MEDIUM_MAX_DISTANCE_M,
 }
 
+FEATURED_THEN_NEWEST = SortKey(Tour.is_featured, Tour.published_at, Tour.id, is_descending=True)
 # Descending by kind gives tips, official routes, community tours. ix_tours_listing has this order.
-LISTING_ORDER = (
-    Tour.kind.desc(),
-    Tour.is_featured.desc(),
-    Tour.published_at.desc(),
-    Tour.id.desc(),
-)
+BY_KIND = SortKey(Tour.kind, Tour.is_featured, Tour.published_at, Tour.id, is_descending=True)
 
 
 @dataclass(frozen=True)
@@ -50,7 +46,8 @@ def list_public_tours(
     tour_filter: TourFilter, viewer_id: str | None, cursor: str | None, limit: int
 ) -> Page[TourCard]:
     query = select_public_cards(viewer_id).where(*build_conditions(tour_filter))
-    return fetch_card_page(query.order_by(*LISTING_ORDER), viewer_id, cursor, limit)
+    sort_key = FEATURED_THEN_NEWEST if tour_filter.kind else BY_KIND
+    return fetch_card_page(query, sort_key, viewer_id, cursor, limit)
 
 
 def list_cities(kind: TourKind | None, viewer_id: str | None) -> list[str]:

@@ -31,6 +31,8 @@ class Tour(Model):
     __table_args__ = (
         UniqueConstraint("owner_id", "idempotency_key"),
         Index("ix_tours_listing", "kind", "is_featured", "published_at", "id"),
+        Index("ix_tours_own_listing", "owner_id", "updated_at", "id"),
+        Index("ix_tours_editor_listing", "kind", "created_at", "id"),
         Index(
             "ix_tours_search_title",
             "search_title",
@@ -114,6 +116,7 @@ class TourRoute(Model):
 
 class Favorite(Model):
     __tablename__ = "favorites"
+    __table_args__ = (Index("ix_favorites_listing", "user_id", "created_at", "tour_id"),)
 
     user_id: Mapped[str] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True

@@ -1,13 +1,14 @@
 """Publishing a user's tour to the community."""
 
-from sqlalchemy import func
+from sqlalchemy import delete, func
 
 from spokeway.accounts.models import User
+from spokeway.database import db
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.cards import TourCard, build_cards
 from spokeway.tours.errors import TermsNotAcceptedError
-from spokeway.tours.models import Tour, TourKind, TourStatus
-from spokeway.tours.stored_routes import build_public_route_row, load_route, store_route
+from spokeway.tours.models import Tour, TourKind, TourRoute, TourStatus
+from spokeway.tours.stored_routes import build_public_route_row, load_route
 from spokeway.tours.visibility import lock_own_tour
 
 
@@ -39,7 +40,10 @@ def unpublish_tour(tour_id: str, user_id: str) -> None:
 def apply_status(tour: Tour) -> None:
     """Create or delete the public route after a change of `tour.status`."""
     tour.mark_changed()
-    store_route(tour, load_route(tour, is_public=False))
+    if tour.is_published:
+        db.session.add(build_public_route_row(tour, load_route(tour, is_public=False)))
+    else:
+        db.session.execute(delete(TourRoute).filter_by(tour_id=tour.id, is_public=True))
 
 
 def require_accepted_terms(user: User) -> None:

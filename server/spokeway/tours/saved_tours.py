@@ -7,7 +7,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from spokeway.database import db
-from spokeway.pagination import Page
+from spokeway.pagination import Page, SortKey
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.cards import TourCard, fetch_card_page, select_visible_cards
 from spokeway.tours.errors import FavoriteLimitReachedError
@@ -16,6 +16,9 @@ from spokeway.tours.service import lock_user
 from spokeway.tours.visibility import get_visible_tour, is_tour_visible
 
 MAX_FAVORITES_PER_USER = 2_000
+
+OWN_ORDER = SortKey(Tour.updated_at, Tour.id, is_descending=True)
+FAVORITE_ORDER = SortKey(Favorite.created_at, Favorite.tour_id, is_descending=True)
 
 
 class Collection(StrEnum):
@@ -51,11 +54,11 @@ def list_collection(
 ) -> Page[TourCard]:
     query = select_visible_cards(user_id)
     if collection is Collection.OWN:
-        query = query.where(Tour.owner_id == user_id).order_by(Tour.updated_at.desc())
+        query, sort_key = query.where(Tour.owner_id == user_id), OWN_ORDER
     else:
         query = query.join(Favorite, Favorite.tour_id == Tour.id)
-        query = query.where(Favorite.user_id == user_id).order_by(Favorite.created_at.desc())
-    return fetch_card_page(query.order_by(Tour.id), user_id, cursor, limit)
+        query, sort_key = query.where(Favorite.user_id == user_id), FAVORITE_ORDER
+    return fetch_card_page(query, sort_key, user_id, cursor, limit)
 
 
 def list_versions(user_id: str) -> list[dict[str, Any]]:

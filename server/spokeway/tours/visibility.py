@@ -1,6 +1,16 @@
 """Which tours and authors a viewer sees. `viewer_id` is None for an anonymous request."""
 
-from sqlalchemy import ColumnElement, Index, Select, and_, false, or_, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    CompoundSelect,
+    Index,
+    Select,
+    and_,
+    false,
+    or_,
+    select,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from spokeway.accounts.models import USER_IS_ACTIVE, User
@@ -13,15 +23,20 @@ from spokeway.tours.moderation.models import Block
 Index("ix_users_inactive", User.id, postgresql_where=~USER_IS_ACTIVE)
 
 
+def select_hidden_author_ids(
+    viewer_id: str | BindParameter[str] | None,
+) -> Select[str] | CompoundSelect[str]:
+    """Deleted and suspended users, and those whom the viewer blocks."""
+    inactive_ids = select(User.id).where(~USER_IS_ACTIVE).correlate(None)
+    if viewer_id is None:
+        return inactive_ids
+    return inactive_ids.union_all(select(Block.blocked_user_id).where(Block.user_id == viewer_id))
+
+
 def is_author_visible(
     author_id: InstrumentedAttribute[str | None] | InstrumentedAttribute[str], viewer_id: str | None
 ) -> ColumnElement[bool]:
-    """False for a deleted or suspended author, and for one whom the viewer blocks."""
-    inactive_ids = select(User.id).where(~USER_IS_ACTIVE).correlate(None)
-    if viewer_id is None:
-        return author_id.not_in(inactive_ids)
-    blocked_ids = select(Block.blocked_user_id).where(Block.user_id == viewer_id)
-    return and_(author_id.not_in(inactive_ids), author_id.not_in(blocked_ids))
+    return author_id.not_in(select_hidden_author_ids(viewer_id))
 
 
 def is_tour_public(viewer_id: str | None) -> ColumnElement[bool]:

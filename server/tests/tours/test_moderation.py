@@ -106,3 +106,27 @@ def test_concurrent_requests_create_one_report(owner, other_user, count_rows, pa
     )
 
     assert ({response.status_code for response in responses}, count_rows(Report)) == ({204}, 1)
+
+
+def test_a_tour_with_hidden_ratings_only_has_no_rating(
+    create_operator_tour, owner, other_user, hide_owner
+):
+    owner.add_experience(create_operator_tour())
+
+    hide_owner()
+
+    (card,) = other_user.get_json("/tours")["items"]
+    assert (card["rating"], card["ratingCount"]) == (None, 0)
+
+
+def test_an_author_who_is_blocked_and_suspended_is_subtracted_once(
+    app, create_operator_tour, owner, other_user
+):
+    tour_id = create_operator_tour()
+    owner.add_experience(tour_id)
+    other_user.add_experience(tour_id)
+    other_user.request("PUT", f"/me/blocks/{owner.id}")
+
+    update_user(app, owner.id, suspended_at=TIMESTAMP)
+
+    assert other_user.list_values("/tours", "ratingCount") == [1]

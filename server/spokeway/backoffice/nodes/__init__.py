@@ -1,1 +1,1 @@
-"""Edits of the numbered nodes, and the connections between them."""
+"""Edits of the numbered nodes."""

@@ -1,7 +1,7 @@
 from marshmallow import fields, validate
 
 from spokeway.places.schemas import OptionalPositionSchema
-from spokeway.routing.schemas import LineStringSchema, NetworkNodeSchema
+from spokeway.routing.schemas import NetworkNodeSchema
 from spokeway.schemas import PageSchema, PositionSchema
 from spokeway.tours.schemas import StoredJson
 
@@ -25,8 +25,4 @@ class EditorNodeSchema(NetworkNodeSchema):
 
 
 class EditorNodeListSchema(PageSchema):
-    items = fields.List(fields.Nested(EditorNodeSchema))
-
-
-class ConnectionListSchema(PageSchema):
-    items = fields.List(StoredJson(LineStringSchema))
+    items = fields.List(StoredJson(EditorNodeSchema))

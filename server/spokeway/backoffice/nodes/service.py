@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import JSON, func, select
+from sqlalchemy import select
 
 from spokeway.accounts.models import generate_id
 from spokeway.backoffice.edits import (
@@ -11,24 +11,18 @@ from spokeway.backoffice.edits import (
 )
 from spokeway.backoffice.errors import NodeNotFoundError
 from spokeway.database import db
-from spokeway.routing.geometry import COORDINATE_DECIMALS
-from spokeway.routing.models import NetworkLine, NetworkNode
-from spokeway.routing.route import LineString
+from spokeway.routing.models import NetworkNode
+from spokeway.schemas import to_camel_case
 
-# About 2 m.
-CONNECTION_TOLERANCE_DEGREES = 2e-5
+EDITOR_NODE_FIELDS = ("id", "number", "network", "lat", "lon", "city", "is_hidden", "is_edited")
 
 
-def list_nodes() -> list[NetworkNode]:
-    return list(
-        db.session.scalars(select(NetworkNode).order_by(NetworkNode.number, NetworkNode.id))
-    )
-
-
-def list_connections() -> list[LineString]:
-    line = func.ST_Simplify(NetworkLine.geometry, CONNECTION_TOLERANCE_DEGREES, True)
-    geojson = func.ST_AsGeoJSON(line, COORDINATE_DECIMALS).cast(JSON)
-    return list(db.session.scalars(select(geojson).where(NetworkLine.network == "tourist")))
+def list_nodes() -> list[dict[str, Any]]:
+    """Return JSON-ready data: dumping thousands of model instances takes ten times as long."""
+    columns = [getattr(NetworkNode, name) for name in EDITOR_NODE_FIELDS]
+    rows = db.session.execute(select(*columns).order_by(NetworkNode.number, NetworkNode.id))
+    keys = [to_camel_case(name) for name in EDITOR_NODE_FIELDS]
+    return [dict(zip(keys, row, strict=True)) for row in rows]
 
 
 def create_node(number: int, *, lat: float, lon: float) -> NetworkNode:

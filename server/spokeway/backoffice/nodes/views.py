@@ -5,7 +5,6 @@ from spokeway.backoffice.blueprint import EditorBlueprint
 from spokeway.backoffice.nodes import schemas, service
 from spokeway.pagination import Page
 from spokeway.routing.models import NetworkNode
-from spokeway.routing.route import LineString
 
 blueprint = EditorBlueprint(
     "editor_nodes", __name__, cache_tags=["nodes", "geocoding", "places", "routing"]
@@ -14,16 +13,9 @@ blueprint = EditorBlueprint(
 
 @blueprint.get("/nodes")
 @blueprint.response(HTTPStatus.OK, schemas.EditorNodeListSchema)
-def list_editor_nodes() -> Page[NetworkNode]:
+def list_editor_nodes() -> Page[dict[str, Any]]:
     """Every node, hidden ones included, in one page."""
     return Page(service.list_nodes())
-
-
-@blueprint.get("/connections")
-@blueprint.response(HTTPStatus.OK, schemas.ConnectionListSchema)
-def list_connections() -> Page[LineString]:
-    """The lines of the node network, in one page."""
-    return Page(service.list_connections())
 
 
 @blueprint.post("/nodes")

@@ -7,7 +7,7 @@ from sqlalchemy import Select, func, or_, select
 from spokeway.accounts.models import User
 from spokeway.backoffice.errors import ReportNotFoundError
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.tours.experiences.models import Experience
 from spokeway.tours.models import Tour
 from spokeway.tours.moderation.models import Report
@@ -49,14 +49,15 @@ def select_reports() -> Select[Report, Tour, Experience, User]:
 
 def list_cases(cursor: str | None, limit: int) -> Page[ReportCase]:
     """Return the cases, longest waiting first."""
-    target_ids = (
+    targets = (
         select_reports()
-        .with_only_columns(TARGET_ID)
+        .with_only_columns(TARGET_ID.label("id"), func.min(Report.created_at).label("reported_at"))
         .group_by(TARGET_ID)
-        .order_by(func.min(Report.created_at), TARGET_ID)
+        .subquery()
+        .c
     )
-    page = fetch_page(target_ids, cursor, limit)
-    return Page(load_cases([row[0] for row in page.items]), page.next_cursor)
+    page = fetch_page(select(targets.id), SortKey(targets.reported_at, targets.id), cursor, limit)
+    return Page(load_cases([row.id for row in page.items]), page.next_cursor)
 
 
 def get_case(target_id: str) -> ReportCase:

@@ -9,7 +9,7 @@ from spokeway.accounts.sessions import commit_and_revoke_sessions
 from spokeway.backoffice.errors import AuthorNotSuspendableError
 from spokeway.backoffice.reports.queue import ReportCase, get_case
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.models import TourStatus
 from spokeway.tours.moderation.models import Report
@@ -50,12 +50,10 @@ def suspend_author(case: ReportCase) -> None:
 
 
 def list_suspended_users(cursor: str | None, limit: int) -> Page[Any]:
-    query = (
-        select(User.id, User.display_name, User.suspended_at)
-        .where(User.suspended_at.is_not(None), User.deletion_requested_at.is_(None))
-        .order_by(User.suspended_at.desc(), User.id)
+    query = select(User.id, User.display_name, User.suspended_at).where(
+        User.suspended_at.is_not(None), User.deletion_requested_at.is_(None)
     )
-    return fetch_page(query, cursor, limit)
+    return fetch_page(query, SortKey(User.suspended_at, User.id, is_descending=True), cursor, limit)
 
 
 def lift_suspension(user_id: str) -> None:

@@ -10,7 +10,7 @@ from spokeway.backoffice.edits import (
     lock_row,
 )
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.photos.storage import get_url_path
 from spokeway.places.categories import Category
 from spokeway.places.errors import PlaceNotFoundError
@@ -29,6 +29,7 @@ SELECTION_CONDITIONS: dict[SightSelection, ColumnElement[bool]] = {
     SightSelection.FEATURED: Place.is_featured.expression,
     SightSelection.HIDDEN: Place.is_hidden.expression,
 }
+SIGHT_ORDER = SortKey(~Place.is_featured, Place.is_imported, -Place.rank, Place.name, Place.id)
 
 
 def list_sights(q: str, selection: SightSelection, cursor: str | None, limit: int) -> Page[Place]:
@@ -36,10 +37,8 @@ def list_sights(q: str, selection: SightSelection, cursor: str | None, limit: in
         select(Place)
         .where(Place.category == Category.SIGHT, SELECTION_CONDITIONS[selection])
         .where(build_text_condition(q) if q else true())
-        .order_by(Place.is_featured.desc(), Place.is_imported, Place.rank.desc())
-        .order_by(Place.name, Place.id)
     )
-    page = fetch_page(query, cursor, limit)
+    page = fetch_page(query, SIGHT_ORDER, cursor, limit)
     return Page([row.Place for row in page.items], page.next_cursor)
 
 

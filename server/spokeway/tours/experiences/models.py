@@ -15,13 +15,9 @@ class Experience(Model):
     __table_args__ = (
         UniqueConstraint("author_id", "tour_id"),
         CheckConstraint(f"rating BETWEEN {MIN_RATING} AND {MAX_RATING}", name="rating"),
-        # Orders a tour's list, and yields its rating without reading the table.
-        Index(
-            "ix_experiences_listing",
-            "tour_id",
-            "created_at",
-            postgresql_include=["author_id", "rating"],
-        ),
+        Index("ix_experiences_listing", "tour_id", "created_at", "id"),
+        # Yields a tour's rating without reading the table.
+        Index("ix_experiences_rating", "tour_id", "rating"),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)

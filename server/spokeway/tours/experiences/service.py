@@ -6,12 +6,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from spokeway.accounts.models import User
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.errors import ExperienceExistsError, ExperienceNotFoundError
 from spokeway.tours.experiences.models import Experience
 from spokeway.tours.publishing import require_accepted_terms
 from spokeway.tours.visibility import get_visible_tour, is_author_visible
+
+NEWEST_FIRST = SortKey(Experience.created_at, Experience.id, is_descending=True)
 
 ExperienceRow = Row[*tuple[Any, ...]]
 
@@ -25,8 +27,7 @@ def list_experiences(
     tour_id: str, viewer_id: str | None, cursor: str | None, limit: int
 ) -> ExperiencePage:
     get_visible_tour(tour_id, viewer_id)
-    query = select_experiences(tour_id, viewer_id)
-    page = fetch_page(query.order_by(Experience.created_at.desc(), Experience.id), cursor, limit)
+    page = fetch_page(select_experiences(tour_id, viewer_id), NEWEST_FIRST, cursor, limit)
     own_experience = find_own_experience(tour_id, viewer_id) if viewer_id else None
     return ExperiencePage(page.items, page.next_cursor, own_experience)
 

@@ -1,22 +1,17 @@
 from dataclasses import dataclass
 from enum import StrEnum
-from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import and_, or_
 
-from spokeway.database import db
 from spokeway.pagination import Page
 from spokeway.places.categories import Category
-from spokeway.places.models import Place
-from spokeway.places.service import PlaceFilter, list_places
-from spokeway.region.service import get_current_region
-from spokeway.routing.models import NetworkNode
+from spokeway.places.service import PlaceFilter, list_places, load_nearest_nodes
 from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
+from spokeway.tours.listing import FEATURED_THEN_NEWEST
 from spokeway.tours.models import Tour, TourKind
 
 OVERVIEW_ITEMS_PER_CATEGORY = 8
-CACHED_SIGHT_PAGE_COUNT = 32
 
 
 class FeedCategory(StrEnum):
@@ -53,25 +48,17 @@ def list_category(
     category: FeedCategory, viewer_id: str | None, cursor: str | None, limit: int
 ) -> Page[FeedItem]:
     if category is FeedCategory.SIGHT:
-        region = get_current_region()
-        return list_sights(region.import_id, region.content_version, cursor, limit)
-    query = (
-        select_public_cards(viewer_id)
-        .where(TOUR_CONDITIONS[category])
-        .order_by(Tour.is_featured.desc(), Tour.published_at.desc(), Tour.id.desc())
-    )
-    page = fetch_card_page(query, viewer_id, cursor, limit)
+        return list_sights(cursor, limit)
+    query = select_public_cards(viewer_id).where(TOUR_CONDITIONS[category])
+    page = fetch_card_page(query, FEATURED_THEN_NEWEST, viewer_id, cursor, limit)
     items = [FeedItem(card.tour.id, category, tour=card) for card in page.items]
     return Page(items, page.next_cursor)
 
 
-@lru_cache(maxsize=CACHED_SIGHT_PAGE_COUNT)
-def list_sights(
-    import_id: str, content_version: int, cursor: str | None, limit: int
-) -> Page[FeedItem]:
-    """`import_id` and `content_version` serve only as parts of the cache key."""
+def list_sights(cursor: str | None, limit: int) -> Page[FeedItem]:
     page = list_places(PlaceFilter(category=Category.SIGHT), cursor, limit)
-    node_numbers = load_nearest_node_numbers([place.id for place in page.items])
+    nodes = load_nearest_nodes([place.id for place in page.items])
+    node_numbers = {place_id: node.number for place_id, node in nodes.items()}
     items = [
         FeedItem(
             place.id,
@@ -81,18 +68,3 @@ def list_sights(
         for place in page.items
     ]
     return Page(items, page.next_cursor)
-
-
-def load_nearest_node_numbers(place_ids: list[str]) -> dict[str, int | None]:
-    north = NetworkNode.lat - Place.lat
-    east = (NetworkNode.lon - Place.lon) * func.cosd(Place.lat)
-    nearest_number = (
-        select(NetworkNode.number)
-        .where(~NetworkNode.is_hidden)
-        .order_by(north * north + east * east, NetworkNode.id)
-        .limit(1)
-        .correlate(Place)
-        .scalar_subquery()
-    )
-    query = select(Place.id, nearest_number).where(Place.id.in_(place_ids))
-    return dict(db.session.execute(query).all())

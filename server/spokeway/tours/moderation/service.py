@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from spokeway.accounts.models import USER_IS_ACTIVE, User
 from spokeway.database import db
-from spokeway.pagination import Page, fetch_page
+from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.errors import ExperienceNotFoundError, SelfBlockError, UserNotFoundError
 from spokeway.tours.experiences.models import Experience
@@ -65,6 +65,5 @@ def list_blocked_users(user_id: str, cursor: str | None, limit: int) -> Page[Any
         select(User.id, User.display_name)
         .join(Block, Block.blocked_user_id == User.id)
         .where(Block.user_id == user_id, USER_IS_ACTIVE)
-        .order_by(Block.created_at.desc(), User.id)
     )
-    return fetch_page(query, cursor, limit)
+    return fetch_page(query, SortKey(Block.created_at, User.id, is_descending=True), cursor, limit)
