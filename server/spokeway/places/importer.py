@@ -1,6 +1,7 @@
 """The import step for cities, sights, stops and amenities."""
 
 import dataclasses
+import re
 from collections import defaultdict
 
 from sqlalchemy import any_, case, column, delete, func, literal, select, table, text
@@ -70,7 +71,7 @@ def remove_duplicate_sights(records: list[PlaceRecord]) -> list[PlaceRecord]:
     kept_records = []
     for record in sorted(records, key=lambda record: (-record.rank, record.id)):
         if record.category is Category.SIGHT:
-            same_name_sights = sights_by_name[record.name.casefold()]
+            same_name_sights = sights_by_name[re.sub(r"\W", "", record.name.casefold())]
             if any(
                 measure_distance_m(record, n) <= DUPLICATE_SIGHT_DISTANCE_M
                 for n in same_name_sights

@@ -34,6 +34,14 @@ def test_building_and_its_point_are_one_sight(client, osm, import_osm):
     assert list_place_names(client) == ["Mining Museum"]
 
 
+def test_names_that_differ_in_punctuation_are_one_sight(client, osm, import_osm):
+    osm.add_node((0, 0), MUSEUM_TAGS)
+    osm.add_node((40, 0), {**MUSEUM_TAGS, "name": '"Mining"-Museum'})
+    import_osm()
+
+    assert len(list_places(client)) == 1
+
+
 def test_place_outside_the_bounding_box_is_dropped(client, osm, import_osm):
     osm.add_node((0, 28_500), MUSEUM_TAGS)
     import_osm()
