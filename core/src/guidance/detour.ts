@@ -9,13 +9,12 @@ import {
   getBearingAfter,
   getBearingBefore,
   getTurnAngleDeg,
+  getTurnType,
   type Track,
 } from './track';
 
 /** A maneuver this close to the rejoin point was computed for another approach. */
 const JOINT_RADIUS_M = 10;
-const MAX_STRAIGHT_DEG = 35;
-export const MIN_U_TURN_DEG = 135;
 
 /** A reroute that replaces the planned route from `leaveM` to `rejoinM`. */
 export interface Detour {
@@ -28,16 +27,6 @@ export interface Detour {
 
 function shiftItems<Item extends { distM: number }>(items: Item[], shiftM: number): Item[] {
   return items.map(item => ({ ...item, distM: item.distM + shiftM }));
-}
-
-function getTurnType(angleDeg: number): Maneuver['type'] {
-  if (Math.abs(angleDeg) <= MAX_STRAIGHT_DEG) {
-    return 'straight';
-  }
-  if (Math.abs(angleDeg) >= MIN_U_TURN_DEG) {
-    return 'uTurn';
-  }
-  return angleDeg > 0 ? 'right' : 'left';
 }
 
 /** The turn from the detour onto the planned route, which neither route contains. */

@@ -10,6 +10,7 @@ import {
   processFix,
   retryReroute,
   skipNextStopover,
+  startRoundTripAt,
 } from './guidanceActions';
 import {
   selectActiveTrack,
@@ -236,6 +237,50 @@ test('joining in the middle leaves the rest of the tour', async () => {
   store.dispatch(joinRouteAt({ distM: 2500, offsetM: 20 }));
 
   expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(3500, -1);
+});
+
+describe('starting a round trip in its middle', () => {
+  const corners = [createPosition(0), createPosition(4000), createPosition(4000, 3000)];
+  const route = createRoute({ waypoints: corners, roundTrip: true });
+
+  async function startBeside(offsetM: number) {
+    const store = await createTestStore(createRoutingServer());
+    store.dispatch(startRide({ title: 'Loop', route }));
+    await sendFixes(store, [createFix([2000, -offsetM], 0)]);
+    store.dispatch(startRoundTripAt({ distM: 2000, offsetM }));
+    await jest.advanceTimersByTimeAsync(10);
+    return store;
+  }
+
+  test('leaves its whole length to ride', async () => {
+    const store = await startBeside(20);
+
+    expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(12_000, -2);
+  });
+
+  test.each([100, 600])('from %d m away adds the way there', async offsetM => {
+    const store = await startBeside(offsetM);
+
+    expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(12_000 + offsetM, -2);
+  });
+
+  test('passes the former start and ends at the new one', async () => {
+    const store = await startBeside(0);
+    const points: Point[] = [
+      [2000, 0],
+      [4000, 0],
+      [4000, 3000],
+      [0, 0],
+      [2000, 0],
+    ];
+
+    await sendFixes(store, simulatePath(points, { speedMps: 12, startMs: 1000 }));
+
+    expect(selectRide(store.getState())).toMatchObject({
+      hasArrived: true,
+      record: { traveledM: expect.closeTo(12_000, -2) },
+    });
+  });
 });
 
 describe('storage', () => {

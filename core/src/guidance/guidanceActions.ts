@@ -11,6 +11,7 @@ import {
 import { updateRide } from './guidanceSlice';
 import type { GuidanceState } from './guidanceState';
 import type { LocationFix } from './locationFix';
+import { OFF_ROUTE_DISTANCE_M } from './matching';
 import { updateNavSession } from './navSession';
 import type { Projection } from './projection';
 import {
@@ -20,7 +21,8 @@ import {
   findNextStopover,
   isRerouteDue,
 } from './rerouting';
-import { discardRide } from './ridePlanSlice';
+import { discardRide, startRide } from './ridePlanSlice';
+import { rotateRoundTrip } from './rotateRoundTrip';
 import { headToStart, joinRoute } from './startOptions';
 import type { Track } from './track';
 
@@ -81,6 +83,22 @@ export function guideToStart(): AppThunk {
 
 export function joinRouteAt(joinPoint: Projection): AppThunk {
   return applyTransition((_planned, ride) => joinRoute(ride, joinPoint));
+}
+
+/** Replaces the ride with the whole round trip from `joinPoint`, and leads the rider there. */
+export function startRoundTripAt(joinPoint: Projection): AppThunk {
+  return (dispatch, getState) => {
+    const plan = selectRidePlan(getState());
+    const fix = selectRide(getState())?.fix;
+    if (!plan || !fix) {
+      return;
+    }
+    dispatch(startRide(rotateRoundTrip(plan, joinPoint.distM)));
+    dispatch(processFix(fix));
+    if (joinPoint.offsetM > OFF_ROUTE_DISTANCE_M) {
+      dispatch(guideToStart());
+    }
+  };
 }
 
 /** Makes a failed reroute due again, for when the connection has returned. */

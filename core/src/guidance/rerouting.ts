@@ -1,12 +1,12 @@
 import type { RouteWaypoint } from '../api/generated';
 import { getPositionAt, measureLine } from '../geometry/line';
 import { getBearingDeg, getDistanceM, type Position } from '../geometry/position';
-import { type Detour, getActiveTrack, MIN_U_TURN_DEG, toPlannedM } from './detour';
+import { type Detour, getActiveTrack, toPlannedM } from './detour';
 import { type GuidanceState, NOTHING_ANNOUNCED } from './guidanceState';
 import { getReachableStretch } from './matching';
 import { estimateOffsetM, findCheapest, listProjections } from './projection';
 import type { RideRoute } from './ridePlan';
-import { findGap, getBearingAfter, getTurnAngleDeg, type Track } from './track';
+import { findGap, getBearingAfter, getTurnAngleDeg, MIN_U_TURN_DEG, type Track } from './track';
 
 /** The rider must move this far before the next request. Each failure doubles it. */
 const RETRY_DISTANCE_M = 100;

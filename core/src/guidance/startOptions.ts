@@ -2,6 +2,7 @@ import { getDistanceM, type Position } from '../geometry/position';
 import type { GuidanceState } from './guidanceState';
 import { OFF_ROUTE_DISTANCE_M, START_RADIUS_M } from './matching';
 import { findCheapest, listProjections, type Projection } from './projection';
+import { isRoundTrip } from './rotateRoundTrip';
 import type { Track } from './track';
 
 /** Of two passes along one way, the earlier one is joined. */
@@ -11,6 +12,7 @@ export interface StartOptions {
   distanceToStartM: number;
   /** The nearest point of the route. Null when that is one of its ends. */
   joinPoint: Projection | null;
+  isRoundTrip: boolean;
 }
 
 /** How a rider who is not at the start can begin. */
@@ -24,6 +26,7 @@ export function getStartOptions(planned: Track, position: Position): StartOption
   return {
     distanceToStartM: getDistanceM(position, positions[0]!),
     joinPoint: isInner ? nearest : null,
+    isRoundTrip: isRoundTrip(planned),
   };
 }
 

@@ -6,6 +6,8 @@ import type { RideRoute } from './ridePlan';
 /** A shorter interruption of the node network, such as a crossing, does not end a signed leg. */
 const MAX_UNSIGNED_M = 150;
 const BEARING_SPAN_M = 20;
+const MAX_STRAIGHT_DEG = 35;
+export const MIN_U_TURN_DEG = 135;
 
 export interface TrackNode extends RouteNode {
   /** For how many metres before this node the route follows the node network. */
@@ -100,4 +102,14 @@ export function getBearingBefore(line: MeasuredLine, distM: number): number {
 /** The turn from one bearing to another in [-180, 180). Right is positive. */
 export function getTurnAngleDeg(fromDeg: number, toDeg: number): number {
   return ((toDeg - fromDeg + 540) % 360) - 180;
+}
+
+export function getTurnType(angleDeg: number): Maneuver['type'] {
+  if (Math.abs(angleDeg) <= MAX_STRAIGHT_DEG) {
+    return 'straight';
+  }
+  if (Math.abs(angleDeg) >= MIN_U_TURN_DEG) {
+    return 'uTurn';
+  }
+  return angleDeg > 0 ? 'right' : 'left';
 }

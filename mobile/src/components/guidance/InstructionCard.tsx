@@ -1,6 +1,10 @@
 import { RIDING_TOUCH_SIZE, SPACING } from '@spokeway/core/design/dimensions';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { guideToStart, joinRouteAt } from '@spokeway/core/guidance/guidanceActions';
+import {
+  guideToStart,
+  joinRouteAt,
+  startRoundTripAt,
+} from '@spokeway/core/guidance/guidanceActions';
 import { selectRide, selectRideOverview } from '@spokeway/core/guidance/guidanceSelectors';
 import { getDirectionText } from '@spokeway/core/guidance/instructionTexts';
 import { OFF_ROUTE_DISTANCE_M } from '@spokeway/core/guidance/matching';
@@ -78,19 +82,23 @@ function LocationDeniedCard() {
   );
 }
 
-function ChooseStartCard({ distanceToStartM, joinPoint }: StartOptions) {
+function ChooseStartCard({ distanceToStartM, joinPoint, isRoundTrip }: StartOptions) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatDistance } = useFormatters();
+  const joinKind = isRoundTrip ? 'loop' : 'join';
+  const joinAt = isRoundTrip ? startRoundTripAt : joinRouteAt;
   const joinButton = joinPoint && (
     <Button
       variant="tonal"
       label={
         joinPoint.offsetM <= OFF_ROUTE_DISTANCE_M
-          ? t('guidance.chooseStart.joinHere')
-          : t('guidance.chooseStart.joinNearest', { distance: formatDistance(joinPoint.offsetM) })
+          ? t(`guidance.chooseStart.${joinKind}Here`)
+          : t(`guidance.chooseStart.${joinKind}Nearest`, {
+              distance: formatDistance(joinPoint.offsetM),
+            })
       }
-      onPress={() => dispatch(joinRouteAt(joinPoint))}
+      onPress={() => dispatch(joinAt(joinPoint))}
       style={styles.button}
     />
   );

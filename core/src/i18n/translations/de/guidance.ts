@@ -30,6 +30,8 @@ export const guidance: typeof english = {
     toStart: 'Zum Start führen',
     joinHere: 'Hier einsteigen',
     joinNearest: 'In {{distance}} einsteigen',
+    loopHere: 'Runde hier beginnen',
+    loopNearest: 'Runde in {{distance}} beginnen',
   },
   offRoute: {
     rerouted: 'Folge dem Pfeil zur neuen Route.',

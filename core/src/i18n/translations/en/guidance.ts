@@ -26,6 +26,8 @@ export const guidance = {
     toStart: 'Guide me to the start',
     joinHere: 'Join the route here',
     joinNearest: 'Join it {{distance}} from here',
+    loopHere: 'Start the loop here',
+    loopNearest: 'Start the loop {{distance}} away',
   },
   offRoute: {
     rerouted: 'Follow the arrow to the new route.',
