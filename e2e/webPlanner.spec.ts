@@ -100,6 +100,17 @@ test('Enter selects the first search result, also before it arrives', async ({ a
   await expect(getWaypoints(page, t)).toContainText([t('common.node', { number })]);
 });
 
+test('in node mode, a typed number is appended to a complete plan', async ({ api, page, t }) => {
+  const nodes = await findCentralNodes(api, 3);
+  const { number } = nodes.pop()!;
+  await openPlan(page, nodes, { planMode: 'node' });
+
+  await page.getByRole('combobox').fill(String(number));
+  await page.keyboard.press('Enter');
+
+  await expect(getWaypoints(page, t).nth(2)).toContainText(t('common.node', { number }));
+});
+
 test('Enter on the focused map offers its center as a waypoint', async ({ page, t }) => {
   await page.goto('/');
   await waitForMap(page);

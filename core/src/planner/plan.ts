@@ -79,6 +79,16 @@ export function getNextRole({ waypoints, isStartMissing }: Plan): WaypointRole {
   return waypoints.length === 0 || isStartMissing ? 'start' : 'destination';
 }
 
+/** In node mode a searched node is appended at once, as a pressed one is. */
+export function isAppendedAtOnce({ planMode }: Plan, point: PlanPoint): boolean {
+  return planMode === 'node' && point.nodeId !== null;
+}
+
+/** Where equal search results rank from. Numbers repeat, so node mode continues the plan. */
+export function getSearchOrigin(plan: Plan, mapCenter: Position | undefined): Position | undefined {
+  return (plan.planMode === 'node' ? plan.waypoints.at(-1) : undefined) ?? mapCenter;
+}
+
 export function toRequestedWaypoint({ lat, lon, nodeId, placeId }: PlanPoint): RequestedWaypoint {
   return { lat, lon, nodeId, placeId };
 }

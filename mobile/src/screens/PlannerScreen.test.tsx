@@ -224,6 +224,17 @@ describe('search', () => {
   });
 });
 
+test('a plan with only a destination can start at the position of the rider', async () => {
+  const { platform } = await renderPlanner();
+  platform.location.emitFix(A);
+  await pressMap(CASTLE, { kind: 'place', id: CASTLE.id });
+  await pressControl('Use as destination');
+
+  await pressControl('Start at my location');
+
+  expect(getWaypoints()).toMatchObject([A, { placeId: CASTLE.id }]);
+});
+
 test('a denied location permission is explained', async () => {
   const { platform } = await renderPlanner();
   platform.location.permission = 'denied';

@@ -1,5 +1,11 @@
 import { mdiPlus } from '@mdi/js';
-import { getMissingPointCount, PLAN_MODES, ROUTING_MODES } from '@spokeway/core/planner/plan';
+import {
+  getMissingPointCount,
+  getSearchOrigin,
+  isAppendedAtOnce,
+  PLAN_MODES,
+  ROUTING_MODES,
+} from '@spokeway/core/planner/plan';
 import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { focusPlan, setRoundTrip, setRoutingMode } from '@spokeway/core/planner/plannerSlice';
 import { usePlanModeSwitch } from '@spokeway/core/planner/usePlanModeSwitch';
@@ -29,7 +35,7 @@ export function PlanEditor({ planner }: { planner: PlannerState }) {
   const isIncomplete = getMissingPointCount(plan) > 0;
 
   function selectSearchResult(candidate: WaypointCandidate) {
-    if (!isIncomplete && !isAddingStopover) {
+    if (!isIncomplete && !isAddingStopover && !isAppendedAtOnce(plan, candidate.point)) {
       planner.showCandidate(candidate);
     } else if (planner.addPoint(candidate.point, isAddingStopover ? 'stop' : undefined)) {
       dispatch(focusPlan());
@@ -48,7 +54,7 @@ export function PlanEditor({ planner }: { planner: PlannerState }) {
       <PlannerSearch
         ref={searchRef}
         placeholder={isAddingStopover ? t('web.planner.searchStopover') : undefined}
-        getOrigin={planner.camera.getCenter}
+        getOrigin={() => getSearchOrigin(plan, planner.camera.getCenter())}
         onSelect={selectSearchResult}
         onBlur={() => setIsAddingStopover(false)}
       />

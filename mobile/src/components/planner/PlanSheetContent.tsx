@@ -18,6 +18,7 @@ import { PlanHeadline } from './PlanHeadline';
 import { PlanTools } from './PlanTools';
 import { RouteOverview } from './RouteOverview';
 import { RoutingModeControl } from './RoutingModeControl';
+import { StartAtLocationButton } from './StartAtLocationButton';
 import { WaypointEditor, type WaypointEditorProps } from './WaypointEditor';
 
 /** The collapsed sheet shows the headline, then as many further blocks as the screen has room for. */
@@ -36,7 +37,7 @@ export function PlanSheetContent(
 ) {
   const { isExpanded, onExpandedChange, onScrub, onSuggestLoop, onBlockLayout } = props;
   const { t } = useTranslation();
-  const { waypoints } = useAppSelector(selectPlan);
+  const { waypoints, isStartMissing, planMode } = useAppSelector(selectPlan);
   const hasRoute = useAppSelector(selectDisplayedRoute) !== null;
   const hasSummary = useAppSelector(selectRouteStatus) === 'updating' || hasRoute;
   const suggestLoop = () => onSuggestLoop(waypoints[0] ?? null);
@@ -54,13 +55,15 @@ export function PlanSheetContent(
       <View style={styles.block} onLayout={measureBlock('extras')}>
         {hasSummary ? (
           <RouteOverview isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
+        ) : isStartMissing && planMode === 'door' ? (
+          <StartAtLocationButton style={styles.button} />
         ) : (
           <Button
             variant="tonal"
             icon="autorenew"
             label={t('planner.loop.suggest')}
             onPress={suggestLoop}
-            style={styles.loopButton}
+            style={styles.button}
           />
         )}
       </View>
@@ -105,6 +108,6 @@ function RouteDetails({ onSelectSight }: Pick<PlanSheetContentProps, 'onSelectSi
 const styles = StyleSheet.create({
   block: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   details: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
-  loopButton: { marginVertical: SPACING.xs },
+  button: { marginVertical: SPACING.xs },
   routingMode: { gap: SPACING.sm },
 });

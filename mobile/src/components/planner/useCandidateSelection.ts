@@ -1,9 +1,16 @@
 import type { Position } from '@spokeway/core/geometry/position';
-import type { PlanPoint, WaypointRole } from '@spokeway/core/planner/plan';
+import {
+  getNextRole,
+  getSearchOrigin,
+  isAppendedAtOnce,
+  type PlanPoint,
+  type WaypointRole,
+} from '@spokeway/core/planner/plan';
+import { selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { focusPlan } from '@spokeway/core/planner/plannerSlice';
 import type { PlanCamera } from '@spokeway/core/planner/usePlanCamera';
 import type { WaypointCandidate } from '@spokeway/core/planner/waypointCandidates';
-import { useAppDispatch } from '@spokeway/core/store/hooks';
+import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
 import { useState } from 'react';
 
 import { usePlanEdits } from './usePlanEdits';
@@ -20,6 +27,7 @@ export type CandidateSelection = ReturnType<typeof useCandidateSelection>;
 /** The way from a search or a list, through a card on the map, to a waypoint. */
 export function useCandidateSelection({ panel, openPanel }: PanelState, camera: PlanCamera) {
   const dispatch = useAppDispatch();
+  const plan = useAppSelector(selectPlan);
   const { addPoint } = usePlanEdits();
   const [search, setSearch] = useState<Search | null>(null);
 
@@ -40,6 +48,8 @@ export function useCandidateSelection({ panel, openPanel }: PanelState, camera: 
       openPanel({ kind: 'loop', start: candidate.point });
     } else if (search?.role) {
       addAndShowPoint(candidate.point, search.role);
+    } else if (isAppendedAtOnce(plan, candidate.point)) {
+      addAndShowPoint(candidate.point, getNextRole(plan));
     } else {
       showCandidate(candidate);
     }
@@ -47,7 +57,8 @@ export function useCandidateSelection({ panel, openPanel }: PanelState, camera: 
 
   return {
     search,
-    openSearch: (role?: WaypointRole) => setSearch({ role, origin: camera.getCenter() }),
+    openSearch: (role?: WaypointRole) =>
+      setSearch({ role, origin: getSearchOrigin(plan, camera.getCenter()) }),
     closeSearch: () => setSearch(null),
     selectSearchResult,
     showCandidate,

@@ -23,6 +23,7 @@ export const planner: typeof english = {
   choose: { start: 'Start wählen', stop: 'Zwischenziel', destination: 'Ziel wählen' },
   mapPoint: 'Punkt auf der Karte',
   myLocation: 'Mein Standort',
+  startAtMyLocation: 'Am Standort starten',
   showMyLocation: 'Meinen Standort zeigen',
   openSettings: 'Einstellungen',
   locationDenied: 'Der Standortzugriff ist aus. Mit Karte und Suche kannst du trotzdem planen.',

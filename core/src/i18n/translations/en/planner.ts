@@ -21,6 +21,7 @@ export const planner = {
   choose: { start: 'Choose start', stop: 'Add stopover', destination: 'Choose destination' },
   mapPoint: 'Point on the map',
   myLocation: 'My location',
+  startAtMyLocation: 'Start at my location',
   showMyLocation: 'Show my location',
   openSettings: 'Settings',
   locationDenied: 'Location access is off. You can still plan with the map and the search.',
