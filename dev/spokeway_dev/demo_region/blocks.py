@@ -5,31 +5,31 @@ import shapely
 from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Mask
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.roads import Road
 from spokeway_dev.demo_region.settlements import Settlements
 
-MAX_OLD_TOWN_BLOCK_AREA_M2 = 11_000
-MAX_TOWN_BLOCK_AREA_M2 = 34_000
-MAX_FIELD_AREA_M2 = 620_000
-MIN_TRACK_PARENT_AREA_M2 = 330_000
-
 
 def subdivide_land(
-    rng: Generator, landscape: Landscape, settlements: Settlements, roads: list[Road]
+    rng: Generator,
+    landscape: Landscape,
+    settlements: Settlements,
+    roads: list[Road],
+    density: Density,
 ) -> tuple[Geometries, list[Road]]:
-    """Return the blocks, and the streets and tracks that separate them."""
+    """Return the blocks, and the tracks, streets and alleys that separate them."""
     faces = find_faces(landscape, roads)
     blocks, cuts = [], []
     while len(faces):
-        is_oversized = exceeds_max_area(rng, faces, settlements)
+        is_oversized = exceeds_max_area(rng, faces, settlements, density)
         blocks.append(faces[~is_oversized])
         faces = faces[is_oversized]
         curves, half_planes = create_cutters(rng, faces)
         lines, indices = geo.extract_lines(shapely.intersection(curves, faces))
-        kinds = np.where(shapely.area(faces[indices]) > MIN_TRACK_PARENT_AREA_M2, "track", "street")
-        cuts += [Road(line, kind) for line, kind in zip(lines, kinds.tolist(), strict=True)]
+        kinds = classify_cuts(shapely.area(faces)[indices], density)
+        cuts += [Road(line, kind) for line, kind in zip(lines, kinds, strict=True)]
         halves = [shapely.intersection(faces, half_planes), shapely.difference(faces, half_planes)]
         faces = shapely.get_parts(np.concatenate(halves))
         faces = faces[shapely.area(faces) > 1]
@@ -45,16 +45,24 @@ def find_faces(landscape: Landscape, roads: list[Road]) -> Geometries:
     return np.delete(faces, wet_indices)
 
 
-def exceeds_max_area(rng: Generator, faces: Geometries, settlements: Settlements) -> Mask:
+def exceeds_max_area(
+    rng: Generator, faces: Geometries, settlements: Settlements, density: Density
+) -> Mask:
     areas_m2 = shapely.area(faces)
     centers = shapely.get_coordinates(shapely.centroid(faces))
     _, relative_distances = settlements.locate(centers, margin_m=0.45 * np.sqrt(areas_m2))
     max_areas_m2 = np.select(
         [settlements.is_in_old_town(centers), relative_distances < 1],
-        [MAX_OLD_TOWN_BLOCK_AREA_M2, MAX_TOWN_BLOCK_AREA_M2],
-        MAX_FIELD_AREA_M2,
+        [density.max_old_town_block_area_m2, density.max_town_block_area_m2],
+        density.max_field_area_m2,
     )
     return np.asarray(areas_m2 > max_areas_m2 * rng.uniform(0.7, 1.3, len(faces)))
+
+
+def classify_cuts(face_areas_m2: Floats, density: Density) -> list[str]:
+    is_track = face_areas_m2 > density.min_track_face_area_m2
+    is_street = face_areas_m2 > density.min_street_face_area_m2
+    return list(np.select([is_track, is_street], ["track", "street"], "alley").tolist())
 
 
 def create_cutters(rng: Generator, faces: Geometries) -> tuple[Geometries, Geometries]:

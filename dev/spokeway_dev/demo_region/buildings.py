@@ -8,14 +8,13 @@ import shapely
 from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Geometries, Indices, Mask, Tags
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 from spokeway_dev.demo_region.settlements import Settlements
 from spokeway_dev.demo_region.street_graph import StreetGraph
 
-# About 1,000,000 buildings. A larger region leaves some streets vacant.
-MAX_FRONTAGE_M = 33_000_000
 FIRST_POSTCODE = 43_010
 STREET_CLEARANCE_M = 4
 UNIT_RECTANGLE = np.array([[-0.5, 0], [0.5, 0], [0.5, 1], [-0.5, 1]])
@@ -46,14 +45,16 @@ def add_buildings(
     landscape: Landscape,
     settlements: Settlements,
     blocks_by_land_use: dict[str, Geometries],
+    density: Density,
 ) -> None:
     has_name = np.array(["name" in tags for tags in street_tags])
     has_frontage = has_name & ~graph.is_bridge & (graph.kinds != "rail_trail")
-    frontage_m = graph.lengths_m[has_frontage & graph.is_built_up].sum()
-    has_frontage &= rng.random(len(has_frontage)) < MAX_FRONTAGE_M / frontage_m
+    has_frontage &= rng.random(len(has_frontage)) >= density.vacant_street_probability
     batches = []
     for style, is_styled in select_styles(graph, settlements):
-        footprints, edges, sides = create_footprints(rng, graph, is_styled & has_frontage, style)
+        footprints, edges, sides = create_footprints(
+            rng, graph, is_styled & has_frontage, style, density.building_size_factor
+        )
         centers = shapely.get_coordinates(shapely.centroid(footprints))
         is_zoned = geo.is_inside(centers, blocks_by_land_use[style.land_use])
         building_types = np.full(len(edges), style.building, dtype=object)
@@ -87,10 +88,11 @@ def select_styles(graph: StreetGraph, settlements: Settlements) -> list[tuple[Bu
 
 
 def create_footprints(
-    rng: Generator, graph: StreetGraph, is_selected: Mask, style: BuildingStyle
+    rng: Generator, graph: StreetGraph, is_selected: Mask, style: BuildingStyle, size_factor: float
 ) -> tuple[Geometries, Indices, Indices]:
     """Return footprints on both sides of the selected edges, each one's edge and side (±1)."""
-    plot_counts = np.where(is_selected, graph.lengths_m // style.plot_width_m, 0).astype(int)
+    plot_width_m = size_factor * style.plot_width_m
+    plot_counts = np.where(is_selected, graph.lengths_m // plot_width_m, 0).astype(int)
     edges = np.repeat(np.arange(len(plot_counts)), plot_counts)
     plot_indices = np.arange(len(edges)) - (np.cumsum(plot_counts) - plot_counts)[edges]
     fractions = (plot_indices + 0.5) / plot_counts[edges]
@@ -101,8 +103,8 @@ def create_footprints(
     tangents = geo.normalize_vectors(steps).repeat(2, axis=0)
     sides = np.resize([1, -1], len(edges))
     shape = (len(edges), 1)
-    along_m = UNIT_RECTANGLE[:, 0] * rng.uniform(*style.width_range_m, shape)
-    away_m = UNIT_RECTANGLE[:, 1] * rng.uniform(*style.depth_range_m, shape)
+    along_m = UNIT_RECTANGLE[:, 0] * rng.uniform(*style.width_range_m, shape) * size_factor
+    away_m = UNIT_RECTANGLE[:, 1] * rng.uniform(*style.depth_range_m, shape) * size_factor
     away_m += style.setback_m * rng.uniform(1, 1.3, shape)
     normals = geo.rotate_left(tangents) * sides[:, None]
     corners = along_m[..., None] * tangents[:, None] + away_m[..., None] * normals[:, None]

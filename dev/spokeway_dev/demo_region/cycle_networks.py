@@ -22,8 +22,10 @@ TOURIST_COST_FACTORS = {
     "tertiary": 1.2,
     "residential": 1.3,
     "track": 1.2,
+    "service": 2.0,
+    "footway": 5.0,
 }
-EVERYDAY_COST_FACTORS = {"cycleway": 0.8, "track": 1.6, "primary": 1.2}
+EVERYDAY_COST_FACTORS = {"cycleway": 0.8, "track": 1.6, "primary": 1.2, "footway": 5.0}
 ROUGH_SURFACE_COST_FACTORS = {"compacted": 1.2, "gravel": 2.5, "dirt": 5.0, "ground": 5.0}
 
 
@@ -79,7 +81,7 @@ def compute_costs(graph: StreetGraph, street_tags: list[Tags], factors: dict[str
 
 def select_waypoints(rng: Generator, graph: StreetGraph, costs: Floats) -> Indices:
     """Prefer junctions of many pleasant through roads, and those on cycleways."""
-    is_pleasant = (costs <= 1.5 * graph.lengths_m) & (graph.kinds != "street")
+    is_pleasant = (costs <= 1.5 * graph.lengths_m) & ~np.isin(graph.kinds, ["street", "alley"])
     vertex_count = len(graph.vertices)
     degrees = np.bincount(graph.endpoints[is_pleasant].ravel(), minlength=vertex_count)
     road_ends = graph.endpoints[is_pleasant & (graph.kinds != "track")].ravel()

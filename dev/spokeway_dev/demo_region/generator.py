@@ -10,6 +10,7 @@ from numpy.random import Generator
 from spokeway_dev.demo_region.blocks import subdivide_land
 from spokeway_dev.demo_region.buildings import add_buildings
 from spokeway_dev.demo_region.cycle_networks import add_basic_network, add_node_network
+from spokeway_dev.demo_region.density import RURAL, Density
 from spokeway_dev.demo_region.land_use import add_land_use, classify_blocks
 from spokeway_dev.demo_region.landscape import Landscape, create_landscape
 from spokeway_dev.demo_region.landscape_features import add_motorways, add_railways, add_water
@@ -30,7 +31,11 @@ MIN_SCALE = 0.05
 
 
 def generate_demo_region(
-    output_directory: Path, *, scale: float = 1.0, seed: int = DEFAULT_SEED
+    output_directory: Path,
+    *,
+    scale: float = 1.0,
+    density: Density = RURAL,
+    seed: int = DEFAULT_SEED,
 ) -> Path:
     """Write map.osm.pbf, elevation.tif and region.toml, and return the path of region.toml.
 
@@ -47,20 +52,22 @@ def generate_demo_region(
     output_directory.mkdir(parents=True, exist_ok=True)
     config_path = output_directory / "region.toml"
     config_path.unlink(missing_ok=True)
-    build_dataset(rng, landscape, terrain).write_pbf(output_directory / "map.osm.pbf")
+    build_dataset(rng, landscape, terrain, density).write_pbf(output_directory / "map.osm.pbf")
     terrain.write_geotiff(output_directory / "elevation.tif")
     config_path.write_text(format_region_config(landscape.frame), encoding="utf-8")
     return config_path
 
 
-def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> OsmDataset:
-    settlements = create_settlements(rng, landscape)
+def build_dataset(
+    rng: Generator, landscape: Landscape, terrain: Terrain, density: Density
+) -> OsmDataset:
+    settlements = create_settlements(rng, landscape, density)
     roads = create_roads(rng, landscape, settlements)
-    blocks, cuts = subdivide_land(rng, landscape, settlements, roads)
+    blocks, cuts = subdivide_land(rng, landscape, settlements, roads, density)
     blocks_by_land_use = classify_blocks(rng, blocks, landscape, settlements, terrain)
-    graph = build_street_graph(rng, landscape, settlements, roads, cuts)
+    graph = build_street_graph(rng, landscape, settlements, roads, cuts, density)
     street_tags = create_street_tags(
-        rng, graph, landscape, settlements, terrain, blocks_by_land_use["park"]
+        rng, graph, landscape, settlements, terrain, blocks_by_land_use["park"], density
     )
 
     dataset = OsmDataset()
@@ -73,9 +80,11 @@ def build_dataset(rng: Generator, landscape: Landscape, terrain: Terrain) -> Osm
     add_settlements(dataset, settlements)
     add_suburbs(rng, dataset, settlements, blocks_by_land_use["residential"])
     add_land_use(rng, dataset, blocks_by_land_use)
-    add_buildings(rng, dataset, graph, street_tags, landscape, settlements, blocks_by_land_use)
-    add_places(rng, dataset, graph, is_network, settlements, terrain, blocks_by_land_use)
-    add_transit_stops(dataset, graph, street_tags, landscape, settlements)
+    add_buildings(
+        rng, dataset, graph, street_tags, landscape, settlements, blocks_by_land_use, density
+    )
+    add_places(rng, dataset, graph, is_network, settlements, terrain, blocks_by_land_use, density)
+    add_transit_stops(dataset, graph, street_tags, landscape, settlements, density)
     return dataset
 
 

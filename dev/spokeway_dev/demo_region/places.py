@@ -7,6 +7,7 @@ from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region import names
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Geometries, Mask, Tags
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 from spokeway_dev.demo_region.place_catalog import AMENITY_KINDS, SIGHT_KINDS, PlaceKind
@@ -31,6 +32,7 @@ def add_places(
     settlements: Settlements,
     terrain: Terrain,
     blocks_by_land_use: dict[str, Geometries],
+    density: Density,
 ) -> None:
     """Prefer the edges of the node network, so that tours pass sights."""
     sites = graph.get_roadside_points(ROADSIDE_OFFSET_M)
@@ -46,7 +48,8 @@ def add_places(
         if kind.setting == "hill":
             candidates = candidates[np.argsort(-heights_m[candidates])]
         candidates = candidates[np.argsort(~is_network[candidates], kind="stable")]
-        edges = candidates[geo.select_spaced_points(sites[candidates], kind.spacing_m)]
+        spacing_m = density.place_spacing_factor * kind.spacing_m
+        edges = candidates[geo.select_spaced_points(sites[candidates], spacing_m)]
         is_vacant[edges] = False
         nearest_indices, _ = settlements.locate(sites[edges])
         for edge, index, variant in zip(edges, nearest_indices, itertools.cycle(kind.variants)):

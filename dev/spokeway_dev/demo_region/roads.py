@@ -22,7 +22,7 @@ MINOR_RIVER_CROSSING_PROBABILITY = 0.3
 class Road:
     line: shapely.LineString
     kind: str
-    """primary, secondary, tertiary, lane, ring, waterside, rail_trail, track or street."""
+    """primary, secondary, tertiary, lane, ring, waterside, rail_trail, track, street or alley."""
 
 
 def create_roads(rng: Generator, landscape: Landscape, settlements: Settlements) -> list[Road]:

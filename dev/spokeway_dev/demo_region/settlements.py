@@ -8,6 +8,7 @@ from numpy.random import Generator
 from scipy.spatial import KDTree
 
 from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Noise
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.names import iterate_place_names, iterate_suburb_names
@@ -16,7 +17,6 @@ from spokeway_dev.demo_region.osm_dataset import OsmDataset
 RESIDENTS_PER_KM2 = 4_300
 TOWN_SPACING_M = 10_500
 VILLAGE_SPACING_M = 3_700
-OLD_TOWN_RADIUS_RATIO = 0.22
 LABEL_OFFSET_M = 20
 
 
@@ -36,7 +36,9 @@ class Settlement:
 class Settlements:
     """Spatial lookups. Towns come first in `items`, and each is the seat of a municipality."""
 
-    def __init__(self, rng: Generator, items: list[Settlement], frame: shapely.Polygon) -> None:
+    def __init__(
+        self, rng: Generator, items: list[Settlement], frame: shapely.Polygon, density: Density
+    ) -> None:
         self.items = items
         self.towns = [item for item in items if item.is_town]
         self.centers = np.array([item.center for item in items])
@@ -45,7 +47,9 @@ class Settlements:
         self.outline_noise = Noise(rng, 650, octave_count=2)
         self.old_towns = geo.to_array(
             [
-                geo.create_blob(rng, town.center, OLD_TOWN_RADIUS_RATIO * town.radius_m, 0.08)
+                geo.create_blob(
+                    rng, town.center, density.old_town_radius_ratio * town.radius_m, 0.08
+                )
                 for town in self.towns
             ]
         )
@@ -84,7 +88,7 @@ class Settlements:
         return municipality_indices
 
 
-def create_settlements(rng: Generator, landscape: Landscape) -> Settlements:
+def create_settlements(rng: Generator, landscape: Landscape, density: Density) -> Settlements:
     sites = find_building_sites(rng, landscape)
     points = geo.to_points(sites)
     has_station = geo.is_near(points, geo.split_into_segments(landscape.railways), 750)
@@ -98,7 +102,8 @@ def create_settlements(rng: Generator, landscape: Landscape) -> Settlements:
     town_radii_m = 720 + 1_650 * np.exp(-5.5 * ranks)
 
     distances_m, nearest_towns = KDTree(town_sites).query(sites)
-    rural_sites = sites[distances_m > 1.3 * town_radii_m[nearest_towns] + 1_200]
+    radius_factor = density.settlement_radius_factor
+    rural_sites = sites[distances_m > 1.3 * radius_factor * town_radii_m[nearest_towns] + 1_200]
     village_sites = rural_sites[geo.select_spaced_points(rural_sites, VILLAGE_SPACING_M)]
     village_radii_m = 190 + 400 * rng.random(len(village_sites)) ** 1.6
 
@@ -106,10 +111,10 @@ def create_settlements(rng: Generator, landscape: Landscape) -> Settlements:
     centers = np.concatenate([town_sites, village_sites])
     radii_m = np.concatenate([town_radii_m, village_radii_m])
     items = [
-        Settlement(next(names), classify_settlement(radius_m), center, radius_m)
+        Settlement(next(names), classify_settlement(radius_m), center, radius_factor * radius_m)
         for center, radius_m in zip(centers, radii_m, strict=True)
     ]
-    return Settlements(rng, items, landscape.frame)
+    return Settlements(rng, items, landscape.frame, density)
 
 
 def find_building_sites(rng: Generator, landscape: Landscape) -> Floats:

@@ -10,6 +10,7 @@ from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.connections import has_free_end, is_in_largest_component
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Mask, Zone
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.osm_dataset import NODE_PRECISION_M
@@ -19,7 +20,6 @@ from spokeway_dev.demo_region.settlements import Settlements
 BUILT_UP_RELATIVE_DISTANCE = 1.04
 OMITTED_STREET_PROBABILITY = 0.02
 OMITTED_TRACK_PROBABILITY = 0.22
-DEAD_END_PROBABILITY = 0.2
 MIN_DEAD_END_LENGTH_M = 30
 
 
@@ -55,6 +55,7 @@ def build_street_graph(
     settlements: Settlements,
     roads: list[Road],
     cuts: list[Road],
+    density: Density,
 ) -> StreetGraph:
     lines, road_indices, is_bridge = split_into_edges(landscape, roads, cuts)
     kinds = np.array([road.kind for road in roads + cuts], dtype=object)[road_indices]
@@ -63,13 +64,14 @@ def build_street_graph(
 
     is_street = np.isin(kinds, ["street", "track"]) & is_built_up
     road_draws = rng.random(len(roads) + len(cuts))[road_indices]
-    is_omitted = (kinds == "street") & (rng.random(len(lines)) < OMITTED_STREET_PROBABILITY)
-    is_omitted |= ~is_built_up & (kinds == "street")
+    is_local = np.isin(kinds, ["street", "alley"])
+    is_omitted = is_local & (rng.random(len(lines)) < OMITTED_STREET_PROBABILITY)
+    is_omitted |= ~is_built_up & is_local
     is_omitted |= ~is_built_up & (kinds == "track") & (road_draws < OMITTED_TRACK_PROBABILITY)
-    is_dead_end = (kinds == "street") & (rng.random(len(lines)) < DEAD_END_PROBABILITY)
-    is_dead_end &= ~is_omitted
-    for index in np.flatnonzero(is_dead_end & (shapely.length(lines) > 110)):
-        lines[index] = shapely.ops.substring(lines[index], 0, lines[index].length - 45)
+    is_dead_end = is_local & (rng.random(len(lines)) < density.dead_end_probability)
+    is_dead_end &= ~is_omitted & (shapely.length(lines) > density.min_shortened_length_m)
+    for index in np.flatnonzero(is_dead_end):
+        lines[index] = shapely.ops.substring(lines[index], 0, -density.dead_end_gap_m)
 
     edges = np.flatnonzero(~is_omitted)
     _, endpoints = find_vertices(lines[edges])

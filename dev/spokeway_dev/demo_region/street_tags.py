@@ -8,6 +8,7 @@ from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region import names
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Tags
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.settlements import Settlements
@@ -15,51 +16,8 @@ from spokeway_dev.demo_region.street_graph import StreetGraph
 from spokeway_dev.demo_region.terrain import Terrain
 
 MAIN_ROAD_KINDS = ("primary", "secondary", "tertiary")
-UNNAMED_KINDS = ("track", "waterside", "park")
+UNNAMED_KINDS = ("track", "waterside", "park", "alley")
 FIXED_NAMES = {"ring": "Stadtring", "rail_trail": "Alte Kohlenbahn"}
-SHARED_PATH = {"bicycle": "designated", "foot": "designated"}
-CONTRAFLOW = {"oneway": "yes", "oneway:bicycle": "no"}
-
-# Each road takes one variant of its kind, with the given weight.
-VARIANTS: dict[str, list[tuple[int, Tags]]] = {
-    "primary": [(3, {"highway": "primary", "cycleway": "track"}), (2, {"highway": "primary"})],
-    "secondary": [(1, {"highway": "secondary", "cycleway": "lane"}), (1, {"highway": "secondary"})],
-    "tertiary": [(1, {"highway": "tertiary", "cycleway": "track"}), (3, {"highway": "tertiary"})],
-    "ring": [(1, {"highway": "secondary", "cycleway": "lane"})],
-    "lane": [
-        (14, {"highway": "unclassified"}),
-        (3, {"highway": "track", "tracktype": "grade1"}),
-        (1, {"highway": "cycleway", **SHARED_PATH}),
-    ],
-    "waterside": [
-        (4, {"highway": "cycleway", **SHARED_PATH}),
-        (1, {"highway": "cycleway", "surface": "fine_gravel", **SHARED_PATH}),
-    ],
-    "rail_trail": [(1, {"highway": "cycleway", "railway": "abandoned", **SHARED_PATH})],
-    "track": [
-        (4, {"highway": "track", "tracktype": "grade1"}),
-        (5, {"highway": "track", "tracktype": "grade2", "surface": "compacted"}),
-        (3, {"highway": "track", "tracktype": "grade3", "surface": "gravel"}),
-        (1, {"highway": "track", "tracktype": "grade4", "surface": "dirt"}),
-        (2, {"highway": "path", "surface": "ground"}),
-    ],
-    "street": [
-        (32, {"highway": "residential"}),
-        (3, {"highway": "living_street", "surface": "paving_stones"}),
-        (1, {"highway": "residential", **CONTRAFLOW}),
-        (1, {"highway": "cycleway", **SHARED_PATH}),
-    ],
-    "park": [
-        (1, {"highway": "path", "surface": "fine_gravel", **SHARED_PATH}),
-        (1, {"highway": "cycleway", **SHARED_PATH}),
-    ],
-    "old_town": [
-        (3, {"highway": "residential", "surface": "sett"}),
-        (3, {"highway": "living_street", "surface": "paving_stones"}),
-        (2, {"highway": "residential", **CONTRAFLOW}),
-        (2, {"highway": "pedestrian", "surface": "sett", "bicycle": "yes"}),
-    ],
-}
 
 
 def create_street_tags(
@@ -69,17 +27,19 @@ def create_street_tags(
     settlements: Settlements,
     terrain: Terrain,
     parks: geo.Geometries,
+    density: Density,
 ) -> list[Tags]:
-    is_old_town = settlements.is_in_old_town(graph.midpoints) & (graph.kinds != "ring")
+    is_old_town = settlements.is_in_old_town(graph.midpoints)
+    is_old_town &= ~np.isin(graph.kinds, ["ring", "alley"])
     kinds = np.where(is_old_town, "old_town", graph.kinds)
-    kinds[(kinds == "lane") & graph.is_built_up] = "street"
+    kinds[(kinds == "lane") & graph.is_built_up] = "collector"
     left_is_park, right_is_park = (
         geo.is_inside(graph.get_roadside_points(offset_m), parks) for offset_m in (5, -5)
     )
-    kinds[(kinds == "street") & left_is_park & right_is_park] = "park"
+    kinds[np.isin(kinds, ["street", "collector"]) & left_is_park & right_is_park] = "park"
     choices = {
         kind: [tags for weight, tags in variants for _ in range(weight)]
-        for kind, variants in VARIANTS.items()
+        for kind, variants in density.street_variants.items()
     }
     draws = rng.random(graph.road_indices.max() + 1)[graph.road_indices]
     street_tags = [

@@ -6,6 +6,7 @@ import numpy as np
 import shapely
 
 from spokeway_dev.demo_region import geometry as geo
+from spokeway_dev.demo_region.density import Density
 from spokeway_dev.demo_region.geometry import Floats, Tags
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
@@ -16,7 +17,6 @@ from spokeway_dev.demo_region.street_tags import MAIN_ROAD_KINDS
 # No real district has the key 00000, so no real departure service knows these stops.
 STOP_ID_PREFIX = "de:00000:"
 MAX_STATION_DISTANCE_M = 1_000
-BUS_STOP_SPACING_M = 750
 Stop = tuple[Floats, Tags]
 
 
@@ -26,11 +26,12 @@ def add_transit_stops(
     street_tags: list[Tags],
     landscape: Landscape,
     settlements: Settlements,
+    density: Density,
 ) -> None:
     stops = itertools.chain(
         list_stations(landscape, settlements),
         list_ferry_terminals(graph, street_tags, settlements),
-        list_bus_stops(graph, street_tags, settlements),
+        list_bus_stops(graph, street_tags, settlements, density.bus_stop_spacing_m),
     )
     for stop_number, (point, tags) in enumerate(stops, 1_000):
         dataset.add_node(point, {**tags, "ref:IFOPT": f"{STOP_ID_PREFIX}{stop_number}"})
@@ -67,7 +68,7 @@ def list_ferry_terminals(
 
 
 def list_bus_stops(
-    graph: StreetGraph, street_tags: list[Tags], settlements: Settlements
+    graph: StreetGraph, street_tags: list[Tags], settlements: Settlements, spacing_m: float
 ) -> list[Stop]:
     """Return stops on the main roads of settlements, each named after a street that joins."""
     is_main_road = np.isin(graph.kinds, MAIN_ROAD_KINDS)
@@ -79,7 +80,7 @@ def list_bus_stops(
     }
     has_side_street = np.isin(graph.endpoints[:, 0], list(side_streets))
     edges = np.flatnonzero(is_main_road & has_side_street & ~graph.is_bridge)
-    edges = edges[geo.select_spaced_points(graph.midpoints[edges], BUS_STOP_SPACING_M)]
+    edges = edges[geo.select_spaced_points(graph.midpoints[edges], spacing_m)]
     points = graph.get_roadside_points(6)[edges]
     tags = {"highway": "bus_stop", "public_transport": "platform", "bus": "yes"}
     return [
