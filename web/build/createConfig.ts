@@ -21,6 +21,10 @@ export function createConfig(apiUrl: string): UserConfig {
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
+      // Every browser that has `popover` has `modulepreload`.
+      modulePreload: { polyfill: false },
+      // `@mdi/js` is one module, so the first load would otherwise hold the icons of every page.
+      rolldownOptions: { optimization: { inlineConst: true } },
     },
     server: address,
     preview: address,

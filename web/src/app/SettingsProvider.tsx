@@ -1,9 +1,16 @@
 import { resolveLanguage } from '@spokeway/core/i18n/resolveLanguage';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { i18n as I18n } from 'i18next';
-import { type PropsWithChildren, useEffect, useLayoutEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { showBanner } from '../hooks/useBanner';
 import { loadI18n } from './loadI18n';
 
 /**
@@ -15,14 +22,24 @@ export function SettingsProvider({ children }: PropsWithChildren) {
   const language = resolveLanguage(settings.language, navigator.languages);
   const [i18n, setI18n] = useState<I18n | null>(null);
 
+  const reportFailure = useEffectEvent((error: unknown) => {
+    if (!i18n) {
+      throw error;
+    }
+    showBanner(i18n.t('web.languageNotLoaded'), { tone: 'warning' });
+  });
+
   useEffect(() => {
     let isCurrent = true;
-    loadI18n(language).then(loadedI18n => {
-      if (isCurrent) {
-        document.documentElement.lang = language;
-        setI18n(loadedI18n);
-      }
-    }, console.error);
+    loadI18n(language).then(
+      loadedI18n => {
+        if (isCurrent) {
+          document.documentElement.lang = language;
+          setI18n(loadedI18n);
+        }
+      },
+      error => reportFailure(error),
+    );
     return () => {
       isCurrent = false;
     };

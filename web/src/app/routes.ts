@@ -4,6 +4,7 @@ import type { RouteObject } from 'react-router';
 import { CrashPage } from '../pages/CrashPage';
 import { LoadingPage } from '../pages/LoadingPage';
 import { NotFoundPage } from '../pages/NotFoundPage';
+import { PlannerPage } from '../pages/PlannerPage';
 import { AppLayout } from './AppLayout';
 import { PATHS } from './paths';
 
@@ -12,8 +13,14 @@ function definePage(path: string, loadModule: () => Promise<{ default: Component
   return { path, lazy: async () => ({ Component: (await loadModule()).default }) };
 }
 
+/** Starts before the stored state and the texts have loaded. The render reports a failure. */
+function preloadPlannerMap(): void {
+  import('../planner/PlannerMap').catch(() => {});
+}
+
 const pages: RouteObject[] = [
-  definePage(PATHS.planner, () => import('../pages/PlannerPage')),
+  // The start page is part of the entry script.
+  { path: PATHS.planner, Component: PlannerPage, loader: preloadPlannerMap },
   definePage(PATHS.print, () => import('../pages/PrintPlanPage')),
   definePage(PATHS.printTour, () => import('../pages/PrintTourPage')),
   definePage(PATHS.discover, () => import('../pages/DiscoverPage')),

@@ -21,6 +21,7 @@ import { SightPage } from './sights/SightPage';
 import { SightsPage } from './sights/SightsPage';
 import { TourPage } from './tours/TourPage';
 import { ToursPage } from './tours/ToursPage';
+import { useBackOfficeTexts } from './useBackOfficeTexts';
 
 const ROUTES: RouteObject[] = [
   { index: true, element: <Navigate replace to={getSectionPath('tours')} /> },
@@ -38,6 +39,7 @@ const ROUTES: RouteObject[] = [
 
 /** The server enforces the role. This check only spares other users a page of errors. */
 export default function BackOffice() {
+  useBackOfficeTexts();
   const { t } = useTranslation();
   // An open form keeps its input while the editor signs in again after an expired session.
   const user = useAppSelector(selectCachedUser);

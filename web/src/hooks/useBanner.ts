@@ -13,7 +13,7 @@ function setBanner(banner: Banner | null): void {
   listeners.forEach(listener => listener());
 }
 
-function showBanner(message: string, options?: BannerOptions): void {
+export function showBanner(message: string, options?: BannerOptions): void {
   setBanner({ message, ...options });
 }
 

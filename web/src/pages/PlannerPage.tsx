@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { DocumentTitle } from '../components/common/Page';
-import { PlanActions } from '../planner/PlanActions';
+import { PlanActions } from '../planner/lazyPlanViews';
 import { Planner } from '../planner/Planner';
 import { usePlanInUrl } from '../planner/usePlanInUrl';
 
-export default function PlannerPage() {
+export function PlannerPage() {
   const { t } = useTranslation();
   const title = t('common.tabs.planner');
   usePlanInUrl();

@@ -11,20 +11,19 @@ import { focusPlan, setRoundTrip, setRoutingMode } from '@spokeway/core/planner/
 import { usePlanModeSwitch } from '@spokeway/core/planner/usePlanModeSwitch';
 import type { WaypointCandidate } from '@spokeway/core/planner/waypointCandidates';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/common/Button';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { SegmentedControl } from '../components/common/SegmentedControl';
-import { SkeletonList } from '../components/common/Skeleton';
 import { Row, Stack } from '../components/common/Stack';
 import { Switch } from '../components/common/Switch';
+import { Text } from '../components/common/Text';
+import { WaypointList } from './lazyPlanViews';
 import { PlannerSearch } from './PlannerSearch';
 import { PlanPrompt } from './PlanPrompt';
 import type { PlannerState } from './usePlanner';
-
-const WaypointList = lazy(() => import('./WaypointList'));
 
 export function PlanEditor({ planner }: { planner: PlannerState }) {
   const { t } = useTranslation();
@@ -59,11 +58,7 @@ export function PlanEditor({ planner }: { planner: PlannerState }) {
         onBlur={() => setIsAddingStopover(false)}
       />
       <div>
-        {plan.waypoints.length > 0 && (
-          <Suspense fallback={<SkeletonList rowCount={plan.waypoints.length} rowHeight={36} />}>
-            <WaypointList planner={planner} />
-          </Suspense>
-        )}
+        {plan.waypoints.length > 0 && <WaypointList planner={planner} />}
         {isIncomplete && <PlanPrompt planner={planner} />}
         <Row justify={isIncomplete ? 'end' : 'space-between'}>
           {!isIncomplete && (
@@ -88,6 +83,11 @@ export function PlanEditor({ planner }: { planner: PlannerState }) {
         value={plan.routingMode}
         onChange={routingMode => dispatch(setRoutingMode(routingMode))}
       />
+      {isIncomplete && (
+        <Text size="label" isMuted>
+          {t(`planner.routingModeHint.${plan.routingMode}`)}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,18 +1,18 @@
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
-import { selectDisplayedRoute } from '@spokeway/core/planner/plannerSelectors';
+import { selectDisplayedRoute, selectRouteStatus } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
-import { type ReactNode, useRef } from 'react';
+import { lazy, type ReactNode, Suspense, useRef } from 'react';
 
-import { ElevationChart } from '../components/route/ElevationChart';
 import { useElementSize } from '../hooks/useElementSize';
 import { useMediaQuery } from '../hooks/useMediaQuery';
-import { LoopPanel } from './LoopPanel';
+import { LoadingPage } from '../pages/LoadingPage';
+import { ElevationChart, LoopPanel, preloadPlanViews, RouteSummary } from './lazyPlanViews';
 import { PlanEditor } from './PlanEditor';
 import styles from './Planner.module.css';
-import { PlannerMap } from './PlannerMap';
-import { RouteSummary } from './RouteSummary';
 import { usePlanner } from './usePlanner';
 import { usePlannerKeys } from './usePlannerKeys';
+
+const PlannerMap = lazy(() => import('./PlannerMap'));
 
 interface PlannerProps {
   /** Shown at the top of the sidebar. It holds the page's heading. */
@@ -29,6 +29,7 @@ export function Planner({ header, actions }: PlannerProps) {
   const isStacked = useMediaQuery('(width < 900px)');
   const planner = usePlanner(mapRef, mapSize, chartSize.height);
   const { activity, loopSuggestions } = planner;
+  const isComplete = useAppSelector(selectRouteStatus) !== 'incomplete';
   const planRoute = useAppSelector(selectDisplayedRoute);
   const route = activity.kind === 'loop' ? loopSuggestions.selectedLoop : planRoute;
   const chart = route && (
@@ -38,7 +39,7 @@ export function Planner({ header, actions }: PlannerProps) {
   usePlannerKeys(planner.endActivity);
 
   return (
-    <div className={styles.planner}>
+    <div className={styles.planner} onPointerEnter={preloadPlanViews} onFocus={preloadPlanViews}>
       <div className={styles.sidebar}>
         <div className={styles.content}>
           {header}
@@ -47,14 +48,16 @@ export function Planner({ header, actions }: PlannerProps) {
           ) : (
             <>
               <PlanEditor planner={planner} />
-              <RouteSummary planner={planner} chart={sidebarChart} />
+              {isComplete && <RouteSummary planner={planner} chart={sidebarChart} />}
             </>
           )}
         </div>
         {route && activity.kind !== 'loop' && <div className={styles.actions}>{actions}</div>}
       </div>
       <div ref={observeMap} className={styles.map}>
-        <PlannerMap mapRef={mapRef} planner={planner} />
+        <Suspense fallback={<LoadingPage />}>
+          <PlannerMap mapRef={mapRef} planner={planner} />
+        </Suspense>
         {!isStacked && chart && (
           <div ref={observeChart} className={styles.chartArea}>
             <div className={styles.chartCard}>{chart}</div>

@@ -13,9 +13,9 @@ import { Notice } from '../components/common/Notice';
 import { MapControls } from '../components/map/MapControls';
 import { MapView } from '../components/map/MapView';
 import { LoadingPage } from '../pages/LoadingPage';
+import { PlannerPopup } from './lazyPlanViews';
 import { MyLocationButton } from './MyLocationButton';
 import styles from './PlannerMap.module.css';
-import { PlannerPopup } from './PlannerPopup';
 import { PlanTools } from './PlanTools';
 import { useMapHandlers } from './useMapHandlers';
 import type { PlannerState } from './usePlanner';
@@ -25,7 +25,7 @@ interface PlannerMapProps {
   planner: PlannerState;
 }
 
-export function PlannerMap({ mapRef, planner }: PlannerMapProps) {
+export default function PlannerMap({ mapRef, planner }: PlannerMapProps) {
   const { activity, camera, content, insets } = planner;
   const { t } = useTranslation();
   const { data: region, error, isFetching, refetch } = useGetRegionQuery();
@@ -75,7 +75,7 @@ export function PlannerMap({ mapRef, planner }: PlannerMapProps) {
           </Notice>
         </div>
       )}
-      {map && <PlannerPopup map={map} planner={planner} />}
+      {map && activity.kind !== 'plan' && <PlannerPopup map={map} planner={planner} />}
     </div>
   );
 }

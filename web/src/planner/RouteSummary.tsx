@@ -32,13 +32,6 @@ export function RouteSummary({ planner, chart }: { planner: PlannerState; chart:
   const status = useAppSelector(selectRouteStatus);
   const failure = useAppSelector(selectRouteFailure);
 
-  if (status === 'incomplete') {
-    return (
-      <Text size="label" isMuted>
-        {t(`planner.routingModeHint.${routingMode}`)}
-      </Text>
-    );
-  }
   return (
     <Stack aria-busy={status === 'updating'}>
       {failure && <RouteFailureNotice failure={failure} />}

@@ -35,7 +35,7 @@ const MODIFIERS = [restrictToVerticalAxis, restrictToParentElement];
 const KEYBOARD_OPTIONS = { coordinateGetter: sortableKeyboardCoordinates };
 
 /** Reorders by mouse, finger or keyboard. */
-export default function WaypointList({ planner }: { planner: PlannerState }) {
+export function WaypointList({ planner }: { planner: PlannerState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const items = useWaypointItems();

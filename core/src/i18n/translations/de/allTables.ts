@@ -1,3 +1,4 @@
+export * from './backOfficeTables';
 export { downloads } from './downloads';
 export { guidance } from './guidance';
 export * from './webTables';

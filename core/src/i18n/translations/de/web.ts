@@ -10,6 +10,8 @@ export const web: typeof english = {
   contact: 'Kontakt',
   downloadGpx: 'GPX laden',
   nameSaved: 'Dein Name ist gespeichert',
+  languageNotLoaded:
+    'Die Sprache wurde nicht geladen. Prüfe deine Verbindung und lade die Seite neu.',
   notFound: {
     title: 'Diese Seite gibt es nicht',
     message: 'Vielleicht ist der Link unvollständig oder die Seite umgezogen.',

@@ -1,11 +1,9 @@
-/** The tables that the web client loads. */
+/** The tables that the web client loads at its start. */
 export { about } from './about';
 export { account } from './account';
-export { backOffice } from './backOffice';
 export { common } from './common';
 export { departures } from './departures';
 export { errors } from './errors';
-export { gpxErrors } from './gpxErrors';
 export { map } from './map';
 export { openingHours } from './openingHours';
 export { places } from './places';

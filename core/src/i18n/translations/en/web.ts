@@ -8,6 +8,7 @@ export const web = {
   contact: 'Contact',
   downloadGpx: 'Download GPX',
   nameSaved: 'Your name is saved',
+  languageNotLoaded: 'The language did not load. Check your connection and reload the page.',
   notFound: {
     title: 'This page does not exist',
     message: 'The link may be incomplete, or the page has moved.',

@@ -1,0 +1,6 @@
+export { ElevationChart } from '../components/route/ElevationChart';
+export { LoopPanel } from './LoopPanel';
+export { PlanActions } from './PlanActions';
+export { PlannerPopup } from './PlannerPopup';
+export { RouteSummary } from './RouteSummary';
+export { WaypointList } from './WaypointList';
