@@ -8,6 +8,7 @@ import { NavigationType, useLocation, useNavigate, useNavigationType } from 'rea
 
 import { useBanner } from '../hooks/useBanner';
 import { decodePlan, encodePlan, getEditKey } from './planFragment';
+import { readSourceTourId, storeSourceTourId } from './sourceTourIds';
 
 /**
  * `sourceTourId` is the saved tour that was being edited when `fragment` was written, if any.
@@ -43,12 +44,11 @@ export function usePlanInUrl(): void {
   const location = useLocation();
   const navigationType = useNavigationType();
   const isApplyingFragment = useRef(false);
-  const sourceTourIdsByFragment = useRef(new Map<string, string | undefined>());
 
   const writeFragment = useEffectEvent((replace: boolean) => {
     const { plan, sourceTour } = store.getState().planner;
     const hash = encodePlan(plan);
-    sourceTourIdsByFragment.current.set(hash, sourceTour?.id);
+    storeSourceTourId(hash, sourceTour?.id);
     if (hash !== window.location.hash) {
       void navigate({ hash }, { replace, preventScrollReset: true });
     }
@@ -60,7 +60,7 @@ export function usePlanInUrl(): void {
     }
     const { hash } = window.location;
     isApplyingFragment.current = true;
-    if (!store.dispatch(applyFragment(hash, sourceTourIdsByFragment.current.get(hash)))) {
+    if (!store.dispatch(applyFragment(hash, readSourceTourId(hash)))) {
       showBanner(t('web.planner.invalidLink'), { tone: 'warning' });
     }
     isApplyingFragment.current = false;
