@@ -6,6 +6,7 @@ import { WEB_OPTIONS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createTour, getHeading, listOwnTours, renameTour } from './support/tours';
 import { getWaypoints, openSignedIn } from './support/web';
+import { simulateClosure } from './support/webBrowsing';
 
 const TITLE = 'Sunday round';
 
@@ -33,6 +34,22 @@ test('Save still updates the edited tour after Back and Forward', async ({ api, 
 
   await expect(page).toHaveURL(`/tours/${tour.id}`);
   expect(await listOwnTours(api, account)).toHaveLength(1);
+});
+
+test('Save still updates the edited tour after a reload and Back', async ({ api, page, t }) => {
+  const { tour } = await openOwnTour(api, page, t);
+  await getButton(page, t('tours.detail.editInPlanner')).click();
+  await getWaypoints(page, t).last().getByRole('button').last().click();
+  await expect(getButton(page, t('common.save'))).toBeEnabled();
+  await page.reload();
+  await expect(getWaypoints(page, t)).toHaveCount(2);
+  await page.goBack();
+  await expect(getWaypoints(page, t)).toHaveCount(3);
+
+  await getButton(page, t('common.save')).click();
+  await getButton(page, t('tours.save.saveChanges')).click();
+
+  await expect(page).toHaveURL(`/tours/${tour.id}`);
 });
 
 test('a version from another device is replaced only on request', async ({ api, page, t }) => {
@@ -72,4 +89,13 @@ test("a tour's print view fits a 360 px window and one PDF page", async ({ api, 
   await expect(page.getByRole('article')).toBeInViewport({ ratio: 0.99 });
   const pdfSource = (await page.pdf({ format: 'A4' })).toString('latin1');
   expect(pdfSource.match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test('the print view warns of a closure on the tour', async ({ api, page, t }) => {
+  const { tour } = await openOwnTour(api, page, t, '/print');
+  await simulateClosure(page, tour, 'Bridge repairs');
+
+  await page.reload();
+
+  await expect(page.getByRole('article')).toContainText('Bridge repairs');
 });

@@ -9,11 +9,15 @@ import { allowLocation, findPlace } from '../support/places';
 import { findCentralNodes } from '../support/planner';
 import { createTour, getHeading, listTours } from '../support/tours';
 import { openSignedIn } from '../support/web';
-import { getCardLinks, pressDialogButton, selectMenuItem } from '../support/webBrowsing';
+import {
+  getCardLinks,
+  pressDialogButton,
+  selectMenuItem,
+  simulateClosure,
+} from '../support/webBrowsing';
 
 const LONG_TITLE = 'Donaudampfschifffahrtsgesellschaftsrunde past every <b>mill</b> and bakery';
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
-const DAY_MS = 24 * 3600 * 1000;
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -33,21 +37,6 @@ async function openPage(page: Page, path: string): Promise<void> {
 
 function scrollToEnd(page: Page): Promise<void> {
   return page.evaluate(() => scrollTo(0, document.body.scrollHeight));
-}
-
-function simulateClosure(page: Page, { geometry }: Tour) {
-  const middleIndex = Math.floor(geometry.coordinates.length / 2);
-  const closure = {
-    id: MISSING_ID,
-    note: 'Bridge repairs',
-    startsAt: new Date(Date.now() - DAY_MS),
-    endsAt: new Date(Date.now() + DAY_MS),
-    coordinates: geometry.coordinates.slice(middleIndex, middleIndex + 12),
-    toleranceM: 5,
-  };
-  return page.route(`${API_URL}/closures`, async route =>
-    route.fulfill({ response: await route.fetch(), json: { items: [closure], nextCursor: null } }),
-  );
 }
 
 test('Discover and Tours', async ({ captureScreenshot, context, page, t }) => {
@@ -104,7 +93,7 @@ test('loading, empty and failed pages', async ({ captureScreenshot, page, t }) =
 test('Tour Detail of an official route', async ({ api, captureScreenshot, page, t }) => {
   const [card] = await listTours(api, 'official');
   const tour: Tour = await (await api.get(`/tours/${card.id}`)).json();
-  await simulateClosure(page, tour);
+  await simulateClosure(page, tour, 'Bridge repairs');
   await openPage(page, `/tours/${tour.id}`);
   await page.getByRole('slider').hover();
   await waitForMap(page);

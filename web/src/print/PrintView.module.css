@@ -66,6 +66,11 @@
   margin-bottom: 3mm;
 }
 
+.closures > * {
+  margin-bottom: 3mm;
+  break-inside: avoid;
+}
+
 @media screen {
   .sheet {
     zoom: var(--preview-scale);

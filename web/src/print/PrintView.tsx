@@ -1,5 +1,6 @@
 import { mdiArrowLeft, mdiPrinterOutline } from '@mdi/js';
 import type { Route } from '@spokeway/core/api/generated';
+import { useRouteClosures } from '@spokeway/core/closures/useRouteClosures';
 import { getBoundingBox } from '@spokeway/core/geometry/position';
 import { getRouteMapContent } from '@spokeway/core/route/routeMapContent';
 import { type CSSProperties, useMemo, useState } from 'react';
@@ -9,6 +10,7 @@ import type { To } from 'react-router';
 import { Button, ButtonLink } from '../components/common/Button';
 import { DocumentTitle } from '../components/common/Page';
 import { MapView } from '../components/map/MapView';
+import { ClosureNotices } from '../components/route/ClosureNotices';
 import { ElevationChart } from '../components/route/ElevationChart';
 import { RouteFigures } from '../components/route/RouteFigures';
 import { useElementSize } from '../hooks/useElementSize';
@@ -30,7 +32,11 @@ interface PrintViewProps {
  */
 export function PrintView({ title, route, backTo }: PrintViewProps) {
   const { t } = useTranslation();
-  const content = useMemo(() => getRouteMapContent(route), [route]);
+  const { closureLines } = useRouteClosures(route.geometry);
+  const content = useMemo(
+    () => ({ ...getRouteMapContent(route), closureLines }),
+    [route, closureLines],
+  );
   const [isMapDrawn, setIsMapDrawn] = useState(false);
   const [observePreview, previewSize] = useElementSize();
   const scale = Math.min(previewSize.width / SHEET_WIDTH_PX, 1);
@@ -68,6 +74,9 @@ export function PrintView({ title, route, backTo }: PrintViewProps) {
           <div className={styles.figures}>
             <RouteFigures route={route} />
             <ElevationChart elevation={route.elevation} plotHeight={40} />
+          </div>
+          <div className={styles.closures}>
+            <ClosureNotices geometry={route.geometry} />
           </div>
           <NodeStrip route={route} />
         </article>
