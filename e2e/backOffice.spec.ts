@@ -23,7 +23,7 @@ import { expect, test } from './support/fixtures';
 import { pressMap, showOnMap } from './support/map';
 import { findCentralNodes } from './support/planner';
 import { listTours } from './support/tours';
-import { listSeriousAxeFindings, openSignedIn } from './support/web';
+import { listSeriousAxeFindings, openPlan, openSignedIn } from './support/web';
 
 const TITLE = 'Uploaded Heron Trail';
 const NOTE = 'Bridge under repair';
@@ -152,6 +152,21 @@ test('leaving the Planner asks before it discards a drawn change', async ({ api,
   await getButton(page, t('common.back')).click();
 
   await expect(page.getByRole('dialog', { name: t('tours.form.discardTitle') })).toBeVisible();
+});
+
+test("drawing a route keeps the editor's own plan", async ({ api, page, t }) => {
+  const [tour] = await listTours(api, 'official');
+  await openPlan(page, await findCentralNodes(api, 2));
+  const planUrl = page.url();
+  await openBackOffice(page, t, `tours/${tour!.id}`);
+  await getButton(page, t('backOffice.tours.draw')).click();
+  await getButton(page, t('planner.reverse')).click();
+  await getButton(page, t('backOffice.tours.useRoute')).click();
+
+  await getLink(page, t('common.tabs.planner')).click();
+  await getButton(page, t('tours.form.discard')).click();
+
+  await expect(page).toHaveURL(planUrl);
 });
 
 test('an editor adds a node and then hides it', async ({ api, page, t }) => {

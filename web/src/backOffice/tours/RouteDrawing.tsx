@@ -1,12 +1,8 @@
 import { mdiArrowLeft } from '@mdi/js';
-import {
-  createPlannedSource,
-  loadRoute,
-  type RouteSource,
-} from '@spokeway/core/backOffice/routeSource';
-import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import { createPlannedSource, type RouteSource } from '@spokeway/core/backOffice/routeSource';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import { selectPlanDraft } from '@spokeway/core/tours/planDraft';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -16,27 +12,31 @@ import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { DocumentTitle } from '../../components/common/Page';
 import { Planner } from '../../planner/Planner';
 import styles from '../components/Workspace.module.css';
+import { DrawingStoreProvider } from './DrawingStoreProvider';
 
 interface RouteDrawingProps {
-  /** Without it, the Planner keeps the plan that it has. */
+  /** Without it, the plan starts empty. */
   initialRoute: RouteSource['route'] | undefined;
   /** Receives null if the route stays as it was, which keeps the line of a GPX file. */
   onFinish(source: RouteSource | null): void;
 }
 
 export function RouteDrawing(props: RouteDrawingProps) {
-  const { onFinish } = props;
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const draft = useAppSelector(selectPlanDraft);
+  // A refetch of the tour must not count as a change of the drawing.
   const [initialRoute] = useState(props.initialRoute);
+  return (
+    <DrawingStoreProvider initialRoute={initialRoute}>
+      <DrawingPlanner initialRoute={initialRoute} onFinish={props.onFinish} />
+    </DrawingStoreProvider>
+  );
+}
+
+function DrawingPlanner({ initialRoute, onFinish }: RouteDrawingProps) {
+  const { t } = useTranslation();
+  const draft = useAppSelector(selectPlanDraft);
   const [isConfirming, setIsConfirming] = useState(false);
   const title = t('backOffice.tours.draw');
   const isChanged = draft?.route.geometry !== initialRoute?.geometry;
-  useLayoutEffect(
-    () => void (initialRoute && dispatch(loadRoute(initialRoute))),
-    [dispatch, initialRoute],
-  );
 
   return (
     <div className={styles.planner}>
