@@ -39,7 +39,9 @@ DEPENDENT_SETTINGS = {
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 ORIGIN_PATTERN = re.compile(r"https?://[\w.-]+(:\d+)?")
-REDIS_TIMEOUT_S = 1
+# A Redis that stops responding holds a request's thread for this long per attempt.
+REDIS_TIMEOUT_S = 0.5
+REDIS_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S}
 SMTP_STARTTLS_PORT = 587
 SMTP_TLS_PORT = 465
 
@@ -70,10 +72,7 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
         "MAIL_PORT": mail_port,
         "MAIL_USE_SSL": mail_port == SMTP_TLS_PORT,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
-        "RATELIMIT_STORAGE_OPTIONS": {
-            "socket_connect_timeout": REDIS_TIMEOUT_S,
-            "socket_timeout": REDIS_TIMEOUT_S,
-        },
+        "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_OPTIONS),
         "RATELIMIT_STORAGE_URI": settings["REDIS_URL"],
         "REDIS_URL": settings["REDIS_URL"],
         "SECRET_KEY": settings["SECRET_KEY"],

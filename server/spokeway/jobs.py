@@ -6,7 +6,7 @@ from celery import Celery, Task
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
-from spokeway.config import REDIS_TIMEOUT_S
+from spokeway.config import REDIS_OPTIONS
 
 
 def init_jobs(app: Flask) -> None:
@@ -19,7 +19,7 @@ def init_jobs(app: Flask) -> None:
     celery.conf.update(
         broker_url=app.config["REDIS_URL"],
         # A request that enqueues a job must fail quickly while Redis is down.
-        broker_transport_options={"max_retries": 0, "socket_connect_timeout": REDIS_TIMEOUT_S},
+        broker_transport_options={"max_retries": 0, **REDIS_OPTIONS},
         task_publish_retry=False,
         task_ignore_result=True,
     )

@@ -4,11 +4,13 @@ from collections.abc import Sequence
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
 from sqlalchemy import select
 
 from spokeway.accounts.authentication import authenticate_access_token, get_current_session_id
 from spokeway.accounts.errors import UnauthorizedError
 from spokeway.accounts.models import DeviceSession
+from spokeway.config import REDIS_OPTIONS
 from spokeway.database import db
 
 CHANGE_EVENT = "changed"
@@ -16,12 +18,13 @@ MAX_MESSAGE_BYTES = 10_000
 
 
 def init_live_updates(app: Flask) -> None:
+    queue_url = app.config["LIVE_UPDATES_QUEUE_URL"]
     socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="threading",
         # Long polling would need sticky sessions.
         transports=["websocket"],
-        message_queue=app.config["LIVE_UPDATES_QUEUE_URL"],
+        client_manager=RedisManager(queue_url, redis_options=REDIS_OPTIONS) if queue_url else None,
         # A connection is authenticated by a token, never by a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         cors_credentials=False,

@@ -51,6 +51,13 @@ def reserve_closed_port():
         yield unlistening_socket.getsockname()[1]
 
 
+@contextmanager
+def reserve_unresponsive_port():
+    """Yield a port of 127.0.0.1 that completes connections, but never reads or responds."""
+    with socket.create_server(("127.0.0.1", 0), backlog=128) as listener:
+        yield listener.getsockname()[1]
+
+
 def wait_until(condition):
     deadline = time.monotonic() + TIMEOUT_S
     while not condition():
