@@ -14,6 +14,7 @@ from tests.support.application import (
     run_region_import,
 )
 from tests.support.osm_builder import OsmBuilder
+from tests.support.processes import reserve_closed_port
 
 
 @pytest.fixture(scope="session")
@@ -66,6 +67,14 @@ def reset_rate_limits():
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def unreachable_mail_server(app, monkeypatch):
+    with reserve_closed_port() as port:
+        for name, value in {"server": "127.0.0.1", "port": port, "suppress": False}.items():
+            monkeypatch.setattr(app.extensions["mail"], name, value)
+        yield
 
 
 @pytest.fixture

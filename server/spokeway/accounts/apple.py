@@ -37,6 +37,9 @@ def exchange_authorization_code(
 
 
 def revoke_refresh_token(client_id: str, refresh_token: str) -> bool:
+    if not current_app.config["APPLE_BUNDLE_ID"]:
+        current_app.logger.warning("Cannot revoke an Apple token: APPLE_BUNDLE_ID is not set")
+        return False
     response = post_form(
         "/auth/revoke", client_id, token=refresh_token, token_type_hint="refresh_token"
     )

@@ -41,8 +41,8 @@ def describe_line(coordinates: list[list[float]]) -> dict[str, Any]:
     return {"coordinates": coordinates, "length_m": round(length_m)}
 
 
-def get_closure(closure_id: str) -> Closure:
-    closure = db.session.get(Closure, closure_id)
+def get_closure(closure_id: str, *, lock: bool = False) -> Closure:
+    closure = db.session.get(Closure, closure_id, with_for_update=lock)
     if closure is None:
         raise ClosureNotFoundError(f"closure_id={closure_id!r} does not exist")
     return closure
@@ -60,5 +60,5 @@ def save_closure(closure: Closure, values: dict[str, Any]) -> Closure:
 
 
 def delete_closure(closure_id: str) -> None:
-    db.session.delete(get_closure(closure_id))
+    db.session.delete(get_closure(closure_id, lock=True))
     commit_content()

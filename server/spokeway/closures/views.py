@@ -64,7 +64,7 @@ def get_editor_closure(closure_id: str) -> dict[str, Any]:
 @editor_blueprint.response(HTTPStatus.OK, schemas.EditorClosureSchema)
 def update_closure(values: dict[str, Any], closure_id: str) -> dict[str, Any]:
     """Replace a closure. Errors: those of the trace; 404 `closure_not_found`."""
-    closure = service.save_closure(service.get_closure(closure_id), values)
+    closure = service.save_closure(service.get_closure(closure_id, lock=True), values)
     return service.describe_closures([closure])[0]
 
 

@@ -16,7 +16,7 @@ from spokeway.tours.models import Tour
 
 URL_DIRECTORY = "photos"
 # An upload is unused until its form is saved, and devices keep a replaced photo's URL for a while.
-MIN_UNUSED_PHOTO_AGE = timedelta(days=7)
+UNUSED_PHOTO_RETENTION = timedelta(days=7)
 
 
 def get_photos_directory() -> Path:
@@ -25,7 +25,10 @@ def get_photos_directory() -> Path:
 
 
 def store_photo(jpeg: bytes) -> str:
-    """Return the new photo's id, which is its file name."""
+    """Return the new photo's id, which is its file name.
+
+    The name that the client sent is never read, so there is none to pass to `secure_filename`.
+    """
     photo_id = f"{uuid.uuid4().hex}.jpg"
     get_photos_directory().mkdir(parents=True, exist_ok=True)
     (get_photos_directory() / photo_id).write_bytes(jpeg)
@@ -40,10 +43,13 @@ def get_url_path(photo_id: str) -> str:
 
 @shared_task
 def delete_unused_photos() -> None:
+    """A file's modification time is its upload, or the last run that found it in use."""
     used_paths = set(
         db.session.scalars(union(select(Place.image_url), select(Tour.cover_image_url)))
     )
-    max_modified_at = time.time() - MIN_UNUSED_PHOTO_AGE.total_seconds()
+    max_modified_at = time.time() - UNUSED_PHOTO_RETENTION.total_seconds()
     for path in get_photos_directory().glob("*.jpg"):
-        if get_url_path(path.name) not in used_paths and path.stat().st_mtime < max_modified_at:
+        if get_url_path(path.name) in used_paths:
+            path.touch()
+        elif path.stat().st_mtime < max_modified_at:
             path.unlink()

@@ -13,10 +13,11 @@ from spokeway.routing.request import RequestedWaypoint, RouteRequest
 from spokeway.routing.route import Route
 from spokeway.routing.service import compute_route
 from spokeway.tours.blueprint import commit_and_notify
+from spokeway.tours.cards import select_visible_cards
 from spokeway.tours.errors import TourLimitReachedError, VersionConflictError
-from spokeway.tours.models import Tour
+from spokeway.tours.models import Tour, TourRoute
 from spokeway.tours.stored_routes import load_route, store_route
-from spokeway.tours.visibility import lock_own_tour, select_visible_tour
+from spokeway.tours.visibility import lock_own_tour
 
 MAX_TOURS_PER_USER = 2_000
 # About 1 m, which absorbs a client's rounding of coordinates.
@@ -119,10 +120,11 @@ def find_source_route(new_tour: NewTour, user_id: str) -> Route | None:
     """
     if not new_tour.source_tour_id:
         return None
-    source = db.session.scalar(select_visible_tour(new_tour.source_tour_id, user_id))
-    if source is None:
+    query = select_visible_cards(user_id).where(Tour.id == new_tour.source_tour_id)
+    row = db.session.execute(query.with_only_columns(Tour, TourRoute.route)).one_or_none()
+    if row is None:
         return None
-    route = load_route(source, is_public=not source.is_owned_by(user_id))
+    source, route = row
     return route if is_same_request(new_tour.request, build_request(source, route)) else None
 
 

@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -24,16 +23,6 @@ from tests.support.accounts import (
     list_user_ids,
     run_job,
 )
-
-
-@pytest.fixture
-def unreachable_mail_server(app, monkeypatch):
-    with socket.socket() as closed_port:
-        closed_port.bind(("127.0.0.1", 0))
-        monkeypatch.setattr(app.extensions["mail"], "suppress", False)
-        monkeypatch.setattr(app.extensions["mail"], "server", "127.0.0.1")
-        monkeypatch.setattr(app.extensions["mail"], "port", closed_port.getsockname()[1])
-        yield
 
 
 def delete_account(client, session):
@@ -113,6 +102,15 @@ def test_an_account_is_erased_while_mail_is_down(app, client, session):
 
 def test_an_account_with_an_undeliverable_address_is_erased(app):
     create_user(app, email='"a\\\rb"@example.com', deletion_requested_at=datetime.now(UTC))
+
+    run_job(app, erase_expired_data)
+
+    assert list_user_ids(app) == []
+
+
+def test_an_apple_account_is_erased_after_apple_login_was_disabled(app):
+    apple_columns = {"apple_client_id": "app.spokeway", "apple_refresh_token": "token"}
+    create_user(app, deletion_requested_at=datetime.now(UTC), **apple_columns)
 
     run_job(app, erase_expired_data)
 

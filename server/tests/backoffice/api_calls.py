@@ -39,8 +39,8 @@ def encode_image(image, image_format="JPEG", **options):
     return output.getvalue()
 
 
-def post_photo(editor, content):
-    data = {"file": (BytesIO(content), "photo.jpg")}
+def post_photo(editor, content, file_name="photo.jpg"):
+    data = {"file": (BytesIO(content), file_name)}
     return editor.app.test_client().post("/back-office/photos", data=data, headers=editor.headers)
 
 

@@ -213,3 +213,11 @@ def test_tolerance_is_half_the_distance_to_a_parallel_way(osm, import_osm, edito
 )
 def test_invalid_closure_is_refused(square, editor, body, expected_code):
     assert get_error_code(editor, "POST", "/closures", body) == expected_code
+
+
+def test_one_of_several_concurrent_deletions_succeeds(square, editor):
+    path = f"/back-office/closures/{close_stretch(editor, *STRETCH)['id']}"
+
+    responses = editor.request_concurrently("DELETE", path)
+
+    assert sorted(response.status_code for response in responses) == [204, 404, 404, 404, 404, 404]

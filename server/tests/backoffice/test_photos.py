@@ -1,3 +1,5 @@
+import os
+import re
 from datetime import UTC, datetime
 from io import BytesIO
 
@@ -5,7 +7,7 @@ import pytest
 import time_machine
 from PIL import ExifTags, Image
 
-from spokeway.photos.storage import MIN_UNUSED_PHOTO_AGE, delete_unused_photos
+from spokeway.photos.storage import UNUSED_PHOTO_RETENTION, delete_unused_photos
 from tests.backoffice.api_calls import encode_image, post_photo, send, upload_photo
 from tests.support.accounts import run_job
 from tests.support.osm_builder import to_position
@@ -99,7 +101,27 @@ def test_cleanup_deletes_only_old_unused_photos(app, editor, client, import_osm)
     run_job(app, delete_unused_photos)
     assert client.get(unused["url"]).status_code == 200
 
-    with time_machine.travel(datetime.now(UTC) + 2 * MIN_UNUSED_PHOTO_AGE):
+    with time_machine.travel(datetime.now(UTC) + 2 * UNUSED_PHOTO_RETENTION):
         run_job(app, delete_unused_photos)
 
     assert [client.get(photo["url"]).status_code for photo in (used, unused)] == [200, 404]
+
+
+def test_cleanup_keeps_an_old_photo_that_was_replaced_recently(app, editor, client, import_osm):
+    import_osm()
+    photo = upload_photo(editor)
+    os.utime(app.config["DATA_DIRECTORY"] / "photos" / photo["id"], (0, 0))
+    sight = {"name": "Mill", "subcategory": "mill", "photoId": photo["id"], **to_position(0, 0)}
+    sight_id = send(editor, "POST", "/sights", sight)["id"]
+    run_job(app, delete_unused_photos)
+
+    send(editor, "PATCH", f"/sights/{sight_id}", {"photoId": None})
+    run_job(app, delete_unused_photos)
+
+    assert client.get(photo["url"]).status_code == 200
+
+
+def test_the_stored_name_has_nothing_of_the_uploaded_one(editor):
+    photo_id = post_photo(editor, JPEG, file_name="../holiday.html").json["id"]
+
+    assert re.fullmatch(r"[0-9a-f]{32}\.jpg", photo_id)

@@ -113,3 +113,12 @@ def test_editor_cannot_be_suspended(editor, rider, tour_id):
 
     assert get_error_code(editor, "POST", path, {"action": "suspend"}) == "author_not_suspendable"
     assert editor.list_values(QUEUE, "id") == [experience_id]
+
+
+def test_one_of_several_concurrent_resolutions_applies(editor, rider, tour_id):
+    report(rider, f"/tours/{tour_id}")
+
+    path = f"{QUEUE}/{tour_id}/resolution"
+    responses = editor.request_concurrently("POST", path, {"action": "remove"})
+
+    assert sorted(response.status_code for response in responses) == [204, 404, 404, 404, 404, 404]

@@ -6,11 +6,9 @@ from tests.support.processes import reserve_closed_port
 
 
 @pytest.fixture(autouse=True)
-def stop_mail_and_departure_services(app, monkeypatch):
+def stop_mail_and_departure_services(app, monkeypatch, unreachable_mail_server):
     with reserve_closed_port() as port:
         monkeypatch.setitem(app.config, "EFA_URL", f"http://127.0.0.1:{port}")
-        for name, value in {"server": "127.0.0.1", "port": port, "suppress": False}.items():
-            monkeypatch.setattr(app.extensions["mail"], name, value)
         yield
 
 

@@ -15,6 +15,8 @@ from spokeway.tours.visibility import is_author_visible, is_tour_public
 
 TARGET_ID = func.coalesce(Report.experience_id, Report.tour_id)
 
+ReportQuery = Select[Report, Tour, Experience, User]
+
 
 @dataclass(frozen=True)
 class ReportCase:
@@ -36,7 +38,7 @@ class ReportCase:
         return self.author is not None and not self.author.is_editor
 
 
-def select_reports() -> Select[Report, Tour, Experience, User]:
+def select_reports() -> ReportQuery:
     return (
         select(Report, Tour, Experience, User)
         .outerjoin(Experience, Experience.id == Report.experience_id)
@@ -57,18 +59,20 @@ def list_cases(cursor: str | None, limit: int) -> Page[ReportCase]:
         .c
     )
     page = fetch_page(select(targets.id), SortKey(targets.reported_at, targets.id), cursor, limit)
-    return Page(load_cases([row.id for row in page.items]), page.next_cursor)
+    query = select_reports().where(TARGET_ID.in_([row.id for row in page.items]))
+    return Page(load_cases(query), page.next_cursor)
 
 
-def get_case(target_id: str) -> ReportCase:
-    cases = load_cases([target_id])
+def lock_case(target_id: str) -> ReportCase:
+    """A concurrent edit of the tour or resolution of the case waits for this transaction."""
+    query = select_reports().where(target_id == TARGET_ID).with_for_update(of=[Tour, Report])
+    cases = load_cases(query)
     if not cases:
         raise ReportNotFoundError(f"target_id={target_id!r} has no open report")
     return cases[0]
 
 
-def load_cases(target_ids: list[str]) -> list[ReportCase]:
-    query = select_reports().where(TARGET_ID.in_(target_ids))
+def load_cases(query: ReportQuery) -> list[ReportCase]:
     cases: dict[str, ReportCase] = {}
     for report, tour, experience, author in db.session.execute(query.order_by(Report.created_at)):
         target_id = (experience or tour).id

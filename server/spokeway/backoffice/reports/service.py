@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 from spokeway.accounts.models import User
 from spokeway.accounts.sessions import commit_and_revoke_sessions
 from spokeway.backoffice.errors import AuthorNotSuspendableError
-from spokeway.backoffice.reports.queue import ReportCase, get_case
+from spokeway.backoffice.reports.queue import ReportCase, lock_case
 from spokeway.database import db
 from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.tours.blueprint import commit_and_notify
@@ -23,7 +23,7 @@ class ReportAction(StrEnum):
 
 
 def resolve_case(target_id: str, action: ReportAction) -> None:
-    case = get_case(target_id)
+    case = lock_case(target_id)
     db.session.execute(delete(Report).where(Report.id.in_(report.id for report in case.reports)))
     if action is ReportAction.REMOVE:
         remove_content(case)
