@@ -5,6 +5,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import type { LicenseCatalog } from '@spokeway/core/about/licenses';
+
 import { REPOSITORY_ROOT } from './python';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -16,6 +18,7 @@ const REACT_NATIVE_CLI = path.join(NODE_MODULES, 'react-native/cli.js');
 const API_URL = 'https://api.spokeway.example';
 const FORBIDDEN_SOURCE =
   /^(dev|e2e|web|(core|mobile)\/test|node_modules\/react-(native-web|dom))\//;
+const PACKAGE_NAME = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 function runCommand(command: string, args: string[]): string {
   return execFileSync(command, args, {
@@ -60,6 +63,13 @@ function checkCodegen(platform: PlatformName, outputDirectory: string): void {
   console.log(`${platform}: codegen succeeds`);
 }
 
+function checkLicenses(sources: string[]): void {
+  const { entries } = readJson<LicenseCatalog>(`${MOBILE_DIRECTORY}/src/assets/licenses.json`);
+  const bundledNames = new Set(sources.flatMap(source => PACKAGE_NAME.exec(source)?.[1] ?? []));
+  const unlisted = [...bundledNames].filter(name => !entries.some(entry => entry.name === name));
+  assert.deepEqual(unlisted, [], `licenses.json lacks the bundled ${unlisted.join(', ')}`);
+}
+
 /** Returns the path of the release bundle. */
 function checkBundle(platform: PlatformName, outputDirectory: string): string {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
@@ -77,6 +87,7 @@ function checkBundle(platform: PlatformName, outputDirectory: string): string {
   assert(sources.includes('mobile/index.js'), `${sourceMapPath} does not list mobile/index.js`);
   assert.deepEqual(forbidden, [], `The ${platform} release holds ${forbidden.join(', ')}`);
   assert(fs.readFileSync(bundlePath).includes(API_URL), `The ${platform} release lacks API_URL`);
+  checkLicenses(sources);
   console.log(`${platform}: the release bundle has ${sources.length} modules, none from dev/`);
   return bundlePath;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RideLayout } from '../components/guidance/RideLayout';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
 import { MyDownloadsScreen } from '../screens/MyDownloadsScreen';
 import { MyToursScreen } from '../screens/MyToursScreen';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -51,6 +52,7 @@ export function RootNavigator() {
         <Stack.Screen name="Departures" component={DeparturesScreen} />
         <Stack.Screen name="GetHomeByTrain" component={GetHomeByTrainScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
       <SignInPromptOpener />
     </NavigationContainer>

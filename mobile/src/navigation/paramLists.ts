@@ -26,6 +26,7 @@ export type RootStackParamList = {
   Departures: StopReference;
   /** Without `position`, the screen asks the device for one. */
   GetHomeByTrain: { position: Position } | undefined;
+  Licenses: undefined;
   MyDownloads: undefined;
   MyTours: undefined;
   Navigation: undefined;

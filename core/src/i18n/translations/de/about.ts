@@ -14,5 +14,5 @@ export const about: typeof english = {
   aerial: 'Kartendarstellung und Luftbilder',
   licenses: 'Lizenzen',
   libraries: 'Open-Source-Software',
-  libraryCount: '{{libraryCount}} Bibliotheken',
+  librariesHint: 'Die Bibliotheken und Schriften in Spokeway',
 };

@@ -12,5 +12,5 @@ export const about = {
   aerial: 'Map display and aerial imagery',
   licenses: 'Licences',
   libraries: 'Open-source software',
-  libraryCount: '{{libraryCount}} libraries',
+  librariesHint: 'The libraries and fonts that Spokeway is built with',
 };
