@@ -1,8 +1,7 @@
 import type { Tour } from '@spokeway/core/api/generated';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import type { TourDraft } from '@spokeway/core/tours/saveTour';
 import { getFiguresLine } from '@spokeway/core/tours/tourTexts';
-import { type SaveMode, useSaveTourForm } from '@spokeway/core/tours/useSaveTourForm';
+import { type SaveTourFormProps, useSaveTourForm } from '@spokeway/core/tours/useSaveTourForm';
 import { useTranslation } from 'react-i18next';
 
 import { useBanner } from '../../hooks/useBanner';
@@ -12,51 +11,39 @@ import { Card } from '../common/Page';
 import { Text } from '../common/Text';
 import { TourFormDialog, TourTextField } from './TourFormDialog';
 
-interface SaveTourDialogProps {
-  title: string;
-  /** Must not change while the dialog is open, or a newer version would be replaced unnoticed. */
-  draft: TourDraft;
-  onSaved(tour: Tour): void;
-  onClose(): void;
-}
-
-export default function SaveTourDialog({ title, draft, onSaved, onClose }: SaveTourDialogProps) {
+export default function SaveTourDialog(props: SaveTourFormProps) {
   const { t } = useTranslation();
-  const { showBanner } = useBanner();
-  const { form, conflictingTour, pendingMode, save } = useSaveTourForm(draft, tour => {
-    onClose();
-    onSaved(tour);
-    showBanner(t('tours.save.saved'));
-  });
-  const isOwn = draft.source?.isOwn;
-  const primaryMode: SaveMode = conflictingTour ? 'new' : 'default';
-  const secondaryMode: SaveMode = conflictingTour ? 'replace' : 'new';
-  const labels: Record<SaveMode, string> = {
-    default: t(isOwn ? 'tours.save.saveChanges' : 'tours.save.submit'),
-    new: t('tours.save.saveAsNew'),
-    replace: t('tours.save.replace'),
-  };
+  const { form, conflictingTour, isCopy, primaryAction, secondaryAction } = useSaveTourForm(
+    props,
+    useBanner(),
+  );
 
   const buttons = (
     <>
-      <Button type="submit" isLoading={pendingMode === primaryMode}>
-        {labels[primaryMode]}
+      <Button type="submit" isLoading={primaryAction.isLoading}>
+        {primaryAction.label}
       </Button>
-      {isOwn && (
+      {secondaryAction && (
         <Button
-          variant={conflictingTour ? 'danger' : 'text'}
-          isLoading={pendingMode === secondaryMode}
-          onClick={() => save(secondaryMode)}
+          variant={secondaryAction.isDestructive ? 'danger' : 'text'}
+          isLoading={secondaryAction.isLoading}
+          onClick={secondaryAction.submit}
         >
-          {labels[secondaryMode]}
+          {secondaryAction.label}
         </Button>
       )}
     </>
   );
 
   return (
-    <TourFormDialog {...{ title, form, buttons, onClose }} onSubmit={() => save(primaryMode)}>
-      {draft.source && !isOwn && <Notice tone="info">{t('tours.save.copyNotice')}</Notice>}
+    <TourFormDialog
+      title={props.title}
+      form={form}
+      buttons={buttons}
+      onClose={props.onClose}
+      onSubmit={primaryAction.submit}
+    >
+      {isCopy && <Notice tone="info">{t('tours.save.copyNotice')}</Notice>}
       <TourTextField form={form} name="title" />
       <TourTextField form={form} name="description" />
       {conflictingTour && <ConflictSummary tour={conflictingTour} />}
