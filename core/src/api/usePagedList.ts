@@ -6,8 +6,6 @@ import type { ApiError } from './apiError';
 import { api } from './generated';
 
 const PAGE_SIZE = 40;
-/** A refetch requests its pages one after another, so it shortens a longer list to this many. */
-export const MAX_REFETCHED_PAGE_COUNT = 5;
 
 /** The endpoints that take a `cursor`, each with the cache tag that its replies provide. */
 const PAGED_ENDPOINT_TAGS = {
@@ -50,14 +48,6 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
         );
         return data && !error ? { data } : { error: error as ApiError };
       },
-      onQueryStarted(_request, { getCacheEntry, startReason, updateCachedData }) {
-        if (startReason !== 'nextPage' && getCacheEntry().data) {
-          updateCachedData(({ pages, pageParams }) => {
-            pages.splice(MAX_REFETCHED_PAGE_COUNT);
-            pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
-          });
-        }
-      },
       providesTags: (_pages, _error, { endpointName }) => [getListTag(endpointName)],
     }),
   }),
@@ -68,7 +58,7 @@ export function getListTag(endpointName: PagedEndpointName) {
   return { type: PAGED_ENDPOINT_TAGS[endpointName], id: endpointName };
 }
 
-/** An insertion on the server moves an item to the next page, where it would appear again. */
+/** An item whose sort key changed between two requests can be on both pages. */
 function mergePages(pages: Page[]): Page['items'] {
   return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
 }
@@ -88,6 +78,7 @@ export function usePagedList<Name extends PagedEndpointName>(
     error: query.isFetching && pages ? undefined : (query.error as ApiError | undefined),
     hasNextPage: query.hasNextPage,
     fetchNextPage: query.fetchNextPage,
+    /** Starts again at the first page. A live update, in contrast, reloads every loaded page. */
     refetch: () => query.refetch({ refetchCachedPages: false }),
   };
 }

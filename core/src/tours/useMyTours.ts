@@ -10,7 +10,7 @@ export function useMyTours(collection: TourCollection, isOnline: boolean) {
   const list = usePagedList('listMyTours', isSignedIn ? { collection } : null);
   const isListCurrent = isOnline && list.items !== undefined && !list.error;
   const showsStored = !isSignedIn || (!isListCurrent && storedCards.length > 0);
-  const refetch = () => isSignedIn && list.refetch();
+  const refetch = async () => (isSignedIn ? list.refetch() : undefined);
 
   return {
     source: showsStored ? { items: storedCards, refetch } : list,

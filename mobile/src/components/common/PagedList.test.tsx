@@ -1,5 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../test/renderTours';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
@@ -67,4 +69,13 @@ test('retries only the next page after it failed', async () => {
   await pressRetry();
 
   expect(fetchNextPage.mock.calls).toEqual([[]]);
+});
+
+test('reports a failed pull to refresh in a banner', async () => {
+  await renderList({ items: ['Canal loop'], refetch: async () => ({ error: NETWORK_ERROR }) });
+
+  await act(() => screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh());
+  await advanceTime();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/cannot be reached/);
 });

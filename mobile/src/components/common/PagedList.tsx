@@ -5,6 +5,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { useBanner } from '../../hooks/useBanner';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTheme } from '../../theme/theme';
 import { ErrorState } from './ErrorState';
@@ -16,8 +17,8 @@ export interface PagedListSource<Item> {
   /** Undefined until the first page has arrived. */
   items: readonly Item[] | undefined;
   error?: unknown;
-  /** Loads the list again. The spinner stays until the returned promise settles. */
-  refetch(): unknown;
+  /** Loads the list again. A failure resolves the promise with its `error`. */
+  refetch(): Promise<{ error?: unknown } | void>;
   hasNextPage?: boolean;
   fetchNextPage?(): unknown;
 }
@@ -33,12 +34,18 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 export function PagedList<Item>({ source, emptyState, ...listProps }: PagedListProps<Item>) {
   const { items, error, hasNextPage, fetchNextPage } = source;
   const { colors } = useTheme();
+  const { showErrorBanner } = useBanner();
   const paddingBottom = SPACING.lg + useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refreshList() {
+  async function refreshList() {
     setIsRefreshing(true);
-    void Promise.allSettled([source.refetch()]).then(() => setIsRefreshing(false));
+    const result = await source.refetch();
+    setIsRefreshing(false);
+    // The list keeps its items, and the notice at its end is out of view after a pull.
+    if (result?.error && items) {
+      showErrorBanner(result.error);
+    }
   }
 
   const pendingState = error ? (
