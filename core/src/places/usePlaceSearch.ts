@@ -2,10 +2,7 @@ import { useState } from 'react';
 
 import { usePagedList } from '../api/usePagedList';
 import { getDistanceM, type Position } from '../geometry/position';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { PlaceFilter } from './placeFilter';
-
-export const SEARCH_DEBOUNCE_MS = 250;
 
 /** A new order restarts the list at its first page, which a short move does not justify. */
 export const REORDER_DISTANCE_M = 200;
@@ -21,8 +18,8 @@ function useSortOrigin(position: Position | null): Position | null {
 }
 
 /** The places that match, nearest to `position` first, or by rank without one. */
-export function usePlaceSearch(filter: PlaceFilter, searchText: string, position: Position | null) {
-  const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+export function usePlaceSearch(filter: PlaceFilter, query: string, position: Position | null) {
+  const q = query || undefined;
   const list = usePagedList('listPlaces', { ...filter, ...useSortOrigin(position), q });
   return { ...list, hasSearchText: q !== undefined };
 }

@@ -2,9 +2,6 @@ import { useState } from 'react';
 
 import { type ListToursApiArg, useListTourCitiesQuery } from '../api/generated';
 import { usePagedList } from '../api/usePagedList';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export type PublicKind = NonNullable<ListToursApiArg['kind']>;
 type LengthBand = NonNullable<ListToursApiArg['length']>;
@@ -19,12 +16,10 @@ export interface TourFilters {
   city?: string;
 }
 
-/** The tours that match `filters`, and the cities to choose from. */
+/** The tours that match `filters`, and the cities to choose from. The caller debounces the text. */
 export function useFilteredTours(filters: TourFilters) {
-  const { kind, length, city } = filters;
-  const searchText = filters.searchText.trim();
-  const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
-  const query = { kind, length, city, q: (searchText && debouncedText) || undefined };
+  const { kind, length, city, searchText } = filters;
+  const query = { kind, length, city, q: searchText || undefined };
   const source = usePagedList('listTours', query);
   const cities = useListTourCitiesQuery(kind).currentData?.items ?? [];
 
@@ -45,7 +40,8 @@ export function useTourSearch() {
   return {
     ...useFilteredTours(filters),
     filters,
-    updateFilters: (changes: Partial<TourFilters>) => setFilters({ ...filters, ...changes }),
+    updateFilters: (changes: Partial<TourFilters>) =>
+      setFilters(current => ({ ...current, ...changes })),
     resetFilters: (nextKind = filters.kind) => setFilters({ kind: nextKind, searchText: '' }),
   };
 }

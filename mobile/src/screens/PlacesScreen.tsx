@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../components/common/Chip';
+import { ListSearchField } from '../components/common/ListSearchField';
 import { Screen } from '../components/common/Screen';
-import { SearchField } from '../components/common/SearchField';
 import { PlaceFilterChips } from '../components/places/PlaceFilterChips';
 import { PlaceList } from '../components/places/PlaceList';
 import { PlacesMap } from '../components/places/PlacesMap';
@@ -18,11 +18,11 @@ import type { TabParamList } from '../navigation/paramLists';
 /** The filter lives in the route's params, so that another screen can link to a category. */
 export function PlacesScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Places'>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [isMapShown, setIsMapShown] = useState(false);
   const rider = useLocatedRider();
   const filter: PlaceFilter = route.params ?? {};
-  const search = usePlaceSearch(filter, searchText, rider.position);
+  const search = usePlaceSearch(filter, query, rider.position);
   const isFiltered = search.hasSearchText || filter.category !== undefined;
 
   function setFilter({ category, subcategory }: PlaceFilter) {
@@ -31,7 +31,7 @@ export function PlacesScreen({ route, navigation }: BottomTabScreenProps<TabPara
 
   function resetSearch() {
     setFilter({});
-    setSearchText('');
+    setQuery('');
   }
 
   const viewToggle = (
@@ -46,10 +46,10 @@ export function PlacesScreen({ route, navigation }: BottomTabScreenProps<TabPara
 
   return (
     <Screen title={t('common.tabs.places')} headerActions={viewToggle} isScrollable={false}>
-      <SearchField
+      <ListSearchField
         placeholder={t('places.search')}
-        value={searchText}
-        onChangeText={setSearchText}
+        query={query}
+        onQueryChange={setQuery}
         style={styles.search}
       />
       <PlaceFilterChips filter={filter} onChange={setFilter} />

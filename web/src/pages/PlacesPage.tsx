@@ -1,4 +1,5 @@
 import { mdiCrosshairsGps } from '@mdi/js';
+import { useSearchQuery } from '@spokeway/core/hooks/useSearchQuery';
 import { PLACE_CATEGORIES, SUBCATEGORIES } from '@spokeway/core/places/placeFilter';
 import { usePlacesCamera } from '@spokeway/core/places/usePlacesCamera';
 import { usePlaceSearch } from '@spokeway/core/places/usePlaceSearch';
@@ -24,7 +25,7 @@ export default function PlacesPage() {
   const subcategory = category && getChoice('subcategory', SUBCATEGORIES[category]);
   const filter = { category, subcategory };
   const { position, failure, isLocating, locateRider } = useBrowserPosition();
-  const search = usePlaceSearch(filter, getText('q'), position);
+  const search = usePlaceSearch(filter, useSearchQuery(getText('q')), position);
   const camera = usePlacesCamera(search, position);
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
   const title = t('common.tabs.places');

@@ -1,4 +1,5 @@
 import { mdiBike, mdiMagnify } from '@mdi/js';
+import { useSearchQuery } from '@spokeway/core/hooks/useSearchQuery';
 import {
   LENGTH_BANDS,
   PUBLIC_KINDS,
@@ -27,7 +28,8 @@ export default function ToursPage() {
     length: getChoice('length', LENGTH_BANDS),
     city: getText('city') || undefined,
   };
-  const { source, cities, isFiltered } = useFilteredTours(filters);
+  const searchText = useSearchQuery(filters.searchText);
+  const { source, cities, isFiltered } = useFilteredTours({ ...filters, searchText });
 
   const emptyState = isFiltered ? (
     <EmptyState

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { ListSearchField } from '../common/ListSearchField';
 import { OptionSheet } from '../common/OptionSheet';
-import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 
 export function TourFilterBar({ search }: { search: TourSearch }) {
@@ -18,10 +18,10 @@ export function TourFilterBar({ search }: { search: TourSearch }) {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField
+        <ListSearchField
           placeholder={t('tours.list.search')}
-          value={filters.searchText}
-          onChangeText={searchText => updateFilters({ searchText })}
+          query={filters.searchText}
+          onQueryChange={searchText => updateFilters({ searchText })}
         />
         <SegmentedControl
           label={t('tours.list.kinds')}

@@ -1,8 +1,6 @@
-import { useDebouncedValue } from '@spokeway/core/hooks/useDebouncedValue';
+import { useSearchQuery } from '@spokeway/core/hooks/useSearchQuery';
 
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 /** A list's view and search text, kept in the URL. The first view is the default. */
 export function useListFilters<View extends string>(views: readonly View[]) {
@@ -13,6 +11,6 @@ export function useListFilters<View extends string>(views: readonly View[]) {
     setView: (view: View) => updateFilters({ view }),
     searchText,
     setSearchText: (q: string) => updateFilters({ q }),
-    q: useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS),
+    q: useSearchQuery(searchText),
   };
 }
