@@ -46,7 +46,7 @@ test('Apple login creates an account', async ({ page, t }) => {
   page.on('dialog', dialog => dialog.accept(generateEmail()));
   await openProfile(page, t);
 
-  await getButton(page, 'Continue with Apple').click();
+  await getButton(page, 'Sign in with Apple').click();
 
   await expect(page.getByText('Signed in with Apple')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { browserLocationSource } from './browserLocationSource';
 import { browserRideServices } from './browserRideServices';
 import { fakeOfflinePacks } from './fakeOfflinePacks';
 import { fakeSocialLogin } from './fakeSocialLogin';
+import { FakeSocialLoginButton } from './FakeSocialLoginButton';
 import { exposeMap } from './previewMaps';
 import { withRouteObserver, withSimulatedRide } from './simulator/rideSimulator';
 
@@ -52,5 +53,6 @@ export const browserPlatform: Platform = {
   MapView: withRouteObserver(createMapView({ ...buildSettings, onMapCreated: exposeMap })),
   secureStorage: createBrowserStorage('keychain:'),
   socialLogin: fakeSocialLogin,
+  SocialLoginButton: FakeSocialLoginButton,
   systemText: browserSystemText,
 };

@@ -100,6 +100,37 @@ textarea {
   width: 100%;
 }
 
+.social-login {
+  align-items: center;
+  background: #ffffff;
+  border: 1px solid #747775;
+  border-radius: 6px;
+  color: #1f1f1f;
+  display: flex;
+  font:
+    500 16px '-apple-system',
+    sans-serif;
+  gap: 10px;
+  height: 48px;
+  justify-content: center;
+}
+
+.social-login.apple.light,
+.social-login.google.dark {
+  background: #131314;
+  color: #ffffff;
+}
+
+.social-login .logo {
+  display: flex;
+}
+
+.social-login.google .logo {
+  background: conic-gradient(#ea4335 17%, #4285f4 0 38%, #34a853 0 67%, #fbbc05 0 83%, #ea4335 0)
+    text;
+  color: transparent;
+}
+
 /* Without a GPU, Chromium clips the wrong edge of a WebGL canvas that an opaque bar overlaps.
    A filter gives the canvas its own render surface, which is clipped correctly. */
 .maplibregl-canvas {

@@ -8,6 +8,7 @@ import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
 import { createFakeRideServices } from './fakeRideServices';
 import { createFakeSocialLogin } from './fakeSocialLogin';
+import { FakeSocialLoginButton } from './FakeSocialLoginButton';
 
 function createFakeConnectivity() {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -38,6 +39,7 @@ export function createFakePlatform() {
     MapView: FakeMapView,
     secureStorage: createMemoryStorage(),
     socialLogin: createFakeSocialLogin(),
+    SocialLoginButton: FakeSocialLoginButton,
     systemText: { Text, TextInput },
   } satisfies Platform;
 }

@@ -14,6 +14,7 @@ import { nativeLocationSource } from './location/nativeLocationSource';
 import { createMapView } from './map/createMapView';
 import { nativeForegroundService, nativeKeepAwake, nativeSpeech } from './nativeRideServices';
 import { nativeSocialLogin } from './nativeSocialLogin';
+import { NativeSocialLoginButton } from './NativeSocialLoginButton';
 import type { Platform } from './platform';
 
 // The default reachability check would contact a third party's server.
@@ -37,6 +38,7 @@ export const nativePlatform: Platform = {
   MapView: createMapView(buildSettings),
   secureStorage: keychainStorage,
   socialLogin: nativeSocialLogin,
+  SocialLoginButton: NativeSocialLoginButton,
   speech: nativeSpeech,
   systemText: { Text, TextInput },
 };

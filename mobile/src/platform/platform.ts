@@ -1,4 +1,6 @@
+import type { SocialProvider } from '@spokeway/core/account/accountActions';
 import type { SocialLogin } from '@spokeway/core/account/socialLogin';
+import type { ColorScheme } from '@spokeway/core/design/colors';
 import type { DownloadServices } from '@spokeway/core/downloads/downloadServices';
 import type { MapViewProps } from '@spokeway/core/map/mapViewProps';
 import type { KeyValueStorage, ListableStorage } from '@spokeway/core/store/coreServices';
@@ -17,6 +19,12 @@ export interface BuildSettings {
 export interface Connectivity {
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface SocialLoginButtonProps {
+  provider: SocialProvider;
+  colorScheme: ColorScheme;
+  onPress(): void;
 }
 
 /** The text primitives, which apply the font scale of the system's accessibility settings. */
@@ -41,6 +49,7 @@ export interface Platform {
   /** Encrypted by the operating system. For tokens. */
   secureStorage: KeyValueStorage;
   socialLogin: SocialLogin;
+  SocialLoginButton: ComponentType<SocialLoginButtonProps>;
   speech: Speech;
   systemText: SystemText;
 }

@@ -28,8 +28,8 @@ describe('signed out', () => {
   test('offers the configured providers only', async () => {
     await renderProfile({ 'GET /config': () => GOOGLE_CONFIG });
 
-    expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sign in with Apple' })).toBeNull();
   });
 
   test('signs in with a provider', async () => {
@@ -38,7 +38,7 @@ describe('signed out', () => {
       'POST /auth/social': () => ({ data: buildSession({ socialProvider: 'google' }) }),
     });
 
-    await pressButton('Continue with Google');
+    await pressButton('Sign in with Google');
 
     expect(screen.getByText('Signed in with Google')).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('signed out', () => {
     const { platform, server } = await renderProfile({ 'GET /config': () => GOOGLE_CONFIG });
     platform.socialLogin.requestCredential = async () => null;
 
-    await pressButton('Continue with Google');
+    await pressButton('Sign in with Google');
 
     expect(server.getRequests('POST /auth/social')).toEqual([]);
   });

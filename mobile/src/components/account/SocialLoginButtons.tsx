@@ -1,20 +1,21 @@
 import { useSocialSignIn } from '@spokeway/core/account/socialLogin';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useBanner } from '../../hooks/useBanner';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { Theme } from '../../theme/theme';
+import { type Theme, useTheme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
-import { Button } from '../common/Button';
+import { BUTTON_HEIGHT } from '../common/Button';
 import { Text } from '../common/Text';
 
 /** Renders nothing unless a provider is available. */
 export function SocialLoginButtons() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { socialLogin } = usePlatform();
+  const { colors, colorScheme } = useTheme();
+  const { socialLogin, SocialLoginButton } = usePlatform();
   const { providers, pendingProvider, signIn } = useSocialSignIn(socialLogin, useBanner());
 
   if (providers.length === 0) {
@@ -29,17 +30,22 @@ export function SocialLoginButtons() {
         </Text>
         <View style={styles.line} />
       </View>
-      {providers.map(provider => (
-        <Button
-          key={provider}
-          variant="outlined"
-          icon={provider}
-          label={t('account.continueWith', { provider: t(`account.providers.${provider}`) })}
-          isLoading={pendingProvider === provider}
-          isDisabled={pendingProvider !== null}
-          onPress={() => signIn(provider)}
+      {pendingProvider === null ? (
+        providers.map(provider => (
+          <SocialLoginButton
+            key={provider}
+            provider={provider}
+            colorScheme={colorScheme}
+            onPress={() => signIn(provider)}
+          />
+        ))
+      ) : (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+          style={styles.spinner}
         />
-      ))}
+      )}
     </View>
   );
 }
@@ -48,5 +54,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { gap: SPACING.md },
     separator: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+    spinner: { height: BUTTON_HEIGHT },
     line: { backgroundColor: colors.divider, flex: 1, height: 1 },
   });
