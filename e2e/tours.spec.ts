@@ -54,7 +54,7 @@ test('acceptance 6: editing an official route saves a private copy', async ({ ap
   await openTab(page, t, 'tours');
   await openTour(page, title);
 
-  await getButton(page, t('tours.detail.edit')).click();
+  await getButton(page, t('tours.detail.editInPlanner')).click();
   await getButton(page, t('common.save')).click();
   await submitTourName(page, t, 'My version');
 

@@ -32,7 +32,7 @@ test.describe('Save', () => {
     await signIn(page, t, EMAIL);
     await openTab(page, t, 'tours');
     await openTour(page, CANNED_TITLE);
-    await getButton(page, t('tours.detail.edit')).click();
+    await getButton(page, t('tours.detail.editInPlanner')).click();
     await getButton(page, t('common.save')).click();
   });
 

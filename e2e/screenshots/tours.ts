@@ -166,7 +166,7 @@ test('community', async ({ api, captureScreenshot, page, t }) => {
   await captureScreenshot('tour-report');
   await getButton(page, t('common.close')).click();
 
-  await getButton(page, t('tours.detail.edit')).click();
+  await getButton(page, t('tours.detail.editInPlanner')).click();
   await waitForCamera(page);
   await captureScreenshot('planner-edit-tour');
   await getButton(page, t('common.save')).click();

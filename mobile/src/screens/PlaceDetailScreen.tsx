@@ -4,15 +4,17 @@ import { useGetPlaceQuery } from '@spokeway/core/api/generated';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { ErrorState } from '../components/common/ErrorState';
+import { FloatingTopBar } from '../components/common/FloatingTopBar';
+import { FullScreenState } from '../components/common/FullScreenState';
 import { PlaceDetailBody, PlaceDetailSkeleton } from '../components/places/PlaceDetailBody';
-import { TourTopBar } from '../components/tours/TourTopBar';
 import type { RootStackParamList } from '../navigation/paramLists';
 
 type PlaceDetailScreenProps = NativeStackScreenProps<RootStackParamList, 'PlaceDetail'>;
 
-export function PlaceDetailScreen({ route }: PlaceDetailScreenProps) {
+export function PlaceDetailScreen({ navigation, route }: PlaceDetailScreenProps) {
   const { t } = useTranslation();
   const { currentData: place, error, isFetching, refetch } = useGetPlaceQuery(route.params.placeId);
   const isRemoved = getErrorCode(error) === 'place_not_found';
@@ -22,14 +24,25 @@ export function PlaceDetailScreen({ route }: PlaceDetailScreenProps) {
   }
   return (
     <View style={styles.screen}>
-      {isRemoved && (
-        <EmptyState icon="map-marker-off-outline" title={t('errors.place_not_found')} />
+      {error ? (
+        <FullScreenState>
+          {isRemoved ? (
+            <EmptyState icon="map-marker-off-outline" title={t('errors.place_not_found')}>
+              <Button
+                label={t('places.resetFilters')}
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: 'Places', params: {} }, { pop: true })
+                }
+              />
+            </EmptyState>
+          ) : (
+            <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
+          )}
+        </FullScreenState>
+      ) : (
+        <PlaceDetailSkeleton />
       )}
-      {error && !isRemoved && (
-        <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
-      )}
-      {!error && <PlaceDetailSkeleton />}
-      <TourTopBar />
+      <FloatingTopBar />
     </View>
   );
 }

@@ -48,7 +48,7 @@ test('an official route cannot be deleted', async () => {
 
   await pressButton('More actions');
 
-  expect(screen.getByText('Edit in planner')).toBeOnTheScreen();
+  expect(screen.getByText('Saving creates your own private copy')).toBeOnTheScreen();
   expect(screen.queryByText('Delete tour')).toBeNull();
 });
 

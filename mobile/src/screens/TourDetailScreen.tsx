@@ -3,12 +3,12 @@ import { useTour } from '@spokeway/core/tours/useTour';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FloatingTopBar } from '../components/common/FloatingTopBar';
 import { FavoriteButton } from '../components/tours/FavoriteButton';
 import { TourActionBar } from '../components/tours/TourActionBar';
 import { TourDetailBody } from '../components/tours/TourDetailBody';
 import { TourFailure } from '../components/tours/TourFailure';
 import { TourMenuButton } from '../components/tours/TourMenuButton';
-import { TourTopBar } from '../components/tours/TourTopBar';
 import type { RootStackParamList } from '../navigation/paramLists';
 
 export function TourDetailScreen({
@@ -25,10 +25,10 @@ export function TourDetailScreen({
       ) : (
         <TourDetailBody tour={tour} onMapHiddenChange={setIsMapHidden} />
       )}
-      <TourTopBar title={isMapHidden ? tour?.title : undefined}>
+      <FloatingTopBar title={isMapHidden ? tour?.title : undefined}>
         {tour && <FavoriteButton tour={tour} variant="floating" />}
         {tour && <TourMenuButton tour={tour} />}
-      </TourTopBar>
+      </FloatingTopBar>
       {tour && <TourActionBar tour={tour} />}
     </View>
   );

@@ -8,13 +8,14 @@ import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FloatingTopBar, TOP_BAR_HEIGHT } from '../components/common/FloatingTopBar';
+import { Skeleton } from '../components/common/Skeleton';
 import { MapStyleButton } from '../components/planner/MapStyleButton';
 import { ElevationChart } from '../components/route/ElevationChart';
 import { RouteFigures } from '../components/route/RouteFigures';
 import { TourActionBar } from '../components/tours/TourActionBar';
 import { TourFailure } from '../components/tours/TourFailure';
 import { TourMap } from '../components/tours/TourMap';
-import { TOP_BAR_HEIGHT, TourTopBar } from '../components/tours/TourTopBar';
 import type { RootStackParamList } from '../navigation/paramLists';
 
 /** A tour on a map that the user can pan and zoom. */
@@ -29,7 +30,12 @@ export function TourMapScreen({ route }: NativeStackScreenProps<RootStackParamLi
 
   return (
     <View style={styles.fill}>
-      {!tour && (isGone || error) && <TourFailure query={query} />}
+      {!tour &&
+        (isGone || error ? (
+          <TourFailure query={query} />
+        ) : (
+          <Skeleton height="100%" borderRadius={0} />
+        ))}
       {tour && (
         <>
           <View style={styles.fill}>
@@ -42,9 +48,9 @@ export function TourMapScreen({ route }: NativeStackScreenProps<RootStackParamLi
           <TourActionBar tour={tour} />
         </>
       )}
-      <TourTopBar>
+      <FloatingTopBar>
         {tour && <MapStyleButton mapStyle={mapStyle} onChange={setMapStyle} />}
-      </TourTopBar>
+      </FloatingTopBar>
     </View>
   );
 }

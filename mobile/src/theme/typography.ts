@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 // The file name, which Android resolves, equals the PostScript name, which iOS resolves.
 const BRAND_FONT = 'Comfortaa-Bold';
 
-/** Text that has the screen's width may grow this far with the system font size. */
-export const MAX_FONT_SCALE = 2;
-/** The limit for headings, and for labels that share a row of fixed width. */
+/** The limit of the system font scale for labels that share a row of fixed width. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = StyleSheet.create({
@@ -29,3 +27,21 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/**
+ * How far each variant grows with the system font scale. As on Android 14, larger text grows less,
+ * so that a long word still fits a line and a heading stays larger than the text below it.
+ */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.35,
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.65,
+  figure: MAX_COMPACT_FONT_SCALE,
+  body: 1.75,
+  bodyStrong: 1.75,
+  label: 1.8,
+  labelStrong: 1.8,
+  caption: 1.85,
+  captionStrong: 1.85,
+};

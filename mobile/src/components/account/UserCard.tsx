@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { Card } from '../common/Card';
@@ -21,6 +22,8 @@ export function UserCard({ user }: { user: User }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const [isEditing, setIsEditing] = useState(false);
+  const emailLimit = useLineLimit(1);
+  const nameLimit = useLineLimit(2);
   const [initial] = user.displayName.toUpperCase();
   const closeEditor = () => setIsEditing(false);
 
@@ -34,11 +37,11 @@ export function UserCard({ user }: { user: User }) {
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={nameLimit}>
             {user.displayName}
           </Text>
           {user.email !== null && (
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text variant="label" color="textSecondary" numberOfLines={emailLimit}>
               {user.email}
             </Text>
           )}

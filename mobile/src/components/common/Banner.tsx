@@ -2,6 +2,7 @@ import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { Icon } from './Icon';
 import { NOTICE_TONES, type NoticeTone } from './Notice';
@@ -17,6 +18,7 @@ interface BannerProps {
 export function Banner({ message, tone, actionLabel }: BannerProps) {
   const { colors, floatingStyle } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { foreground, icon } = NOTICE_TONES[tone];
 
   return (
@@ -27,14 +29,16 @@ export function Banner({ message, tone, actionLabel }: BannerProps) {
         style={[styles.banner, floatingStyle, { borderColor: colors[foreground] }]}
       >
         <Icon name={icon} color={foreground} />
-        <Text variant="labelStrong" style={styles.message}>
-          {message}
-        </Text>
-        {!!actionLabel && (
-          <Text variant="labelStrong" color="accent">
-            {actionLabel}
+        <View style={[styles.texts, !isLargeText && styles.row]}>
+          <Text variant="labelStrong" style={styles.message}>
+            {message}
           </Text>
-        )}
+          {!!actionLabel && (
+            <Text variant="labelStrong" color="accent">
+              {actionLabel}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -50,5 +54,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  message: { flex: 1 },
+  texts: { columnGap: SPACING.md, flex: 1, rowGap: SPACING.xs },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

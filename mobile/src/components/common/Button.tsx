@@ -1,5 +1,5 @@
 import type { Palette } from '@spokeway/core/design/colors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { FONT_SIZES, MIN_TOUCH_SIZE, RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive';
+export type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive';
 
 export const BUTTON_HEIGHT = 48;
 
@@ -18,7 +18,6 @@ export const BUTTON_COLORS: Record<
 > = {
   filled: { background: 'accent', foreground: 'onAccent' },
   tonal: { background: 'accentContainer', foreground: 'accent' },
-  outlined: { background: 'background', foreground: 'text' },
   text: { foreground: 'accent' },
   destructive: { background: 'errorContainer', foreground: 'error' },
 };
@@ -28,6 +27,8 @@ interface ButtonProps {
   onPress(): void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Smaller type and padding, for a long label in a shared row. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -48,7 +49,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         background ? { backgroundColor: colors[background] } : styles.textButton,
-        variant === 'outlined' && { borderColor: colors.controlOutline, borderWidth: 1 },
+        props.isCompact && styles.compactButton,
         style,
       ]}
     >
@@ -58,7 +59,7 @@ export function Button(props: ButtonProps) {
         variant={background ? 'subheading' : 'bodyStrong'}
         color={foreground}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.label}
+        style={[styles.label, props.isCompact && styles.compactLabel]}
       >
         {label}
       </Text>
@@ -78,5 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   textButton: { gap: SPACING.xs, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
+  compactButton: { paddingHorizontal: SPACING.md + 2 },
+  compactLabel: { fontSize: FONT_SIZES.label, lineHeight: 17 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

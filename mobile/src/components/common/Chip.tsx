@@ -36,7 +36,9 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, isFloatin
         <Text variant="labelStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={18} color={color} style={styles.trailingIcon} />
+        )}
       </View>
     </Touchable>
   );
@@ -55,8 +57,9 @@ const createStyles = ({ colors, floatingStyle }: Theme) =>
       justifyContent: 'center',
       minHeight: 36,
       minWidth: MIN_TOUCH_SIZE,
-      paddingHorizontal: 14,
+      paddingHorizontal: 13,
     },
+    trailingIcon: { marginRight: -SPACING.xs },
     floating: { ...floatingStyle, borderColor: floatingStyle.backgroundColor },
     selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   });

@@ -1,7 +1,7 @@
 import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -19,7 +19,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** Confirms a destructive action. `children` appear between the message and the buttons. */
+/** Confirms a destructive action. `children` stay in view above the buttons. */
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { isVisible, title, message, confirmLabel, isConfirming, onConfirm, onCancel } = props;
   const { t } = useTranslation();
@@ -27,25 +27,24 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 
   return (
     <Overlay label={title} isVisible={isVisible} onClose={onCancel} style={styles.overlay}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-      >
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-        {props.children}
-        <Button
-          variant="destructive"
-          label={confirmLabel}
-          isLoading={isConfirming}
-          onPress={onConfirm}
-          style={styles.confirmButton}
-        />
-        <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
-      </ScrollView>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.texts}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
+        <View style={styles.actions}>
+          {props.children}
+          <Button
+            variant="destructive"
+            label={confirmLabel}
+            isLoading={isConfirming}
+            onPress={onConfirm}
+          />
+          <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
+        </View>
+      </View>
     </Overlay>
   );
 }
@@ -56,11 +55,11 @@ const createStyles = ({ colors }: Theme) =>
     dialog: {
       backgroundColor: colors.raised,
       borderRadius: RADII.xl,
-      flexGrow: 0,
-      maxHeight: '80%',
+      maxHeight: '86%',
       maxWidth: 360,
+      overflow: 'hidden',
       width: '100%',
     },
-    content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
-    confirmButton: { marginTop: SPACING.md },
+    texts: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
+    actions: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
   });

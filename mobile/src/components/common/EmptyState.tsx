@@ -2,6 +2,7 @@ import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,10 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Fills its parent. `children` are the buttons that say what to do next. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
-  const size = Math.min(useWindowDimensions().height / 6, MAX_ILLUSTRATION_SIZE);
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const size = Math.min(height / (isLargeText ? 10 : 6), MAX_ILLUSTRATION_SIZE);
+  const textStyle = [styles.text, !isLargeText && styles.narrowText];
 
   return (
     <View style={styles.container}>
@@ -31,11 +35,11 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
           <RouteIllustration size={size * 0.66} />
         )}
       </View>
-      <Text variant="heading" role="heading" style={styles.text}>
+      <Text variant="heading" role="heading" style={textStyle}>
         {title}
       </Text>
       {!!message && (
-        <Text color="textSecondary" style={styles.text}>
+        <Text color="textSecondary" style={textStyle}>
           {message}
         </Text>
       )}
@@ -61,6 +65,7 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       marginBottom: SPACING.md,
     },
-    text: { maxWidth: 300, textAlign: 'center' },
+    text: { textAlign: 'center' },
+    narrowText: { maxWidth: 300 },
     actions: { gap: 10, marginTop: SPACING.lg, maxWidth: '100%', minWidth: 238 },
   });

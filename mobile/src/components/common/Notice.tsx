@@ -2,6 +2,7 @@ import { RADII, RIDING_TOUCH_SIZE, SPACING } from '@spokeway/core/design/dimensi
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,6 +31,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'warning', icon, action, onClose, style }: NoticeProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground, icon: toneIcon } = NOTICE_TONES[tone];
 
   return (
@@ -38,10 +40,13 @@ export function Notice({ message, tone = 'warning', icon, action, onClose, style
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} size={20} color={foreground} />
-      <Text variant="labelStrong" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" style={styles.action} {...action} />}
+      <View style={styles.content}>
+        <Text variant="labelStrong" color={foreground}>
+          {message}
+        </Text>
+        {action && isLargeText && <Button variant="text" style={styles.actionBelow} {...action} />}
+      </View>
+      {action && !isLargeText && <Button variant="text" style={styles.action} {...action} />}
       {onClose && (
         <IconButton
           icon="close"
@@ -63,7 +68,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  content: { flex: 1, paddingVertical: SPACING.md },
   action: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-start', marginBottom: -SPACING.sm, paddingHorizontal: 0 },
   close: { height: RIDING_TOUCH_SIZE, marginRight: -SPACING.md, width: RIDING_TOUCH_SIZE },
 });

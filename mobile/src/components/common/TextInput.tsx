@@ -8,7 +8,7 @@ import {
 
 import { usePlatform } from '../../platform/PlatformContext';
 import { useTheme } from '../../theme/theme';
-import { MAX_FONT_SCALE } from '../../theme/typography';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -22,7 +22,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
     <systemText.TextInput
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textSecondary}
       style={[styles.input, { color: colors.text }, style]}
       {...props}

@@ -2,26 +2,22 @@ import type { FeedSight } from '@spokeway/core/api/generated';
 import { FONT_SIZES, SPACING } from '@spokeway/core/design/dimensions';
 import { getPlaceName, getSightLine } from '@spokeway/core/places/placeTexts';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/largeText';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { PlacePicture } from './PlacePicture';
 import { useOpenPlace } from './useOpenPlace';
 
-interface PlaceCardProps {
-  place: FeedSight;
-  /** The card is 152 wide unless this sets another width. */
-  style?: StyleProp<ViewStyle>;
-}
-
 /** An upright card for a row that scrolls sideways. Opens Place Detail. */
-export function PlaceCard({ place, style }: PlaceCardProps) {
+export function PlaceCard({ place }: { place: FeedSight }) {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card onPress={() => openPlace(place)} style={[styles.card, style]}>
+    <Card onPress={() => openPlace(place)} style={isLargeText ? styles.wideCard : styles.card}>
       <PlacePicture place={place} iconSize={44} style={styles.picture} />
       <View style={styles.texts}>
         <Text variant="subheading" numberOfLines={2} style={styles.name}>
@@ -37,6 +33,7 @@ export function PlaceCard({ place, style }: PlaceCardProps) {
 
 const styles = StyleSheet.create({
   card: { width: 152 },
+  wideCard: { width: 248 },
   picture: { height: 88 },
   texts: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   name: { fontSize: FONT_SIZES.label, lineHeight: 20 },

@@ -7,12 +7,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '../common/ActionBar';
+import { FloatingTopBar, TOP_BAR_HEIGHT } from '../common/FloatingTopBar';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { useOpenInPlanner } from '../planner/useOpenInPlanner';
 import { WaypointRoleButtons } from '../planner/WaypointRoleButtons';
-import { TOP_BAR_HEIGHT, TourTopBar } from '../tours/TourTopBar';
 import { PassingTours } from './PassingTours';
 import { PlacePicture } from './PlacePicture';
 import { PlaceSummary } from './PlaceSummary';
@@ -60,7 +60,7 @@ export function PlaceDetailBody({ place }: { place: PlaceDetail }) {
           />
         </View>
       </ActionBar>
-      <TourTopBar title={isPictureHidden ? getPlaceName(t, place) : undefined} />
+      <FloatingTopBar title={isPictureHidden ? getPlaceName(t, place) : undefined} />
     </View>
   );
 }

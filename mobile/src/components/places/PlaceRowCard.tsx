@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { PlacePicture } from './PlacePicture';
@@ -22,6 +23,8 @@ export const PlaceRowCard = memo(function PlaceRowCard({ place }: PlaceRowCardPr
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const openPlace = useOpenPlace();
+  const detailLimit = useLineLimit(1);
+  const nameLimit = useLineLimit(2);
   const { distanceM = null } = place;
   const placeLine = getPlaceLine(t, place, place.city);
 
@@ -30,11 +33,11 @@ export const PlaceRowCard = memo(function PlaceRowCard({ place }: PlaceRowCardPr
       <PlacePicture place={place} iconSize={32} style={styles.thumbnail} />
       <View testID="place" style={styles.texts}>
         {!!placeLine && (
-          <Text variant="captionStrong" color="accent" numberOfLines={1}>
+          <Text variant="captionStrong" color="accent" numberOfLines={detailLimit}>
             {placeLine}
           </Text>
         )}
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={nameLimit}>
           {getPlaceName(t, place)}
         </Text>
         {distanceM !== null && (
@@ -43,7 +46,7 @@ export const PlaceRowCard = memo(function PlaceRowCard({ place }: PlaceRowCardPr
           </Text>
         )}
         {distanceM === null && !!place.description && (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text variant="label" color="textSecondary" numberOfLines={detailLimit}>
             {place.description}
           </Text>
         )}

@@ -5,6 +5,7 @@ import { MAX_RATING } from '@spokeway/core/tours/useTourForm';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -19,12 +20,13 @@ export function ExperienceCard({ experience, onOpenMenu }: ExperienceCardProps) 
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { authorName, isOwn, rating, text, createdAt } = experience;
+  const nameLimit = useLineLimit(1);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={nameLimit}>
             {isOwn ? t('tours.experiences.you') : authorName}
           </Text>
           <View style={[styles.row, styles.details]}>

@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -27,6 +28,8 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
   const formatters = useFormatters();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
+  const captionLimit = useLineLimit(1);
+  const titleLimit = useLineLimit(2);
 
   return (
     <View>
@@ -43,11 +46,11 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="captionStrong" color="accent" numberOfLines={1}>
+          <Text variant="captionStrong" color="accent" numberOfLines={captionLimit}>
             {getCourseLine(t, tour)}
           </Text>
           <View style={styles.titleRow}>
-            <Text variant="heading" numberOfLines={2} style={styles.title}>
+            <Text variant="heading" numberOfLines={titleLimit} style={styles.title}>
               {tour.title}
             </Text>
             <AverageRating rating={tour.rating} />
@@ -61,7 +64,7 @@ export const FeaturedTourCard = memo(function FeaturedTourCard({ tour }: { tour:
             layout="truncated"
           />
           {tour.coverImageCredit && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={captionLimit}>
               {t('tours.photoCredit', { credit: tour.coverImageCredit })}
             </Text>
           )}

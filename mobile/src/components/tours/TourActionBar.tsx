@@ -25,7 +25,7 @@ export function TourActionBar({ tour }: { tour: Tour }) {
       />
       <SecondaryAction
         icon="pencil-outline"
-        label={t('tours.detail.edit')}
+        label={t('tours.detail.editInPlanner')}
         onPress={() => openTour(tour)}
       />
       <DownloadGpxButton routeDownload={{ title, route: tour, tourId, routingMode }} />
@@ -33,4 +33,4 @@ export function TourActionBar({ tour }: { tour: Tour }) {
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flex: 1 } });
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });

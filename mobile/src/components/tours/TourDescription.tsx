@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
@@ -14,13 +15,14 @@ const LONG_TEXT_LENGTH = 220;
 export function TourDescription({ text }: { text: string }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const lineLimit = useLineLimit(COLLAPSED_LINE_COUNT);
 
   if (isExpanded || text.length <= LONG_TEXT_LENGTH) {
     return <Text selectable>{text}</Text>;
   }
   return (
     <View style={styles.collapsed}>
-      <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text.replace(/\s+/g, ' ')}</Text>
+      <Text numberOfLines={lineLimit}>{text.replace(/\s+/g, ' ')}</Text>
       <Button
         variant="text"
         label={t('tours.detail.readMore')}

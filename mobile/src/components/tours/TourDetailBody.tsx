@@ -10,11 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
+import { TOP_BAR_HEIGHT } from '../common/FloatingTopBar';
 import { IconButton } from '../common/IconButton';
 import { Skeleton } from '../common/Skeleton';
 import { TourMap } from './TourMap';
 import { TourSections } from './TourSections';
-import { TOP_BAR_HEIGHT } from './TourTopBar';
 
 const MAP_HEIGHT_SHARE = 0.42;
 const SHEET_OVERLAP = RADII.xl;

@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { AverageRating } from './AverageRating';
@@ -26,6 +27,8 @@ export const TourRowCard = memo(function TourRowCard({ tour, showsKind }: TourRo
   const { t } = useTranslation();
   const formatters = useFormatters();
   const navigation = useNavigation();
+  const overlineLimit = useLineLimit(1);
+  const titleLimit = useLineLimit(2);
 
   // The heart is a sibling of the card, because a screen reader skips a button inside a button.
   return (
@@ -36,10 +39,15 @@ export const TourRowCard = memo(function TourRowCard({ tour, showsKind }: TourRo
       >
         <TourCover tour={tour} lineWidth={3.2} style={styles.thumbnail} />
         <View style={styles.texts}>
-          <Text variant="captionStrong" color="accent" numberOfLines={1} style={styles.besideHeart}>
+          <Text
+            variant="captionStrong"
+            color="accent"
+            numberOfLines={overlineLimit}
+            style={styles.besideHeart}
+          >
             {showsKind ? getKindLine(t, tour) : getCourseLine(t, tour)}
           </Text>
-          <Text variant="subheading" numberOfLines={2} style={styles.besideHeart}>
+          <Text variant="subheading" numberOfLines={titleLimit} style={styles.besideHeart}>
             {tour.title}
           </Text>
           <View style={styles.figures}>

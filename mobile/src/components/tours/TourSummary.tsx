@@ -4,6 +4,7 @@ import { getFactsLine, getKindLine } from '@spokeway/core/tours/tourTexts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/largeText';
 import { Text } from '../common/Text';
 import { RouteFigures } from '../route/RouteFigures';
 import { AverageRating } from './AverageRating';
@@ -14,6 +15,7 @@ export function TourSummary({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const { title, description, rating } = tour;
   const facts = getFactsLine(t, tour);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.summary}>
@@ -24,10 +26,10 @@ export function TourSummary({ tour }: { tour: Tour }) {
         <Text variant="title" role="heading">
           {title}
         </Text>
-        <View style={styles.row}>
+        <View style={!isLargeText && styles.row}>
           <AverageRating rating={rating} />
           <Text variant="label" color="textSecondary" style={styles.facts}>
-            {rating === null ? facts : ` · ${facts}`}
+            {rating === null || isLargeText ? facts : ` · ${facts}`}
           </Text>
         </View>
       </View>
@@ -41,5 +43,5 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
   heading: { gap: 2 },
   row: { alignItems: 'flex-start', flexDirection: 'row' },
-  facts: { flex: 1 },
+  facts: { flexShrink: 1 },
 });

@@ -65,7 +65,6 @@ export const tours: typeof english = {
     more: 'Weitere Aktionen',
     author: 'von {{name}}',
     readMore: 'Weiterlesen',
-    edit: 'Ändern',
     editInPlanner: 'Im Planer bearbeiten',
     editCopy: 'Beim Speichern entsteht deine private Kopie',
     editDetails: 'Name und Beschreibung ändern',

@@ -64,7 +64,6 @@ export const tours = {
     more: 'More actions',
     author: 'by {{name}}',
     readMore: 'Read more',
-    edit: 'Edit',
     editInPlanner: 'Edit in planner',
     editCopy: 'Saving creates your own private copy',
     editDetails: 'Edit name and description',

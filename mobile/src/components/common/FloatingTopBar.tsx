@@ -6,14 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Theme } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useThemedStyles } from '../../theme/useThemedStyles';
-import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 export const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 
-/** A back button and `children` over a map. A `title` makes the bar opaque. */
-export function TourTopBar({ title, children }: PropsWithChildren<{ title?: string }>) {
+/** A back button and `children` over a map or a picture. A `title` makes the bar opaque. */
+export function FloatingTopBar({ title, children }: PropsWithChildren<{ title?: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
@@ -27,7 +28,12 @@ export function TourTopBar({ title, children }: PropsWithChildren<{ title?: stri
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <Text variant="subheading" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="subheading"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}
