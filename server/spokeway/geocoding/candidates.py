@@ -3,25 +3,23 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from threading import Condition
-from typing import Any
 
-import numpy as np
 from cachetools import LRUCache, cached
-from numpy.typing import NDArray
-from sqlalchemy import Row, func, literal, select
+from sqlalchemy import literal, select
 
-from spokeway.database import db
+from spokeway.database import db, is_any_of
 from spokeway.geocoding.models import Address, Street
 from spokeway.geocoding.name_index import NameIndex
+from spokeway.geocoding.postcodes import load_street_ids_by_postcode
+from spokeway.geocoding.results import Candidate
 from spokeway.geocoding.text_matching import Term
+from spokeway.places.categories import Subcategory
 from spokeway.places.distance import Positioned
 from spokeway.places.models import Place
 from spokeway.region.models import Region
 from spokeway.routing.models import NetworkNode
 
 MAX_CANDIDATE_COUNT = 40
-
-Candidate = Row[*tuple[Any, ...]]
 
 
 def find_streets(
@@ -35,19 +33,21 @@ def find_streets(
     return db.session.execute(
         select(Street.id, Street.name, Street.search_name, Street.city, Street.lat, Street.lon)
         .add_columns(Street.postcodes.contains([postcode]).label("has_postcode"))
-        .where(Street.id.in_(street_ids))
+        .where(is_any_of(Street.id, street_ids))
     ).all()
 
 
-def find_places(region: Region, name: Term, origin: Positioned) -> Sequence[Candidate]:
-    index = load_place_index(region.import_id, region.content_version)
+def find_places(
+    region: Region, name: Term, origin: Positioned, subcategory: Subcategory | None = None
+) -> Sequence[Candidate]:
+    index = load_place_index(region.import_id, region.content_version, subcategory)
     place_ids = index.find_ids(name, origin, MAX_CANDIDATE_COUNT)
     if not place_ids:
         return []
     return db.session.execute(
         select(Place.id, Place.name, Place.search_name, Place.city, Place.lat, Place.lon)
         .add_columns(Place.category, Place.subcategory, Place.rank)
-        .where(Place.id.in_(place_ids))
+        .where(is_any_of(Place.id, place_ids))
     ).all()
 
 
@@ -57,18 +57,16 @@ def load_street_index(import_id: str) -> NameIndex:
     return NameIndex(db.session.execute(query).all())
 
 
-@cached(LRUCache(maxsize=1), condition=Condition())
-def load_place_index(import_id: str, content_version: int) -> NameIndex:
+# Holds the index of all places and that of the train stations.
+@cached(LRUCache(maxsize=2), condition=Condition())
+def load_place_index(
+    import_id: str, content_version: int, subcategory: Subcategory | None
+) -> NameIndex:
     # An important place stays a candidate from farther away.
     query = select(Place.id, Place.name, Place.search_name, Place.lat, Place.lon, Place.rank + 1)
+    if subcategory:
+        query = query.where(Place.subcategory == subcategory)
     return NameIndex(db.session.execute(query.where(~Place.is_hidden)).all())
-
-
-@cached(LRUCache(maxsize=1), condition=Condition())
-def load_street_ids_by_postcode(import_id: str) -> dict[str, NDArray[np.int64]]:
-    pairs = select(Street.id, func.unnest(Street.postcodes).label("postcode")).subquery()
-    query = select(pairs.c.postcode, func.array_agg(pairs.c.id)).group_by(pairs.c.postcode)
-    return {postcode: np.array(street_ids) for postcode, street_ids in db.session.execute(query)}
 
 
 def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Address]]:
@@ -76,7 +74,7 @@ def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Ad
     addresses_by_street: dict[int, list[Address]] = defaultdict(list)
     for address in db.session.scalars(
         select(Address)
-        .where(Address.street_id.in_(street_ids), Address.base_number == base_number)
+        .where(is_any_of(Address.street_id, street_ids), Address.base_number == base_number)
         .order_by(Address.house_number)
     ):
         addresses_by_street[address.street_id].append(address)

@@ -25,6 +25,19 @@ POSTCODES = (
 NODE_QUERY = re.compile(
     r"(?:(?:node|knoten|knotenpunkt|knooppunt|kp) ?)?#?([0-9]{1,3})(?: (\D+))?", re.IGNORECASE
 )
+# 45127, 45127 Essen, 3584, 3584 CS, 3584CS 8 Utrecht
+POSTCODE_QUERY = re.compile(
+    rf"(?:D-)?([0-9]{{5}}|[0-9]{{4}}(?: ?[a-z]{{2}})?)(?: ({HOUSE_NUMBER.pattern}))?(?: (\D+))?",
+    re.IGNORECASE,
+)
+STATION_WORDS = {"station", "bahnhof", "bhf", "bf"}
+
+
+@dataclass(frozen=True)
+class PostcodeQuery:
+    postcode: str
+    house_number: str
+    town: str
 
 
 @dataclass(frozen=True)
@@ -45,6 +58,21 @@ def parse_node_query(text: str) -> tuple[int, str] | None:
     """Return the node number and the town of "42", "Knoten 42" or "42 Essen"."""
     match = NODE_QUERY.fullmatch(clean_text(text))
     return (int(match[1]), match[2] or "") if match else None
+
+
+def parse_postcode_query(text: str) -> PostcodeQuery | None:
+    """Read a text that starts with a postcode and names no street."""
+    match = POSTCODE_QUERY.fullmatch(clean_text(text))
+    if match is None:
+        return None
+    return PostcodeQuery(normalize_postcode(match[1]), match[2] or "", match[3] or "")
+
+
+def parse_station_name(text: str) -> str:
+    """Return "Witten" for "Bahnhof Witten", and "" for a text without a word for station."""
+    words = clean_text(text).split()
+    other_words = [word for word in words if word.casefold().rstrip(".") not in STATION_WORDS]
+    return " ".join(other_words) if other_words != words else ""
 
 
 def parse_readings(text: str) -> list[Reading]:

@@ -2,11 +2,10 @@
 
 from dataclasses import dataclass
 
-from spokeway.geocoding.candidates import Candidate
 from spokeway.geocoding.house_numbers import split_house_number
 from spokeway.geocoding.models import Address
-from spokeway.geocoding.query_parser import Reading
-from spokeway.geocoding.results import GeocodeResult, ResultKind
+from spokeway.geocoding.query_parser import PostcodeQuery, Reading
+from spokeway.geocoding.results import Candidate, GeocodeResult, ResultKind
 from spokeway.geocoding.text_matching import Match, Term, match_name
 from spokeway.geocoding.towns import Town
 from spokeway.places.categories import Category
@@ -25,6 +24,8 @@ UNKNOWN_TOWN_POINTS = -25
 NEAR_TOWN_RADIUS_FACTOR = 1.5
 TOWN_POINTS = 9
 NODE_POINTS = 25
+# "Bahnhof Witten" means the station, not the bus stop or the street with exactly that name.
+STATION_WORD_POINTS = 30
 # A street outranks the bus stop and the café that are named after it, but not a major sight.
 STREET_POINTS = 3
 PLACE_RANK_STEP = 20
@@ -82,7 +83,9 @@ def rank_street(
     return [(score, result)]
 
 
-def rank_address(reading: Reading, score: int, street: Candidate, address: Address) -> ScoredResult:
+def rank_address(
+    reading: Reading | PostcodeQuery, score: int, street: Candidate, address: Address
+) -> ScoredResult:
     is_exact = split_house_number(address.house_number) == split_house_number(reading.house_number)
     score += EXACT_NUMBER_POINTS if is_exact else RELATED_NUMBER_POINTS
     if reading.postcode and address.postcode.startswith(reading.postcode):
@@ -115,6 +118,12 @@ def rank_place(score: int, place: Candidate) -> ScoredResult:
 def rank_town(match: Match, town: Town) -> ScoredResult:
     result = GeocodeResult(ResultKind.CITY, town.name.text, "", town.lat, town.lon)
     return match + TOWN_POINTS, result
+
+
+def rank_postcode(postcode: str, center: Candidate) -> ScoredResult:
+    label = f"{postcode} {center.city}".strip()
+    result = GeocodeResult(ResultKind.CITY, label, "", center.lat, center.lon)
+    return Match.EXACT + POSTCODE_POINTS, result
 
 
 def rank_node(node: NetworkNode, town_text: str, towns: list[Town]) -> ScoredResult:

@@ -1,5 +1,11 @@
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import Row
+
+# A street or a place that may become a result.
+Candidate = Row[*tuple[Any, ...]]
 
 
 class ResultKind(StrEnum):

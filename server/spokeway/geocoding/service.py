@@ -1,10 +1,19 @@
 from spokeway.geocoding import candidates, ranking
 from spokeway.geocoding.house_numbers import parse_base_number
-from spokeway.geocoding.query_parser import Reading, clean_text, parse_node_query, parse_readings
+from spokeway.geocoding.postcodes import search_postcode
+from spokeway.geocoding.query_parser import (
+    Reading,
+    clean_text,
+    parse_node_query,
+    parse_postcode_query,
+    parse_readings,
+    parse_station_name,
+)
 from spokeway.geocoding.ranking import ResolvedReading, ScoredResult
 from spokeway.geocoding.results import GeocodeResult
-from spokeway.geocoding.text_matching import Term, load_terms
+from spokeway.geocoding.text_matching import Term, load_terms, match_name
 from spokeway.geocoding.towns import Town, TownIndex, load_town_index
+from spokeway.places.categories import Subcategory
 from spokeway.places.distance import Position, Positioned, measure_distance_m
 from spokeway.region.models import Region
 from spokeway.region.service import get_current_region
@@ -26,21 +35,26 @@ def search(text: str, origin: Position | None) -> list[GeocodeResult]:
     text = clean_text(text)
     readings = parse_readings(text)
     node_number, node_town = parse_node_query(text) or (None, "")
-    terms = load_terms([text, node_town, *(r.name for r in readings), *(r.town for r in readings)])
+    postcode_query = parse_postcode_query(text)
+    postcode_town = postcode_query.town if postcode_query else ""
+    station_name = parse_station_name(text)
+    reading_parts = [part for reading in readings for part in (reading.name, reading.town)]
+    terms = load_terms([text, node_town, postcode_town, station_name, *reading_parts])
 
     results = [ranking.rank_town(*pair) for pair in town_index.find_matches(terms[text])]
     if node_number is not None:
-        towns = find_best_towns(terms[node_town], town_index)
-        if towns or not node_town:
-            nodes = candidates.find_nodes(node_number)
-            results += [ranking.rank_node(node, node_town, towns) for node in nodes]
+        results += search_nodes(node_number, terms[node_town], town_index)
+    if postcode_query and (not postcode_town or town_index.find_matches(terms[postcode_town])):
+        results += search_postcode(region.import_id, postcode_query)
+    if terms[station_name].key:
+        results += search_stations(region, terms[station_name], origin)
     for resolved in resolve_readings(readings, terms, town_index):
-        results += search_streets(region, resolved, origin)
-        if not resolved.reading.house_number:
-            results += search_places(region, resolved, origin)
         # The remaining readings would take the house number for a part of a name.
         if any(map(ranking.is_conclusive_address, results)):
             break
+        results += search_streets(region, resolved, origin)
+        if not resolved.reading.house_number:
+            results += search_places(region, resolved, origin)
     return select_best_results(results, origin)
 
 
@@ -66,6 +80,21 @@ def find_best_towns(typed: Term, town_index: TownIndex) -> list[Town]:
 def get_focus(resolved: ResolvedReading, origin: Position) -> Positioned:
     """Candidates are limited to those nearest to this position."""
     return resolved.towns[0] if resolved.towns else origin
+
+
+def search_nodes(number: int, town: Term, town_index: TownIndex) -> list[ScoredResult]:
+    towns = find_best_towns(town, town_index)
+    if town.text and not towns:
+        return []
+    return [ranking.rank_node(node, town.text, towns) for node in candidates.find_nodes(number)]
+
+
+def search_stations(region: Region, name: Term, origin: Position) -> list[ScoredResult]:
+    return [
+        ranking.rank_place(match + ranking.STATION_WORD_POINTS, station)
+        for station in candidates.find_places(region, name, origin, Subcategory.TRAIN_STATION)
+        if (match := match_name(name, Term(station.name, station.search_name)))
+    ]
 
 
 def search_streets(

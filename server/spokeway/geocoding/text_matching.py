@@ -1,5 +1,6 @@
 """How well a typed text matches a name."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import IntEnum
@@ -13,6 +14,7 @@ from spokeway.database import db
 MIN_TYPO_LENGTH = 4
 MIN_PREFIX_TYPO_LENGTH = 6
 MIN_INFIX_LENGTH = 3
+DIGIT = re.compile("[0-9]")
 
 
 class Match(IntEnum):
@@ -23,6 +25,7 @@ class Match(IntEnum):
     INFIX = 60
     WORD_PREFIXES = 70
     TYPO = 78
+    WHOLE_WORDS = 79
     PREFIX = 80
     EXACT = 100
 
@@ -49,6 +52,9 @@ def match_name(typed: Term, name: Term) -> Match:
         return Match.EXACT
     if name_key.startswith(typed_key):
         return Match.PREFIX
+    name_words, typed_words = name.key.split(), typed.key.split()
+    if set(typed_words) <= set(name_words):
+        return Match.WHOLE_WORDS
     # One typo in a folded spelling, such as "strase", is several edits between the keys.
     spellings = [
         (typed_key, name_key),
@@ -56,8 +62,7 @@ def match_name(typed: Term, name: Term) -> Match:
     ]
     if len(typed.text) >= MIN_TYPO_LENGTH and any(has_one_typo(*pair) for pair in spellings):
         return Match.TYPO
-    name_words = name.key.split()
-    if all(any(word.startswith(part) for word in name_words) for part in typed.key.split()):
+    if all(any(word.startswith(part) for word in name_words) for part in typed_words):
         return Match.WORD_PREFIXES
     if len(typed_key) >= MIN_INFIX_LENGTH and typed_key in name_key:
         return Match.INFIX
@@ -67,8 +72,12 @@ def match_name(typed: Term, name: Term) -> Match:
 
 
 def has_one_typo(typed: str, name: str) -> bool:
-    """One character is missing, extra, wrong or swapped with its neighbour."""
-    return OSA.distance(typed, name, score_cutoff=1) <= 1
+    """One character is missing, extra, wrong or swapped with its neighbour.
+
+    Another digit is no typo: "1e Daalsedijk" and "2e Daalsedijk" are different streets.
+    """
+    is_similar = OSA.distance(typed, name, score_cutoff=1) <= 1
+    return is_similar and DIGIT.findall(typed) == DIGIT.findall(name)
 
 
 def has_prefix_typo(typed: str, name: str) -> bool:

@@ -108,6 +108,46 @@ def test_kind_of_first_result(town_client, text, kind, label):
     assert (first["kind"], first["label"]) == (kind, label)
 
 
+@pytest.mark.parametrize(
+    ("text", "label", "point"),
+    [
+        ("45127", "45127 Bad Mühlheim", (20_010, 15)),
+        ("D-45127 Bad Mühlheim", "45127 Bad Mühlheim", (20_010, 15)),
+        ("3512 jc", "3512JC Altstadt", (2000, 0)),
+        ("3512", "3512 Altstadt", (2000, 0)),
+        pytest.param("3512JC 99", "3512JC Altstadt", (2000, 0), id="missing_number"),
+    ],
+)
+def test_postcode_alone_gives_the_centre_of_its_addresses(town_client, text, label, point):
+    first = search(town_client, text)[0]
+
+    assert first["label"] == label
+    assert {"lat": first["lat"], "lon": first["lon"]} == pytest.approx(to_position(*point))
+
+
+@pytest.mark.parametrize("text", ["3512JC 8", "3512 jc 8", "3512 JC, 8 Altstadt"])
+def test_postcode_and_house_number_give_the_address(town_client, text):
+    assert [item["label"] for item in search(town_client, text)] == ["Plein 1945 8"]
+
+
+@pytest.mark.parametrize("text", ["99999", "4512"])
+def test_unknown_or_incomplete_postcode_gives_nothing(town_client, text):
+    assert search(town_client, text) == []
+
+
+@pytest.mark.parametrize("text", ["Bahnhof Nord", "Altstadt Nord station", "Bhf. Altstadt Nord"])
+def test_a_word_for_station_puts_the_train_station_first(town_client, text):
+    assert search(town_client, text)[0]["label"] == "Altstadt Nord"
+
+
+def test_another_digit_is_no_typo(town_client):
+    assert [item["label"] for item in search(town_client, "1e Dijk 50")] == ["1e Dijk"]
+
+
+def test_whole_words_of_a_sight_outrank_a_street_with_a_typo(town_client):
+    assert search(town_client, "de haar")[0]["label"] == "Kasteel De Haar"
+
+
 def test_sight_result_refers_to_its_place(town_client):
     first = search(town_client, "bergbau")[0]
 
