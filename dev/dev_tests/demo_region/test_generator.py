@@ -8,6 +8,7 @@ import shapely
 from scipy.cluster.hierarchy import DisjointSet
 from scipy.spatial.distance import pdist
 
+from spokeway_dev.demo_region.density import METROPOLITAN
 from spokeway_dev.demo_region.generator import MIN_SCALE, generate_demo_region
 from tests.support.application import (
     create_temporary_database,
@@ -61,6 +62,11 @@ def find_components(ways):
     return components
 
 
+def measure_lengths_m(ways):
+    lines = [way["line"] for way in ways]
+    return shapely.length(shapely.transform(lines, lambda p: p * METERS_PER_DEGREE_LON_LAT))
+
+
 def read_files(config_path):
     return {path.name: path.read_bytes() for path in config_path.parent.iterdir()}
 
@@ -78,6 +84,13 @@ def osm(region_directory):
 @pytest.fixture(scope="module")
 def small_config_path(tmp_path_factory):
     return generate_demo_region(tmp_path_factory.mktemp("small"), scale=MIN_SCALE, seed=7)
+
+
+@pytest.fixture(scope="module")
+def metropolitan_osm(tmp_path_factory):
+    output_directory = tmp_path_factory.mktemp("metropolitan")
+    generate_demo_region(output_directory, scale=MIN_SCALE, density=METROPOLITAN)
+    return OsmFile(output_directory / "map.osm.pbf")
 
 
 def test_equal_seeds_yield_identical_files(small_config_path, tmp_path):
@@ -112,9 +125,7 @@ def test_node_network_has_about_300_nodes(osm):
 
 
 def test_node_network_is_about_1200_km_long(osm):
-    lines = [way["line"] for way in osm.list_network_ways()]
-
-    lengths_m = shapely.length(shapely.transform(lines, lambda p: p * METERS_PER_DEGREE_LON_LAT))
+    lengths_m = measure_lengths_m(osm.list_network_ways())
 
     assert lengths_m.sum() == pytest.approx(1_200_000, rel=0.1)
 
@@ -167,3 +178,28 @@ def test_viewpoints_are_higher_than_every_river(osm, region_directory):
         viewpoint_elevations_m = list(raster.sample(viewpoints))
 
     assert np.min(viewpoint_elevations_m) > np.max(river_elevations_m) + 30
+
+
+def test_metropolitan_streets_have_a_realistic_length(metropolitan_osm):
+    lengths_m = measure_lengths_m(metropolitan_osm.list_streets())
+
+    assert 30 < np.median(lengths_m) < 70
+
+
+@pytest.mark.parametrize(
+    ("key", "value", "utrecht_share"),
+    [
+        ("highway", "footway", 0.2),
+        ("highway", "cycleway", 0.14),
+        ("highway", "service", 0.12),
+        ("oneway", "yes", 0.1),
+    ],
+)
+def test_metropolitan_streets_have_realistic_tags(metropolitan_osm, key, value, utrecht_share):
+    has_tag = [way.get(key) == value for way in metropolitan_osm.list_streets()]
+
+    assert np.mean(has_tag) == pytest.approx(utrecht_share, abs=0.05)
+
+
+def test_metropolitan_street_graph_is_connected(metropolitan_osm):
+    assert find_components(metropolitan_osm.list_streets()).n_subsets == 1

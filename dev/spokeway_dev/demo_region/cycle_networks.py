@@ -35,7 +35,7 @@ def add_node_network(
     """Add the nodes and their connections, and return whether each edge is on the network."""
     costs = compute_costs(graph, tags, TOURIST_COST_FACTORS)
     waypoints = select_waypoints(rng, graph, costs)
-    is_network = lay_out_network(graph, costs, waypoints)
+    is_network = select_network_edges(graph, costs, waypoints)
     costs = np.where(is_network, costs, np.inf)
     terminals = select_node_vertices(graph, is_network, waypoints)
     node_numbers = assign_numbers(rng, graph.vertices[terminals])
@@ -80,11 +80,11 @@ def compute_costs(graph: StreetGraph, street_tags: list[Tags], factors: dict[str
 
 
 def select_waypoints(rng: Generator, graph: StreetGraph, costs: Floats) -> Indices:
-    """Prefer junctions of many pleasant through roads, and those on cycleways."""
-    is_pleasant = (costs <= 1.5 * graph.lengths_m) & ~np.isin(graph.kinds, ["street", "alley"])
+    """Prefer junctions of many low-cost through roads, and those on cycleways."""
+    is_low_cost = (costs <= 1.5 * graph.lengths_m) & ~np.isin(graph.kinds, ["street", "alley"])
     vertex_count = len(graph.vertices)
-    degrees = np.bincount(graph.endpoints[is_pleasant].ravel(), minlength=vertex_count)
-    road_ends = graph.endpoints[is_pleasant & (graph.kinds != "track")].ravel()
+    degrees = np.bincount(graph.endpoints[is_low_cost].ravel(), minlength=vertex_count)
+    road_ends = graph.endpoints[is_low_cost & (graph.kinds != "track")].ravel()
     is_on_cycleway = np.isin(np.arange(vertex_count), graph.endpoints[costs < graph.lengths_m])
     scores = degrees + np.bincount(road_ends, minlength=vertex_count) + 2 * is_on_cycleway
     scores = scores + rng.random(vertex_count)
@@ -93,7 +93,7 @@ def select_waypoints(rng: Generator, graph: StreetGraph, costs: Floats) -> Indic
     return candidates[geo.select_spaced_points(graph.vertices[candidates], WAYPOINT_SPACING_M)]
 
 
-def lay_out_network(graph: StreetGraph, costs: Floats, waypoints: Indices) -> Mask:
+def select_network_edges(graph: StreetGraph, costs: Floats, waypoints: Indices) -> Mask:
     """Return whether each edge is on a path between `waypoints`, leaving out dead ends."""
     connections = connect_terminals(graph.endpoints, costs, waypoints)
     edges = np.unique([edge for connection in connections for edge in connection.edge_indices])

@@ -1,4 +1,4 @@
-"""Generates the demo region: landscape, settlements, streets, then what lines the streets."""
+"""Generates the demo region: landscape, settlements, streets, buildings and places."""
 
 import math
 from pathlib import Path
@@ -39,7 +39,8 @@ def generate_demo_region(
 ) -> Path:
     """Write map.osm.pbf, elevation.tif and region.toml, and return the path of region.toml.
 
-    `scale` multiplies the area of 60 × 40 km. Equal arguments yield identical files.
+    `scale` multiplies the area of 60 × 40 km and keeps `density`.
+    Equal arguments yield identical files.
     region.toml is written last, so its presence marks a complete region.
     """
     if not MIN_SCALE <= scale < math.inf:

@@ -6,7 +6,6 @@ import numpy as np
 import shapely
 from numpy.random import Generator
 from numpy.typing import NDArray
-from scipy import ndimage
 from scipy.spatial import KDTree
 from shapely.geometry.base import BaseGeometry
 
@@ -15,48 +14,6 @@ Indices = NDArray[np.integer[Any]]
 Mask = NDArray[np.bool_]
 Geometries = NDArray[Any]
 Tags = dict[str, str]
-
-LATTICE_SIZE = 128
-OCTAVE_FREQUENCY_RATIO = 2.3
-OCTAVE_AMPLITUDE_RATIO = 0.45
-
-
-class Noise:
-    """Smooth two-dimensional noise with a standard deviation of about 1."""
-
-    def __init__(self, rng: Generator, feature_size_m: float, octave_count: int = 1) -> None:
-        self.feature_size_m = feature_size_m
-        self.lattices = rng.normal(0, 2, (octave_count, LATTICE_SIZE, LATTICE_SIZE))
-
-    def sample(self, points: Floats) -> Floats:
-        values = np.zeros(len(points))
-        for octave, lattice in enumerate(self.lattices):
-            coordinates = points.T * OCTAVE_FREQUENCY_RATIO**octave / self.feature_size_m
-            values += OCTAVE_AMPLITUDE_RATIO**octave * ndimage.map_coordinates(
-                lattice, coordinates, mode="grid-wrap", prefilter=False
-            )
-        return values
-
-
-def warp_geometries(
-    rng: Generator, geometries: Geometries, feature_size_m: float, amplitude_m: float
-) -> Geometries:
-    """Bend `geometries` by one displacement field, so that shared points stay shared."""
-    noises = [Noise(rng, feature_size_m, octave_count=2) for _ in "xy"]
-    return shapely.transform(
-        shapely.segmentize(geometries, feature_size_m / 8),
-        lambda points: points + amplitude_m * np.column_stack([n.sample(points) for n in noises]),
-    )
-
-
-def create_blob(
-    rng: Generator, center: Floats, radius_m: float, roughness: float
-) -> shapely.Polygon:
-    """Return a star-shaped polygon whose radius varies by about the fraction `roughness`."""
-    angles = np.linspace(0, 2 * np.pi, 72, endpoint=False)
-    harmonics = sum(np.sin(n * angles + rng.uniform(0, 7)) * (2 / n) ** 1.5 for n in range(2, 8))
-    radii_m = radius_m * np.exp(roughness * harmonics)
-    return shapely.Polygon(center + radii_m[:, None] * to_unit_vectors(angles))
 
 
 def to_unit_vectors(angles: Floats) -> Floats:
@@ -125,36 +82,3 @@ def to_points(coordinates: Floats) -> Geometries:
 
 def to_array(geometries: list[Any]) -> Geometries:
     return np.array(geometries, dtype=object)
-
-
-class Zone:
-    """An area made of many small polygons, so that clipping costs only the local ones."""
-
-    def __init__(self, polygons: Geometries) -> None:
-        self.polygons = polygons
-        self.tree = shapely.STRtree(polygons)
-
-    def get_local_areas(self, geometries: Geometries) -> Geometries:
-        """Return, for each of `geometries`, the union of the polygons that it intersects."""
-        areas = np.full(len(geometries), shapely.Polygon(), dtype=object)
-        indices, polygon_indices = self.tree.query(geometries, "intersects")
-        unique_indices, starts = np.unique(indices, return_index=True)
-        for index, group in zip(unique_indices, np.split(polygon_indices, starts)[1:], strict=True):
-            areas[index] = shapely.union_all(self.polygons[group])
-        return areas
-
-    def subtract_from(self, geometries: Geometries) -> Geometries:
-        areas = self.get_local_areas(geometries)
-        is_affected = ~shapely.is_empty(areas)
-        remainders = geometries.copy()
-        remainders[is_affected] = shapely.difference(geometries[is_affected], areas[is_affected])
-        return remainders
-
-    def intersect_with(self, geometries: Geometries) -> Geometries:
-        return np.asarray(shapely.intersection(geometries, self.get_local_areas(geometries)))
-
-
-def buffer_lines(lines: Geometries, radius_m: float) -> Geometries:
-    """Return the polygons of a `Zone` that reaches `radius_m` from `lines`."""
-    segments = split_into_segments(shapely.simplify(lines, 3))
-    return np.asarray(shapely.buffer(segments, radius_m, quad_segs=2))

@@ -5,8 +5,9 @@ import shapely
 from numpy.random import Generator
 
 from spokeway_dev.demo_region import geometry as geo
-from spokeway_dev.demo_region.geometry import Geometries, Noise, Tags
+from spokeway_dev.demo_region.geometry import Geometries, Tags
 from spokeway_dev.demo_region.landscape import Landscape
+from spokeway_dev.demo_region.noise import Noise, warp_geometries
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 from spokeway_dev.demo_region.settlements import Settlements
 from spokeway_dev.demo_region.terrain import Terrain
@@ -63,7 +64,7 @@ def add_land_use(
         if land_use == "forest":
             copses = create_copses(rng, blocks_by_land_use["farmland"])
             areas = np.concatenate([merge_blocks(areas, rounding_m=70), copses])
-            areas = shapely.buffer(geo.warp_geometries(rng, areas, 420, 45), 0)
+            areas = shapely.buffer(warp_geometries(rng, areas, 420, 45), 0)
         elif land_use in ("residential", "industrial", "park"):
             areas = merge_blocks(areas, rounding_m=8)
         for area in shapely.simplify(areas, 4, preserve_topology=False):

@@ -2,7 +2,7 @@
 
 import math
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, partial
 
 import numpy as np
 import shapely
@@ -10,7 +10,9 @@ from numpy.random import Generator
 from shapely.geometry.base import BaseGeometry
 
 from spokeway_dev.demo_region import geometry as geo
-from spokeway_dev.demo_region.geometry import Geometries, Noise, Zone
+from spokeway_dev.demo_region.geometry import Geometries
+from spokeway_dev.demo_region.noise import Noise, create_blob, warp_geometries
+from spokeway_dev.demo_region.zone import Zone, buffer_lines
 
 RIVER_HALF_WIDTH_M = 30
 CANAL_HALF_WIDTH_M = 21
@@ -47,9 +49,9 @@ class Landscape:
         return Zone(
             np.concatenate(
                 [
-                    geo.buffer_lines(self.rivers, RIVER_HALF_WIDTH_M + 10),
-                    geo.buffer_lines(self.canals, CANAL_HALF_WIDTH_M + 10),
-                    geo.buffer_lines(self.streams, 11),
+                    buffer_lines(self.rivers, RIVER_HALF_WIDTH_M + 10),
+                    buffer_lines(self.canals, CANAL_HALF_WIDTH_M + 10),
+                    buffer_lines(self.streams, 11),
                 ]
             )
         )
@@ -57,22 +59,20 @@ class Landscape:
     @cached_property
     def bridge_zone(self) -> Zone:
         """Where a street is on a bridge."""
-        land_barriers = [geo.buffer_lines(self.railways, 18), geo.buffer_lines(self.motorways, 32)]
+        land_barriers = [buffer_lines(self.railways, 18), buffer_lines(self.motorways, 32)]
         return Zone(np.concatenate([self.water_zone.polygons, *land_barriers]))
 
 
 def create_landscape(rng: Generator, frame: shapely.Polygon) -> Landscape:
-    def create_family(angle: float, offset: float, spacing: float, sway: float) -> Geometries:
-        return create_parallel_curves(rng, frame, angle, offset, spacing, sway)
-
-    valleys = create_family(VALLEY_ANGLE_DEG, 2_000, VALLEY_SPACING_M, 1_700)
+    create_curves = partial(create_parallel_curves, rng, frame)
+    valleys = create_curves(VALLEY_ANGLE_DEG, 2_000, VALLEY_SPACING_M, 1_700)
     rivers = clip_lines(geo.to_array([add_meanders(rng, axis, 210) for axis in valleys]), frame)
-    canals = clip_lines(create_family(VALLEY_ANGLE_DEG, 13_000, 3 * VALLEY_SPACING_M, 600), frame)
-    railways = [create_family(-24, -1_500, 48_000, 900), create_family(64, 9_000, 36_000, 900)]
-    motorways = [create_family(104, -7_500, 42_000, 1_100), create_family(-9, -13_000, 70_000, 800)]
+    canals = clip_lines(create_curves(VALLEY_ANGLE_DEG, 13_000, 3 * VALLEY_SPACING_M, 600), frame)
+    railways = [create_curves(-24, -1_500, 48_000, 900), create_curves(64, 9_000, 36_000, 900)]
+    motorways = [create_curves(104, -7_500, 42_000, 1_100), create_curves(-9, -13_000, 70_000, 800)]
     rail_lines = clip_lines(np.concatenate(railways), frame)
     motorway_lines = clip_lines(np.concatenate(motorways), frame)
-    rail_trails = clip_lines(create_family(52, -4_500, 60_000, 1_100), frame)
+    rail_trails = clip_lines(create_curves(52, -4_500, 60_000, 1_100), frame)
     streams = create_streams(rng, frame, rivers, canals)
     lines = np.concatenate([rivers, canals, streams, rail_lines, motorway_lines, rail_trails])
     floodplains = shapely.buffer(shapely.buffer(shapely.simplify(rivers, 5), 620), -520)
@@ -99,19 +99,19 @@ def create_parallel_curves(
     angle_deg: float,
     offset_m: float,
     spacing_m: float,
-    sway_m: float,
+    amplitude_m: float,
 ) -> Geometries:
     """Return curves across `frame`, the first passing `offset_m` to the left of its center."""
-    reach_m = math.hypot(*frame.bounds[2:]) + 3_000
+    half_length_m = math.hypot(*frame.bounds[2:]) + 3_000
     direction = geo.to_unit_vectors(np.radians([angle_deg]))
     normal = geo.rotate_left(direction)
     noise = Noise(rng, 5_500)
-    repeat_count = math.ceil(reach_m / spacing_m)
+    repeat_count = math.ceil(half_length_m / spacing_m)
     curves = []
     for index in range(-repeat_count, repeat_count + 1):
-        axis = np.arange(-reach_m, reach_m, 150)[:, None] * direction
+        axis = np.arange(-half_length_m, half_length_m, 150)[:, None] * direction
         axis = axis + (offset_m + index * spacing_m) * normal
-        curves.append(shapely.LineString(axis + sway_m * noise.sample(axis)[:, None] * normal))
+        curves.append(shapely.LineString(axis + amplitude_m * noise.sample(axis)[:, None] * normal))
     return geo.to_array([curve for curve in curves if curve.intersects(frame)])
 
 
@@ -147,7 +147,7 @@ def create_streams(
     axes = np.asarray(shapely.linestrings(np.stack([springs, mouths - 1_500 * directions], axis=1)))
     receivers = shapely.multilinestrings(np.concatenate([rivers, canals]))
     streams: list[shapely.Geometry] = []
-    for axis in geo.warp_geometries(rng, axes, 1_700, 330):
+    for axis in warp_geometries(rng, axes, 1_700, 330):
         line = add_meanders(rng, axis, 34)
         stream = shapely.get_parts(line.difference(receivers))[0]
         is_joined = 1_500 < stream.length < line.length - 1
@@ -163,5 +163,5 @@ def create_lakes(rng: Generator, frame: shapely.Polygon, lines: Geometries) -> G
     is_clear = ~geo.is_near(surroundings, geo.split_into_segments(lines), 0)
     centers, radii_m = centers[is_clear], radii_m[is_clear]
     indices = geo.select_spaced_points(centers, 7_500)
-    lakes = geo.to_array([geo.create_blob(rng, centers[i], radii_m[i], 0.42) for i in indices])
-    return geo.warp_geometries(rng, lakes, 380, 36)
+    lakes = geo.to_array([create_blob(rng, centers[i], radii_m[i], 0.42) for i in indices])
+    return warp_geometries(rng, lakes, 380, 36)

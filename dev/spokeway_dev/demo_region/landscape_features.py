@@ -7,10 +7,11 @@ from scipy.spatial import KDTree
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region import names
-from spokeway_dev.demo_region.geometry import Geometries, Tags, Zone
+from spokeway_dev.demo_region.geometry import Geometries, Tags
 from spokeway_dev.demo_region.landscape import CANAL_HALF_WIDTH_M, RIVER_HALF_WIDTH_M, Landscape
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 from spokeway_dev.demo_region.street_graph import StreetGraph
+from spokeway_dev.demo_region.zone import Zone, buffer_lines
 
 CARRIAGEWAY_OFFSET_M = 8
 RAMP_LENGTH_M = 260
@@ -39,7 +40,7 @@ def add_water(rng: Generator, dataset: OsmDataset, landscape: Landscape) -> None
 
 def add_railways(dataset: OsmDataset, landscape: Landscape) -> None:
     bridge_zone = Zone(
-        np.concatenate([landscape.water_zone.polygons, geo.buffer_lines(landscape.motorways, 32)])
+        np.concatenate([landscape.water_zone.polygons, buffer_lines(landscape.motorways, 32)])
     )
     tags = {"railway": "rail", "usage": "main"}
     add_lines_with_bridges(dataset, landscape.railways, tags, bridge_zone)

@@ -1,4 +1,4 @@
-"""Turns straight links between junctions into roads that flow through those junctions."""
+"""Turns straight links into curves that are continuous in direction at their junctions."""
 
 import itertools
 from collections import defaultdict
@@ -18,7 +18,7 @@ MAX_THROUGH_ANGLE_COSINE = 0.1
 def create_curves(
     rng: Generator, junctions: Floats, endpoints: Indices, kinds: Geometries
 ) -> Geometries:
-    """Return one cubic Bézier curve per link, with more wiggle on lesser roads."""
+    """Return one cubic Bézier curve per link, with larger bends at lower priorities."""
     priorities = np.array([PRIORITIES[kind] for kind in kinds])
     ends = junctions[endpoints]
     spans = ends[:, 1] - ends[:, 0]

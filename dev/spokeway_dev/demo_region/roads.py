@@ -9,10 +9,11 @@ from scipy.spatial import Delaunay, KDTree
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.connections import connect_terminals
-from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Zone
+from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices
 from spokeway_dev.demo_region.landscape import CANAL_HALF_WIDTH_M, Landscape
 from spokeway_dev.demo_region.road_curves import create_curves
 from spokeway_dev.demo_region.settlements import Settlements
+from spokeway_dev.demo_region.zone import Zone
 
 MAX_BRIDGE_LENGTH_M = 170
 MINOR_RIVER_CROSSING_PROBABILITY = 0.3

@@ -9,9 +9,10 @@ from scipy.spatial import KDTree
 
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.density import Density
-from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Noise
+from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.names import iterate_place_names, iterate_suburb_names
+from spokeway_dev.demo_region.noise import Noise, create_blob, warp_geometries
 from spokeway_dev.demo_region.osm_dataset import OsmDataset
 
 RESIDENTS_PER_KM2 = 4_300
@@ -47,9 +48,7 @@ class Settlements:
         self.outline_noise = Noise(rng, 650, octave_count=2)
         self.old_towns = geo.to_array(
             [
-                geo.create_blob(
-                    rng, town.center, density.old_town_radius_ratio * town.radius_m, 0.08
-                )
+                create_blob(rng, town.center, density.old_town_radius_ratio * town.radius_m, 0.08)
                 for town in self.towns
             ]
         )
@@ -57,7 +56,7 @@ class Settlements:
         extent = frame.buffer(2_500, join_style="mitre")
         cells = shapely.get_parts(shapely.voronoi_polygons(seats, extend_to=extent, ordered=True))
         cells = shapely.intersection(cells, extent) if len(cells) > 1 else geo.to_array([extent])
-        self.municipalities: Geometries = geo.warp_geometries(rng, cells, 2_200, 300)
+        self.municipalities: Geometries = warp_geometries(rng, cells, 2_200, 300)
 
     def locate(self, points: Floats, margin_m: float | Floats = 0) -> tuple[Indices, Floats]:
         """Return each point's settlement and relative distance: 0 at the center, 1 at the edge.

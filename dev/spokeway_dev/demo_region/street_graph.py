@@ -11,11 +11,12 @@ from numpy.random import Generator
 from spokeway_dev.demo_region import geometry as geo
 from spokeway_dev.demo_region.connections import has_free_end, is_in_largest_component
 from spokeway_dev.demo_region.density import Density
-from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Mask, Zone
+from spokeway_dev.demo_region.geometry import Floats, Geometries, Indices, Mask
 from spokeway_dev.demo_region.landscape import Landscape
 from spokeway_dev.demo_region.osm_dataset import NODE_PRECISION_M
 from spokeway_dev.demo_region.roads import Road
 from spokeway_dev.demo_region.settlements import Settlements
+from spokeway_dev.demo_region.zone import Zone
 
 BUILT_UP_RELATIVE_DISTANCE = 1.04
 OMITTED_STREET_PROBABILITY = 0.02

@@ -10,8 +10,9 @@ from numpy.random import Generator
 from rasterio.transform import from_bounds
 from scipy import ndimage
 
-from spokeway_dev.demo_region.geometry import Floats, Geometries, Noise
+from spokeway_dev.demo_region.geometry import Floats, Geometries
 from spokeway_dev.demo_region.landscape import Landscape
+from spokeway_dev.demo_region.noise import Noise
 from spokeway_dev.demo_region.osm_dataset import to_lon_lat
 
 PIXEL_SIZE_M = 90
