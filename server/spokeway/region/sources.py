@@ -29,14 +29,16 @@ def resolve_source(source: str, config_directory: Path, download_directory: Path
 
 def download_file(url: str, output_path: Path) -> Path:
     try:
-        with httpx.stream("GET", url, follow_redirects=True, timeout=DOWNLOAD_TIMEOUT_S) as reply:
-            reply.raise_for_status()
-            total_bytes = int(reply.headers.get("Content-Length", 0))
+        with httpx.stream(
+            "GET", url, follow_redirects=True, timeout=DOWNLOAD_TIMEOUT_S
+        ) as response:
+            response.raise_for_status()
+            total_bytes = int(response.headers.get("Content-Length", 0))
             with (
                 output_path.open("wb") as output_file,
                 tqdm(desc=output_path.name, total=total_bytes, unit="B", unit_scale=True) as bar,
             ):
-                for chunk in reply.iter_bytes():
+                for chunk in response.iter_bytes():
                     bar.update(output_file.write(chunk))
     except (httpx.HTTPError, OSError) as error:
         raise RegionImportError(f"Download of {url} failed: {error}") from error

@@ -67,19 +67,19 @@ def select_municipal_boundaries(
         for boundary in boundaries
         if boundary.tags.get("admin_level") in INDEPENDENT_CITY_ADMIN_LEVELS
         and any(is_seat_of(settlement, boundary) for settlement in settlements)
-        and not any(contains(boundary, municipality) for municipality in municipalities)
+        and not any(contains_feature(boundary, municipality) for municipality in municipalities)
     ]
     return municipalities + independent_cities
 
 
 def is_seat_of(settlement: Feature, boundary: Feature) -> bool:
-    return settlement.name == boundary.name and contains(boundary, settlement)
+    return settlement.name == boundary.name and contains_feature(boundary, settlement)
 
 
-def contains(boundary: Feature, feature: Feature) -> bool:
+def contains_feature(boundary: Feature, feature: Feature) -> bool:
     return bool(shapely.contains_xy(boundary.outline, feature.lon, feature.lat))
 
 
 def build_city_row(center: Feature, radius_m: int, boundary: Feature | None) -> CityRow:
-    outline = f"SRID=4326;{boundary.outline.wkt}" if boundary and boundary.outline else None
+    outline = boundary.outline.wkb_hex if boundary and boundary.outline else None
     return center.id, center.name, center.lat, center.lon, radius_m, outline

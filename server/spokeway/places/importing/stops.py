@@ -93,7 +93,7 @@ def merge_stops(parts: list[tuple[Feature, str]]) -> list[PlaceRecord]:
         station = (
             stations_by_ifopt_id.get(ifopt_id)
             if ifopt_id
-            else find_nearby(same_name_stations, part)
+            else find_nearby_station(same_name_stations, part)
         )
         if station is None:
             station = Station(ifopt_id, city)
@@ -105,7 +105,7 @@ def merge_stops(parts: list[tuple[Feature, str]]) -> list[PlaceRecord]:
     return [record for record in map(build_stop_record, stations) if record]
 
 
-def find_nearby(stations: list[Station], part: Feature) -> Station | None:
+def find_nearby_station(stations: list[Station], part: Feature) -> Station | None:
     for station in stations:
         if measure_distance_m(station.parts[0], part) <= MERGE_DISTANCE_M:
             return station
