@@ -65,7 +65,7 @@ def list_cases(cursor: str | None, limit: int) -> Page[ReportCase]:
 
 def lock_case(target_id: str) -> ReportCase:
     """A concurrent edit of the tour or resolution of the case waits for this transaction."""
-    query = select_reports().where(target_id == TARGET_ID).with_for_update(of=[Tour, Report])
+    query = select_reports().where(TARGET_ID.in_([target_id])).with_for_update(of=[Tour, Report])
     cases = load_cases(query)
     if not cases:
         raise ReportNotFoundError(f"target_id={target_id!r} has no open report")
