@@ -5,6 +5,7 @@ import { buildSavedTourHandlers, buildTour } from '../../test/tourBuilders';
 import { expireSession } from '../account/accountSlice';
 import { endSession } from '../account/session';
 import { api, type Tour } from '../api/generated';
+import { setPendingSave } from './savedToursSlice';
 import { loadStoredTour } from './savedToursSync';
 import { openTourStorage } from './tourListeners';
 import { listStoredTourIds, writeTour } from './tourStorage';
@@ -61,7 +62,19 @@ test('one change among 500 tours writes that tour only', async () => {
   ]);
 });
 
-test('a new heart on a stored tour does not fetch it again', async () => {
+test('a change of other persisted state writes no tour', async () => {
+  const { storage, store } = await startSyncedDevice([FIRST, SECOND]);
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  store.dispatch(setPendingSave({ requestKey: 'request', idempotencyKey: 'key' }));
+  await waitUntilIdle();
+
+  expect(setItem.mock.calls).toEqual([
+    ['persist:savedTours', expect.not.stringContaining('first')],
+  ]);
+});
+
+test('a new favourite mark on a stored tour does not fetch it again', async () => {
   const { server, store, syncTours } = await startSyncedDevice([FIRST]);
 
   await syncTours([{ ...FIRST, isFavorite: true }]);

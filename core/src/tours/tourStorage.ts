@@ -1,6 +1,6 @@
 /**
  * The device's copy of the saved tours. Each tour has two keys, so that a change rewrites no other
- * tour, a list reads no route, and no value nears Android's limit of about 2 MB per value.
+ * tour and a list reads no route.
  * The card is written last and removed first: where it exists, the whole tour does.
  */
 import type { Tour, TourCard } from '../api/generated';

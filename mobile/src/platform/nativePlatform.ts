@@ -16,6 +16,7 @@ import { nativeForegroundService, nativeKeepAwake, nativeSpeech } from './native
 import { nativeSocialLogin } from './nativeSocialLogin';
 import { NativeSocialLoginButton } from './NativeSocialLoginButton';
 import type { Platform } from './platform';
+import { splitLargeValues } from './splitLargeValues';
 
 // The default reachability check would contact a third party's server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -33,7 +34,7 @@ export const nativePlatform: Platform = {
   fileExchange: nativeFileExchange,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   keepAwake: nativeKeepAwake,
-  keyValueStorage: createAsyncStorage('spokeway'),
+  keyValueStorage: splitLargeValues(createAsyncStorage('spokeway')),
   location: createLocationService(nativeLocationSource),
   MapView: createMapView(buildSettings),
   secureStorage: keychainStorage,
