@@ -222,6 +222,7 @@ describe('away from the start', () => {
       kind: 'chooseStart',
       distanceToStartM: expect.closeTo(3000, 0),
       joinPoint: null,
+      isRoundTrip: false,
     });
   });
 

@@ -129,6 +129,9 @@ function listTransitionPrompts(
   if (next.isWrongWay && (!previous.isWrongWay || previous.status === 'offRoute')) {
     return [{ kind: 'wrongWay' }];
   }
+  if (previous.status === 'offRoute' && previous.record.traveledM === 0) {
+    return [{ kind: 'start', followNodeNumber: null }];
+  }
   if (previous.status === 'offRoute') {
     const isOnDetour = next.progressM < (track.detourStretch?.endM ?? 0);
     return [{ kind: isOnDetour ? 'newRoute' : 'backOnRoute' }];

@@ -264,6 +264,14 @@ describe('starting a round trip in its middle', () => {
     expect(selectRideOverview(store.getState()).remainingM).toBeCloseTo(12_000 + offsetM, -2);
   });
 
+  test('greets the rider on the way there, and announces no reroute', async () => {
+    const store = await startBeside(600);
+
+    await sendFixes(store, [createFix([2000, -598], 1000)]);
+
+    expect(selectRide(store.getState()).prompts).toMatchObject([{ kind: 'start' }]);
+  });
+
   test('passes the former start and ends at the new one', async () => {
     const store = await startBeside(0);
     const points: Point[] = [
