@@ -38,6 +38,16 @@ test.each([
   expect(state[sliceName][key]).toEqual(initialState[sliceName][key]);
 });
 
+test('a truncated slice starts empty and leaves the other slices', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('persist:planner', '{"plan":"{\\"waypoints\\":[{');
+  await storage.setItem('persist:settings', JSON.stringify({ theme: '"dark"' }));
+
+  const { planner, settings } = (await createTestStore(createFakeServer(), storage)).getState();
+
+  expect([planner.plan, settings.theme]).toEqual([EMPTY_PLAN, 'dark']);
+});
+
 test('restores a slice that was stored with fewer keys', async () => {
   const { settings } = await restoreState('settings', 'theme', 'dark');
 

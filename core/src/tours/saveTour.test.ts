@@ -42,6 +42,19 @@ describe('a new tour', () => {
     expect(countIdempotencyKeys(server)).toBe(1);
   });
 
+  test('repeats its idempotency key after the app is killed during the request', async () => {
+    const server = createFakeServer({ 'POST /tours': () => new Promise(() => {}) });
+    const storage = createMemoryStorage();
+    void (await startDevice(server, storage)).dispatch(saveTour(NEW_DRAFT, TEXTS));
+    await jest.advanceTimersByTimeAsync(100);
+    server.handlers['POST /tours'] = replyWithTour;
+
+    await (await startDevice(server, storage)).dispatch(saveTour(NEW_DRAFT, TEXTS));
+
+    expect(server.getRequests('POST /tours')).toHaveLength(2);
+    expect(countIdempotencyKeys(server)).toBe(1);
+  });
+
   test('gets a new key after a success', async () => {
     const server = createFakeServer({ 'POST /tours': replyWithTour });
     const store = await startDevice(server);
