@@ -9,6 +9,7 @@ import {
   submitSignIn,
 } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { pressButton, scrollToEnd, waitForText } from '../support/screen';
 
 test('signed out', async ({ api, captureScreenshot, page, t }) => {
   const { email } = await createAccount(api);
@@ -43,6 +44,8 @@ test('signed in', async ({ api, captureScreenshot, context, page, t }) => {
   const { email } = await createAccount(api);
   await signIn(page, t, email);
   await captureScreenshot('profile');
+  await scrollToEnd(page);
+  await captureScreenshot('profile-end');
 
   await getButton(page, t('account.editName')).click();
   await captureScreenshot('profile-edit-name');
@@ -72,4 +75,37 @@ test('session expired', async ({ api, captureScreenshot, page, t }) => {
   await expect(messages).toHaveCount(2);
   await expect(messages.last()).toBeInViewport({ ratio: 1 });
   await captureScreenshot('profile-session-expired');
+
+  await expect(messages.last()).not.toBeInViewport();
+  await pressButton(page, t('tours.mine.title'));
+  await waitForText(page, t('tours.mine.empty.own'));
+  await captureScreenshot('my-tours-session-expired');
+});
+
+test('about', async ({ captureScreenshot, page, t }) => {
+  await openProfile(page, t);
+  await pressButton(page, t('about.title'));
+  await waitForText(page, t('about.contact'));
+  await captureScreenshot('about');
+  await scrollToEnd(page);
+  await captureScreenshot('about-end');
+
+  await pressButton(page, t('about.libraries'));
+  await waitForText(page, 'Comfortaa');
+  await captureScreenshot('about-licenses');
+  await pressButton(page, '@babel/runtime');
+  await waitForText(page, 'Permission is hereby granted');
+  await captureScreenshot('about-license-text');
+});
+
+test('offline', async ({ captureScreenshot, context, page, t }) => {
+  await page.route(/\/(config|region)$/, route => route.abort());
+  await openProfile(page, t);
+  await context.setOffline(true);
+  await waitForText(page, t('common.offlineNotice'));
+  await captureScreenshot('profile-offline');
+
+  await pressButton(page, t('about.title'));
+  await waitForText(page, t('errors.network_error'));
+  await captureScreenshot('about-offline');
 });

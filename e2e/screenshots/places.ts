@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import type { PlaceDetail } from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
@@ -6,29 +6,12 @@ import { pressMap, showOnMap, waitForMap } from '../support/map';
 import { allowLocation, findPlace, getPlaceCards, openPlace, openPlaces } from '../support/places';
 import { findCentralNodes } from '../support/planner';
 import { changeReplies } from '../support/replies';
+import { pressButton, scrollToEnd, waitForSkeleton, waitForText } from '../support/screen';
 
 const LONG_NAME = 'Industriedenkmal Maschinenhalle der ehemaligen Steinkohlenzeche mit Förderturm';
 const PHOTO = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 40" width="600" height="400"><path fill="skyblue" d="M0 0h60v40H0z"/><path fill="olivedrab" d="M0 30h60v10H0z"/><path fill="sienna" d="M18 31V14l4-6 4 6v5h10v-5l4-6 4 6v17z"/></svg>',
 )}`;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function waitForText(page: Page, text: string): Promise<void> {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-function scrollToEnd(page: Page): Promise<void> {
-  return page.evaluate(() =>
-    document.querySelectorAll('div').forEach(element => {
-      if (getComputedStyle(element).overflowY === 'auto') {
-        element.scrollTop = element.scrollHeight;
-      }
-    }),
-  );
-}
 
 test('list and map', async ({ page, api, t, captureScreenshot }) => {
   const sight = await findPlace(api, { category: 'sight' });
@@ -105,15 +88,39 @@ test('place detail with a photo', async ({ page, api, t, captureScreenshot }) =>
   await captureScreenshot('place-detail-photo');
 });
 
-test('about', async ({ page, t, captureScreenshot }) => {
-  await page.goto('/');
-  await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
-  await pressButton(page, t('about.title'));
-  await waitForText(page, t('about.contact'));
-  await captureScreenshot('about');
-  await scrollToEnd(page);
-  await captureScreenshot('about-end');
-  await pressButton(page, t('about.libraries'));
-  await waitForText(page, 'react-redux');
-  await captureScreenshot('about-libraries');
+test('empty and failed list and map', async ({ page, t, captureScreenshot }) => {
+  await page.route(/\/places\?/, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await openPlaces(page, t);
+  await waitForText(page, t('places.emptyTitle'));
+  await captureScreenshot('places-empty');
+
+  await page.route(/\/places[?/]/, route => route.fulfill({ status: 503 }));
+  await pressButton(page, t('common.retry'));
+  await page.getByRole('checkbox', { name: t('places.category.sight') }).click();
+  await waitForText(page, t('common.errorTitle'));
+  await captureScreenshot('places-error');
+
+  await pressButton(page, t('places.showMap'));
+  await waitForText(page, t('common.retry'));
+  await waitForMap(page);
+  await captureScreenshot('places-map-error');
+});
+
+test('place detail without a place', async ({ page, api, t, captureScreenshot }) => {
+  const sight = await findPlace(api, { category: 'sight' });
+  const url = new RegExp(`/places/${sight.id}$`);
+  const request = new Promise<Route>(resolve => void page.route(url, resolve));
+  await openPlaces(page, t);
+  await openPlace(page, t, sight);
+  await waitForSkeleton(page);
+  await captureScreenshot('place-detail-loading');
+
+  await (await request).fulfill({ status: 503 });
+  await waitForText(page, t('common.errorTitle'));
+  await captureScreenshot('place-detail-error');
+
+  await page.route(url, route => route.fulfill({ status: 404, json: { code: 'place_not_found' } }));
+  await pressButton(page, t('common.retry'));
+  await waitForText(page, t('errors.place_not_found'));
+  await captureScreenshot('place-detail-removed');
 });

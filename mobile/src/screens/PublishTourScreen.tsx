@@ -1,6 +1,5 @@
 import { usePublication } from '@spokeway/core/tours/usePublication';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { RADII } from '@spokeway/core/design/dimensions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +7,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { ErrorState } from '../components/common/ErrorState';
 import { Screen } from '../components/common/Screen';
-import { Skeleton } from '../components/common/Skeleton';
-import { PREVIEW_MAP_HEIGHT, PublicationPreview } from '../components/tours/PublicationPreview';
+import { PublicationPreview, PublicationSkeleton } from '../components/tours/PublicationPreview';
 import { TermsNotice } from '../components/tours/TermsNotice';
 import { useBanner } from '../hooks/useBanner';
 import { useCloseScreen } from '../hooks/useCloseScreen';
@@ -49,7 +47,7 @@ export function PublishTourScreen({
       ) : error ? (
         <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
       ) : (
-        <Skeleton height={PREVIEW_MAP_HEIGHT} borderRadius={RADII.lg} />
+        <PublicationSkeleton />
       )}
     </Screen>
   );
