@@ -7,13 +7,15 @@ import numpy as np
 from spokeway.closures.errors import ClosureLengthError
 from spokeway.routing.arrays import Floats
 from spokeway.routing.errors import NoRouteError, NoWayNearbyError
+from spokeway.routing.geometry import project_coordinates
 from spokeway.routing.graph import Graph
 from spokeway.routing.line import trace_line
 from spokeway.routing.path import EdgePosition, Path, create_traversal, join_paths
+from spokeway.routing.projections import project_point
 from spokeway.routing.request import RoutingMode
 from spokeway.routing.router import get_router
 from spokeway.routing.search import Search
-from spokeway.routing.snapping import create_position, find_candidates
+from spokeway.routing.snapping import create_position
 
 MAX_POINT_OFFSET_M = 100
 MIN_CLOSURE_LENGTH_M = 5
@@ -37,12 +39,13 @@ def trace_closure(points: list[dict[str, float]]) -> Floats:
 
 def snap_to_nearest_way(graph: Graph, point: dict[str, float], index: int) -> EdgePosition:
     """Unlike a waypoint, a point on a bridge, on steps or on a ferry means that very way."""
-    candidates = find_candidates(graph, np.array([point["lon"], point["lat"]]), MAX_POINT_OFFSET_M)
+    xy = project_coordinates(np.array([point["lon"], point["lat"]]), graph.box)
+    candidates = project_point(graph, xy, MAX_POINT_OFFSET_M)
     if len(candidates.edges) == 0:
         raise NoWayNearbyError(
             f"points[{index}] has no way within {MAX_POINT_OFFSET_M} m", waypoint_index=index
         )
-    nearest = candidates.distances_m.argmin()
+    nearest = candidates.offsets_m.argmin()
     return create_position(graph.streets, candidates.edges[nearest], candidates.measures_m[nearest])
 
 

@@ -6,22 +6,18 @@ from datetime import UTC, datetime
 from typing import NamedTuple
 
 import numpy as np
-from scipy.spatial import cKDTree
 from sqlalchemy import select
 
 from spokeway.closures.models import Closure
 from spokeway.database import db
-from spokeway.routing.arrays import Floats, Integers, find_group_minima
+from spokeway.routing.arrays import Floats, find_group_minima
 from spokeway.routing.geometry import (
-    SAMPLE_RADIUS_M,
     interpolate_points,
-    measure_bearings,
     measure_point_distances_m,
-    measure_turn_angles,
     project_coordinates,
-    project_onto_segments,
 )
 from spokeway.routing.graph import Graph
+from spokeway.routing.projections import Projections, project_points
 
 SAMPLE_INTERVAL_M = 2
 # A later import may have moved a way by this much. A wider radius would close the road beside a
@@ -56,15 +52,6 @@ class MatchedClosure:
     tolerance_m: float
 
 
-class Projections(NamedTuple):
-    """Projections of a line's samples onto the nearby edges that run parallel to it."""
-
-    samples: Integers
-    edges: Integers
-    measures_m: Floats
-    offsets_m: Floats
-
-
 def load_closures(graph: Graph) -> list[MatchedClosure]:
     """Return the closures that have not ended."""
     query = select(Closure).where(Closure.ends_at > datetime.now(UTC))
@@ -90,15 +77,13 @@ def match_closure(graph: Graph, row: Closure) -> MatchedClosure:
     distances_m = np.arange(SAMPLE_INTERVAL_M / 2, point_distances_m[-1], SAMPLE_INTERVAL_M)
     xy = project_coordinates(coordinates, graph.box)
     sample_xy = interpolate_points(xy, point_distances_m, distances_m)
-    bearings = measure_bearings(
-        sample_xy, interpolate_points(xy, point_distances_m, distances_m + 0.1)
-    )
-    projections = project_samples(graph, sample_xy, bearings)
+    directions = interpolate_points(xy, point_distances_m, distances_m + 0.1) - sample_xy
+    projections = project_onto_parallel_edges(graph, sample_xy, directions)
     stretches = list_covered_stretches(graph, projections, point_distances_m[-1])
 
     is_open = ~np.isin(projections.edges, [stretch.edge for stretch in stretches])
     clearances_m = np.full(len(distances_m), np.inf)
-    np.minimum.at(clearances_m, projections.samples[is_open], projections.offsets_m[is_open])
+    np.minimum.at(clearances_m, projections.indices[is_open], projections.offsets_m[is_open])
     tolerance_m = float(np.clip(np.median(clearances_m) / 2, MIN_TOLERANCE_M, MAX_TOLERANCE_M))
     return MatchedClosure(
         row.id,
@@ -111,32 +96,22 @@ def match_closure(graph: Graph, row: Closure) -> MatchedClosure:
     )
 
 
-def project_samples(graph: Graph, sample_xy: Floats, bearings: Floats) -> Projections:
-    streets = graph.streets
-    pairs = cKDTree(sample_xy).sparse_distance_matrix(
-        graph.sample_tree, 2 * MAX_TOLERANCE_M + SAMPLE_RADIUS_M, output_type="ndarray"
-    )
-    samples, points = pairs["i"], graph.samples.sample_point[pairs["j"]]
-    start_xy = project_coordinates(streets.point_coordinates[points], graph.box)
-    end_xy = project_coordinates(streets.point_coordinates[points + 1], graph.box)
-    fractions, offsets_m = project_onto_segments(sample_xy[samples], start_xy, end_xy)
-    start_m, end_m = streets.point_measure_m[points], streets.point_measure_m[points + 1]
-    angles = abs(measure_turn_angles(bearings[samples], measure_bearings(start_xy, end_xy)))
-    is_parallel = np.minimum(angles, 180 - angles) <= MAX_WAY_ANGLE_DEGREES
-    return Projections(
-        samples[is_parallel],
-        graph.samples.sample_edge[pairs["j"]][is_parallel],
-        (start_m + fractions * (end_m - start_m))[is_parallel],
-        offsets_m[is_parallel],
-    )
+def project_onto_parallel_edges(graph: Graph, xy: Floats, directions: Floats) -> Projections:
+    """`directions` holds a vector along the closure for each row of `xy`."""
+    projections = project_points(graph, xy, 2 * MAX_TOLERANCE_M)
+    point_xy = graph.streets.point_xy
+    way_x, way_y = (point_xy[projections.segments + 1] - point_xy[projections.segments]).T
+    x, y = directions[projections.indices].T
+    angles = np.degrees(np.arctan2(abs(x * way_y - y * way_x), abs(x * way_x + y * way_y)))
+    return projections.select_rows(angles <= MAX_WAY_ANGLE_DEGREES)
 
 
 def list_covered_stretches(
     graph: Graph, projections: Projections, closure_length_m: float
 ) -> list[EdgeStretch]:
-    if len(projections.samples) == 0:
+    if len(projections.indices) == 0:
         return []
-    nearest = find_group_minima(projections.samples, projections.offsets_m)
+    nearest = find_group_minima(projections.indices, projections.offsets_m)
     nearest = nearest[projections.offsets_m[nearest] <= MAX_WAY_OFFSET_M]
     edges, measures_m = projections.edges[nearest], projections.measures_m[nearest]
     stretches = []

@@ -44,11 +44,11 @@ Attribute = TypeVar("Attribute", bound=int)
 
 def compute_arc_costs(streets: Streets, scenery_scores: Floats, mode: RoutingMode) -> Integers:
     edges = streets.arc_edge
-    factors = look_up_values(LAST_RESORT_FACTORS, streets.arc_access, default=1)
+    factors = create_lookup_table(LAST_RESORT_FACTORS, default=1)[streets.arc_access]
     if mode is not RoutingMode.SHORTEST:
-        factors *= look_up_values(WAY_CLASS_FACTORS, streets.edge_way_class[edges], default=1)
-        factors *= look_up_values(SURFACE_FACTORS, streets.edge_surface[edges], default=1)
-        factors *= look_up_values(NETWORK_FACTORS[mode], streets.arc_network, default=1)
+        factors *= create_lookup_table(WAY_CLASS_FACTORS, default=1)[streets.edge_way_class[edges]]
+        factors *= create_lookup_table(SURFACE_FACTORS, default=1)[streets.edge_surface[edges]]
+        factors *= create_lookup_table(NETWORK_FACTORS[mode], default=1)[streets.arc_network]
     if mode is RoutingMode.BEAUTIFUL:
         factors *= np.interp(scenery_scores[edges], [0, 1], [NO_SCENERY_FACTOR, 1])
     costs_m = streets.edge_length_m[edges] * factors
@@ -56,8 +56,8 @@ def compute_arc_costs(streets: Streets, scenery_scores: Floats, mode: RoutingMod
     return np.maximum(np.rint(costs_m * COST_UNITS_PER_METER), 1).astype(np.int32)
 
 
-def look_up_values(table: Mapping[Attribute, float], keys: Integers, default: float) -> Floats:
-    """Map an array of uint8 attribute values through `table`."""
-    values = np.full(256, default, dtype=float)
-    values[list(table)] = list(table.values())
-    return values[keys]
+def create_lookup_table(values: Mapping[Attribute, float], default: float) -> Floats:
+    """Return an array that uint8 attribute values index."""
+    table = np.full(256, default, dtype=float)
+    table[list(values)] = list(values.values())
+    return table

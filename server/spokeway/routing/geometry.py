@@ -1,14 +1,19 @@
-"""Vectorized geometry. `coordinates` are rows of (lon, lat); `xy` are projected meters."""
+"""Geometry. `coordinates` are rows of (lon, lat); `xy` are projected meters."""
+
+import math
 
 import numpy as np
 
 from spokeway.region.bounding_box import METERS_PER_DEGREE, BoundingBox
 from spokeway.routing.arrays import Floats, Integers, expand_ranges
+from spokeway.routing.compilation import compile_function
 
 EARTH_RADIUS_M = 6_371_008.8
 COORDINATE_DECIMALS = 6
 # Every point of a segment is within this distance of one of its `sample_segments` samples.
 SAMPLE_RADIUS_M = 25.0
+
+Point = tuple[float, float]
 
 
 def project_coordinates(coordinates: Floats, box: BoundingBox) -> Floats:
@@ -33,26 +38,43 @@ def measure_point_distances_m(coordinates: Floats) -> Floats:
     return np.append(0.0, np.cumsum(measure_distances_m(coordinates[:-1], coordinates[1:])))
 
 
-def measure_bearings(start_xy: Floats, end_xy: Floats) -> Floats:
+@compile_function
+def get_point(points: Floats, index: int) -> Point:
+    return np.float64(points[index, 0]), np.float64(points[index, 1])
+
+
+@compile_function
+def measure_bearing(start_xy: Point, end_xy: Point) -> float:
     """Degrees clockwise from north."""
-    east, north = (end_xy - start_xy).T
-    bearings: Floats = np.degrees(np.arctan2(east, north))
-    return bearings
+    return math.degrees(math.atan2(end_xy[0] - start_xy[0], end_xy[1] - start_xy[1]))
 
 
-def measure_turn_angles(bearings_before: Floats, bearings_after: Floats) -> Floats:
+@compile_function
+def measure_turn_angle(bearing_before: float, bearing_after: float) -> float:
     """Degrees in [-180, 180); positive is to the right."""
-    return (bearings_after - bearings_before + 180) % 360 - 180
+    return (bearing_after - bearing_before + 180) % 360 - 180
+
+
+@compile_function
+def interpolate_point(points: Floats, point_distances_m: Floats, distance_m: float) -> Point:
+    """Return the point at `distance_m` along a line of two or more points."""
+    start = int(np.searchsorted(point_distances_m[1:-1], distance_m, side="right"))
+    start_m, end_m = point_distances_m[start], point_distances_m[start + 1]
+    fraction = (distance_m - start_m) / max(end_m - start_m, 1e-9)
+    (start_x, start_y), (end_x, end_y) = get_point(points, start), get_point(points, start + 1)
+    return start_x + (end_x - start_x) * fraction, start_y + (end_y - start_y) * fraction
 
 
 def interpolate_points(points: Floats, point_distances_m: Floats, distances_m: Floats) -> Floats:
     """Return the points at `distances_m` along a line. Unlike np.interp, never copies the line."""
-    ends = np.searchsorted(point_distances_m[1:-1], distances_m, side="right") + 1
-    start_m = point_distances_m[ends - 1]
-    fractions = (distances_m - start_m) / np.maximum(point_distances_m[ends] - start_m, 1e-9)
-    start_points = points.take(ends - 1, axis=0)
-    offsets = points.take(ends, axis=0) - start_points
-    result: Floats = start_points + offsets * fractions[:, np.newaxis]
+    return interpolate_each_point(points, point_distances_m, np.asarray(distances_m, float))
+
+
+@compile_function
+def interpolate_each_point(points: Floats, point_distances_m: Floats, distances_m: Floats) -> Floats:
+    result = np.empty((len(distances_m), 2))
+    for index, distance_m in enumerate(distances_m):
+        result[index, 0], result[index, 1] = interpolate_point(points, point_distances_m, distance_m)
     return result
 
 
@@ -65,10 +87,11 @@ def sample_segments(start_xy: Floats, end_xy: Floats) -> tuple[Floats, Integers]
     return start_xy[segments] + offsets[segments] * fractions[:, np.newaxis], segments
 
 
-def project_onto_segments(xy: Floats, start_xy: Floats, end_xy: Floats) -> tuple[Floats, Floats]:
-    """Return the fraction along each segment that is nearest to `xy`, and the distance to it."""
-    segment_x, segment_y = (end_xy - start_xy).T
-    point_x, point_y = (xy - start_xy).T
-    squared_lengths = np.maximum(segment_x**2 + segment_y**2, 1e-9)
-    fractions = ((point_x * segment_x + point_y * segment_y) / squared_lengths).clip(0, 1)
-    return fractions, np.hypot(point_x - fractions * segment_x, point_y - fractions * segment_y)
+@compile_function
+def project_onto_segment(xy: Point, start_xy: Point, end_xy: Point) -> tuple[float, float]:
+    """Return the fraction along the segment that is nearest to `xy`, and the distance to it."""
+    segment_x, segment_y = end_xy[0] - start_xy[0], end_xy[1] - start_xy[1]
+    x, y = xy[0] - start_xy[0], xy[1] - start_xy[1]
+    squared_length = max(segment_x**2 + segment_y**2, 1e-9)
+    fraction = min(max((x * segment_x + y * segment_y) / squared_length, 0.0), 1.0)
+    return fraction, math.sqrt((x - fraction * segment_x) ** 2 + (y - fraction * segment_y) ** 2)

@@ -1,10 +1,12 @@
 """The routing graph as arrays.
 
 A vertex is a junction or a way's end. An edge is the line between two vertices. An arc is an edge
-in one permitted direction. Each array's prefix names what indexes it.
+in one permitted direction. Each array's prefix names what indexes it. Nearby vertices and edges have
+nearby indices, which keeps a search within the processor's cache.
 """
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 import numpy as np
 from scipy.spatial import cKDTree
@@ -17,13 +19,15 @@ from spokeway.routing.request import RoutingMode
 NO_ARC = -1
 
 
-@dataclass(frozen=True)
-class Streets:
+class Streets(NamedTuple):
     point_coordinates: Floats
+    point_xy: Floats
     # A linear reference over all edges, laid end to end with a gap between them. One such
     # "measure" identifies both an edge and a position on it.
     point_measure_m: Floats
 
+    # The points of edge e are edge_first_point[e]:edge_first_point[e + 1].
+    edge_first_point: Integers
     # The first and the last point's measure.
     edge_measures_m: Floats
     edge_length_m: Floats
@@ -71,8 +75,7 @@ class Streets:
         ]
 
 
-@dataclass(frozen=True)
-class Profile:
+class Profile(NamedTuple):
     """The costs of one routing mode."""
 
     arc_cost: Integers
@@ -81,8 +84,7 @@ class Profile:
     vertex_landmarks: Integers
 
 
-@dataclass(frozen=True)
-class SegmentSamples:
+class SegmentSamples(NamedTuple):
     """Points that cover every segment of every edge."""
 
     sample_xy: Floats

@@ -28,7 +28,7 @@ def import_routing_graph(context: ImportContext) -> None:
     box = context.clip_box
     data = read_osm_data(context.osm_path, box)
     edges = build_edges(data, context)
-    streets = build_streets(data, edges)
+    streets = build_streets(data, edges, box)
     samples = build_segment_samples(edges, box)
     replace_network_tables(data, edges, streets, context.bounding_box)
 

@@ -1,25 +1,25 @@
 """The junctions along a route, as a rider perceives them."""
 
-from dataclasses import dataclass
-from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
 
-from spokeway.routing.arrays import Booleans, Floats, Integers, expand_ranges, find_runs
+from spokeway.routing.arrays import Integers
 from spokeway.routing.attributes import Access, WayClass
-from spokeway.routing.geometry import measure_bearings, measure_turn_angles, project_coordinates
-from spokeway.routing.graph import Graph, Streets
+from spokeway.routing.compilation import compile_function
+from spokeway.routing.geometry import (
+    Point,
+    get_point,
+    interpolate_point,
+    measure_bearing,
+    measure_turn_angle,
+)
+from spokeway.routing.graph import Streets
 from spokeway.routing.line import RouteLine
 
 BEARING_DISTANCE_M = 20
 # Vertices closer than this along the route are one junction.
 SAME_JUNCTION_DISTANCE_M = 10
-
-# A branch competes with the route only if it is no more minor than the route's own ways.
-MINOR_LEVELS = np.zeros(len(WayClass), dtype=np.uint8)
-MINOR_LEVELS[[WayClass.PATH, WayClass.SERVICE_ROAD]] = 1
-MINOR_LEVELS[[WayClass.PUSHING, WayClass.STEPS]] = 2
 
 
 class Branch(NamedTuple):
@@ -44,109 +44,135 @@ class Junction(NamedTuple):
     branches: list[Branch]
 
 
-@dataclass(frozen=True)
-class BranchArcs:
+class BranchArcs(NamedTuple):
+    # arcs[bounds[t]:bounds[t + 1]] branch off at the end of traversal t.
     arcs: Integers
-    # The traversal at whose end each arc branches off, ascending.
-    traversals: Integers
+    bounds: Integers
 
 
+@compile_function
 def find_branch_arcs(streets: Streets, line: RouteLine) -> BranchArcs:
     """Return the arcs that a rider could mistake for the route."""
-    arcs, edges = line.path.arcs, line.edges
-    # A matched line can run against its arc, so the measure determines the vertex.
-    at_vertex, sides = np.nonzero(
-        line.path.end_measures_m[:-1, np.newaxis] == streets.edge_measures_m[edges[:-1]]
-    )
-    vertices = streets.edge_vertices[edges[at_vertex], sides]
-    branch_arcs, indices = expand_ranges(
-        streets.vertex_first_arc[vertices], streets.vertex_first_arc[vertices + 1]
-    )
-    traversals, branch_edges = at_vertex[indices], streets.arc_edge[branch_arcs]
-    levels = get_minor_levels(streets, arcs)
-    is_rival = (
-        (branch_edges != edges[traversals])
-        & (branch_edges != edges[traversals + 1])
-        & (
-            get_minor_levels(streets, branch_arcs)
-            <= np.maximum(levels[:-1], levels[1:])[traversals]
+    arcs = []
+    bounds = [0]
+    for traversal in range(len(line.edges) - 1):
+        edge, next_edge = line.edges[traversal], line.edges[traversal + 1]
+        route_level = max(
+            get_minor_level(streets, line.arcs[traversal]),
+            get_minor_level(streets, line.arcs[traversal + 1]),
         )
-    )
-    return BranchArcs(branch_arcs[is_rival], traversals[is_rival])
+        for side in range(2):
+            # A matched line can run against its arc, so the measure determines the vertex.
+            if streets.edge_measures_m[edge, side] != line.end_measures_m[traversal]:
+                continue
+            vertex = streets.edge_vertices[edge, side]
+            for arc in range(streets.vertex_first_arc[vertex], streets.vertex_first_arc[vertex + 1]):
+                is_on_route = streets.arc_edge[arc] in (edge, next_edge)
+                if not is_on_route and get_minor_level(streets, arc) <= route_level:
+                    arcs.append(arc)
+        bounds.append(len(arcs))
+    return BranchArcs(np.array(arcs), np.array(bounds))
 
 
-def get_minor_levels(streets: Streets, arcs: Integers) -> Integers:
-    levels = MINOR_LEVELS[streets.edge_way_class[streets.arc_edge[arcs]]]
-    levels[np.isin(streets.arc_access[arcs], (Access.PRIVATE, Access.CONTRAFLOW))] = 2
-    return levels
+@compile_function
+def get_minor_level(streets: Streets, arc: int) -> int:
+    """A branch competes with the route only if it is no more minor than the route's own ways."""
+    access, way_class = streets.arc_access[arc], streets.edge_way_class[streets.arc_edge[arc]]
+    if access in (Access.PRIVATE, Access.CONTRAFLOW):
+        return 2
+    if way_class in (WayClass.PUSHING, WayClass.STEPS):
+        return 2
+    return 1 if way_class in (WayClass.PATH, WayClass.SERVICE_ROAD) else 0
 
 
-def list_junctions(graph: Graph, line: RouteLine, branch_arcs: BranchArcs) -> list[Junction]:
-    names = graph.streets.edge_name[line.edges]
-    is_ring = graph.streets.edge_is_roundabout[line.edges]
-    is_reversal = find_reversals(line)
-    is_notable = is_reversal | (names[:-1] != names[1:])
-    is_notable[branch_arcs.traversals] = True
-    # The traversals that end at a notable vertex, and the junction to which each vertex belongs.
-    traversals = np.flatnonzero(is_notable)
-    distances_m = line.boundaries_m[traversals + 1]
-    clusters = np.cumsum(np.diff(distances_m, prepend=-np.inf) > SAME_JUNCTION_DISTANCE_M) - 1
-    firsts, stops = find_runs(clusters)
-    starts_m, ends_m = distances_m[firsts], distances_m[stops - 1]
+@compile_function
+def list_junctions(streets: Streets, line: RouteLine, branch_arcs: BranchArcs) -> list[Junction]:
+    groups = group_notable_vertices(streets, line, branch_arcs)
+    junctions = []
+    for index, (first, last) in enumerate(groups):
+        start_m, end_m = line.boundaries_m[first + 1], line.boundaries_m[last + 1]
+        # A bearing is measured no farther than the adjacent junction, whose turn is not this one's.
+        previous_m = line.boundaries_m[groups[index - 1][1] + 1 if index > 0 else 0]
+        next_m = line.boundaries_m[groups[index + 1][0] + 1 if index + 1 < len(groups) else -1]
+        before_xy = get_line_xy(line, max(start_m - BEARING_DISTANCE_M, previous_m))
+        start_xy, end_xy = get_line_xy(line, start_m), get_line_xy(line, end_m)
+        after_xy = get_line_xy(line, min(end_m + BEARING_DISTANCE_M, next_m))
+        arrival_bearing = measure_bearing(before_xy, start_xy)
 
-    # A bearing is measured no farther than the adjacent junction, whose turn is not this one's.
-    before_m = np.maximum(starts_m - BEARING_DISTANCE_M, np.append(0, ends_m)[:-1])
-    after_m = np.minimum(ends_m + BEARING_DISTANCE_M, np.append(starts_m, line.length_m)[1:])
-    before_xy, start_xy, end_xy, after_xy = map(line.get_xy, (before_m, starts_m, ends_m, after_m))
-    arrival_bearings = measure_bearings(before_xy, start_xy)
-    angles = measure_turn_angles(arrival_bearings, measure_bearings(end_xy, after_xy))
-
-    owners = clusters[np.searchsorted(traversals, branch_arcs.traversals)]
-    branches = describe_branches(
-        graph, branch_arcs.arcs, arrival_bearings[owners], start_xy[owners], after_xy[owners]
-    )
-    branch_bounds = np.searchsorted(owners, np.arange(len(firsts) + 1)).tolist()
-    return list(
-        map(
-            Junction,
-            starts_m.tolist(),
-            ends_m.tolist(),
-            angles.tolist(),
-            names[traversals[firsts]].tolist(),
-            names[traversals[stops - 1] + 1].tolist(),
-            (np.bincount(clusters, is_reversal[traversals]) > 0).tolist(),
-            (np.bincount(clusters, (is_ring[:-1] | is_ring[1:])[traversals]) > 0).tolist(),
-            [branches[start:stop] for start, stop in pairwise(branch_bounds)],
+        is_reversal = touches_roundabout = False
+        for traversal in range(first, last + 1):
+            is_reversal |= is_reversed_after(line, traversal)
+        for edge in line.edges[first : last + 2]:
+            touches_roundabout |= streets.edge_is_roundabout[edge]
+        arcs = branch_arcs.arcs[branch_arcs.bounds[first] : branch_arcs.bounds[last + 1]]
+        junctions.append(
+            Junction(
+                start_m,
+                end_m,
+                measure_turn_angle(arrival_bearing, measure_bearing(end_xy, after_xy)),
+                streets.edge_name[line.edges[first]],
+                streets.edge_name[line.edges[last + 1]],
+                is_reversal,
+                touches_roundabout,
+                [describe_branch(streets, a, arrival_bearing, start_xy, after_xy) for a in arcs],
+            )
         )
-    )
+    return junctions
 
 
-def find_reversals(line: RouteLine) -> Booleans:
-    """Return a mask of the traversals after which the route turns back on the same edge."""
-    edges, is_forward = line.edges, line.path.start_measures_m < line.path.end_measures_m
-    is_reversal: Booleans = (edges[:-1] == edges[1:]) & (is_forward[:-1] != is_forward[1:])
-    return is_reversal
+@compile_function
+def group_notable_vertices(
+    streets: Streets, line: RouteLine, branch_arcs: BranchArcs
+) -> list[tuple[int, int]]:
+    """Return the first and the last traversal that ends in each junction."""
+    groups: list[tuple[int, int]] = []
+    previous_m = -np.inf
+    for traversal in range(len(line.edges) - 1):
+        edge, next_edge = line.edges[traversal], line.edges[traversal + 1]
+        if (
+            branch_arcs.bounds[traversal] < branch_arcs.bounds[traversal + 1]
+            or streets.edge_name[edge] != streets.edge_name[next_edge]
+            or is_reversed_after(line, traversal)
+        ):
+            distance_m = line.boundaries_m[traversal + 1]
+            is_same_junction = distance_m - previous_m <= SAME_JUNCTION_DISTANCE_M
+            first = groups.pop()[0] if is_same_junction else traversal
+            groups.append((first, traversal))
+            previous_m = distance_m
+    return groups
 
 
-def describe_branches(
-    graph: Graph, arcs: Integers, arrival_bearings: Floats, junction_xy: Floats, route_xy: Floats
-) -> list[Branch]:
-    """Each argument has one row per arc. `route_xy` is a point of the route past the junction."""
-    streets = graph.streets
-    starts_m, ends_m = streets.get_arc_measures_m(arcs)
-    ahead_m = starts_m + (ends_m - starts_m).clip(-BEARING_DISTANCE_M, BEARING_DISTANCE_M)
-    start_xy = project_coordinates(streets.get_coordinates(starts_m), graph.box)
-    ahead_xy = project_coordinates(streets.get_coordinates(ahead_m), graph.box)
-    angles_from_route = measure_turn_angles(
-        measure_bearings(junction_xy, route_xy), measure_bearings(junction_xy, ahead_xy)
-    )
-    edges = streets.arc_edge[arcs]
-    return list(
-        map(
-            Branch,
-            measure_turn_angles(arrival_bearings, measure_bearings(start_xy, ahead_xy)).tolist(),
-            streets.edge_name[edges].tolist(),
-            streets.edge_way_class[edges].tolist(),
-            (angles_from_route > 0).tolist(),
-        )
+@compile_function
+def is_reversed_after(line: RouteLine, traversal: int) -> bool:
+    """Whether the route turns back on the same edge at the end of `traversal`."""
+    was_forward = line.start_measures_m[traversal] < line.end_measures_m[traversal]
+    is_forward = line.start_measures_m[traversal + 1] < line.end_measures_m[traversal + 1]
+    return bool(line.edges[traversal] == line.edges[traversal + 1] and was_forward != is_forward)
+
+
+@compile_function
+def get_line_xy(line: RouteLine, distance_m: float) -> Point:
+    return interpolate_point(line.xy, line.point_distances_m, distance_m)
+
+
+@compile_function
+def describe_branch(
+    streets: Streets, arc: int, arrival_bearing: float, junction_xy: Point, route_xy: Point
+) -> Branch:
+    """`route_xy` is a point of the route past the junction."""
+    edge = streets.arc_edge[arc]
+    rows = slice(streets.edge_first_point[edge], streets.edge_first_point[edge + 1])
+    xy, measures_m = streets.point_xy[rows], streets.point_measure_m[rows]
+    start, sign = (-1, -1) if streets.arc_is_backward[arc] else (0, 1)
+    length_m = measures_m[-1] - measures_m[0]
+    ahead_m = measures_m[start] + sign * min(BEARING_DISTANCE_M, length_m)
+    bearing = measure_bearing(get_point(xy, start), interpolate_point(xy, measures_m, ahead_m))
+    # A short branch can end on the route, so its middle determines its side.
+    side_m = ahead_m if length_m > BEARING_DISTANCE_M else measures_m[0] + length_m / 2
+    side_bearing = measure_bearing(junction_xy, interpolate_point(xy, measures_m, side_m))
+    return Branch(
+        measure_turn_angle(arrival_bearing, bearing),
+        streets.edge_name[edge],
+        streets.edge_way_class[edge],
+        measure_turn_angle(measure_bearing(junction_xy, route_xy), side_bearing) > 0,
     )

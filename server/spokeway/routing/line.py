@@ -1,12 +1,15 @@
 """The geometry of a path, and distances along it."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 import numpy as np
 
-from spokeway.routing.arrays import Floats, Integers, expand_ranges
+from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.compilation import compile_function
 from spokeway.routing.geometry import (
     COORDINATE_DECIMALS,
+    get_point,
+    interpolate_point,
     interpolate_points,
     measure_point_distances_m,
     project_coordinates,
@@ -15,13 +18,15 @@ from spokeway.routing.graph import Graph, Streets
 from spokeway.routing.path import Path
 
 
-@dataclass(frozen=True)
-class RouteLine:
-    path: Path
-    # The edge of each traversal.
+class RouteLine(NamedTuple):
+    # Per traversal: the fields of `Path`, and the edge.
+    arcs: Integers
+    start_measures_m: Floats
+    end_measures_m: Floats
     edges: Integers
     # Traversal i runs from boundaries_m[i] to boundaries_m[i + 1].
     boundaries_m: Floats
+
     coordinates: Floats
     xy: Floats
     point_distances_m: Floats
@@ -36,38 +41,45 @@ class RouteLine:
 
 def trace_line(graph: Graph, path: Path) -> RouteLine:
     """`path` must have at least one traversal."""
-    measures_m, traversals = list_point_measures(graph.streets, path)
-    coordinates = graph.streets.get_coordinates(measures_m).round(COORDINATE_DECIMALS)
+    edges = graph.streets.arc_edge[path.arcs]
+    starts_m, ends_m = path.start_measures_m, path.end_measures_m
+    coordinates, boundary_points = list_points(graph.streets, edges, starts_m, ends_m)
+    coordinates = coordinates.round(COORDINATE_DECIMALS)
     distances_m = measure_point_distances_m(coordinates)
-    boundaries_m = distances_m[np.searchsorted(traversals, np.arange(len(path) + 1))]
 
-    is_distinct = np.append(True, np.diff(distances_m) > 0)
+    is_distinct = np.append(True, distances_m[1:] > distances_m[:-1])
     # A LineString needs two points even when its length is zero.
     is_distinct[-1] |= distances_m[-1] == 0
-    coordinates = coordinates[is_distinct]
+    coordinates = coordinates.compress(is_distinct, axis=0)
     return RouteLine(
-        path=path,
-        edges=graph.streets.arc_edge[path.arcs],
-        boundaries_m=boundaries_m,
+        arcs=path.arcs.astype(np.int64),
+        start_measures_m=starts_m,
+        end_measures_m=ends_m,
+        edges=edges,
+        boundaries_m=distances_m[boundary_points],
         coordinates=coordinates,
         xy=project_coordinates(coordinates, graph.box),
         point_distances_m=distances_m[is_distinct],
     )
 
 
-def list_point_measures(streets: Streets, path: Path) -> tuple[Floats, Integers]:
-    """Return each point's measure, and the traversal that continues from it."""
-    starts_m, ends_m = path.start_measures_m, path.end_measures_m
-    first_inner = np.searchsorted(streets.point_measure_m, np.minimum(starts_m, ends_m), "right")
-    stop_inner = np.searchsorted(streets.point_measure_m, np.maximum(starts_m, ends_m), "left")
-    # Each traversal contributes its start, with ordinal -1, and then its inner points.
-    inner_counts = np.maximum(stop_inner - first_inner, 0)
-    ordinals, traversals = expand_ranges(np.full(len(path), -1), inner_counts)
-    points = np.where(
-        (starts_m < ends_m)[traversals],
-        first_inner[traversals] + ordinals,
-        stop_inner[traversals] - 1 - ordinals,
-    )
-    measures_m = streets.point_measure_m[points]
-    measures_m[ordinals == -1] = starts_m
-    return np.append(measures_m, ends_m[-1]), np.append(traversals, len(path))
+@compile_function
+def list_points(
+    streets: Streets, edges: Integers, starts_m: Floats, ends_m: Floats
+) -> tuple[Floats, Integers]:
+    """Return the coordinates, and the index of each traversal's first point and of the last."""
+    points = []
+    boundary_points = [0]
+    for traversal, edge in enumerate(edges):
+        rows = slice(streets.edge_first_point[edge], streets.edge_first_point[edge + 1])
+        coordinates, measures_m = streets.point_coordinates[rows], streets.point_measure_m[rows]
+        start_m, end_m = starts_m[traversal], ends_m[traversal]
+        points.append(interpolate_point(coordinates, measures_m, start_m))
+        for ordinal in range(len(measures_m)):
+            point = ordinal if start_m < end_m else len(measures_m) - 1 - ordinal
+            if min(start_m, end_m) < measures_m[point] < max(start_m, end_m):
+                points.append(get_point(coordinates, point))
+        boundary_points.append(len(points))
+        if traversal == len(edges) - 1:
+            points.append(interpolate_point(coordinates, measures_m, end_m))
+    return np.array(points), np.array(boundary_points)

@@ -2,23 +2,17 @@
 
 from bisect import bisect_left, bisect_right, insort
 from collections.abc import Iterator
-from itertools import groupby
-
-import numpy as np
+from itertools import groupby, pairwise
 
 from spokeway.routing.arrays import find_true_runs
 from spokeway.routing.graph import Graph
-from spokeway.routing.junctions import BranchArcs, find_branch_arcs, list_junctions
+from spokeway.routing.junctions import BranchArcs, find_branch_arcs
 from spokeway.routing.line import RouteLine
 from spokeway.routing.route import Maneuver, ManeuverType, RouteNode, RouteSection, RouteWaypoint
-from spokeway.routing.turns import classify_junction, offers_same_turn
+from spokeway.routing.turns import COMBINED_PROMPT_DISTANCE_M, list_turns
 
-# Two maneuvers within this distance are spoken as one prompt.
-COMBINED_PROMPT_DISTANCE_M = 25
 # A maneuver within this distance of a node is the maneuver at that node.
 NODE_MANEUVER_DISTANCE_M = 35
-# A route leaves a waypoint in no known direction, so a turn this close to an end is unreliable.
-END_TOLERANCE_M = 5
 MIN_ANNOUNCED_PUSHING_M = 10
 MANEUVER_BY_WAY_TYPE: dict[str, ManeuverType] = {
     "ferry": "ferry",
@@ -52,7 +46,10 @@ def list_instructions(
     maneuvers = [
         *list_stopovers(waypoints),
         *list_roundabouts(graph, line, branch_arcs),
-        *list_turns(graph, line, branch_arcs),
+        *(
+            create_maneuver(turn, distance_m, graph.street_names[name])
+            for turn, distance_m, name in list_turns(graph.streets, line, branch_arcs)
+        ),
         *list_way_type_changes(sections),
     ]
     return combine_prompts(sorted(maneuvers, key=get_distance_m))
@@ -93,36 +90,15 @@ def get_street_name(graph: Graph, line: RouteLine, traversal: int) -> str:
 
 def list_roundabouts(graph: Graph, line: RouteLine, branch_arcs: BranchArcs) -> Iterator[Maneuver]:
     streets = graph.streets
-    is_exit = ~streets.edge_is_roundabout[streets.arc_edge[branch_arcs.arcs]]
-    exit_traversals = np.unique(branch_arcs.traversals[is_exit])
+    is_exit = (~streets.edge_is_roundabout[streets.arc_edge[branch_arcs.arcs]]).tolist()
     for start, stop in zip(*find_true_runs(streets.edge_is_roundabout[line.edges]), strict=True):
         if stop < len(line.edges):
-            passed_count = np.count_nonzero(
-                (start <= exit_traversals) & (exit_traversals < stop - 1)
-            )
+            inner_bounds = pairwise(branch_arcs.bounds[start:stop].tolist())
+            passed_count = sum(any(is_exit[first:last]) for first, last in inner_bounds)
             name = get_street_name(graph, line, stop)
             yield create_maneuver(
-                "roundabout", line.boundaries_m[start], name, exit_number=int(passed_count) + 1
+                "roundabout", line.boundaries_m[start], name, exit_number=passed_count + 1
             )
-
-
-def list_turns(graph: Graph, line: RouteLine, branch_arcs: BranchArcs) -> Iterator[Maneuver]:
-    last_turn_m = line.length_m - END_TOLERANCE_M
-    silent = None
-    for junction in list_junctions(graph, line, branch_arcs):
-        is_inner = junction.start_m > END_TOLERANCE_M and junction.end_m < last_turn_m
-        if not is_inner or junction.touches_roundabout:
-            continue
-        maneuver_type = classify_junction(junction)
-        if maneuver_type is None:
-            silent = junction
-            continue
-        is_close = silent and junction.start_m - silent.start_m <= COMBINED_PROMPT_DISTANCE_M
-        if silent and is_close and offers_same_turn(silent, junction):
-            yield create_maneuver("straight", silent.start_m)
-        silent = None
-        name = graph.street_names[junction.name_after]
-        yield create_maneuver(maneuver_type, junction.start_m, name)
 
 
 def list_way_type_changes(sections: list[RouteSection]) -> Iterator[Maneuver]:

@@ -37,7 +37,7 @@ NETWORK_NAMES: dict[int, NetworkName] = {
 
 def list_sections(streets: Streets, line: RouteLine) -> list[RouteSection]:
     """Return sections that cover the line without gaps. Adjacent ones differ."""
-    arcs = line.path.arcs
+    arcs = line.arcs
     way_classes = streets.edge_way_class[line.edges]
     way_classes[streets.arc_access[arcs] == Access.CONTRAFLOW] = WayClass.PUSHING
     attributes = np.stack(

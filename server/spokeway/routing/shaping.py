@@ -81,9 +81,9 @@ def sample_line(router: Router, line: RouteLine, nodes: Sequence[RouteNode]) -> 
     is_inside = [area.contains(lon=lon, lat=lat) for lon, lat in coordinates.tolist()]
     distances_m, coordinates = distances_m[is_inside], coordinates[is_inside]
 
-    is_backward = line.path.end_measures_m < line.path.start_measures_m
+    is_backward = line.end_measures_m < line.start_measures_m
     is_eligible = (streets.edge_arcs[line.edges, is_backward.astype(int)] != NO_ARC) & (
-        compute_penalties_m(streets, line.edges, Network.NONE) == 0
+        compute_penalties_m(streets, line.edges, Network.NONE.value) == 0
     )
     return LineSamples(
         distances_m,

@@ -1,6 +1,5 @@
 """The graph's files: one .npy file per array, which workers memory-map and therefore share."""
 
-import dataclasses
 from pathlib import Path
 from typing import Any, TypeVar
 
@@ -16,7 +15,7 @@ from spokeway.routing.graph import Graph, Profile, SegmentSamples, Streets
 from spokeway.routing.request import RoutingMode
 
 # Increment when an array's name, type or meaning changes.
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 
 ArrayGroup = TypeVar("ArrayGroup", Streets, Profile, SegmentSamples)
 
@@ -32,7 +31,7 @@ class GraphFiles:
         self.metadata_path.write_bytes(orjson.dumps(metadata))
 
     def write_group(self, group_name: str, group: ArrayGroup) -> None:
-        for name, array in vars(group).items():
+        for name, array in group._asdict().items():
             np.save(self.directory / f"{group_name}.{name}.npy", np.ascontiguousarray(array))
 
     def write_terrain(self, terrain: Floats) -> None:
@@ -65,8 +64,9 @@ class GraphFiles:
         return metadata
 
     def map_group(self, group_name: str, group_type: type[ArrayGroup]) -> ArrayGroup:
-        names = [field.name for field in dataclasses.fields(group_type)]
-        return group_type(**{name: self.map_array(f"{group_name}.{name}") for name in names})
+        return group_type._make(
+            self.map_array(f"{group_name}.{name}") for name in group_type._fields
+        )
 
     def map_array(self, name: str) -> NDArray[Any]:
         # A plain view indexes faster than the np.memmap subclass.

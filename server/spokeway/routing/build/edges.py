@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.spatial import cKDTree
 
 from spokeway.region.bounding_box import BoundingBox
 from spokeway.routing.arrays import Booleans, Floats, Integers, expand_ranges, find_runs
@@ -93,7 +94,11 @@ def split_into_edges(points: WayPoints) -> Edges:
     _, first_indices, row_vertices = np.unique(
         nodes[vertex_rows], return_index=True, return_inverse=True
     )
+    # A k-d tree's order gives nearby vertices nearby indices, and the edges follow their vertices.
+    order = cKDTree(points.coordinates[vertex_rows[first_indices]]).indices
+    first_indices, row_vertices = first_indices[order], np.argsort(order)[row_vertices]
     edge_starts = np.flatnonzero(~is_last[vertex_rows])
+    edge_starts = edge_starts[np.argsort(row_vertices[edge_starts], kind="stable")]
     first_rows, last_rows = vertex_rows[edge_starts], vertex_rows[edge_starts + 1]
     point_rows, point_edges = expand_ranges(first_rows, last_rows + 1)
     return Edges(

@@ -18,7 +18,7 @@ MEASURE_GAP_M = 1.0
 MIN_SEGMENT_LENGTH_M = 0.01
 
 
-def build_streets(data: OsmData, edges: Edges) -> Streets:
+def build_streets(data: OsmData, edges: Edges, box: BoundingBox) -> Streets:
     rows = np.asarray(data.way_attributes).reshape(len(data.way_ids), -1)[edges.ways]
     attributes = dict(zip(WayAttributes._fields, rows.T, strict=True))
     # `accesses` and `networks` have one row per edge, and a forward and a backward column.
@@ -34,18 +34,22 @@ def build_streets(data: OsmData, edges: Edges) -> Streets:
     edge_arcs = np.full(accesses.shape, NO_ARC, dtype=np.int32)
     edge_arcs[arc_edges, arc_directions] = np.arange(len(order))
     vertex_bounds = np.arange(len(edges.vertex_coordinates) + 1)
+    edge_bounds = np.arange(len(edges.ways) + 1)
 
     point_measure_m, edge_measures_m = measure_points(edges)
     return Streets(
         point_coordinates=edges.point_coordinates,
+        # float32 is exact to a centimeter over 130 km.
+        point_xy=project_coordinates(edges.point_coordinates, box).astype(np.float32),
         point_measure_m=point_measure_m,
+        edge_first_point=np.searchsorted(edges.point_edges, edge_bounds).astype(np.int32),
         edge_measures_m=edge_measures_m,
         edge_length_m=edge_measures_m[:, 1] - edge_measures_m[:, 0],
         edge_vertices=edges.vertices.astype(np.int32),
         edge_arcs=edge_arcs,
         edge_way_class=attributes["way_class"],
         edge_surface=attributes["surface"],
-        edge_name=np.asarray(data.way_names, dtype=np.int32)[edges.ways],
+        edge_name=np.asarray(data.way_names, dtype=np.int64)[edges.ways],
         edge_is_roundabout=attributes["is_roundabout"].astype(bool),
         edge_is_structure=attributes["is_structure"].astype(bool),
         vertex_first_arc=np.searchsorted(arc_tails[order], vertex_bounds).astype(np.int32),

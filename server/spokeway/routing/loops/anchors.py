@@ -25,10 +25,8 @@ class Anchors:
         graph, streets, content = router.graph, router.graph.streets, router.content
         offsets_m = np.linspace(-radius_m, radius_m, GRID_SIZE)
         grid_xy = center_xy + np.stack(np.meshgrid(offsets_m, offsets_m), axis=-1).reshape(-1, 2)
-        signpost_xy, sight_xy = (
-            tree.data[tree.query_ball_point(center_xy, radius_m, return_sorted=True)]
-            for tree in (content.signpost_tree, content.sight_tree)
-        )
+        signpost_xy = content.signpost_points.select_xy_near(center_xy, radius_m)
+        sight_xy = content.sight_points.select_xy_near(center_xy, radius_m)
         probe_xy = np.concatenate([grid_xy, signpost_xy, sight_xy])
         is_sight = np.arange(len(probe_xy)) >= len(probe_xy) - len(sight_xy)
         _, nearest = graph.sample_tree.query(
@@ -45,7 +43,7 @@ class Anchors:
             - SIGHT_BONUS * is_sight[is_found]
         )
         coordinates = streets.get_coordinates(streets.edge_measures_m[edges, 0])
-        is_eligible = (compute_penalties_m(streets, edges, Network.NONE) == 0) & np.array(
+        is_eligible = (compute_penalties_m(streets, edges, Network.NONE.value) == 0) & np.array(
             [router.planning_area.contains(lon=lon, lat=lat) for lon, lat in coordinates.tolist()],
             dtype=bool,
         )

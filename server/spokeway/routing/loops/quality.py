@@ -7,7 +7,7 @@ from spokeway.routing.arrays import Floats
 from spokeway.routing.costs import COST_UNITS_PER_METER
 from spokeway.routing.geometry import interpolate_points
 from spokeway.routing.line import RouteLine
-from spokeway.routing.passes import SIGHT_PASS_RADIUS_M
+from spokeway.routing.passes import PassFinder
 from spokeway.routing.request import RoutingMode
 from spokeway.routing.router import Router
 
@@ -74,11 +74,9 @@ class LoopShape:
 def compute_penalty(router: Router, line: RouteLine, shape: LoopShape, distance_m: float) -> float:
     """Lower is better."""
     # The first and the last traversal are partial, and every loop has the same choice of them.
-    cost = router.graph.profiles[RoutingMode.BEAUTIFUL].arc_cost[line.path.arcs[1:-1]].sum()
-    passes = router.content.sight_tree.sparse_distance_matrix(
-        shape.tree, SIGHT_PASS_RADIUS_M, output_type="ndarray"
-    )
-    sights_per_km = len(np.unique(passes["i"])) / shape.length_m * 1000
+    cost = router.graph.profiles[RoutingMode.BEAUTIFUL].arc_cost[line.arcs[1:-1]].sum()
+    sights = PassFinder(router.content, line.xy, line.point_distances_m).list_sights()
+    sights_per_km = len(sights) / shape.length_m * 1000
     return (
         float(cost) / COST_UNITS_PER_METER / shape.length_m
         + DISTANCE_ERROR_WEIGHT * shape.measure_distance_error(distance_m)

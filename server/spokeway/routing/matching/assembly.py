@@ -1,7 +1,5 @@
 """Assembly of a `Route` on the input line from its matched stretches."""
 
-from dataclasses import replace
-
 import numpy as np
 
 from spokeway.routing.arrays import Floats
@@ -18,7 +16,6 @@ from spokeway.routing.maneuvers import (
 )
 from spokeway.routing.matching.stretches import MatchedStretch
 from spokeway.routing.passes import PassFinder
-from spokeway.routing.path import join_paths
 from spokeway.routing.route import Maneuver, Route, RouteSection, RouteWaypoint
 from spokeway.routing.router import Router
 from spokeway.routing.sections import list_sections
@@ -63,9 +60,12 @@ def create_input_line(
     """An unmatched stretch counts as part of the traversal before it."""
     point_distances_m = measure_point_distances_m(coordinates)
     starts_m = np.concatenate([stretch.input_boundaries_m[:-1] for stretch in stretches])
+    lines = [stretch.line for stretch in stretches]
     return RouteLine(
-        path=join_paths([stretch.line.path for stretch in stretches]),
-        edges=np.concatenate([stretch.line.edges for stretch in stretches]),
+        arcs=np.concatenate([line.arcs for line in lines]),
+        start_measures_m=np.concatenate([line.start_measures_m for line in lines]),
+        end_measures_m=np.concatenate([line.end_measures_m for line in lines]),
+        edges=np.concatenate([line.edges for line in lines]),
         boundaries_m=np.append(starts_m, point_distances_m[-1]),
         coordinates=coordinates,
         xy=project_coordinates(coordinates, graph.box),
@@ -74,7 +74,7 @@ def create_input_line(
 
 
 def list_input_sections(graph: Graph, stretch: MatchedStretch) -> list[RouteSection]:
-    line = replace(stretch.line, boundaries_m=stretch.input_boundaries_m)
+    line = stretch.line._replace(boundaries_m=stretch.input_boundaries_m)
     return list_sections(graph.streets, line)
 
 
