@@ -10,7 +10,7 @@ from gunicorn.workers.base import Worker
 from sqlalchemy.exc import OperationalError
 
 from spokeway import create_app
-from spokeway.database import db
+from spokeway.database import dispose_engines
 from spokeway.errors import ApiError
 from spokeway.geocoding.service import search
 from spokeway.logs import redact_record
@@ -36,7 +36,7 @@ def on_starting(arbiter: Arbiter) -> None:
     app = create_app()
     warm_up_app(app, arbiter.log)
     with app.app_context():
-        db.engine.dispose()
+        dispose_engines()
     # A full collection would pause a request to traverse these objects, and unshare their pages.
     gc.freeze()
 

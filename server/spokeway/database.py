@@ -4,18 +4,26 @@ from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
-from typing import TypeVar, cast
+from typing import Any, TypeVar, cast
 
 import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import sql
-from sqlalchemy import ARRAY, ColumnElement, DateTime, MetaData, Text, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, DateTime, MetaData, RowMapping, Select, Text, any_, literal
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+AUTOCOMMIT_BIND_KEY = "autocommit"
+# Each use of these connections lasts one round trip, so few serve many threads.
+AUTOCOMMIT_OPTIONS = {
+    "isolation_level": "AUTOCOMMIT",
+    "pool_pre_ping": False,
+    "pool_size": 2,
+    "max_overflow": 2,
+}
 
 Value = TypeVar("Value")
 
@@ -37,6 +45,13 @@ db = SQLAlchemy(metadata=Model.metadata)
 
 
 def init_database(app: Flask) -> None:
+    app.config["SQLALCHEMY_BINDS"] = {
+        AUTOCOMMIT_BIND_KEY: {
+            "url": app.config["SQLALCHEMY_DATABASE_URI"],
+            **app.config["SQLALCHEMY_ENGINE_OPTIONS"],
+            **AUTOCOMMIT_OPTIONS,
+        }
+    }
     db.init_app(app)
     # Teardown functions run in reverse order, so this one precedes Flask-SQLAlchemy's own.
     app.teardown_appcontext(close_session)
@@ -52,6 +67,28 @@ def close_session(_: BaseException | None) -> None:
 def is_any_of(column: InstrumentedAttribute[Value], values: Sequence[Value]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one parameter, so that the statement stays prepared."""
     return column == any_(literal(values, ARRAY(column.type)))
+
+
+def dispose_engines(*, close: bool = True) -> None:
+    """Discard the pooled connections. A forked process passes `close=False`."""
+    for engine in db.engines.values():
+        engine.dispose(close)
+
+
+def read_committed_row(query: Select[*tuple[Any, ...]]) -> RowMapping | None:
+    """Run `query` outside the session: in one round trip, without its ping, BEGIN and ROLLBACK."""
+    try:
+        return execute_with_autocommit(query)
+    except OperationalError as error:
+        # A connection from before a restart of PostgreSQL fails once, which renews the pool.
+        if not error.connection_invalidated:
+            raise
+        return execute_with_autocommit(query)
+
+
+def execute_with_autocommit(query: Select[*tuple[Any, ...]]) -> RowMapping | None:
+    with db.engines[AUTOCOMMIT_BIND_KEY].connect() as connection:
+        return connection.execute(query).mappings().first()
 
 
 def copy_rows(

@@ -5,11 +5,12 @@ from typing import Any
 import orjson
 from flask import Flask, Response, abort, request
 from flask.json.provider import JSONProvider
-from flask_compress import Compress
 from flask_cors import CORS
+from isal import igzip
 
 JSON_OPTIONS = orjson.OPT_SERIALIZE_NUMPY | orjson.OPT_NON_STR_KEYS | orjson.OPT_UTC_Z
 CORS_MAX_AGE_S = 7200
+MIN_COMPRESSED_BYTES = 500
 
 
 class OrjsonProvider(JSONProvider):
@@ -24,11 +25,10 @@ class OrjsonProvider(JSONProvider):
 
 def init_middleware(app: Flask) -> None:
     app.json = OrjsonProvider(app)
-    app.config.update(COMPRESS_ALGORITHM=["zstd", "gzip"], COMPRESS_LEVEL=2)
-    Compress(app)
     CORS(app, supports_credentials=True, max_age=CORS_MAX_AGE_S)
     app.before_request(reject_nul_in_path)
     app.after_request(add_security_headers)
+    app.after_request(compress_json)
 
 
 def reject_nul_in_path() -> None:
@@ -39,4 +39,14 @@ def reject_nul_in_path() -> None:
 
 def add_security_headers(response: Response) -> Response:
     response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
+
+
+def compress_json(response: Response) -> Response:
+    """ISA-L writes gzip 4 times as fast as the zlib that Flask-Compress uses."""
+    if response.is_json and len(body := response.get_data()) >= MIN_COMPRESSED_BYTES:
+        response.headers.add("Vary", "Accept-Encoding")
+        if request.accept_encodings["gzip"]:
+            response.data = igzip.compress(body)
+            response.content_encoding = "gzip"
     return response

@@ -20,7 +20,7 @@ def list_closures() -> Response:
     """Every closure that has not ended, in one page that clients revalidate by its ETag."""
     response = jsonify(schemas.ClosureListSchema().dump(Page(service.list_current_closures())))
     response.cache_control.no_cache = True
-    response.add_etag()
+    response.add_etag(weak=True)
     response.make_conditional(request)
     return response
 

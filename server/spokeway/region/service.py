@@ -1,16 +1,18 @@
 from sqlalchemy import select, update
 
-from spokeway.database import db
+from spokeway.database import db, read_committed_row
 from spokeway.errors import OutsidePlanningAreaError, RegionNotImportedError
 from spokeway.region.models import Region
+
+SELECT_REGION = select(Region.__table__)
 
 
 def get_current_region() -> Region:
     """Read the current import. Called per request, which is how workers notice a new one."""
-    region = db.session.scalar(select(Region))
-    if region is None:
+    row = read_committed_row(SELECT_REGION)
+    if row is None:
         raise RegionNotImportedError
-    return region
+    return Region(**row)
 
 
 def check_inside_planning_area(*, lat: float, lon: float) -> None:

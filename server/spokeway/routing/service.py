@@ -1,10 +1,10 @@
 from spokeway.routing.assembly import assemble_route
 from spokeway.routing.legs import find_legs
-from spokeway.routing.path import EdgePosition
 from spokeway.routing.request import PlanMode, RouteRequest, RoutingMode
 from spokeway.routing.route import Route
-from spokeway.routing.router import get_router
-from spokeway.routing.waypoints import resolve_waypoints
+from spokeway.routing.router import Router, get_router
+from spokeway.routing.snapping import snap_coordinate
+from spokeway.routing.waypoints import ResolvedWaypoint, resolve_waypoints
 
 LISTED_NODE_FIELDS = ("id", "number", "network", "lat", "lon", "city")
 
@@ -16,13 +16,26 @@ def compute_route(request: RouteRequest) -> Route:
         PlanMode.NODE,
         RoutingMode.BEAUTIFUL,
     )
-    with router.searches.open_search(request.routing_mode) as search:
-        legs = find_legs(
-            search,
-            [waypoint.positions for waypoint in waypoints],
-            round_trip=request.round_trip,
-            follow_signs=follow_signs,
-        )
+    return route_through_waypoints(
+        router,
+        waypoints,
+        request.routing_mode,
+        round_trip=request.round_trip,
+        follow_signs=follow_signs,
+    )
+
+
+def route_through_waypoints(
+    router: Router,
+    waypoints: list[ResolvedWaypoint],
+    mode: RoutingMode,
+    *,
+    round_trip: bool = False,
+    follow_signs: bool = False,
+) -> Route:
+    positions = [waypoint.positions for waypoint in waypoints]
+    with router.searches.open_search(mode) as search:
+        legs = find_legs(search, positions, round_trip=round_trip, follow_signs=follow_signs)
     return assemble_route(router, waypoints, legs)
 
 
@@ -32,11 +45,11 @@ def list_nodes() -> list[dict[str, object]]:
 
 
 def warm_up() -> None:
-    """Load the graph and compile the search, so that no request waits for either.
+    """Load the graph and the compiled functions, so that no request waits for either.
 
     Requires an application context. Raises RegionNotImportedError while no region is imported.
     """
     router = get_router()
-    position = EdgePosition(0, router.graph.streets.edge_measures_m[0, 0])
-    with router.searches.open_search(RoutingMode.SHORTEST) as search:
-        search.find_leg([position], [position])
+    position = snap_coordinate(router.graph, router.graph.streets.point_coordinates[0])
+    if position is not None:
+        route_through_waypoints(router, [ResolvedWaypoint((position,))] * 2, RoutingMode.SHORTEST)

@@ -30,6 +30,6 @@ def list_nodes() -> Response:
     """Every network node, in one page that clients revalidate by its ETag."""
     response = jsonify(items=service.list_nodes(), nextCursor=None)
     response.cache_control.no_cache = True
-    response.add_etag()
+    response.add_etag(weak=True)
     response.make_conditional(request)
     return response

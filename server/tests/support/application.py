@@ -8,7 +8,7 @@ import flask_migrate
 from sqlalchemy import NullPool, create_engine, make_url, text
 
 from spokeway import create_app
-from spokeway.database import db
+from spokeway.database import dispose_engines
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres")).set(
     drivername="postgresql+psycopg", database="postgres"
@@ -54,7 +54,7 @@ def create_test_app(database_url, data_directory, **config_overrides):
         yield app
     finally:
         with app.app_context():
-            db.engine.dispose()
+            dispose_engines()
 
 
 def migrate_database(database_url, data_directory):
