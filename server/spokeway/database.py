@@ -75,7 +75,7 @@ def dispose_engines(*, close: bool = True) -> None:
         engine.dispose(close)
 
 
-def read_committed_row(query: Select[*tuple[Any, ...]]) -> RowMapping | None:
+def read_committed_rows(query: Select[*tuple[Any, ...]]) -> Sequence[RowMapping]:
     """Run `query` outside the session: in one round trip, without its ping, BEGIN and ROLLBACK."""
     try:
         return execute_with_autocommit(query)
@@ -86,9 +86,9 @@ def read_committed_row(query: Select[*tuple[Any, ...]]) -> RowMapping | None:
         return execute_with_autocommit(query)
 
 
-def execute_with_autocommit(query: Select[*tuple[Any, ...]]) -> RowMapping | None:
+def execute_with_autocommit(query: Select[*tuple[Any, ...]]) -> Sequence[RowMapping]:
     with db.engines[AUTOCOMMIT_BIND_KEY].connect() as connection:
-        return connection.execute(query).mappings().first()
+        return connection.execute(query).mappings().all()
 
 
 def copy_rows(

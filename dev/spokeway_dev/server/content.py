@@ -7,6 +7,7 @@ from sqlalchemy import select
 from spokeway.accounts.models import User
 from spokeway.database import db
 from spokeway.region.models import Region
+from spokeway.routing.storage import FORMAT_VERSION
 from spokeway_dev.seed import seed_content
 from spokeway_dev.server.settings import DevSettings
 
@@ -41,7 +42,8 @@ def is_selected_region(region: Region, settings: DevSettings) -> bool:
 
 def describe_source(settings: DevSettings) -> str:
     config_path = settings.region_config_path
-    return f"{config_path}\n{config_path.read_text()}" if config_path else "demo"
+    source = f"{config_path}\n{config_path.read_text()}" if config_path else "demo"
+    return f"format_version={FORMAT_VERSION}\n{source}"
 
 
 def import_selected_region(settings: DevSettings) -> None:

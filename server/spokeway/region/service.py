@@ -1,17 +1,29 @@
+from functools import lru_cache
+
 from sqlalchemy import select, update
 
-from spokeway.database import db, read_committed_row
+from spokeway.database import db, read_committed_rows
 from spokeway.errors import OutsidePlanningAreaError, RegionNotImportedError
 from spokeway.region.models import Region
 
-SELECT_REGION = select(Region.__table__)
+SELECT_VERSION = select(Region.__table__.c["import_id", "content_version"])
 
 
 def get_current_region() -> Region:
-    """Read the current import. Called per request, which is how workers notice a new one."""
-    row = read_committed_row(SELECT_REGION)
-    if row is None:
+    """Return the committed row, detached and shared by threads.
+
+    Its version is read on each call, which is how workers notice a new import or an edit.
+    """
+    versions = read_committed_rows(SELECT_VERSION)
+    if not versions:
         raise RegionNotImportedError
+    return load_region(**versions[0])
+
+
+@lru_cache(maxsize=1)
+def load_region(import_id: str, content_version: int) -> Region:
+    """The arguments serve only as the cache key."""
+    [row] = read_committed_rows(select(Region.__table__))
     return Region(**row)
 
 

@@ -71,10 +71,14 @@ def interpolate_points(points: Floats, point_distances_m: Floats, distances_m: F
 
 
 @compile_function
-def interpolate_each_point(points: Floats, point_distances_m: Floats, distances_m: Floats) -> Floats:
+def interpolate_each_point(
+    points: Floats, point_distances_m: Floats, distances_m: Floats
+) -> Floats:
     result = np.empty((len(distances_m), 2))
     for index, distance_m in enumerate(distances_m):
-        result[index, 0], result[index, 1] = interpolate_point(points, point_distances_m, distance_m)
+        result[index, 0], result[index, 1] = interpolate_point(
+            points, point_distances_m, distance_m
+        )
     return result
 
 

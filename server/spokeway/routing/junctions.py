@@ -66,7 +66,9 @@ def find_branch_arcs(streets: Streets, line: RouteLine) -> BranchArcs:
             if streets.edge_measures_m[edge, side] != line.end_measures_m[traversal]:
                 continue
             vertex = streets.edge_vertices[edge, side]
-            for arc in range(streets.vertex_first_arc[vertex], streets.vertex_first_arc[vertex + 1]):
+            for arc in range(
+                streets.vertex_first_arc[vertex], streets.vertex_first_arc[vertex + 1]
+            ):
                 is_on_route = streets.arc_edge[arc] in (edge, next_edge)
                 if not is_on_route and get_minor_level(streets, arc) <= route_level:
                     arcs.append(arc)

@@ -27,7 +27,9 @@ class PassFinder:
     def list_nodes(self, waypoint_nodes: list[tuple[int, Node]]) -> list[RouteNode]:
         """`waypoint_nodes` holds (distance, node) pairs that are listed exactly as given."""
         passes = [(distance_m, True, node) for distance_m, node in waypoint_nodes]
-        for distance_m, signpost in self.find_passes(self.content.signpost_points, NODE_PASS_RADIUS_M):
+        for distance_m, signpost in self.find_passes(
+            self.content.signpost_points, NODE_PASS_RADIUS_M
+        ):
             passes.append((distance_m, False, self.content.signpost_nodes[signpost]))
 
         kept: list[tuple[int, bool, Node]] = []
@@ -93,7 +95,9 @@ def list_approaches(
                 continue
             for segment in range(first, stop):
                 fraction, offset_m = project_onto_segment(
-                    (points.x[row], points.y[row]), get_point(xy, segment), get_point(xy, segment + 1)
+                    (points.x[row], points.y[row]),
+                    get_point(xy, segment),
+                    get_point(xy, segment + 1),
                 )
                 if offset_m <= radius_m:
                     start_m, end_m = point_distances_m[segment], point_distances_m[segment + 1]

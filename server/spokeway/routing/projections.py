@@ -33,7 +33,9 @@ def project_point(graph: Graph, xy: Floats, radius_m: float) -> Projections:
     """Project one point onto the segments within `radius_m`."""
     samples = np.array(graph.sample_tree.query_ball_point(xy, radius_m + SAMPLE_RADIUS_M), np.intp)
     indices = np.zeros(len(samples), np.intp)
-    return project_pairs(graph.streets, graph.samples, xy[np.newaxis], indices, samples).select_within(radius_m)
+    return project_pairs(
+        graph.streets, graph.samples, xy[np.newaxis], indices, samples
+    ).select_within(radius_m)
 
 
 def project_points(graph: Graph, xy: Floats, radius_m: float) -> Projections:

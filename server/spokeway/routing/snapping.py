@@ -78,7 +78,9 @@ def find_street_name(graph: Graph, position: EdgePosition) -> str:
     name = streets.edge_name[position.edge]
     if name == 0:
         coordinate = streets.get_coordinates(np.array([position.measure_m]))[0]
-        candidates = project_point(graph, project_coordinates(coordinate, graph.box), LABEL_RADIUS_M)
+        candidates = project_point(
+            graph, project_coordinates(coordinate, graph.box), LABEL_RADIUS_M
+        )
         names = streets.edge_name[candidates.edges]
         name = names[np.lexsort((candidates.offsets_m, names == 0))[0]]
     return graph.street_names[int(name)]
