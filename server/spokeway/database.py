@@ -11,7 +11,17 @@ from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import sql
-from sqlalchemy import ARRAY, ColumnElement, DateTime, MetaData, RowMapping, Select, Text, any_, literal
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    MetaData,
+    RowMapping,
+    Select,
+    Text,
+    any_,
+    literal,
+)
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 

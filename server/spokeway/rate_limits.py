@@ -7,7 +7,7 @@ from collections.abc import Callable
 from http import HTTPStatus
 from typing import ParamSpec, TypeVar
 
-from flask import Flask, Response, request
+from flask import Flask, Response, current_app, request
 from flask_limiter import Limiter, RateLimitExceeded
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -34,6 +34,13 @@ def get_client_key() -> str:
 
 
 limiter = Limiter(get_client_key, in_memory_fallback_enabled=True)
+limited_view_names: set[str] = set()
+
+
+@limiter.request_filter
+def is_unlimited_view() -> bool:
+    """Otherwise any request may wait for the check whether a failed Redis has recovered."""
+    return current_app.view_functions[request.endpoint or ""].__name__ not in limited_view_names
 
 
 def limit_rate(
@@ -43,7 +50,12 @@ def limit_rate(
 
     Below an authentication decorator it counts per user, otherwise per client address.
     """
-    return limiter.limit(rate, key_func=get_key)
+
+    def decorate_view(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
+        limited_view_names.add(view.__name__)
+        return limiter.limit(rate, key_func=get_key)(view)
+
+    return decorate_view
 
 
 def init_rate_limits(app: Flask) -> None:

@@ -6,7 +6,7 @@ from spokeway.database import db, read_committed_rows
 from spokeway.errors import OutsidePlanningAreaError, RegionNotImportedError
 from spokeway.region.models import Region
 
-SELECT_VERSION = select(Region.__table__.c["import_id", "content_version"])
+SELECT_VERSION = select(Region.import_id, Region.content_version)
 
 
 def get_current_region() -> Region:

@@ -1,8 +1,8 @@
 """The routing graph as arrays.
 
 A vertex is a junction or a way's end. An edge is the line between two vertices. An arc is an edge
-in one permitted direction. Each array's prefix names what indexes it. Nearby vertices and edges have
-nearby indices, which keeps a search within the processor's cache.
+in one permitted direction. Each array's prefix names what indexes it. Nearby vertices and edges
+have nearby indices, which keeps a search within the processor's cache.
 """
 
 from dataclasses import dataclass

@@ -24,17 +24,20 @@ class PassFinder:
         self.xy = xy
         self.point_distances_m = point_distances_m
 
-    def list_nodes(self, waypoint_nodes: list[tuple[int, Node]]) -> list[RouteNode]:
+    def list_nodes(
+        self,
+        waypoint_nodes: list[tuple[int, Node]],
+        repeat_distance_m: float = NODE_REPEAT_DISTANCE_M,
+    ) -> list[RouteNode]:
         """`waypoint_nodes` holds (distance, node) pairs that are listed exactly as given."""
         passes = [(distance_m, True, node) for distance_m, node in waypoint_nodes]
-        for distance_m, signpost in self.find_passes(
-            self.content.signpost_points, NODE_PASS_RADIUS_M
-        ):
+        signposts = self.content.signpost_points
+        for distance_m, signpost in self.find_passes(signposts, NODE_PASS_RADIUS_M):
             passes.append((distance_m, False, self.content.signpost_nodes[signpost]))
 
         kept: list[tuple[int, bool, Node]] = []
         for distance_m, is_waypoint, node in sorted(passes, key=lambda item: item[0]):
-            if kept and kept[-1][2] is node and distance_m - kept[-1][0] < NODE_REPEAT_DISTANCE_M:
+            if kept and kept[-1][2] is node and distance_m - kept[-1][0] < repeat_distance_m:
                 if not is_waypoint:
                     continue
                 if not kept[-1][1] or kept[-1][0] == distance_m:

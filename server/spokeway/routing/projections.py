@@ -33,9 +33,8 @@ def project_point(graph: Graph, xy: Floats, radius_m: float) -> Projections:
     """Project one point onto the segments within `radius_m`."""
     samples = np.array(graph.sample_tree.query_ball_point(xy, radius_m + SAMPLE_RADIUS_M), np.intp)
     indices = np.zeros(len(samples), np.intp)
-    return project_pairs(
-        graph.streets, graph.samples, xy[np.newaxis], indices, samples
-    ).select_within(radius_m)
+    projections = project_pairs(graph.streets, graph.samples, xy[np.newaxis], indices, samples)
+    return projections.select_within(radius_m)
 
 
 def project_points(graph: Graph, xy: Floats, radius_m: float) -> Projections:
@@ -44,7 +43,8 @@ def project_points(graph: Graph, xy: Floats, radius_m: float) -> Projections:
         graph.sample_tree, radius_m + SAMPLE_RADIUS_M, output_type="ndarray"
     )
     indices, samples = pairs["i"].copy(), pairs["j"].copy()
-    return project_pairs(graph.streets, graph.samples, xy, indices, samples).select_within(radius_m)
+    projections = project_pairs(graph.streets, graph.samples, xy, indices, samples)
+    return projections.select_within(radius_m)
 
 
 @compile_function

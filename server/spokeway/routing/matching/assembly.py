@@ -36,7 +36,9 @@ def assemble_matched_route(
             (stretch.to_input_distance_m(node["distM"]), router.content.nodes_by_id[node["id"]])
             for stretch in stretches
             for node in stretch.nodes
-        ]
+        ],
+        # Noise also lengthens the input line, so only the matched ways can repeat a node.
+        repeat_distance_m=np.inf,
     )
     profile = compute_elevation_profile(graph, line)
     return Route(
