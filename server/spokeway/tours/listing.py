@@ -11,6 +11,7 @@ from spokeway.pagination import Page, SortKey
 from spokeway.text_search import build_words_condition
 from spokeway.tours.cards import TourCard, fetch_card_page, select_public_cards
 from spokeway.tours.models import Tour, TourKind, TourRoute
+from spokeway.tours.visibility import is_tour_public
 
 MEDIUM_MIN_DISTANCE_M = 25_000
 MEDIUM_MAX_DISTANCE_M = 50_000
@@ -23,9 +24,9 @@ class LengthBand(StrEnum):
 
 
 LENGTH_CONDITIONS = {
-    LengthBand.SHORT: TourRoute.distance_m < MEDIUM_MIN_DISTANCE_M,
-    LengthBand.MEDIUM: TourRoute.distance_m.between(MEDIUM_MIN_DISTANCE_M, MEDIUM_MAX_DISTANCE_M),
-    LengthBand.LONG: TourRoute.distance_m > MEDIUM_MAX_DISTANCE_M,
+    LengthBand.SHORT: Tour.public_distance_m < MEDIUM_MIN_DISTANCE_M,
+    LengthBand.MEDIUM: Tour.public_distance_m.between(MEDIUM_MIN_DISTANCE_M, MEDIUM_MAX_DISTANCE_M),
+    LengthBand.LONG: Tour.public_distance_m > MEDIUM_MAX_DISTANCE_M,
 }
 
 FEATURED_THEN_NEWEST = SortKey(Tour.is_featured, Tour.published_at, Tour.id, is_descending=True)
@@ -52,16 +53,18 @@ def list_public_tours(
 
 def list_cities(kind: TourKind | None, viewer_id: str | None) -> list[str]:
     """Return the cities for which the city filter finds a tour, in alphabetical order."""
-    cities = select(TourRoute.city).where(TourRoute.is_public).distinct().subquery()
+    cities = select(Tour.public_city.label("name")).distinct().subquery()
     first_match = (
-        select_public_cards(viewer_id)
-        .with_only_columns(TourRoute.city)
-        .where(TourRoute.city == cities.c.city, *build_conditions(TourFilter(kind=kind)))
+        select(Tour.public_city.label("name"))
+        .where(Tour.public_city == cities.c.name, is_tour_public(viewer_id))
+        .where(*build_conditions(TourFilter(kind=kind)))
+        # Without an order, PostgreSQL would scan the table for each city.
+        .order_by(Tour.kind, Tour.is_featured, Tour.published_at, Tour.id)
         .limit(1)
         .lateral()
     )
-    query = select(first_match.c.city).join_from(cities, first_match, true())
-    return list(db.session.scalars(query.order_by(func.unaccent(func.lower(first_match.c.city)))))
+    query = select(first_match.c.name).join_from(cities, first_match, true())
+    return list(db.session.scalars(query.order_by(func.unaccent(func.lower(first_match.c.name)))))
 
 
 def build_conditions(tour_filter: TourFilter) -> Iterator[ColumnElement[bool]]:
@@ -72,7 +75,7 @@ def build_conditions(tour_filter: TourFilter) -> Iterator[ColumnElement[bool]]:
     if tour_filter.length:
         yield LENGTH_CONDITIONS[tour_filter.length]
     if tour_filter.city:
-        yield TourRoute.city == tour_filter.city
+        yield Tour.public_city == tour_filter.city
     if tour_filter.place_id:
         yield TourRoute.place_ids.contains([tour_filter.place_id])
 

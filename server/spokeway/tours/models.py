@@ -31,6 +31,7 @@ class Tour(Model):
     __table_args__ = (
         UniqueConstraint("owner_id", "idempotency_key"),
         Index("ix_tours_listing", "kind", "is_featured", "published_at", "id"),
+        Index("ix_tours_city_listing", "public_city", "kind", "is_featured", "published_at", "id"),
         Index("ix_tours_own_listing", "owner_id", "updated_at", "id"),
         Index("ix_tours_editor_listing", "kind", "created_at", "id"),
         Index(
@@ -60,6 +61,10 @@ class Tour(Model):
     updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
     published_at: Mapped[datetime | None]
 
+    # Copies from the public route, so that filtering and sorting a list take no join.
+    public_city: Mapped[str | None]
+    public_distance_m: Mapped[int | None] = mapped_column(index=True)
+
     # Editorial columns. After a change of `city_override`, store the route again.
     is_featured: Mapped[bool] = mapped_column(default=False)
     cover_image_url: Mapped[str | None]
@@ -82,13 +87,11 @@ class TourRoute(Model):
     """A tour's route as one audience sees it, with everything that is derived from it.
 
     Every tour has a whole route, and a published tour also has a public one. `Tour` holds
-    nothing derived from a route, so a reply built on the public row cannot leak a private end.
+    nothing from the whole route, so a response built on the public row cannot leak a private end.
     """
 
     __tablename__ = "tour_routes"
     __table_args__ = (
-        Index("ix_tour_routes_city", "city", "distance_m", "tour_id", postgresql_where="is_public"),
-        Index("ix_tour_routes_distance_m", "distance_m", "tour_id", postgresql_where="is_public"),
         Index(
             "ix_tour_routes_place_ids",
             "place_ids",

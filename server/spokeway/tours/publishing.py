@@ -1,14 +1,18 @@
 """Publishing a user's tour to the community."""
 
-from sqlalchemy import delete, func
+from sqlalchemy import func
 
 from spokeway.accounts.models import User
-from spokeway.database import db
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.cards import TourCard, build_cards
 from spokeway.tours.errors import TermsNotAcceptedError
-from spokeway.tours.models import Tour, TourKind, TourRoute, TourStatus
-from spokeway.tours.stored_routes import build_public_route_row, load_route
+from spokeway.tours.models import Tour, TourKind, TourStatus
+from spokeway.tours.stored_routes import (
+    add_public_route,
+    build_public_route_row,
+    delete_public_route,
+    load_route,
+)
 from spokeway.tours.visibility import lock_own_tour
 
 
@@ -41,9 +45,9 @@ def apply_status(tour: Tour) -> None:
     """Create or delete the public route after a change of `tour.status`."""
     tour.mark_changed()
     if tour.is_published:
-        db.session.add(build_public_route_row(tour, load_route(tour, is_public=False)))
+        add_public_route(tour, load_route(tour, is_public=False))
     else:
-        db.session.execute(delete(TourRoute).filter_by(tour_id=tour.id, is_public=True))
+        delete_public_route(tour)
 
 
 def require_accepted_terms(user: User) -> None:

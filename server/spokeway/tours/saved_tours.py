@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, and_, any_, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from spokeway.database import db
@@ -26,13 +26,17 @@ class Collection(StrEnum):
     FAVORITES = "favorites"
 
 
+def is_visible_favorite(user_id: str) -> ColumnElement[bool]:
+    # Given an array instead of a join, PostgreSQL reads only these tours, not the whole table.
+    tour_ids = func.array(select(Favorite.tour_id).filter_by(user_id=user_id).scalar_subquery())
+    return and_(Tour.id == any_(tour_ids), is_tour_visible(user_id))
+
+
 def add_favorite(tour_id: str, user_id: str) -> None:
     lock_user(user_id)
     get_visible_tour(tour_id, user_id, lock=True)
     other_favorite_count = db.session.execute(
-        select(func.count())
-        .join_from(Favorite, Tour)
-        .where(Favorite.user_id == user_id, Tour.id != tour_id, is_tour_visible(user_id))
+        select(func.count()).where(is_visible_favorite(user_id), Tour.id != tour_id)
     ).scalar_one()
     if other_favorite_count >= MAX_FAVORITES_PER_USER:
         raise FavoriteLimitReachedError(
@@ -65,8 +69,7 @@ def list_versions(user_id: str) -> list[dict[str, Any]]:
     """Return every saved tour's entry as JSON-ready data."""
     query = select(Tour.id, Tour.version)
     own_versions = dict(db.session.execute(query.where(Tour.owner_id == user_id)).all())
-    favorites = query.join(Favorite).where(Favorite.user_id == user_id, is_tour_visible(user_id))
-    favorite_versions = dict(db.session.execute(favorites).all())
+    favorite_versions = dict(db.session.execute(query.where(is_visible_favorite(user_id))).all())
     return [
         {
             "id": tour_id,

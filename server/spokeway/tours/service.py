@@ -16,7 +16,7 @@ from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.cards import select_visible_cards
 from spokeway.tours.errors import TourLimitReachedError, VersionConflictError
 from spokeway.tours.models import Tour, TourRoute
-from spokeway.tours.stored_routes import load_route, store_route
+from spokeway.tours.stored_routes import add_routes, load_route, replace_routes
 from spokeway.tours.visibility import lock_own_tour
 
 MAX_TOURS_PER_USER = 2_000
@@ -74,7 +74,7 @@ def insert_tour(tour: Tour, request: RouteRequest, route: Route) -> None:
     set_modes(tour, request)
     db.session.add(tour)
     db.session.flush()
-    store_route(tour, route)
+    add_routes(tour, route)
 
 
 def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
@@ -85,7 +85,7 @@ def update_tour(tour_id: str, edit: TourEdit, user_id: str) -> None:
         request = dataclasses.replace(stored_request, **edit.request_fields)
         if not is_same_request(request, stored_request):
             set_modes(tour, request)
-            store_route(tour, compute_route(request))
+            replace_routes(tour, compute_route(request))
     if edit.title is not None:
         tour.title = edit.title
     if edit.description is not None:

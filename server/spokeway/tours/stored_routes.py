@@ -19,13 +19,28 @@ SHAPE_TOLERANCE_RATIO = 1 / 250
 SHAPE_DECIMALS = 5
 
 
-def store_route(tour: Tour, route: Route) -> None:
-    """Replace the tour's whole route, and its public route according to `tour.status`."""
-    rows = [build_route_row(tour, route, is_public=False)]
+def add_routes(tour: Tour, whole_route: Route) -> None:
+    """Store the whole route, and a public one if the tour is published."""
+    db.session.add(build_route_row(tour, whole_route, is_public=False))
     if tour.is_published:
-        rows.append(build_public_route_row(tour, route))
-    db.session.execute(delete(TourRoute).where(TourRoute.tour_id == tour.id))
-    db.session.add_all(rows)
+        add_public_route(tour, whole_route)
+
+
+def replace_routes(tour: Tour, whole_route: Route) -> None:
+    delete_public_route(tour)
+    db.session.execute(delete(TourRoute).filter_by(tour_id=tour.id))
+    add_routes(tour, whole_route)
+
+
+def add_public_route(tour: Tour, whole_route: Route) -> None:
+    row = build_public_route_row(tour, whole_route)
+    tour.public_city, tour.public_distance_m = row.city, row.distance_m
+    db.session.add(row)
+
+
+def delete_public_route(tour: Tour) -> None:
+    tour.public_city = tour.public_distance_m = None
+    db.session.execute(delete(TourRoute).filter_by(tour_id=tour.id, is_public=True))
 
 
 def load_route(tour: Tour, *, is_public: bool) -> Route:

@@ -242,3 +242,12 @@ def test_a_tour_with_nothing_outside_its_private_ends_stays_private(owner):
 
 def test_an_official_route_is_never_trimmed(create_operator_tour, anonymous):
     assert measure_clearance_m(anonymous.get_json(f"/tours/{create_operator_tour()}"), DOOR) < 1
+
+
+def test_filters_follow_an_edit_of_a_published_tour(owner, anonymous):
+    tour_id = owner.publish_tour(DOOR, OFFICE)["id"]
+
+    owner.request("PUT", f"/tours/{tour_id}", {"version": 2, **build_plan(FAR_WEST, NODE_12)})
+
+    assert anonymous.list_values("/tours", "id", city="Homeville") == [tour_id]
+    assert anonymous.list_values("/tours", "id", city="Midtown") == []

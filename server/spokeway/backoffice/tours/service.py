@@ -18,7 +18,7 @@ from spokeway.tours.errors import TourNotFoundError
 from spokeway.tours.listing import build_title_condition
 from spokeway.tours.models import Tour, TourKind, TourRoute, TourStatus
 from spokeway.tours.service import check_version, insert_tour, set_modes
-from spokeway.tours.stored_routes import load_route, store_route
+from spokeway.tours.stored_routes import load_route, replace_routes
 from spokeway.tours.visibility import is_tour_public
 
 IS_OPERATOR_TOUR = Tour.owner_id.is_(None)
@@ -112,5 +112,5 @@ def save_tour(tour: Tour, source: RouteSource | None) -> None:
     if source:
         set_modes(tour, source.request)
     tour.mark_changed()
-    store_route(tour, source.route if source else load_route(tour, is_public=False))
+    replace_routes(tour, source.route if source else load_route(tour, is_public=False))
     db.session.commit()
