@@ -13,7 +13,7 @@ import { PATHS } from '../app/paths';
 import { ButtonLink } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { DocumentTitle, Page } from '../components/common/Page';
-import { RouteFailureNotice } from '../planner/RouteSummary';
+import { RouteFailureNotice } from '../planner/RouteFailureNotice';
 import { usePlanInUrl } from '../planner/usePlanInUrl';
 import { PrintView } from '../print/PrintView';
 import { LoadingPage } from './LoadingPage';

@@ -4,11 +4,13 @@
 }
 
 .sidebar {
+  --sidebar-padding: 20px;
+
   position: relative;
   display: flex;
   flex: none;
   flex-direction: column;
-  width: clamp(400px, 22vw, 480px);
+  width: clamp(25rem, 22vw, 30rem);
   border-right: 1px solid var(--color-divider);
 }
 
@@ -18,15 +20,17 @@
   flex: 1;
   flex-direction: column;
   gap: var(--space-lg);
-  padding: 20px;
+  padding: var(--sidebar-padding);
   overflow-y: auto;
+  /* Keeps a focused control clear of the route's figures. */
+  scroll-padding-block: 5rem;
   scrollbar-width: thin;
 }
 
 .actions {
   display: flex;
   gap: var(--space-sm);
-  padding: var(--space-md) 20px;
+  padding: var(--space-md) var(--sidebar-padding);
   border-top: 1px solid var(--color-divider);
   background: var(--color-background);
 }
@@ -53,7 +57,7 @@
   pointer-events: auto;
 }
 
-@media (width < 900px) {
+@media (width < 56.25em) {
   .planner {
     flex-direction: column-reverse;
     height: auto;

@@ -1,4 +1,3 @@
-import { mdiCloudOffOutline } from '@mdi/js';
 import type { Route } from '@spokeway/core/api/generated';
 import {
   selectDisplayedRoute,
@@ -6,10 +5,8 @@ import {
   selectRouteFailure,
   selectRouteStatus,
 } from '@spokeway/core/planner/plannerSelectors';
-import { retryRoute, type RouteFailure } from '@spokeway/core/planner/plannerSlice';
-import { getFailureText } from '@spokeway/core/planner/plannerTexts';
 import { createPlaceCandidate } from '@spokeway/core/planner/waypointCandidates';
-import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +19,8 @@ import { NodeSequence } from '../components/route/NodeSequence';
 import { RouteFigures } from '../components/route/RouteFigures';
 import { RouteShares } from '../components/route/RouteShares';
 import { RouteSights } from '../components/route/RouteSights';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { RouteFailureNotice } from './RouteFailureNotice';
+import styles from './RouteSummary.module.css';
 import type { PlannerState } from './usePlanner';
 
 export function RouteSummary({ planner, chart }: { planner: PlannerState; chart: ReactNode }) {
@@ -31,16 +29,21 @@ export function RouteSummary({ planner, chart }: { planner: PlannerState; chart:
   const route = useAppSelector(selectDisplayedRoute);
   const status = useAppSelector(selectRouteStatus);
   const failure = useAppSelector(selectRouteFailure);
+  const isUpdating = status === 'updating';
 
   return (
-    <Stack aria-busy={status === 'updating'}>
-      {failure && <RouteFailureNotice failure={failure} />}
-      {!route && status === 'updating' && <SkeletonList rowHeight={48} />}
-      {route && (
-        <>
+    <>
+      <div aria-busy={isUpdating} className={styles.status}>
+        {failure && <RouteFailureNotice failure={failure} />}
+        {!route && isUpdating && <SkeletonList rowCount={1} rowHeight={44} />}
+        {route && (
           <div aria-live="polite" aria-atomic>
             <RouteFigures route={route} isStale={status !== 'ready'} />
           </div>
+        )}
+      </div>
+      {route && (
+        <Stack aria-busy={isUpdating}>
           <ClosureNotices geometry={route.geometry} />
           {routingMode === 'shortest' && <Notice>{t('route.unpavedNotice')}</Notice>}
           {chart}
@@ -52,9 +55,9 @@ export function RouteSummary({ planner, chart }: { planner: PlannerState; chart:
           <Text size="caption" isMuted>
             {t('web.planner.dragHint')}
           </Text>
-        </>
+        </Stack>
       )}
-    </Stack>
+    </>
   );
 }
 
@@ -70,24 +73,5 @@ export function RouteDetails({ route }: { route: Route }) {
       )}
       <RouteShares sections={route.sections} />
     </>
-  );
-}
-
-export function RouteFailureNotice({ failure }: { failure: RouteFailure }) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
-  const { message, detail, canRetry } = getFailureText(t, useAppSelector(selectPlan), failure);
-  const retryAction = { label: t('common.retry'), onPress: () => dispatch(retryRoute()) };
-
-  return (
-    <Notice
-      tone={isOnline ? 'error' : 'warning'}
-      icon={isOnline ? undefined : mdiCloudOffOutline}
-      action={canRetry && isOnline ? retryAction : undefined}
-    >
-      <p>{message}</p>
-      <Text size="caption">{isOnline ? detail : t('planner.offline')}</Text>
-    </Notice>
   );
 }
