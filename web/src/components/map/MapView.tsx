@@ -5,6 +5,7 @@ import { BUILD_SETTINGS, useServices } from '../../app/services';
 import { useColorScheme } from '../../hooks/useColorScheme';
 import { createMapView } from '../../map/createMapView';
 import type { WebMapViewProps } from '../../map/webMapViewProps';
+import { MapErrorBoundary } from './MapErrorBoundary';
 
 const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 const BaseMapView = createMapView(BUILD_SETTINGS);
@@ -19,12 +20,14 @@ export function MapView({ onMapCreated, ...props }: Props) {
   const colorScheme = useColorScheme();
 
   return (
-    <BaseMapView
-      {...{ mapStyle, colorScheme, insets: NO_INSETS, ...props }}
-      onMapCreated={map => {
-        services.onMapCreated?.(map);
-        onMapCreated?.(map);
-      }}
-    />
+    <MapErrorBoundary>
+      <BaseMapView
+        {...{ mapStyle, colorScheme, insets: NO_INSETS, ...props }}
+        onMapCreated={map => {
+          services.onMapCreated?.(map);
+          onMapCreated?.(map);
+        }}
+      />
+    </MapErrorBoundary>
   );
 }

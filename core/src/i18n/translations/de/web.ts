@@ -27,7 +27,13 @@ export const web: typeof english = {
     signIn: 'Melde dich zuerst an',
     signInHint: 'Nimm das Konto, das du löschen möchtest.',
   },
-  map: { zoomIn: 'Vergrößern', zoomOut: 'Verkleinern' },
+  map: {
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    unavailable: 'Keine Karte in diesem Browser',
+    unavailableMessage:
+      'Schalte die Grafikbeschleunigung (WebGL) ein oder nimm einen anderen Browser.',
+  },
   planner: {
     prompt: {
       door: 'Klicke in die Karte oder suche eine Adresse.',

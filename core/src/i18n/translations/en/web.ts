@@ -23,7 +23,12 @@ export const web = {
     signIn: 'Sign in first',
     signInHint: 'Use the account that you want to delete.',
   },
-  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  map: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    unavailable: 'No map in this browser',
+    unavailableMessage: 'Turn on its graphics acceleration (WebGL), or use another browser.',
+  },
   planner: {
     prompt: {
       door: 'Click the map to add a point, or search for an address.',
