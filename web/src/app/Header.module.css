@@ -78,19 +78,19 @@
 }
 
 .identity {
-  max-width: 260px;
+  max-width: 16.25rem;
   margin-bottom: var(--space-xs);
   padding: var(--space-sm) var(--space-md) var(--space-md);
   border-bottom: 1px solid var(--color-divider);
 }
 
 .settings {
-  width: 340px;
+  width: 21.25rem;
   max-width: 100%;
   padding: var(--space-md);
 }
 
-@media (width < 760px) {
+@media (width < 47.5em) {
   .header {
     position: relative;
     flex-wrap: wrap;

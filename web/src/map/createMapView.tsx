@@ -18,7 +18,7 @@ import type { WebMapViewProps } from './webMapViewProps';
 const AERIAL_TILE_URL =
   'https://api.mapbox.com/styles/v1/mapbox/satellite-v9/tiles/512/{z}/{x}/{y}';
 
-export type WebMapSettings = MapSettings & Pick<WebMapViewProps, 'onMapCreated'>;
+type WebMapSettings = MapSettings & Pick<WebMapViewProps, 'onMapCreated'>;
 
 export function createMapView(settings: WebMapSettings): ComponentType<WebMapViewProps> {
   setWorkerUrl(workerUrl);

@@ -26,7 +26,7 @@ export function Planner({ header, actions }: PlannerProps) {
   const mapRef = useRef<MapViewHandle>(null);
   const [observeMap, mapSize] = useElementSize();
   const [observeChart, chartSize] = useElementSize();
-  const isStacked = useMediaQuery('(width < 900px)');
+  const isStacked = useMediaQuery('(width < 56.25em)');
   const planner = usePlanner(mapRef, mapSize, chartSize.height);
   const { activity, loopSuggestions } = planner;
   const isComplete = useAppSelector(selectRouteStatus) !== 'incomplete';

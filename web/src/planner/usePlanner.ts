@@ -16,7 +16,7 @@ import { useBanner } from '../hooks/useBanner';
 const CONTROLS_SIZE_PX = 44;
 
 /** What the user is doing. It decides what a click on the map means. */
-export type Activity =
+type Activity =
   | { kind: 'plan' }
   | { kind: 'candidate'; candidate: WaypointCandidate }
   | { kind: 'waypoint' | 'move'; waypointKey: string }

@@ -3,14 +3,14 @@
 :root {
   --font-body: -apple-system, system-ui, 'Segoe UI', Roboto, sans-serif;
   --font-display: Comfortaa, var(--font-body);
-  --header-height: 61px;
+  --header-height: max(61px, 3.25rem);
   --shadow-raised: 0 1px 4px var(--color-shadow);
   --shadow-overlay: 0 6px 24px var(--color-shadow);
 }
 
-@media (width < 760px) {
+@media (width < 47.5em) {
   :root {
-    --header-height: 96px;
+    --header-height: max(96px, 4.5rem);
   }
 }
 

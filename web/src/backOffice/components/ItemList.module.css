@@ -19,7 +19,7 @@
 
 .main {
   display: flex;
-  flex: 1 1 200px;
+  flex: 1 1 12.5rem;
   align-items: center;
   gap: var(--space-md);
   min-width: 0;
@@ -40,7 +40,7 @@ a.main::after {
 
 .tools {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(18.75rem, 100%), 1fr));
   align-items: center;
   gap: var(--space-md);
 }

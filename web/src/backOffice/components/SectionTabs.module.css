@@ -1,5 +1,5 @@
 :root {
-  --section-tabs-height: 49px;
+  --section-tabs-height: max(49px, 2.5rem);
 }
 
 .tabs {
@@ -43,24 +43,24 @@
 }
 
 .count {
-  min-width: 20px;
+  min-width: 1.25rem;
   padding: 0 6px;
   border-radius: var(--radius-pill);
   background: var(--color-node-badge);
   color: var(--color-on-node-badge);
   font-size: var(--font-size-caption);
-  line-height: 20px;
+  line-height: 1.25rem;
   text-align: center;
 }
 
-@media (width < 860px) {
+@media (width < 53.75em) {
   .name {
     display: none;
   }
 }
 
 /* All tabs fit once only the current one shows its label. */
-@media (width < 700px) {
+@media (width < 43.75em) {
   .tabs {
     justify-content: space-between;
     gap: 0;

@@ -77,7 +77,7 @@ function SuspendedUserRow({ user: { id, displayName, suspendedAt } }: { user: Su
   const { formatDate } = useFormatters();
   const { showBanner, showErrorBanner } = useBanner();
   const [liftSuspension, { isLoading }] = useLiftSuspensionMutation();
-  const lift = () =>
+  const restoreAccount = () =>
     liftSuspension(id)
       .unwrap()
       .then(
@@ -90,7 +90,7 @@ function SuspendedUserRow({ user: { id, displayName, suspendedAt } }: { user: Su
       title={displayName}
       subtitle={t('backOffice.reports.suspendedSince', { date: formatDate(suspendedAt) })}
     >
-      <Button variant="tonal" isLoading={isLoading} onClick={lift}>
+      <Button variant="tonal" isLoading={isLoading} onClick={restoreAccount}>
         {t('backOffice.reports.lift')}
       </Button>
     </ItemRow>

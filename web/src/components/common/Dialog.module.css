@@ -1,5 +1,5 @@
 .dialog {
-  width: 440px;
+  width: 27.5rem;
   max-width: calc(100vw - 2 * var(--space-md));
   max-height: calc(100dvh - 2 * var(--space-md));
   padding: var(--space-lg) var(--space-xl) var(--space-xl);

@@ -3,7 +3,7 @@
   flex-direction: column;
   align-items: center;
   gap: var(--space-sm);
-  max-width: 440px;
+  max-width: 27.5rem;
   margin: auto;
   padding: var(--space-xxl) var(--space-lg);
   text-align: center;

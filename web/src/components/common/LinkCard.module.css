@@ -5,12 +5,12 @@
 }
 
 .tileList {
-  grid-template-columns: repeat(auto-fill, minmax(min(300px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(18.75rem, 100%), 1fr));
   gap: clamp(var(--space-lg), 2vw, var(--space-xl));
 }
 
 .smallTileList {
-  grid-template-columns: repeat(auto-fill, minmax(clamp(140px, 14vw, 176px), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(8.75rem, 14vw, 11rem), 1fr));
   gap: var(--space-lg);
 }
 
@@ -126,7 +126,7 @@
   font-size: var(--font-size-body);
 }
 
-@media (width >= 760px) {
+@media (width >= 47.5em) {
   .lead {
     flex-direction: row;
     min-height: 320px;

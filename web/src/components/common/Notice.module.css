@@ -40,7 +40,7 @@
 
 .banner {
   inset: calc(var(--header-height) + var(--space-lg)) 0 auto;
-  max-width: min(520px, 100vw - 2 * var(--space-lg));
+  max-width: min(32.5rem, 100vw - 2 * var(--space-lg));
   padding: 0;
   border: 0;
   border-radius: var(--radius-md);

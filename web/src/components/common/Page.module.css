@@ -9,15 +9,15 @@
 }
 
 .form {
-  max-width: 480px;
+  max-width: 30rem;
 }
 
 .text {
-  max-width: 720px;
+  max-width: 45rem;
 }
 
 .wide {
-  max-width: 1280px;
+  max-width: 80rem;
 }
 
 .heading {

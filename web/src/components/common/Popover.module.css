@@ -12,7 +12,7 @@
   color: var(--color-text);
 }
 
-@media (width < 760px) {
+@media (width < 47.5em) {
   .popover {
     right: var(--space-sm);
   }

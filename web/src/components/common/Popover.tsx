@@ -28,6 +28,7 @@ export function Popover({ renderTrigger, children }: PopoverProps) {
     const opensUpwards = top > clientHeight / 2;
     style.top = opensUpwards ? 'auto' : `${bottom + GAP_PX}px`;
     style.bottom = opensUpwards ? `${clientHeight - top + GAP_PX}px` : 'auto';
+    style.maxHeight = `${(opensUpwards ? top : clientHeight - bottom) - 2 * GAP_PX}px`;
     style.setProperty('--trigger-right', `${clientWidth - right}px`);
   }
 

@@ -13,7 +13,7 @@
 }
 
 .card {
-  width: 280px;
+  width: min(17.5rem, 100vw - 2 * var(--space-sm));
   padding: 6px;
   border: 1px solid var(--color-divider);
   border-radius: var(--radius-lg);
@@ -42,7 +42,7 @@
 }
 
 /* A narrow map has no room beside the position. MapLibre sets the transform inline. */
-@media (width < 600px) {
+@media (width < 37.5em) {
   .popup:global(.maplibregl-popup) {
     top: var(--space-sm);
     left: var(--space-sm);

@@ -34,6 +34,7 @@ export function MapPopup({ map, position, onClose, children, ...heading }: MapPo
       offset: MARKER_CLEARANCE_PX,
     });
     popup.setLngLat([lon, lat]).setDOMContent(container).addTo(map);
+    // In a narrow window, the map scrolls away with the page.
     map.getContainer().scrollIntoView({ block: 'nearest' });
     container.querySelector<HTMLElement>('[role="dialog"]')?.focus({ preventScroll: true });
     return () => {

@@ -18,7 +18,7 @@
 
 .line {
   flex: none;
-  width: 60px;
+  width: 3.75rem;
   padding: var(--space-xs);
   border-radius: var(--radius-sm);
   font-size: 0.8125rem;

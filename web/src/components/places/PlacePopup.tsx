@@ -1,8 +1,8 @@
 import { mdiMapMarkerPlusOutline } from '@mdi/js';
 import { getPlaceLine, getPlaceName } from '@spokeway/core/places/placeTexts';
+import { WAYPOINT_ROLES } from '@spokeway/core/planner/plan';
 import type { NamedPlace } from '@spokeway/core/planner/planPoints';
 import type { MapLibreMap } from 'maplibre-gl';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPlacePath } from '../../app/links';
@@ -14,7 +14,6 @@ import { Row } from '../common/Stack';
 import { MapPopup } from '../map/MapPopup';
 import { PlaceBadge } from '../route/PlaceBadge';
 import styles from './places.module.css';
-import { WAYPOINT_ROLES } from '@spokeway/core/planner/plan';
 
 interface PlacePopupProps {
   map: MapLibreMap;
@@ -25,11 +24,6 @@ interface PlacePopupProps {
 export function PlacePopup({ map, place, onClose }: PlacePopupProps) {
   const { t } = useTranslation();
   const { openPlaceAs } = useOpenInPlanner();
-
-  // In a narrow window, the map scrolls away with the page.
-  useEffect(() => {
-    map.getContainer().scrollIntoView({ block: 'nearest' });
-  }, [map, place.id]);
 
   return (
     <MapPopup

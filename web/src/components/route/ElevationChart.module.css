@@ -1,7 +1,7 @@
 /* The margins hold the axis labels. */
 .chart {
   position: relative;
-  margin: var(--space-sm) 0 20px 46px;
+  margin: var(--space-sm) 0 1.25rem 2.875rem;
 }
 
 .slider {
@@ -15,7 +15,7 @@
   display: block;
   overflow: visible;
   fill: var(--color-text-secondary);
-  font-size: 12px;
+  font-size: var(--font-size-caption);
 }
 
 .grid {

@@ -119,7 +119,7 @@ const Plot = memo(function Plot({ chart }: { chart: ChartGeometry }) {
         {formatters.formatElevation(chart.minElevationM)}
       </text>
       {chart.ticks.map(({ distM, x }) => (
-        <text key={distM} x={x} y={height + 17} textAnchor="middle">
+        <text key={distM} x={x} y={height} dy="1.4em" textAnchor="middle">
           {formatTick(formatters, distM)}
         </text>
       ))}

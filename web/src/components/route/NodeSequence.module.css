@@ -19,7 +19,7 @@
 }
 
 .leg span {
-  min-width: 52px;
+  min-width: 3.25rem;
   color: var(--color-text-secondary);
   font-size: var(--font-size-caption);
   text-align: center;

@@ -36,17 +36,15 @@ export function RouteShares({ sections }: Pick<Route, 'sections'>) {
   );
 }
 
-export function ShareBar({ title, shares }: { title?: string; shares: Share[] }) {
+function ShareBar({ title, shares }: { title: string; shares: Share[] }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
 
   return (
     <Stack gap="xs">
-      {title && (
-        <Text size="label" isStrong>
-          {title}
-        </Text>
-      )}
+      <Text size="label" isStrong>
+        {title}
+      </Text>
       <div className={styles.bar}>
         {shares.map(({ kind, lengthM }) => (
           <span key={kind} style={{ background: SHARE_COLORS[kind], flexGrow: lengthM }} />

@@ -6,7 +6,7 @@
 }
 
 .bar > * {
-  flex: 1 1 300px;
+  flex: 1 1 18.75rem;
   min-width: 0;
 }
 
