@@ -1,4 +1,5 @@
 import { createAccount, generateEmail, getButton, getField } from '../support/account';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { openSignedIn } from '../support/web';
 
@@ -49,4 +50,19 @@ test('missing page, settings and a failed page', async ({ captureScreenshot, pag
   await page.goto('/account');
   await expect(getButton(page, t('web.crash.reload'))).toBeVisible();
   await captureScreenshot('page-failed');
+});
+
+test('About and licences', async ({ captureScreenshot, page, t }) => {
+  await page.goto('/about');
+  await expect(page.getByText(t('about.operator'))).toBeVisible();
+  await captureScreenshot('about');
+
+  await page.getByRole('link', { name: t('about.libraries') }).click();
+  await page.getByText('Comfortaa', { exact: true }).click();
+  await captureScreenshot('licenses');
+
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await page.goto('/about');
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await captureScreenshot('about-error');
 });

@@ -11,29 +11,17 @@ import { createTour, getHeading, listTours } from '../support/tours';
 import { openSignedIn } from '../support/web';
 import {
   getCardLinks,
+  openPage,
   pressDialogButton,
   selectMenuItem,
   simulateClosure,
+  waitUntilLoaded,
 } from '../support/webBrowsing';
 
 const LONG_TITLE = 'Donaudampfschifffahrtsgesellschaftsrunde past every <b>mill</b> and bakery';
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
 test.describe.configure({ timeout: 300_000 });
-
-/** Waits until nothing is loading, and checks that the page does not scroll sideways. */
-async function waitUntilLoaded(page: Page): Promise<void> {
-  await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  expect(
-    await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
-  ).toBeLessThanOrEqual(0);
-}
-
-async function openPage(page: Page, path: string): Promise<void> {
-  await page.goto(path);
-  await waitUntilLoaded(page);
-}
 
 function scrollToEnd(page: Page): Promise<void> {
   return page.evaluate(() => scrollTo(0, document.body.scrollHeight));

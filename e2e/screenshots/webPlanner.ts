@@ -1,7 +1,7 @@
 import { createAccount, getButton, getField } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { waitForMap } from '../support/map';
-import { findCentralNodes, waitForCamera } from '../support/planner';
+import { findCentralNodes, waitForCamera, waitForRoute } from '../support/planner';
 import { createTour, renameTour } from '../support/tours';
 import {
   getWaypoints,
@@ -10,6 +10,7 @@ import {
   rightClickMap,
   submitWebSignIn,
 } from '../support/web';
+import { simulateClosure } from '../support/webBrowsing';
 
 const ROUND_TRIP = { planMode: 'node', roundTrip: true } as const;
 
@@ -97,7 +98,9 @@ test('print view', async ({ api, captureScreenshot, page, t }, { project }) => {
   await expect(page.getByText(t('web.print.noRoute'))).toBeVisible();
   await captureScreenshot('print-empty');
 
-  await openPlan(page, await findCentralNodes(api, 8), ROUND_TRIP);
+  const nodes = await findCentralNodes(api, 8);
+  const route = await waitForRoute(page, () => openPlan(page, nodes, ROUND_TRIP));
+  await simulateClosure(page, route, 'Bridge repairs');
   await getButton(page, t('web.print.print')).click();
   await expect(page.getByRole('article')).toBeVisible();
   await expect(getButton(page, t('web.print.print'))).toBeEnabled();

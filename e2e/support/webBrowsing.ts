@@ -5,6 +5,7 @@ import type { Route } from '@spokeway/core/api/generated';
 
 import { getButton } from './account';
 import { API_URL } from './environment';
+import { expect } from './fixtures';
 
 const DAY_MS = 24 * 3600 * 1000;
 
@@ -35,4 +36,18 @@ export function simulateClosure(page: Page, { geometry }: Route, note: string) {
   return page.route(`${API_URL}/closures`, async route =>
     route.fulfill({ response: await route.fetch(), json: { items: [closure], nextCursor: null } }),
   );
+}
+
+/** Waits until nothing is loading, and checks that the page does not scroll sideways. */
+export async function waitUntilLoaded(page: Page): Promise<void> {
+  await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect(
+    await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
+  ).toBeLessThanOrEqual(0);
+}
+
+export async function openPage(page: Page, path: string): Promise<void> {
+  await page.goto(path);
+  await waitUntilLoaded(page);
 }

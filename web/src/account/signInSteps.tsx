@@ -8,13 +8,13 @@ import type { SignInReason } from '@spokeway/core/account/accountSlice';
 import { useResendCode } from '@spokeway/core/account/accountHooks';
 import { useTranslation } from 'react-i18next';
 
+import { LegalLinks } from '../about/LegalLinks';
 import { Button } from '../components/common/Button';
 import { Form } from '../components/common/Form';
 import { Row } from '../components/common/Stack';
 import { Text } from '../components/common/Text';
 import { useBanner } from '../hooks/useBanner';
 import { AccountField, SubmitButton } from './AccountField';
-import { LegalLinks } from './LegalLinks';
 import { SocialLoginButtons } from './SocialLoginButtons';
 
 export type StepName = 'signIn' | 'register' | 'resetRequest' | 'newPassword';

@@ -87,7 +87,9 @@
 .settings {
   width: 21.25rem;
   max-width: 100%;
-  padding: var(--space-md);
+  margin-bottom: var(--space-xs);
+  padding: var(--space-md) var(--space-md) var(--space-lg);
+  border-bottom: 1px solid var(--color-divider);
 }
 
 @media (width < 47.5em) {

@@ -1,13 +1,16 @@
-import { mdiTuneVariant } from '@mdi/js';
+import { mdiInformationOutline, mdiTuneVariant } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 
 import { DisplaySettings } from '../account/DisplaySettings';
 import { IconButton } from '../components/common/IconButton';
-import { Popover } from '../components/common/Popover';
+import { MenuItem, Popover } from '../components/common/Popover';
 import styles from './Header.module.css';
+import { PATHS } from './paths';
 
 export function SettingsMenu() {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   return (
     <Popover
       renderTrigger={props => (
@@ -17,6 +20,9 @@ export function SettingsMenu() {
       <div className={styles.settings}>
         <DisplaySettings />
       </div>
+      <MenuItem icon={mdiInformationOutline} onClick={() => navigate(PATHS.about)}>
+        {t('about.title')}
+      </MenuItem>
     </Popover>
   );
 }

@@ -14,5 +14,7 @@ export const PATHS = {
   resetPassword: '/reset-password',
   account: '/account',
   deleteAccount: '/account/delete',
+  about: '/about',
+  licenses: '/about/licenses',
   backOffice: '/back-office',
 } as const;

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountField, SubmitButton } from '../account/AccountField';
 import { DisplaySettings } from '../account/DisplaySettings';
-import { LegalLinks } from '../account/LegalLinks';
 import { SignedOutState } from '../account/SignedOutState';
 import { PATHS } from '../app/paths';
 import { Button, ButtonLink } from '../components/common/Button';
@@ -45,7 +44,6 @@ export default function AccountPage() {
           </ButtonLink>
         </Row>
       )}
-      <LegalLinks />
     </Page>
   );
 }

@@ -5,7 +5,6 @@ import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LegalLinks } from '../account/LegalLinks';
 import { SignedOutState } from '../account/SignedOutState';
 import { PATHS } from '../app/paths';
 import { Button, ButtonLink } from '../components/common/Button';
@@ -46,7 +45,6 @@ export default function DeleteAccountPage() {
           <SignedOutState title={t('web.deletion.signIn')} message={t('web.deletion.signInHint')} />
         )}
       </Card>
-      <LegalLinks />
       {user && deletion.isDialogOpen && (
         <ConfirmDialog
           title={t('account.deleteTitle')}

@@ -1,7 +1,7 @@
 import { mdiHandshakeOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
-import { LegalLinks } from '../../account/LegalLinks';
+import { LegalLinks } from '../../about/LegalLinks';
 import { Notice } from '../common/Notice';
 import { Stack } from '../common/Stack';
 

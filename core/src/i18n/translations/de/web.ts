@@ -7,7 +7,6 @@ export const web: typeof english = {
   backOffice: 'Redaktion',
   openPlanner: 'Zum Planer',
   backToSignIn: 'Zurück zur Anmeldung',
-  contact: 'Kontakt',
   downloadGpx: 'GPX laden',
   nameSaved: 'Dein Name ist gespeichert',
   languageNotLoaded:

@@ -5,7 +5,6 @@ export const web = {
   backOffice: 'Back office',
   openPlanner: 'Open the Planner',
   backToSignIn: 'Back to sign-in',
-  contact: 'Contact',
   downloadGpx: 'Download GPX',
   nameSaved: 'Your name is saved',
   languageNotLoaded: 'The language did not load. Check your connection and reload the page.',
