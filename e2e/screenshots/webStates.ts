@@ -15,7 +15,7 @@ test('Planner while it loads, and without the server', async ({ captureScreensho
 
   await page.route(`${API_URL}/**`, route => route.abort());
   await page.reload();
-  await expect(getHeading(page, t('common.errorTitle'))).toBeVisible();
+  await expect(getHeading(page, t('web.map.failed'))).toBeVisible();
   await page.getByRole('combobox').fill('Station');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreenshot('planner-error');

@@ -7,6 +7,7 @@
   border-radius: var(--radius-lg);
   background: var(--color-surface);
   text-align: center;
+  text-wrap: balance;
 }
 
 .loopButton {

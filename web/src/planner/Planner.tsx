@@ -3,12 +3,13 @@ import { selectDisplayedRoute, selectRouteStatus } from '@spokeway/core/planner/
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { lazy, type ReactNode, Suspense, useRef } from 'react';
 
+import { MapPlaceholder } from '../components/map/MapPlaceholder';
 import { useElementSize } from '../hooks/useElementSize';
 import { useMediaQuery } from '../hooks/useMediaQuery';
-import { LoadingPage } from '../pages/LoadingPage';
 import { ElevationChart, LoopPanel, preloadPlanViews, RouteSummary } from './lazyPlanViews';
 import { PlanEditor } from './PlanEditor';
 import styles from './Planner.module.css';
+import { PlannerTips } from './PlannerTips';
 import { usePlanner } from './usePlanner';
 import { usePlannerKeys } from './usePlannerKeys';
 
@@ -48,14 +49,18 @@ export function Planner({ header, actions }: PlannerProps) {
           ) : (
             <>
               <PlanEditor planner={planner} />
-              {isComplete && <RouteSummary planner={planner} chart={sidebarChart} />}
+              {isComplete ? (
+                <RouteSummary planner={planner} chart={sidebarChart} />
+              ) : (
+                <PlannerTips />
+              )}
             </>
           )}
         </div>
         {route && activity.kind !== 'loop' && <div className={styles.actions}>{actions}</div>}
       </div>
       <div ref={observeMap} className={styles.map}>
-        <Suspense fallback={<LoadingPage />}>
+        <Suspense fallback={<MapPlaceholder />}>
           <PlannerMap mapRef={mapRef} planner={planner} />
         </Suspense>
         {!isStacked && chart && (

@@ -7,12 +7,11 @@ import type { MapLibreMap } from 'maplibre-gl';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../components/common/ErrorState';
 import { IconButton } from '../components/common/IconButton';
 import { Notice } from '../components/common/Notice';
 import { MapControls } from '../components/map/MapControls';
+import { MapPlaceholder } from '../components/map/MapPlaceholder';
 import { MapView } from '../components/map/MapView';
-import { LoadingPage } from '../pages/LoadingPage';
 import { PlannerPopup } from './lazyPlanViews';
 import { MyLocationButton } from './MyLocationButton';
 import styles from './PlannerMap.module.css';
@@ -28,7 +27,8 @@ interface PlannerMapProps {
 export default function PlannerMap({ mapRef, planner }: PlannerMapProps) {
   const { activity, camera, content, insets } = planner;
   const { t } = useTranslation();
-  const { data: region, error, isFetching, refetch } = useGetRegionQuery();
+  const regionQuery = useGetRegionQuery();
+  const region = regionQuery.data;
   const [mapStyle, setMapStyle] = useMapStyleState();
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const handlers = useMapHandlers(planner);
@@ -37,11 +37,7 @@ export default function PlannerMap({ mapRef, planner }: PlannerMapProps) {
   const initialBounds = storedPlanBox ?? (region && getOverviewBox(region.boundingBox));
 
   if (!initialBounds) {
-    return error ? (
-      <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
-    ) : (
-      <LoadingPage />
-    );
+    return <MapPlaceholder query={regionQuery} />;
   }
   return (
     <div className={styles.frame}>

@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
-import { ErrorState } from '../../components/common/ErrorState';
 import { Icon } from '../../components/common/Icon';
 import { MapControls } from '../../components/map/MapControls';
+import { MapPlaceholder } from '../../components/map/MapPlaceholder';
 import { MapView } from '../../components/map/MapView';
 import { fromLngLat } from '../../map/gestures';
 import { PlannerSearch } from '../../planner/PlannerSearch';
@@ -37,7 +37,8 @@ interface EditorMapProps extends Pick<MapViewProps, 'content' | 'onPress' | 'onW
 
 export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapProps) {
   const { t } = useTranslation();
-  const { data: region, error, refetch } = useGetRegionQuery();
+  const regionQuery = useGetRegionQuery();
+  const region = regionQuery.data;
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [mapStyle, setMapStyle] = useMapStyleState();
 
@@ -54,7 +55,7 @@ export function EditorMap({ focus, onPlace, onPress, ...mapProps }: EditorMapPro
   }
 
   if (!region) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : null;
+    return <MapPlaceholder query={regionQuery} />;
   }
   return (
     <>

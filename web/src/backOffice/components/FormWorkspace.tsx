@@ -11,6 +11,7 @@ import { Notice } from '../../components/common/Notice';
 import { Row, Stack } from '../../components/common/Stack';
 import { useBanner } from '../../hooks/useBanner';
 import { Workspace } from './Workspace';
+import styles from './Workspace.module.css';
 
 interface Deletion {
   title: string;
@@ -48,8 +49,8 @@ export function FormWorkspace(props: FormWorkspaceProps) {
     <Stack gap="md">
       {form.errorText && <Notice tone="error">{form.errorText}</Notice>}
       {pinnedField}
-      <Row justify="space-between">
-        <Button isLoading={form.isSubmitting} onClick={form.submit}>
+      <Row>
+        <Button className={styles.mainButton} isLoading={form.isSubmitting} onClick={form.submit}>
           {t('common.save')}
         </Button>
         {deletion && <DeleteButton deletion={deletion} onDeleted={() => setIsDeleted(true)} />}

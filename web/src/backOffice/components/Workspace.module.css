@@ -11,12 +11,16 @@
 }
 
 .header {
-  padding: var(--space-lg) 20px var(--space-md);
+  padding: var(--space-md) 20px;
 }
 
 .heading h1 {
   flex: 1;
   font-size: 1.375rem;
+}
+
+.mainButton {
+  flex: 1;
 }
 
 .map {
@@ -65,8 +69,11 @@
     border-left: 1px solid var(--color-divider);
   }
 
+  .header {
+    border-bottom: 1px solid var(--color-divider);
+  }
+
   .content {
-    padding-top: var(--space-xs);
     overflow-y: auto;
   }
 }

@@ -59,6 +59,7 @@ function DrawingPlanner({ initialRoute, onFinish }: RouteDrawingProps) {
         }
         actions={
           <Button
+            className={styles.mainButton}
             disabled={!draft}
             onClick={() => onFinish(draft && isChanged ? createPlannedSource(draft) : null)}
           >

@@ -7,6 +7,7 @@
   margin: auto;
   padding: var(--space-xxl) var(--space-lg);
   text-align: center;
+  text-wrap: balance;
 }
 
 .circle {
@@ -26,4 +27,15 @@
 
 .actions {
   margin-top: var(--space-lg);
+}
+
+/* In place of a low map. */
+@container (height < 25em) {
+  .state {
+    padding-block: var(--space-md);
+  }
+
+  .circle {
+    display: none;
+  }
 }

@@ -40,12 +40,19 @@
 
 .banner {
   inset: calc(var(--header-height) + var(--space-lg)) 0 auto;
-  max-width: min(32.5rem, 100vw - 2 * var(--space-lg));
+  max-width: min(30rem, 100vw - 2 * var(--space-lg));
   padding: 0;
   border: 0;
   border-radius: var(--radius-md);
   background: none;
   box-shadow: var(--shadow-overlay);
+}
+
+/* The middle of a wide header is empty, so the banner covers no control there. */
+@media (width >= 85em) {
+  .banner {
+    top: var(--space-sm);
+  }
 }
 
 @media print {

@@ -4,7 +4,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../common/EmptyState';
-import styles from './MapErrorBoundary.module.css';
+import styles from './MapPlaceholder.module.css';
 
 /** Keeps the page around the map usable in a browser without WebGL 2. Other errors pass. */
 export class MapErrorBoundary extends Component<PropsWithChildren, { error?: unknown }> {

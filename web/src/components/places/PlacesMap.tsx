@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../common/Notice';
 import { BrowseMap } from '../map/BrowseMap';
+import { MapPlaceholder } from '../map/MapPlaceholder';
 import { PlacePopup } from './PlacePopup';
 import styles from './places.module.css';
 
@@ -32,30 +33,30 @@ export function PlacesMap(props: PlacesMapProps) {
   const selectedPlace = places?.find(place => place.id === selectedId);
   const selection = search.items?.find(place => place.id === highlightedId) ?? selectedPlace;
   const content = useMemo(() => ({ places, selection }), [places, selection]);
-  const { error, refetch } = regionBox ? markers : region;
 
+  if (!regionBox) {
+    return <MapPlaceholder query={region} />;
+  }
   return (
     <>
-      {regionBox && (
-        <BrowseMap
-          mapRef={camera.mapRef}
-          accessibilityLabel={t('places.map')}
-          initialBounds={camera.resultBounds ?? getInitialBounds(regionBox, riderPosition)}
-          content={content}
-          onPress={(_position, feature) =>
-            setSelectedId(feature?.kind === 'place' ? feature.id : null)
-          }
-          renderPopup={map =>
-            selectedPlace && (
-              <PlacePopup map={map} place={selectedPlace} onClose={() => setSelectedId(null)} />
-            )
-          }
-        />
-      )}
-      {!!error && (
+      <BrowseMap
+        mapRef={camera.mapRef}
+        accessibilityLabel={t('places.map')}
+        initialBounds={camera.resultBounds ?? getInitialBounds(regionBox, riderPosition)}
+        content={content}
+        onPress={(_position, feature) =>
+          setSelectedId(feature?.kind === 'place' ? feature.id : null)
+        }
+        renderPopup={map =>
+          selectedPlace && (
+            <PlacePopup map={map} place={selectedPlace} onClose={() => setSelectedId(null)} />
+          )
+        }
+      />
+      {!!markers.error && (
         <div className={styles.mapNotice}>
-          <Notice action={{ label: t('common.retry'), onPress: () => refetch() }}>
-            {t('webBrowsing.mapFailed')}
+          <Notice action={{ label: t('common.retry'), onPress: () => markers.refetch() }}>
+            {t('web.map.failed')}
           </Notice>
         </div>
       )}

@@ -9,6 +9,7 @@ import { type CardLayout, CardList, LinkCard } from '../common/LinkCard';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { NodeSequence } from '../route/NodeSequence';
+import { RouteFigures } from '../route/RouteFigures';
 import { FavoriteButton } from './FavoriteButton';
 import { AverageRating } from './Rating';
 import { TourCover } from './TourCover';
@@ -48,11 +49,14 @@ const TourLinkCard = memo(function TourLinkCard(props: TourCardOptions & { tour:
       action={<FavoriteButton tour={tour} variant={isRow ? 'plain' : 'floating'} />}
     >
       <Row>
-        <Text size="label" isMuted>
-          {getFiguresLine(formatters, tour)}
-        </Text>
+        {layout !== 'lead' && (
+          <Text size="label" isMuted>
+            {getFiguresLine(formatters, tour)}
+          </Text>
+        )}
         <AverageRating rating={tour.rating} />
       </Row>
+      {layout === 'lead' && <RouteFigures route={tour} />}
       {!isRow && (
         <NodeSequence
           nodes={tour.firstNodeNumbers.map(number => ({ number }))}

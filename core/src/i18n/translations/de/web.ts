@@ -29,6 +29,7 @@ export const web: typeof english = {
   map: {
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
+    failed: 'Die Karte lädt nicht',
     unavailable: 'Keine Karte in diesem Browser',
     unavailableMessage:
       'Schalte die Grafikbeschleunigung (WebGL) ein oder nimm einen anderen Browser.',
@@ -38,6 +39,10 @@ export const web: typeof english = {
       door: 'Klicke in die Karte oder suche eine Adresse.',
       node: 'Klicke die Knotenpunkte der Reihe nach an.',
       sight: 'Klicke auf eine Sehenswürdigkeit oder Haltestelle oder suche danach.',
+    },
+    tips: {
+      roles: 'Ein Rechtsklick in die Karte setzt Start, Zwischenziel oder Ziel.',
+      phone: 'Speichere eine Tour, und die App auf dem Handy führt dich hindurch.',
     },
     dragHint: 'Ziehe eine Markierung, um sie zu versetzen, oder die Linie für ein Zwischenziel.',
     waypoints: 'Wegpunkte',

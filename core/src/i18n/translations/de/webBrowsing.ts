@@ -16,7 +16,6 @@ export const webBrowsing: typeof english = {
   placeUnavailable: 'Ort nicht verfügbar',
   allSubcategories: 'Alle Arten',
   showRide: 'Route ab meinem Standort',
-  mapFailed: 'Die Karte lädt nicht.',
   yourRide: 'Deine Fahrt',
   reportReason: 'Worum geht es?',
 };

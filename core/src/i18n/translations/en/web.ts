@@ -25,6 +25,7 @@ export const web = {
   map: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    failed: 'The map did not load',
     unavailable: 'No map in this browser',
     unavailableMessage: 'Turn on its graphics acceleration (WebGL), or use another browser.',
   },
@@ -33,6 +34,10 @@ export const web = {
       door: 'Click the map to add a point, or search for an address.',
       node: 'Click the numbered nodes in riding order.',
       sight: 'Click a sight or a stop on the map, or search for one.',
+    },
+    tips: {
+      roles: 'Right-click the map to set a start, a stopover or a destination.',
+      phone: 'Save a tour, and the app on your phone guides you along it.',
     },
     dragHint: 'Drag a marker to move it, or drag the line to add a stopover.',
     waypoints: 'Waypoints',

@@ -12,7 +12,6 @@ export const webBrowsing = {
   placeUnavailable: 'Place not available',
   allSubcategories: 'All kinds',
   showRide: 'Route from my location',
-  mapFailed: 'The map did not load.',
   yourRide: 'Your ride',
   reportReason: 'What is wrong?',
 };
