@@ -1,10 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from '../dev/scripts/chromium';
 import { PYTHON_ENVIRONMENT, PYTHON_PATH, REPOSITORY_ROOT } from '../dev/scripts/python';
 import {
   API_PORT,
   API_URL,
-  findChromium,
   PREVIEW_PORT,
   PREVIEW_URL,
   WEB_PORT,

@@ -1,10 +1,10 @@
-/** Draws the app icon, the launch logo and the notification icon into both native projects. */
+/** Draws the app icon, the launch logo and the notification icon into both native projects, and the favicon. */
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 import { PALETTES, TOUR_GRADIENTS } from '@spokeway/core/design/colors';
 
-import { findChromium } from '../../e2e/support/environment';
+import { findChromium } from './chromium';
 import { REPOSITORY_ROOT } from './python';
 
 const { nodeBadge, onNodeBadge } = PALETTES.light;
@@ -40,9 +40,9 @@ interface Image {
   style?: string;
 }
 
-const IOS = 'ios/Spokeway/Images.xcassets';
-const MIPMAP = 'android/app/src/main/res/mipmap-xxxhdpi';
-const DRAWABLE = 'android/app/src/main/res/drawable-xxxhdpi';
+const IOS = 'mobile/ios/Spokeway/Images.xcassets';
+const MIPMAP = 'mobile/android/app/src/main/res/mipmap-xxxhdpi';
+const DRAWABLE = 'mobile/android/app/src/main/res/drawable-xxxhdpi';
 
 const IMAGES: Image[] = [
   { file: `${IOS}/AppIcon.appiconset/AppIcon.png`, sizePx: 1024, ...SQUARE_ICON },
@@ -54,6 +54,7 @@ const IMAGES: Image[] = [
   { file: `${MIPMAP}/ic_launcher_monochrome.png`, sizePx: 432, shapes: MONOCHROME },
   { file: `${DRAWABLE}/launch_logo.png`, sizePx: 576, ...ROUND_ICON },
   { file: `${DRAWABLE}/ic_notification.png`, sizePx: 96, shapes: BICYCLE, viewBox: '36 36 36 36' },
+  { file: 'web/public/favicon.png', sizePx: 96, ...ROUND_ICON },
 ];
 
 async function generateAppIcons(): Promise<void> {
@@ -65,7 +66,7 @@ async function generateAppIcons(): Promise<void> {
       `<svg viewBox="${viewBox}" style="position: fixed; inset: 0; ${style}">${shapes}</svg>`,
     );
     await page.screenshot({
-      path: path.join(REPOSITORY_ROOT, 'mobile', file),
+      path: path.join(REPOSITORY_ROOT, file),
       omitBackground: true,
     });
   }

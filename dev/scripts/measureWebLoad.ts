@@ -6,7 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { type Browser, chromium, type Page } from '@playwright/test';
 import type { PreviewServer } from 'vite';
 
-import { findChromium } from '../../e2e/support/environment';
+import { findChromium } from './chromium';
 import { REPOSITORY_ROOT } from './python';
 
 const WEB_ROOT = path.join(REPOSITORY_ROOT, 'web');

@@ -146,7 +146,7 @@ test('Places', async ({ api, captureScreenshot, page, t }) => {
   await captureScreenshot('place-detail');
   await allowLocation(page, (await findCentralNodes(api, 1))[0]);
   await getButton(page, t('webBrowsing.showRide')).click();
-  await expect(page.getByText(/\d:\d\d\sh/).first()).toBeVisible();
+  await expect(page.getByText(t('webBrowsing.yourRide')).locator('..')).toContainText(/\d:\d\d/);
   await waitForMap(page);
   await scrollToEnd(page);
   await captureScreenshot('place-detail-ride');

@@ -11,10 +11,11 @@ import { getDistanceM, type Position } from '@spokeway/core/geometry/position';
 import { writeGpx } from '@spokeway/core/gpx/writeGpx';
 import type { TFunction } from 'i18next';
 
-import { getButton, getField, type TestAccount } from './account';
+import { getButton, type TestAccount } from './account';
 import { PREVIEW_URL, WEB_URL } from './environment';
 import { expect } from './fixtures';
 import { openTab, openTour } from './tours';
+import { submitWebSignIn } from './web';
 
 /** The editor of the development seed. */
 const EDITOR = { email: 'editor@spokeway.test', password: 'spokeway-dev' };
@@ -29,9 +30,7 @@ export async function signInEditorDevice(api: APIRequestContext): Promise<TestAc
 export async function openBackOffice(page: Page, t: TFunction, path: string): Promise<void> {
   await page.goto(`${WEB_URL}/back-office/${path}`);
   await getButton(page, t('account.signIn')).first().click();
-  await getField(page, t('account.fields.email')).fill(EDITOR.email);
-  await getField(page, t('account.fields.password')).fill(EDITOR.password);
-  await page.keyboard.press('Enter');
+  await submitWebSignIn(page, t, EDITOR.email, EDITOR.password);
   await expect(page.getByRole('navigation', { name: t('web.backOffice') })).toBeVisible();
 }
 

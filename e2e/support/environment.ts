@@ -1,5 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
 const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 5150);
 
 export const API_PORT = BASE_PORT;
@@ -12,15 +10,3 @@ export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 
 /** A spec of the web client starts with `test.use(WEB_OPTIONS)`. */
 export const WEB_OPTIONS = { baseURL: WEB_URL, viewport: { width: 1440, height: 900 } };
-
-export function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) {
-    return process.env.CHROMIUM_PATH;
-  }
-  try {
-    const command = 'command -v chromium || command -v chromium-browser';
-    return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
-  } catch {
-    throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  }
-}

@@ -5,7 +5,7 @@ import type { MapLibreMap } from 'maplibre-gl';
 
 const LONG_PRESS_DURATION_MS = 800;
 
-/** The newest visible map of the phone preview, once it is still and has drawn everything. */
+/** The newest visible map of the phone preview or the web client, once it is still and has drawn everything. */
 export function waitForMap(page: Page): Promise<JSHandle<MapLibreMap>> {
   return page.waitForFunction(() => {
     const map = window.previewMaps?.filter(map => map.getContainer().checkVisibility()).at(-1);

@@ -43,9 +43,14 @@ export async function dragOnMap(page: Page, from: Position, to: Position): Promi
 }
 
 /** Completes the sign-in form, which must be open. */
-export async function submitWebSignIn(page: Page, t: TFunction, email: string) {
+export async function submitWebSignIn(
+  page: Page,
+  t: TFunction,
+  email: string,
+  password = PASSWORD,
+) {
   await getField(page, t('account.fields.email')).fill(email);
-  await getField(page, t('account.fields.password')).fill(PASSWORD);
+  await getField(page, t('account.fields.password')).fill(password);
   await page.keyboard.press('Enter');
   await expect(getButton(page, t('account.signIn'))).toHaveCount(0);
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { MAP_IMAGE_SCALE } from '@spokeway/core/map/overlay/overlayLayers';
 
-import { findChromium } from '../../../e2e/support/environment';
+import { findChromium } from '../chromium';
 import { REPOSITORY_ROOT } from '../python';
 import { MARKER_IMAGES } from './markerImages';
 
