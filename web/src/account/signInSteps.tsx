@@ -35,7 +35,7 @@ function SignInStep({ reason, email, openStep }: StepProps) {
       <AccountField form={form} name="email" autoFocus />
       <AccountField form={form} name="password" />
       <SubmitButton form={form} label={t('account.signIn')} />
-      <Row justify="space-between" gap="xs">
+      <Row justify="space-around" gap="xs">
         <Button variant="text" onClick={() => openStep('resetRequest', form.getValues('email'))}>
           {t('account.forgotPassword')}
         </Button>
@@ -91,7 +91,7 @@ function NewPasswordStep({ email, openStep }: StepProps) {
       <AccountField form={form} name="code" autoFocus />
       <AccountField form={form} name="newPassword" />
       <SubmitButton form={form} label={t('account.savePassword')} />
-      <Row justify="space-between" gap="xs">
+      <Row justify="space-around" gap="xs">
         <BackButton onClick={() => openStep('signIn', email)} />
         <Button variant="text" isLoading={isResending} onClick={resendCode}>
           {t('account.resendCode')}

@@ -1,7 +1,9 @@
+import type { PropsWithChildren } from 'react';
+
 import { Chip } from './Chip';
 import { Row } from './Stack';
 
-interface ChoiceChipsProps<Value> {
+interface ChoiceChipsProps<Value> extends PropsWithChildren {
   label: string;
   options: { value: Value | undefined; label: string; icon?: string }[];
   value: Value | undefined;
@@ -9,8 +11,9 @@ interface ChoiceChipsProps<Value> {
   onChange(value: Value | undefined): void;
 }
 
+/** `children` are further chips, which wrap together with the choices. */
 export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>) {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, onChange, children } = props;
   return (
     <Row role="group" aria-label={label}>
       {options.map(option => (
@@ -23,6 +26,7 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
           {option.label}
         </Chip>
       ))}
+      {children}
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import styles from './Dialog.module.css';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -25,7 +26,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       <Stack gap="xl">
         <Text isMuted>{message}</Text>
         {children}
-        <Row justify="end">
+        <Row justify="end" className={styles.buttons}>
           <Button variant="tonal" data-autofocus onClick={onCancel}>
             {t('common.cancel')}
           </Button>

@@ -27,6 +27,12 @@
   font-size: var(--font-size-title);
 }
 
+@media (width < 30em) {
+  .buttons > * {
+    flex: auto;
+  }
+}
+
 @keyframes appear {
   from {
     translate: 0 var(--space-sm);

@@ -1,7 +1,8 @@
 .notice {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-sm);
+  gap: 0 var(--space-sm);
   padding: 0 var(--space-md);
   border-radius: var(--radius-md);
   font-size: var(--font-size-label);
@@ -9,14 +10,18 @@
 }
 
 .message {
-  flex: 1;
+  flex: 1 1 0;
   min-width: 0;
   padding: var(--space-md) 0;
 }
 
+/* An action moves to a line of its own before the message gets narrower than this. */
+.message:not(:last-child) {
+  min-width: min(10rem, 80%);
+}
+
 .action {
-  max-width: 45%;
-  margin-right: calc(-1 * var(--space-sm));
+  margin-inline: auto calc(-1 * var(--space-sm));
   color: inherit;
   font-size: inherit;
   text-decoration: underline;
@@ -40,6 +45,7 @@
 
 .banner {
   inset: calc(var(--header-height) + var(--space-lg)) 0 auto;
+  width: max-content;
   max-width: min(30rem, 100vw - 2 * var(--space-lg));
   padding: 0;
   border: 0;
@@ -48,8 +54,8 @@
   box-shadow: var(--shadow-overlay);
 }
 
-/* The middle of a wide header is empty, so the banner covers no control there. */
-@media (width >= 85em) {
+/* The middle of a wide header is empty, and a narrow header scrolls away. */
+@media (width >= 85em), (width < 47.5em) {
   .banner {
     top: var(--space-sm);
   }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { SearchField } from '../common/SearchField';
 import { SelectChip } from '../common/SelectChip';
-import { Row, Stack } from '../common/Stack';
+import { Stack } from '../common/Stack';
 
 const CATEGORY_ICONS = { sight: mdiCastle, transitStop: mdiTrain, other: mdiCoffee };
 
@@ -27,17 +27,16 @@ export function PlaceFilterBar({ filter, searchText, onChange }: PlaceFilterBarP
   return (
     <Stack role="search" gap="md">
       <SearchField label={t('places.search')} value={searchText} onChange={q => onChange({ q })} />
-      <Row>
-        <ChoiceChips
-          label={t('webBrowsing.category')}
-          options={PLACE_CATEGORIES.map(value => ({
-            value,
-            label: t(`places.category.${value}`),
-            icon: CATEGORY_ICONS[value],
-          }))}
-          value={filter.category}
-          onChange={category => onChange({ category, subcategory: undefined })}
-        />
+      <ChoiceChips
+        label={t('webBrowsing.category')}
+        options={PLACE_CATEGORIES.map(value => ({
+          value,
+          label: t(`places.category.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        value={filter.category}
+        onChange={category => onChange({ category, subcategory: undefined })}
+      >
         {filter.category && (
           <SelectChip
             label={t('webBrowsing.subcategory')}
@@ -50,7 +49,7 @@ export function PlaceFilterBar({ filter, searchText, onChange }: PlaceFilterBarP
             onChange={subcategory => onChange({ subcategory })}
           />
         )}
-      </Row>
+      </ChoiceChips>
     </Stack>
   );
 }
