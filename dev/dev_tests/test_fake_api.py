@@ -7,7 +7,7 @@ import pytest
 from werkzeug.routing import Map, Rule
 
 from spokeway_dev.fake_api import application
-from spokeway_dev.fake_api.canned_replies import list_canned_replies
+from spokeway_dev.fake_api.canned_responses import list_canned_responses
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "server/openapi.json").read_text("utf-8"))
 OPENAPI_PATHS = Map(
@@ -26,13 +26,13 @@ def validate_body(body, schema):
 
 
 @pytest.mark.parametrize(
-    "reply", list_canned_replies(), ids=lambda reply: f"{reply.method} {reply.rule}"
+    "canned", list_canned_responses(), ids=lambda canned: f"{canned.method} {canned.rule}"
 )
-def test_reply_matches_the_openapi_file(client, reply):
-    path = re.sub("<.+?>", "example", reply.rule)
-    operation = OPENAPI["paths"][OPENAPI_PATHS.match(path)[0]][reply.method.lower()]
+def test_response_matches_the_openapi_file(client, canned):
+    path = re.sub("<.+?>", "example", canned.rule)
+    operation = OPENAPI["paths"][OPENAPI_PATHS.match(path)[0]][canned.method.lower()]
 
-    response = client.open(path, method=reply.method)
+    response = client.open(path, method=canned.method)
 
     documented = operation["responses"][str(response.status_code)]
     assert bool(response.data) is ("content" in documented)
@@ -64,7 +64,7 @@ def test_unauthorized_mode_refuses_an_anonymous_save_but_not_browsing(client):
     assert client.get("/tours").status_code == 200
 
 
-def test_slow_mode_delays_the_reply(client, monkeypatch):
+def test_slow_mode_delays_the_response(client, monkeypatch):
     delays_s = []
     monkeypatch.setattr(application.time, "sleep", delays_s.append)
     client.put("/fake/switch", json={"mode": "slow", "delayS": 2})

@@ -1,6 +1,6 @@
 """Google's and Apple's endpoints on a local key pair. The server verifies its tokens for real.
 
-POST /dev/social/credential {provider, email, name} replies what the native library would return.
+POST /dev/social/credential {provider, email, name} returns what the native library would return.
 """
 
 import hashlib

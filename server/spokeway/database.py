@@ -1,8 +1,10 @@
-"""The SQLAlchemy session, the model base class and bulk loading."""
+"""The SQLAlchemy session, the models' common parts and bulk loading."""
 
+import uuid
 from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import datetime
+from enum import StrEnum
 from pathlib import Path
 from typing import Any, TypeVar, cast
 
@@ -15,6 +17,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     DateTime,
+    Enum,
     MetaData,
     RowMapping,
     Select,
@@ -52,6 +55,14 @@ class Model(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Model.metadata)
+
+
+def store_by_value(enum_class: type[StrEnum]) -> Enum:
+    return Enum(enum_class, native_enum=False, length=20, values_callable=list)
+
+
+def generate_id() -> str:
+    return uuid.uuid4().hex
 
 
 def init_database(app: Flask) -> None:

@@ -4,7 +4,7 @@ from http import HTTPStatus
 
 
 class ApiError(Exception):
-    """Base class. Subclasses set `status` and `code`; `details` become camelCase reply fields.
+    """Base class. Subclasses set `status` and `code`; `details` become camelCase response fields.
 
     `message` is technical and may hold coordinates, so it is returned but never logged.
     """

@@ -1,9 +1,10 @@
 """Base classes and fields for request and response schemas."""
 
 import re
+from enum import StrEnum
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
+from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate, validates_schema
 
 MAX_PAGE_SIZE = 100
 DEFAULT_PAGE_SIZE = 20
@@ -31,7 +32,7 @@ class RequestSchema(Schema):
 
 
 class ResponseSchema(RequestSchema):
-    """Every field is present in the reply; one without a value is null (`allow_none`)."""
+    """Every field is present in the response; one without a value is null (`allow_none`)."""
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
@@ -46,6 +47,17 @@ class Text(fields.String):
         if UNSTORABLE_CHARACTER.search(text):
             raise ValidationError("Must not contain NUL or unpaired surrogate characters.")
         return text.strip()
+
+
+def build_enum_field(values: type[StrEnum], **kwargs: Any) -> Text:
+    return Text(validate=validate.OneOf([value.value for value in values]), **kwargs)
+
+
+class StoredJson(fields.Nested):
+    """Documents a value that is JSON-ready already, and dumps it unchanged."""
+
+    def _serialize(self, *args: Any, **kwargs: Any) -> Any:
+        return args[0]
 
 
 class Latitude(fields.Float):
@@ -63,6 +75,16 @@ class PositionSchema(RequestSchema):
     lon = Longitude(required=True)
 
 
+class OptionalPositionSchema(RequestSchema):
+    lat = Latitude()
+    lon = Longitude()
+
+    @validates_schema
+    def require_both_coordinates(self, values: dict[str, Any], **_: object) -> None:
+        if ("lat" in values) != ("lon" in values):
+            raise ValidationError("lat and lon must be given together.", "lat")
+
+
 class PageQuerySchema(RequestSchema):
     cursor = Text(load_default=None, validate=validate.Length(max=MAX_CURSOR_LENGTH))
     limit = fields.Integer(
@@ -71,7 +93,7 @@ class PageQuerySchema(RequestSchema):
 
 
 class PageSchema(ResponseSchema):
-    """Base of every list reply. A subclass adds `items`."""
+    """Base of every list response. A subclass adds `items`."""
 
     next_cursor = fields.String(allow_none=True)
 

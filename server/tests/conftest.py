@@ -5,8 +5,10 @@ from pathlib import Path
 import pytest
 from sqlalchemy import text
 
+from spokeway.accounts.models import Role
 from spokeway.database import db
 from spokeway.rate_limits import limiter
+from tests.support.api_user import ApiUser, create_api_user
 from tests.support.application import (
     create_temporary_database,
     create_test_app,
@@ -67,6 +69,21 @@ def reset_rate_limits():
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def anonymous(app):
+    return ApiUser(app)
+
+
+@pytest.fixture
+def rider(app):
+    return create_api_user(app)
+
+
+@pytest.fixture
+def editor(app):
+    return create_api_user(app, role=Role.EDITOR)
 
 
 @pytest.fixture

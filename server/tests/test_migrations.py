@@ -1,7 +1,7 @@
 import flask_migrate
 
-from tests.tours.api_user import create_api_user
-from tests.tours.landscape import build_landscape
+from tests.support.api_user import create_api_user
+from tests.support.landscape import build_landscape
 
 
 def test_migrated_schema_matches_the_models(app):

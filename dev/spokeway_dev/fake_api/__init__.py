@@ -1,1 +1,1 @@
-"""A fake of the API with canned replies, for trying the clients' failure states."""
+"""A fake of the API with canned responses, for trying the clients' failure states."""

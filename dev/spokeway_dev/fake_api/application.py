@@ -9,7 +9,7 @@ from marshmallow import ValidationError, fields, validate
 
 from spokeway.api import build_error_response
 from spokeway.schemas import RequestSchema
-from spokeway_dev.fake_api.canned_replies import CannedReply, list_canned_replies
+from spokeway_dev.fake_api.canned_responses import CannedResponse, list_canned_responses
 from spokeway_dev.server.application import LOCAL_ORIGINS
 
 SWITCH_PATH = "/fake/switch"
@@ -44,7 +44,7 @@ def create_fake_api(mode: Mode = Mode.NORMAL) -> Flask:
             return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
         return Response(status=HTTPStatus.NO_CONTENT)
 
-    def send_reply(reply: CannedReply, **_path_parameters: str) -> Response:
+    def send_response(canned: CannedResponse, **_path_parameters: str) -> Response:
         mode = switch["mode"] if request.path.startswith(switch["path_prefix"]) else Mode.NORMAL
         if mode is Mode.DOWN:
             return build_error_response(
@@ -56,13 +56,15 @@ def create_fake_api(mode: Mode = Mode.NORMAL) -> Flask:
             )
         if mode is Mode.SLOW:
             time.sleep(switch["delay_s"])
-        response = jsonify(reply.body)
-        response.status_code = reply.status
+        response = jsonify(canned.body)
+        response.status_code = canned.status
         return response
 
-    for reply in list_canned_replies():
-        endpoint = f"{reply.method} {reply.rule}"
-        app.add_url_rule(reply.rule, endpoint, partial(send_reply, reply), methods=[reply.method])
+    for canned in list_canned_responses():
+        endpoint = f"{canned.method} {canned.rule}"
+        app.add_url_rule(
+            canned.rule, endpoint, partial(send_response, canned), methods=[canned.method]
+        )
     return app
 
 

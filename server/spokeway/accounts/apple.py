@@ -32,7 +32,7 @@ def exchange_authorization_code(
     try:
         return response.json().get("refresh_token") if response else None
     except JSONDecodeError:
-        current_app.logger.warning("Apple's reply to /auth/token is not JSON")
+        current_app.logger.warning("Apple's response to /auth/token is not JSON")
         return None
 
 

@@ -79,7 +79,7 @@ def log_out(credential: dict[str, str]) -> None:
 @limit_rate("20 per hour")
 @limit_rate("3 per 15 minutes; 6 per day", get_email_key)
 def request_password_reset(email: str) -> None:
-    """Email a code. The reply is the same whether or not the account exists."""
+    """Email a code. The response is the same whether or not the account exists."""
     password_reset.request_password_reset(email, get_request_language())
 
 

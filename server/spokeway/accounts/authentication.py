@@ -23,12 +23,12 @@ Result = TypeVar("Result")
 
 
 def require_user(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
-    """Reply 401 unless the request has an active user's access token."""
+    """Respond with 401 unless the request has an active user's access token."""
     return add_authentication(view, get_current_user, security=[{SECURITY_SCHEME: []}])
 
 
 def require_editor(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
-    """Like `require_user`, and reply 403 unless the user has the editor role."""
+    """Like `require_user`, and respond with 403 unless the user has the editor role."""
     return add_authentication(view, check_editor_role, security=[{SECURITY_SCHEME: []}])
 
 

@@ -1,12 +1,11 @@
 import secrets
-import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Enum, ForeignKey, Index, UniqueConstraint, and_, func, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, and_, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from spokeway.database import Model
+from spokeway.database import Model, generate_id, store_by_value
 
 MAX_DISPLAY_NAME_LENGTH = 50
 
@@ -30,14 +29,6 @@ class Language(StrEnum):
 class SocialProviderName(StrEnum):
     GOOGLE = "google"
     APPLE = "apple"
-
-
-def store_by_value(enum_class: type[StrEnum]) -> Enum:
-    return Enum(enum_class, native_enum=False, length=20, values_callable=list)
-
-
-def generate_id() -> str:
-    return uuid.uuid4().hex
 
 
 class User(Model):
@@ -78,7 +69,7 @@ class User(Model):
         return self.role is Role.EDITOR
 
 
-# Only active users can authenticate, and only their content may appear in a reply.
+# Only active users can authenticate, and only their content may appear in a response.
 USER_IS_ACTIVE: ColumnElement[bool] = and_(
     User.deletion_requested_at.is_(None), User.suspended_at.is_(None)
 )

@@ -24,7 +24,7 @@ MAX_ATTEMPT_COUNT = 5
 
 
 def request_password_reset(email: str, language: Language) -> None:
-    """The job looks up the account, so neither the reply nor its timing discloses one."""
+    """The job looks up the account, so neither the response nor its timing discloses one."""
     if not is_mail_configured():
         raise MailUnavailableError("MAIL_SERVER is not set")
     if not enqueue_job(send_reset_code, email, language):

@@ -26,8 +26,8 @@ def start_session(user: User) -> DeviceSession:
 def refresh_session(refresh_token: str, csrf_token: str | None) -> DeviceSession:
     """Rotate the refresh token. `csrf_token` is None unless the token came from a cookie.
 
-    The previous token stays valid until its successor is used, because the reply that carried the
-    successor may have been lost. An older token was copied, so it revokes the session.
+    The previous token stays valid until its successor is used, because the response that carried
+    the successor may have been lost. An older token was copied, so it revokes the session.
     """
     claims = verify_token(refresh_token, "refresh")
     check_account_is_active(claims.user_id)

@@ -8,7 +8,7 @@ from spokeway.api import Blueprint
 class EditorBlueprint(Blueprint):
     """Serves its views under /back-office, and every one of them to editors only.
 
-    `cache_tags` names the blueprints whose replies its views change.
+    `cache_tags` names the blueprints whose responses its views change.
     """
 
     def __init__(self, name: str, import_name: str, cache_tags: list[str]) -> None:

@@ -3,8 +3,7 @@ from datetime import datetime
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeway.accounts.models import generate_id
-from spokeway.database import Model
+from spokeway.database import Model, generate_id
 
 
 class Closure(Model):

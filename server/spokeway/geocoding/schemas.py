@@ -2,8 +2,14 @@ from marshmallow import fields, validate
 
 from spokeway.geocoding.results import ResultKind
 from spokeway.places.categories import Subcategory
-from spokeway.places.schemas import OptionalPositionSchema, build_enum_field
-from spokeway.schemas import MAX_SEARCH_LENGTH, PageSchema, ResponseSchema, Text
+from spokeway.schemas import (
+    MAX_SEARCH_LENGTH,
+    OptionalPositionSchema,
+    PageSchema,
+    ResponseSchema,
+    Text,
+    build_enum_field,
+)
 
 
 class GeocodeQuerySchema(OptionalPositionSchema):

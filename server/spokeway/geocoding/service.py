@@ -77,7 +77,7 @@ def find_best_towns(typed: Term, town_index: TownIndex) -> list[Town]:
     return [town for match, town in matches if match == matches[0][0]][:MAX_TOWN_COUNT]
 
 
-def get_focus(resolved: ResolvedReading, origin: Position) -> Positioned:
+def get_search_center(resolved: ResolvedReading, origin: Position) -> Positioned:
     """Candidates are limited to those nearest to this position."""
     return resolved.towns[0] if resolved.towns else origin
 
@@ -102,7 +102,7 @@ def search_streets(
 ) -> list[ScoredResult]:
     reading = resolved.reading
     streets = candidates.find_streets(
-        region, resolved.name, reading.postcode, get_focus(resolved, origin)
+        region, resolved.name, reading.postcode, get_search_center(resolved, origin)
     )
     scored_streets = [
         (score, street)
@@ -125,7 +125,9 @@ def search_places(
 ) -> list[ScoredResult]:
     return [
         ranking.rank_place(score, place)
-        for place in candidates.find_places(region, resolved.name, get_focus(resolved, origin))
+        for place in candidates.find_places(
+            region, resolved.name, get_search_center(resolved, origin)
+        )
         if (score := ranking.score_candidate(resolved, place)) is not None
     ]
 

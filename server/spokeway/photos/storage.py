@@ -1,4 +1,4 @@
-"""The photo files. A row refers to one by its URL path, which replies make absolute."""
+"""The photo files. A row refers to one by its URL path, which responses make absolute."""
 
 import time
 import uuid

@@ -3,8 +3,7 @@ from sqlalchemy import Computed, Index, Text, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeway.accounts.models import generate_id
-from spokeway.database import Model
+from spokeway.database import Model, generate_id
 
 
 class Place(Model):

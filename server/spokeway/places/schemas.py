@@ -1,34 +1,17 @@
-from enum import StrEnum
-from typing import Any
-
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import fields, validate
 
 from spokeway.photos.schemas import ImageUrl
 from spokeway.places.categories import Category, Subcategory, VehicleType
 from spokeway.schemas import (
     MAX_SEARCH_LENGTH,
-    Latitude,
-    Longitude,
+    OptionalPositionSchema,
     PageQuerySchema,
     PageSchema,
     RequestSchema,
     ResponseSchema,
     Text,
+    build_enum_field,
 )
-
-
-def build_enum_field(values: type[StrEnum], **kwargs: Any) -> Text:
-    return Text(validate=validate.OneOf([value.value for value in values]), **kwargs)
-
-
-class OptionalPositionSchema(RequestSchema):
-    lat = Latitude()
-    lon = Longitude()
-
-    @validates_schema
-    def require_both_coordinates(self, values: dict[str, Any], **_: object) -> None:
-        if ("lat" in values) != ("lon" in values):
-            raise ValidationError("lat and lon must be given together.", "lat")
 
 
 class PlaceMarkerQuerySchema(RequestSchema):

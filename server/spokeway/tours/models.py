@@ -5,8 +5,7 @@ from sqlalchemy import Computed, ForeignKey, Index, Integer, Text, UniqueConstra
 from sqlalchemy.dialects.postgresql import ARRAY, JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeway.accounts.models import generate_id, store_by_value
-from spokeway.database import Model
+from spokeway.database import Model, generate_id, store_by_value
 from spokeway.routing.request import PlanMode, RoutingMode
 from spokeway.routing.route import LineString, Route
 

@@ -3,7 +3,6 @@ from typing import Any
 from marshmallow import fields, post_load, validate
 
 from spokeway.photos.schemas import ImageUrl
-from spokeway.places.schemas import build_enum_field
 from spokeway.routing.request import PlanMode, RouteRequest, RoutingMode
 from spokeway.routing.schemas import (
     MAX_ID_LENGTH,
@@ -17,7 +16,9 @@ from spokeway.schemas import (
     PageSchema,
     RequestSchema,
     ResponseSchema,
+    StoredJson,
     Text,
+    build_enum_field,
 )
 from spokeway.tours.listing import LengthBand
 from spokeway.tours.models import TourKind, TourStatus
@@ -27,13 +28,6 @@ from spokeway.tours.service import NewTour, TourEdit
 MAX_TITLE_LENGTH = 80
 MAX_DESCRIPTION_LENGTH = 2_000
 PUBLIC_KINDS = (TourKind.OFFICIAL, TourKind.TIP, TourKind.COMMUNITY)
-
-
-class StoredJson(fields.Nested):
-    """Documents a value that is JSON-ready already, and dumps it unchanged."""
-
-    def _serialize(self, *args: Any, **kwargs: Any) -> Any:
-        return args[0]
 
 
 class TourContentSchema(RouteRequestSchema):

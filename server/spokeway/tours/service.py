@@ -1,7 +1,6 @@
 """Saving, editing and deleting a user's own tours."""
 
 import dataclasses
-import math
 from dataclasses import dataclass
 from typing import Any
 
@@ -9,19 +8,18 @@ from sqlalchemy import func, select
 
 from spokeway.accounts.models import User
 from spokeway.database import db
-from spokeway.routing.request import RequestedWaypoint, RouteRequest
+from spokeway.routing.request import RouteRequest
 from spokeway.routing.route import Route
 from spokeway.routing.service import compute_route
 from spokeway.tours.blueprint import commit_and_notify
 from spokeway.tours.cards import select_visible_cards
 from spokeway.tours.errors import TourLimitReachedError, VersionConflictError
 from spokeway.tours.models import Tour, TourRoute
+from spokeway.tours.plans import build_request, is_same_request, set_modes
 from spokeway.tours.stored_routes import add_routes, load_route, replace_routes
 from spokeway.tours.visibility import lock_own_tour
 
 MAX_TOURS_PER_USER = 2_000
-# About 1 m, which absorbs a client's rounding of coordinates.
-POSITION_TOLERANCE_DEGREES = 1e-5
 
 
 @dataclass(frozen=True)
@@ -126,33 +124,3 @@ def find_source_route(new_tour: NewTour, user_id: str) -> Route | None:
         return None
     source, route = row
     return route if is_same_request(new_tour.request, build_request(source, route)) else None
-
-
-def set_modes(tour: Tour, request: RouteRequest) -> None:
-    tour.plan_mode = request.plan_mode
-    tour.routing_mode = request.routing_mode
-    tour.is_round_trip = request.round_trip
-
-
-def build_request(tour: Tour, route: Route) -> RouteRequest:
-    """Return the request that a planner holds after opening the tour."""
-    waypoints = [
-        RequestedWaypoint(waypoint["lat"], waypoint["lon"], waypoint["nodeId"], waypoint["placeId"])
-        for waypoint in route["waypoints"]
-    ]
-    return RouteRequest(waypoints, tour.plan_mode, tour.routing_mode, tour.is_round_trip)
-
-
-def is_same_request(first: RouteRequest, second: RouteRequest) -> bool:
-    return (
-        dataclasses.replace(first, waypoints=second.waypoints) == second
-        and len(first.waypoints) == len(second.waypoints)
-        and all(map(is_same_waypoint, first.waypoints, second.waypoints))
-    )
-
-
-def is_same_waypoint(first: RequestedWaypoint, second: RequestedWaypoint) -> bool:
-    if (first.node_id, first.place_id) != (second.node_id, second.place_id):
-        return False
-    offset_degrees = math.dist((first.lat, first.lon), (second.lat, second.lon))
-    return bool(first.node_id or first.place_id) or offset_degrees <= POSITION_TOLERANCE_DEGREES

@@ -80,10 +80,10 @@ class EfaClient:
                 if is_acquired:
                     calls = started_calls = [self.start_call(query) for query in queries]
                     wait(started_calls, timeout=self.timeout_s)
-        too_slow = DeparturesUnavailableError(
+        timeout_error = DeparturesUnavailableError(
             f"The departure service is overloaded or exceeded timeout_s={self.timeout_s}"
         )
-        return [call.result() if call and call.done() else too_slow for call in calls]
+        return [call.result() if call and call.done() else timeout_error for call in calls]
 
     @contextmanager
     def acquire_waiting_slot(self) -> Iterator[bool]:
@@ -111,7 +111,7 @@ class EfaClient:
 
     def call_service(self, query: DepartureQuery, deadline: float) -> FetchResult:
         try:
-            body = self.download_reply(query, deadline)
+            body = self.download_response(query, deadline)
             return Timetable(parse_departures(body, query.stop_id), datetime.now(UTC))
         except httpx.HTTPError as error:
             # The error's text holds the URL, which may contain the operator's access path.
@@ -121,14 +121,14 @@ class EfaClient:
         except DeparturesUnavailableError as error:
             return error
 
-    def download_reply(self, query: DepartureQuery, deadline: float) -> bytes:
+    def download_response(self, query: DepartureQuery, deadline: float) -> bytes:
         url = f"{query.base_url.rstrip('/')}/XML_DM_REQUEST"
         body = bytearray()
-        with self.http_client.stream("GET", url, params=query.build_parameters()) as reply:
-            reply.raise_for_status()
-            # httpx's timeout applies per read, so a trickling reply would never reach it.
-            for chunk in reply.iter_bytes():
+        with self.http_client.stream("GET", url, params=query.build_parameters()) as response:
+            response.raise_for_status()
+            # httpx's timeout applies per read, so a trickling response would never reach it.
+            for chunk in response.iter_bytes():
                 if time.monotonic() > deadline:
-                    raise httpx.ReadTimeout("The reply is incomplete at the deadline")
+                    raise httpx.ReadTimeout("The response is incomplete at the deadline")
                 body += chunk
         return bytes(body)

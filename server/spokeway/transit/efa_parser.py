@@ -1,4 +1,4 @@
-"""Reads the rapidJSON reply of EFA's departure monitor."""
+"""Reads the rapidJSON response of EFA's departure monitor."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -9,7 +9,7 @@ import orjson
 from spokeway.places.categories import VehicleType
 from spokeway.transit.errors import DeparturesUnavailableError
 
-REPLY_KEYS = {"version", "systemMessages", "stopEvents"}
+RESPONSE_KEYS = {"version", "systemMessages", "stopEvents"}
 VEHICLE_TYPES_BY_PRODUCT_CLASS = {
     **dict.fromkeys((0, 13, 14, 15, 16), VehicleType.TRAIN),
     1: VehicleType.SUBURBAN_TRAIN,
@@ -43,16 +43,16 @@ def parse_departures(body: bytes, stop_id: str) -> list[Departure]:
         departures = [parse_stop_event(event, stop_id) for event in events]
     except (AttributeError, KeyError, OverflowError, TypeError, ValueError) as error:
         raise DeparturesUnavailableError(
-            f"The departure service's reply is malformed: {error!r}"
+            f"The departure service's response is malformed: {error!r}"
         ) from error
     return sorted(departures, key=lambda departure: departure.expected_at)
 
 
-def read_stop_events(reply: dict[str, Any]) -> list[dict[str, Any]]:
-    if not REPLY_KEYS & reply.keys():
-        raise ValueError(f"expected one of the keys {sorted(REPLY_KEYS)}")
-    events: list[dict[str, Any]] = reply.get("stopEvents") or []
-    messages = reply.get("systemMessages") or []
+def read_stop_events(response: dict[str, Any]) -> list[dict[str, Any]]:
+    if not RESPONSE_KEYS & response.keys():
+        raise ValueError(f"expected one of the keys {sorted(RESPONSE_KEYS)}")
+    events: list[dict[str, Any]] = response.get("stopEvents") or []
+    messages = response.get("systemMessages") or []
     error_codes = [message.get("code") for message in messages if message.get("type") == "error"]
     # An error entry can stand beside a valid result.
     if error_codes and not events:

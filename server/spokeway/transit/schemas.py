@@ -1,8 +1,8 @@
 from marshmallow import fields
 
 from spokeway.places.categories import VehicleType
-from spokeway.places.schemas import PlaceSchema, build_enum_field
-from spokeway.schemas import PageSchema, ResponseSchema
+from spokeway.places.schemas import PlaceSchema
+from spokeway.schemas import PageSchema, ResponseSchema, build_enum_field
 
 
 class DepartureSchema(ResponseSchema):

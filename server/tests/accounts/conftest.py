@@ -5,7 +5,7 @@ from tests.accounts.api_calls import register
 
 @pytest.fixture
 def session(client):
-    """The reply to registering the default user."""
+    """The response to registering the default user."""
     return register(client).json
 
 

@@ -77,7 +77,7 @@ def test_a_new_code_has_its_own_attempts(client, code, outbox):
     assert reset_password(client, read_code(outbox[-1])).status_code == 200
 
 
-def test_an_unknown_email_gets_the_same_reply_and_no_mail(client, outbox):
+def test_an_unknown_email_gets_the_same_response_and_no_mail(client, outbox):
     assert request_code(client, "kim@example.com").status_code == 204
     assert outbox == []
 

@@ -26,7 +26,7 @@ def test_refresh_returns_a_working_access_token(client, session):
     assert get_profile(client, refresh(client, session).json).status_code == 200
 
 
-def test_refresh_can_be_repeated_while_its_replies_are_lost(client, session):
+def test_refresh_can_be_repeated_while_its_responses_are_lost(client, session):
     refresh(client, session)
     refresh(client, session)
 
@@ -75,9 +75,9 @@ def test_cookie_mode_hides_the_refresh_token_from_scripts(client):
 def test_a_cookie_refresh_stays_in_cookie_mode(client):
     csrf_token = register(client, useCookie=True).json["csrfToken"]
 
-    reply = client.post("/auth/refresh", json={"csrfToken": csrf_token}).json
+    session = client.post("/auth/refresh", json={"csrfToken": csrf_token}).json
 
-    assert (reply["refreshToken"], reply["csrfToken"]) == (None, csrf_token)
+    assert (session["refreshToken"], session["csrfToken"]) == (None, csrf_token)
 
 
 @pytest.mark.parametrize("path", ["/auth/refresh", "/auth/logout"])

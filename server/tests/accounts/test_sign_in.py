@@ -54,7 +54,7 @@ def test_login_ignores_case_and_surrounding_spaces_of_the_email(client, session)
     assert response.json["user"]["id"] == session["user"]["id"]
 
 
-def test_login_replies_alike_to_an_incorrect_password_and_an_unknown_email(client, session):
+def test_login_responds_alike_to_an_incorrect_password_and_an_unknown_email(client, session):
     incorrect_password = log_in(client, password=PASSWORD + " ")
     unknown_email = log_in(client, email="kim@example.com")
 

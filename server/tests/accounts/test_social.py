@@ -87,13 +87,13 @@ def test_concurrent_first_sign_ins_create_one_account(app):
 
 
 def test_accounts_with_the_same_email_are_not_linked(client, session):
-    replies = [
+    sessions = [
         session,
         log_in_with_google(client).json,
         log_in_with_apple(client, nonce=NONCE).json,
     ]
 
-    assert len({reply["user"]["id"] for reply in replies}) == 3
+    assert len({item["user"]["id"] for item in sessions}) == 3
 
 
 def test_an_unverified_email_is_not_stored(client):

@@ -9,7 +9,7 @@ from tests.support.osm_builder import to_position
 
 
 def send(editor, method, path, json=None):
-    """Return the reply of a request that must succeed."""
+    """Return the response of a request that must succeed."""
     response = editor.request(method, f"/back-office{path}", json)
     assert response.status_code < 300, response.json
     return response.get_json(silent=True)

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.backoffice.api_calls import get_error_code, send
-from tests.tours import landscape
-from tests.tours.api_user import create_api_user
+from tests.support import landscape
+from tests.support.api_user import create_api_user
 
 QUEUE = "/back-office/reports"
 

@@ -1,9 +1,9 @@
 import pytest
 
 from tests.backoffice.api_calls import close_stretch, get_error_code, send, upload_photo
+from tests.support import landscape
+from tests.support.landscape import CORNER, NODE_11, NODE_12, NORTH_EAST, NORTH_WEST, build_plan
 from tests.support.osm_builder import to_position
-from tests.tours import landscape
-from tests.tours.landscape import CORNER, NODE_11, NODE_12, NORTH_EAST, NORTH_WEST, build_plan
 
 TRACK_POINTS = [CORNER, (3, 700), NORTH_WEST, NORTH_EAST, NODE_11, NODE_12]
 TRACK = [[round(to_position(*p)[axis], 6) for axis in ("lon", "lat")] for p in TRACK_POINTS]

@@ -1,5 +1,5 @@
+from tests.support.landscape import DOOR, OFFICE
 from tests.support.routes import post_route
-from tests.tours.landscape import DOOR, OFFICE
 
 BROWSING_PATHS = ("/health", "/feed", "/tours", "/places", "/nodes", "/geocode?q=Long+Road")
 

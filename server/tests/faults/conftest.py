@@ -1,8 +1,6 @@
 import pytest
 
-from spokeway.accounts.models import Role
-from tests.tours.api_user import create_api_user
-from tests.tours.landscape import build_landscape
+from tests.support.landscape import build_landscape
 
 
 @pytest.fixture(scope="package")
@@ -16,13 +14,3 @@ def config_path(tmp_path_factory):
 def app(create_isolated_app, config_path):
     """An app with a small region. It keeps the rows of earlier tests."""
     return create_isolated_app(config_path)
-
-
-@pytest.fixture
-def rider(app):
-    return create_api_user(app)
-
-
-@pytest.fixture
-def editor(app):
-    return create_api_user(app, role=Role.EDITOR)

@@ -5,9 +5,9 @@ from flask import request_finished
 from sqlalchemy import make_url
 
 from tests.faults.api_calls import plan_and_browse
+from tests.support.api_user import build_tour_body
 from tests.support.application import execute_on_server
 from tests.support.processes import TIMEOUT_S, run_gunicorn
-from tests.tours.api_user import build_tour_body
 
 
 def get_database_name(app):
@@ -46,7 +46,7 @@ def test_no_request_fails_on_a_connection_from_before_a_restart(app, client):
     assert plan_and_browse(client) == {200}
 
 
-def test_a_finished_reply_survives_the_loss_of_its_connection(app, rider):
+def test_a_finished_response_survives_the_loss_of_its_connection(app, rider):
     with request_finished.connected_to(terminate_connections, app):
         response = rider.request("POST", "/tours", build_tour_body())
 

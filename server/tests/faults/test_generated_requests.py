@@ -11,8 +11,8 @@ from schemathesis import GenerationMode
 
 from spokeway.rate_limits import limiter
 from tests.backoffice.api_calls import close_stretch, send
+from tests.support.landscape import NODE_11, NODE_12, build_plan
 from tests.support.osm_builder import to_position
-from tests.tours.landscape import NODE_11, NODE_12, build_plan
 
 SEED = 1
 EXAMPLE_COUNT = 10

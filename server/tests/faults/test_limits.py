@@ -6,7 +6,7 @@ from sqlalchemy import insert
 from spokeway.database import db
 from spokeway.tours.models import Tour
 from tests.accounts.api_calls import get_error
-from tests.tours.api_user import build_tour_body
+from tests.support.api_user import build_tour_body
 
 PAGED_PATHS = ["/feed", "/me/blocks", "/me/tours", "/places", "/tours", "/back-office/sights"]
 SEARCH_PATHS = ["/geocode", "/places", "/tours", "/back-office/sights", "/back-office/tours"]

@@ -6,6 +6,8 @@ import pytest
 from tests.accounts.api_calls import EMAIL, build_headers, log_in, register
 from tests.faults.api_calls import plan_and_browse
 from tests.support.accounts import sign_in_device
+from tests.support.api_user import build_tour_body
+from tests.support.landscape import NODE_11
 from tests.support.osm_builder import to_position
 from tests.support.processes import (
     TIMEOUT_S,
@@ -13,8 +15,6 @@ from tests.support.processes import (
     reserve_unresponsive_port,
     run_gunicorn,
 )
-from tests.tours.api_user import build_tour_body
-from tests.tours.landscape import NODE_11
 
 # Below the 10 s that a live update would take with the Redis client's default timeout.
 REQUEST_TIMEOUT_S = 8

@@ -9,9 +9,9 @@ from spokeway.region.models import Region
 from tests.backoffice.api_calls import close_stretch, get_error_code
 from tests.faults.api_calls import plan_and_browse
 from tests.support.application import run_region_import
+from tests.support.landscape import NODE_11, NODE_12, build_landscape
 from tests.support.places import list_place_names
 from tests.support.processes import run_module, wait_until
-from tests.tours.landscape import NODE_11, NODE_12, build_landscape
 
 
 @pytest.fixture

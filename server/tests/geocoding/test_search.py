@@ -2,7 +2,7 @@ import random
 
 import pytest
 
-from benchmarks.geocoding import build_query_forms, is_right_first, sample_addresses
+from benchmarks.geocoding import build_query_forms, is_address_first, sample_addresses
 from tests.support.osm_builder import to_position
 
 
@@ -189,6 +189,6 @@ def test_real_addresses_come_first(utrecht_app, form_name):
         samples = sample_addresses(count=200, seed=7)
     client, build_query = utrecht_app.test_client(), build_query_forms(random.Random(7))[form_name]
 
-    right_count = sum(is_right_first(search(client, build_query(s)), s) for s in samples)
+    match_count = sum(is_address_first(search(client, build_query(s)), s) for s in samples)
 
-    assert right_count >= 190
+    assert match_count >= 190

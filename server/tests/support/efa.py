@@ -1,4 +1,4 @@
-"""Replies of the EFA departure service."""
+"""Responses of the EFA departure service."""
 
 EFA_PATH = "/efa/XML_DM_REQUEST"
 
@@ -15,5 +15,5 @@ def build_stop_event(planned="2026-06-01T10:00:00Z", *, line="RE1", product_clas
     }
 
 
-def build_efa_reply(*events):
+def build_efa_response(*events):
     return {"systemMessages": [], "stopEvents": list(events)}

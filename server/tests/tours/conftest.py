@@ -8,8 +8,8 @@ from spokeway.routing.schemas import RouteRequestSchema
 from spokeway.routing.service import compute_route
 from spokeway.tours.models import Tour, TourKind, TourStatus
 from spokeway.tours.service import insert_tour
-from tests.tours.api_user import ApiUser, create_api_user
-from tests.tours.landscape import build_landscape, build_plan
+from tests.support.api_user import create_api_user
+from tests.support.landscape import build_landscape, build_plan
 
 
 @pytest.fixture(scope="package")
@@ -25,11 +25,6 @@ def app(landscape_app):
         db.session.execute(delete(User))
         db.session.commit()
     return landscape_app
-
-
-@pytest.fixture
-def anonymous(app):
-    return ApiUser(app)
 
 
 @pytest.fixture

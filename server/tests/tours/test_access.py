@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.accounts import update_user
-from tests.tours.api_user import TIMESTAMP, build_tour_body, create_api_user
+from tests.support.api_user import TIMESTAMP, build_tour_body, create_api_user
 
 EDIT = {"version": 0, "title": "Renamed"}
 EXPERIENCE = {"rating": 4}

@@ -1,7 +1,7 @@
 import pytest
 
 from spokeway.tours.experiences.models import Experience
-from tests.tours.api_user import create_api_user
+from tests.support.api_user import create_api_user
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from sqlalchemy import event
 
 from spokeway.database import db
 from spokeway.tours.stored_routes import MAX_SHAPE_POINT_COUNT, simplify_shape
-from tests.tours.landscape import NODE_11, NORTH_EAST
+from tests.support.landscape import NODE_11, NORTH_EAST
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import pytest
 
 from spokeway.tours.moderation.models import Block, Report
 from tests.support.accounts import update_user
-from tests.tours.api_user import TIMESTAMP
+from tests.support.api_user import TIMESTAMP
 
 
 @pytest.fixture(params=["deletion_requested_at", "suspended_at", "block"])

@@ -1,11 +1,10 @@
 import pytest
 from sqlalchemy import update
 
-from spokeway.accounts.models import Role
 from spokeway.database import db
 from spokeway.tours.models import Tour
+from tests.support.api_user import TIMESTAMP, create_api_user
 from tests.support.osm_builder import to_position
-from tests.tours.api_user import TIMESTAMP, create_api_user
 
 
 def list_ids_page_by_page(user, path, **query):
@@ -14,11 +13,6 @@ def list_ids_page_by_page(user, path, **query):
         page = user.get_json(path, limit=1, cursor=cursor, **query)
         ids, cursor = ids + [item["id"] for item in page["items"]], page["nextCursor"]
     return ids
-
-
-@pytest.fixture
-def editor(app):
-    return create_api_user(app, role=Role.EDITOR)
 
 
 @pytest.fixture

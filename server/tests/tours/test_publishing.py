@@ -6,9 +6,8 @@ from sqlalchemy import update
 from spokeway.database import db
 from spokeway.tours.models import Tour
 from spokeway.tours.schemas import TourSchema
-from tests.support.osm_builder import to_position
-from tests.tours.api_user import create_api_user, get_plan
-from tests.tours.landscape import (
+from tests.support.api_user import create_api_user, get_plan
+from tests.support.landscape import (
     CORNER,
     DOOR,
     FAR_WEST,
@@ -20,6 +19,7 @@ from tests.tours.landscape import (
     build_plan,
     measure_clearance_m,
 )
+from tests.support.osm_builder import to_position
 
 MIN_CLEARANCE_M = 249
 PRIVATE_TEXTS = ["Home Lane", "Office Lane", "Homeville", "Doorstep Museum"]
@@ -33,9 +33,9 @@ def publish_and_view(owner, anonymous):
     )
 
 
-def list_leaks(reply):
-    texts = [text for text in PRIVATE_TEXTS if text in json.dumps(reply)]
-    ends = [end for end in (DOOR, OFFICE) if measure_clearance_m(reply, end) < MIN_CLEARANCE_M]
+def list_leaks(response):
+    texts = [text for text in PRIVATE_TEXTS if text in json.dumps(response)]
+    ends = [end for end in (DOOR, OFFICE) if measure_clearance_m(response, end) < MIN_CLEARANCE_M]
     return texts + ends
 
 
@@ -73,16 +73,16 @@ def test_the_owner_keeps_the_whole_tour(owner):
 @pytest.mark.parametrize(
     "path", ["/tours/{}", "/tours", "/feed?category=communityTip", "/me/tours?collection=favorites"]
 )
-def test_no_reply_to_another_user_holds_a_private_end(app, owner, other_user, path):
+def test_no_response_to_another_user_holds_a_private_end(app, owner, other_user, path):
     tour_id = owner.publish_tour()["id"]
     other_user.request("PUT", f"/tours/{tour_id}/favorite")
     with app.app_context():
         db.session.execute(update(Tour).values(is_featured=True))
         db.session.commit()
 
-    reply = app.test_client().get(path.format(tour_id), headers=other_user.headers).json
+    response = app.test_client().get(path.format(tour_id), headers=other_user.headers).json
 
-    assert list_leaks(reply) == []
+    assert list_leaks(response) == []
 
 
 def test_a_copy_by_another_user_has_the_trimmed_line(publish_and_view, other_user):

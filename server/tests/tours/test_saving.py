@@ -5,8 +5,8 @@ from spokeway.tours.experiences.models import Experience
 from spokeway.tours.models import Tour
 from spokeway.tours.schemas import TourSchema
 from tests.support.accounts import connect_live_updates, get_received_events, sign_in_device
-from tests.tours.api_user import build_tour_body, get_plan
-from tests.tours.landscape import DOOR, NODE_11, NORTH_EAST, build_plan
+from tests.support.api_user import build_tour_body, get_plan
+from tests.support.landscape import DOOR, NODE_11, NORTH_EAST, build_plan
 
 # A line that the router does not produce, like one stored before a new import.
 OLD_LINE = {"type": "LineString", "coordinates": [[7.0, 51.5], [7.02, 51.51], [7.04, 51.5]]}
@@ -26,7 +26,7 @@ def test_a_saved_tour_is_private(owner):
     assert (tour["kind"], tour["status"], tour["isFeatured"]) == ("private", "saved", False)
 
 
-def test_the_reply_matches_its_schema(owner):
+def test_the_response_matches_its_schema(owner):
     assert TourSchema(unknown="raise").validate(owner.save_tour()) == {}
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.efa import EFA_PATH, build_efa_reply, build_stop_event
+from tests.support.efa import EFA_PATH, build_efa_response, build_stop_event
 from tests.support.places import list_places
 
 DEPARTURES_PATH = "/stops/de:05113:9289/departures"
@@ -15,7 +15,7 @@ def add_stops(osm):
 def test_board_lists_the_next_ten_departures(client, httpserver, import_osm, efa_toml):
     import_osm(efa_toml)
     events = [build_stop_event(f"2026-06-01T10:{m:02}:00Z", line=str(m)) for m in range(11, 0, -1)]
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply(*events))
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response(*events))
 
     items = client.get(DEPARTURES_PATH).json["items"]
 
@@ -26,7 +26,7 @@ def test_board_has_the_time_zone_and_the_time_of_the_call(
     client, httpserver, import_osm, efa_toml, time_machine
 ):
     import_osm(efa_toml)
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply())
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response())
     time_machine.move_to("2026-06-01T10:00:00+00:00", tick=False)
     client.get(DEPARTURES_PATH)
     time_machine.shift(20)
@@ -42,7 +42,7 @@ def test_stop_with_an_ifopt_id_is_requested_by_id(client, httpserver, import_osm
         "outputFormat=rapidJSON&mode=direct&type_dm=stop&name_dm=de%3A05113%3A9289"
         "&depType=stopEvents&useRealtime=1&limit=20"
     )
-    httpserver.expect_request(EFA_PATH, query_string=query).respond_with_json(build_efa_reply())
+    httpserver.expect_request(EFA_PATH, query_string=query).respond_with_json(build_efa_response())
 
     assert client.get(DEPARTURES_PATH).status_code == 200
 
@@ -51,7 +51,7 @@ def test_stop_without_an_ifopt_id_is_requested_by_position(
     client, httpserver, import_osm, efa_toml
 ):
     import_osm(efa_toml)
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply())
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response())
 
     client.get(f"/stops/{list_places(client, q='Market')[0]['stopId']}/departures")
 
@@ -65,7 +65,7 @@ def test_setting_overrides_the_regions_url(
 ):
     import_osm(efa_toml)
     monkeypatch.setitem(app.config, "EFA_URL", httpserver.url_for("/other/"))
-    httpserver.expect_request("/other/XML_DM_REQUEST").respond_with_json(build_efa_reply())
+    httpserver.expect_request("/other/XML_DM_REQUEST").respond_with_json(build_efa_response())
 
     assert client.get(DEPARTURES_PATH).status_code == 200
 

@@ -12,7 +12,7 @@ from spokeway.transit.efa_client import (
     Timetable,
 )
 from spokeway.transit.errors import DeparturesUnavailableError
-from tests.support.efa import EFA_PATH, build_efa_reply
+from tests.support.efa import EFA_PATH, build_efa_response
 
 
 @pytest.fixture
@@ -39,8 +39,8 @@ def resume_service(httpserver):
 
 
 @pytest.mark.parametrize(("elapsed_s", "call_count"), [(CACHE_TTL_S - 1, 1), (CACHE_TTL_S, 2)])
-def test_reply_is_cached_for_30_s(httpserver, fetch, time_machine, elapsed_s, call_count):
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply())
+def test_response_is_cached_for_30_s(httpserver, fetch, time_machine, elapsed_s, call_count):
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response())
     time_machine.move_to(0, tick=False)
     client = EfaClient()
 
@@ -53,7 +53,7 @@ def test_reply_is_cached_for_30_s(httpserver, fetch, time_machine, elapsed_s, ca
 
 def test_failure_is_not_cached(httpserver, fetch):
     httpserver.expect_oneshot_request(EFA_PATH).respond_with_data("", status=502)
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply())
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response())
     client = EfaClient()
 
     assert isinstance(fetch(client), DeparturesUnavailableError)

@@ -5,17 +5,17 @@ import pytest
 
 from spokeway.transit.efa_parser import Departure, parse_departures
 from spokeway.transit.errors import DeparturesUnavailableError
-from tests.support.efa import build_efa_reply, build_stop_event
+from tests.support.efa import build_efa_response, build_stop_event
 
 ERROR_MESSAGE = {"type": "error", "code": -2000}
 
 
-def parse(reply):
-    return parse_departures(orjson.dumps(reply), "stop")
+def parse(response):
+    return parse_departures(orjson.dumps(response), "stop")
 
 
 def parse_event(*args, **fields):
-    return parse(build_efa_reply(build_stop_event(*args, **fields)))[0]
+    return parse(build_efa_response(build_stop_event(*args, **fields)))[0]
 
 
 @pytest.fixture
@@ -24,7 +24,7 @@ def recorded_departures(test_data_directory):
     return parse_departures(body, "de:05911:5194")
 
 
-def test_recorded_reply_has_its_known_counts(recorded_departures):
+def test_recorded_response_has_its_known_counts(recorded_departures):
     assert len(recorded_departures) == 20
     assert sum(departure.delay_min is None for departure in recorded_departures) == 4
     assert sum(departure.cancelled for departure in recorded_departures) == 2
@@ -87,7 +87,7 @@ def test_departures_are_ordered_by_expected_time():
     delayed = build_stop_event(line="RE1", departureTimeEstimated="2026-06-01T10:20:00Z")
     punctual = build_stop_event("2026-06-01T10:05:00Z", line="RE2")
 
-    assert [d.line for d in parse(build_efa_reply(delayed, punctual))] == ["RE2", "RE1"]
+    assert [d.line for d in parse(build_efa_response(delayed, punctual))] == ["RE2", "RE1"]
 
 
 def test_missing_stop_events_mean_no_departures():
@@ -99,18 +99,18 @@ def test_error_beside_a_result_is_ignored():
 
 
 @pytest.mark.parametrize(
-    "reply",
+    "response",
     [
         {"systemMessages": [ERROR_MESSAGE]},
         {},
         [],
         {"stopEvents": "none"},
-        build_efa_reply({}),
-        build_efa_reply(build_stop_event("soon")),
-        build_efa_reply(build_stop_event("0001-01-01T00:00:00+01:00")),
-        build_efa_reply(build_stop_event("2026-06-01T10:00:00")),
+        build_efa_response({}),
+        build_efa_response(build_stop_event("soon")),
+        build_efa_response(build_stop_event("0001-01-01T00:00:00+01:00")),
+        build_efa_response(build_stop_event("2026-06-01T10:00:00")),
     ],
 )
-def test_unusable_reply_is_an_error(reply):
+def test_unusable_response_is_an_error(response):
     with pytest.raises(DeparturesUnavailableError):
-        parse(reply)
+        parse(response)

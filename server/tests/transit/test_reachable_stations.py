@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.efa import EFA_PATH, build_efa_reply, build_stop_event
+from tests.support.efa import EFA_PATH, build_efa_response, build_stop_event
 from tests.support.osm_builder import to_position
 
 
@@ -46,14 +46,14 @@ def test_only_reachable_trains_are_offered(client, httpserver, import_osm, efa_t
     import_osm(efa_toml)
     # The ride takes 4 minutes and the way to the platform 3.
     time_machine.move_to("2026-06-01T09:59:50+00:00", tick=False)
-    reply = build_efa_reply(
+    response = build_efa_response(
         build_stop_event("2026-06-01T10:06:00Z", line="missed"),
         build_stop_event("2026-06-01T10:07:00Z", line="first"),
         build_stop_event("2026-06-01T10:08:00Z", line="bus", product_class=5),
         build_stop_event("2026-06-01T10:09:00Z", line="cancelled", isCancelled=True),
         build_stop_event(line="delayed", departureTimeEstimated="2026-06-01T10:10:00Z"),
     )
-    httpserver.expect_request(EFA_PATH).respond_with_json(reply)
+    httpserver.expect_request(EFA_PATH).respond_with_json(response)
 
     departures = get_stations(client)[0]["departures"]
 
@@ -72,7 +72,7 @@ def test_service_is_asked_in_local_time(
 ):
     import_osm(efa_toml)
     time_machine.move_to(now, tick=False)
-    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_reply())
+    httpserver.expect_request(EFA_PATH).respond_with_json(build_efa_response())
 
     get_stations(client)
 

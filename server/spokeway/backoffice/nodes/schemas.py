@@ -1,9 +1,7 @@
 from marshmallow import fields, validate
 
-from spokeway.places.schemas import OptionalPositionSchema
 from spokeway.routing.schemas import NetworkNodeSchema
-from spokeway.schemas import PageSchema, PositionSchema
-from spokeway.tours.schemas import StoredJson
+from spokeway.schemas import OptionalPositionSchema, PageSchema, PositionSchema, StoredJson
 
 NODE_NUMBER_RANGE = validate.Range(1, 999)
 

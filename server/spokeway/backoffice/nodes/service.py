@@ -2,7 +2,6 @@ from typing import Any
 
 from sqlalchemy import select
 
-from spokeway.accounts.models import generate_id
 from spokeway.backoffice.edits import (
     apply_changes,
     build_position_columns,
@@ -10,7 +9,7 @@ from spokeway.backoffice.edits import (
     lock_row,
 )
 from spokeway.backoffice.errors import NodeNotFoundError
-from spokeway.database import db
+from spokeway.database import db, generate_id
 from spokeway.routing.models import NetworkNode
 from spokeway.schemas import to_camel_case
 

@@ -1,8 +1,7 @@
 from marshmallow import fields
 
 from spokeway.backoffice.reports.service import ReportAction
-from spokeway.places.schemas import build_enum_field
-from spokeway.schemas import PageSchema, RequestSchema, ResponseSchema
+from spokeway.schemas import PageSchema, RequestSchema, ResponseSchema, build_enum_field
 from spokeway.tours.moderation.models import ReportReason
 
 

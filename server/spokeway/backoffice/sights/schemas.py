@@ -3,11 +3,12 @@ from marshmallow import fields, validate
 from spokeway.backoffice.sights.service import SightSelection
 from spokeway.photos.schemas import PhotoChoiceSchema
 from spokeway.places.categories import SIGHT_SUBCATEGORIES
-from spokeway.places.schemas import OptionalPositionSchema, PlaceSchema
+from spokeway.places.schemas import PlaceSchema
 from spokeway.schemas import (
     MAX_SEARCH_LENGTH,
     Latitude,
     Longitude,
+    OptionalPositionSchema,
     PageQuerySchema,
     PageSchema,
     Text,

@@ -12,7 +12,7 @@ from spokeway.routing.request import PlanMode, RouteRequest
 from spokeway.routing.route import Route
 from spokeway.routing.service import compute_route
 from spokeway.tours.models import Tour
-from spokeway.tours.service import build_request
+from spokeway.tours.plans import build_request
 
 
 class RouteSource(NamedTuple):

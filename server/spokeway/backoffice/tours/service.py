@@ -17,7 +17,8 @@ from spokeway.tours.cards import (
 from spokeway.tours.errors import TourNotFoundError
 from spokeway.tours.listing import build_title_condition
 from spokeway.tours.models import Tour, TourKind, TourRoute, TourStatus
-from spokeway.tours.service import check_version, insert_tour, set_modes
+from spokeway.tours.plans import set_modes
+from spokeway.tours.service import check_version, insert_tour
 from spokeway.tours.stored_routes import load_route, replace_routes
 from spokeway.tours.visibility import is_tour_public
 

@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from spokeway.places.schemas import PlaceSchema, build_enum_field
-from spokeway.schemas import PageQuerySchema, PageSchema, ResponseSchema
+from spokeway.places.schemas import PlaceSchema
+from spokeway.schemas import PageQuerySchema, PageSchema, ResponseSchema, build_enum_field
 from spokeway.tours.feed.service import FeedCategory
 from spokeway.tours.schemas import TourCardSchema
 

@@ -4,8 +4,7 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from spokeway.accounts.models import generate_id, store_by_value
-from spokeway.database import Model
+from spokeway.database import Model, generate_id, store_by_value
 
 
 class ReportReason(StrEnum):

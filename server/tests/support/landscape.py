@@ -1,4 +1,4 @@
-"""The region of these tests. Points are meters east and north of the owner's front door.
+"""A small region for tours. Points are meters east and north of the owner's front door.
 
         +---- Top Road ----+
 +-------+                  |       Castle
@@ -47,10 +47,10 @@ def build_plan(*points, **fields):
     return {"waypoints": waypoints, "planMode": "door", "routingMode": "shortest", **fields}
 
 
-def measure_clearance_m(reply, point):
-    """The smallest distance from `point` to any position in a JSON reply."""
+def measure_clearance_m(response, point):
+    """The smallest distance from `point` to any position in a JSON response."""
     origin = Position(**to_position(*point))
-    return min(measure_distance_m(origin, position) for position in iterate_positions(reply))
+    return min(measure_distance_m(origin, position) for position in iterate_positions(response))
 
 
 def iterate_positions(value):

@@ -1,10 +1,10 @@
-"""A test client that sends one user's token, and other utilities of these tests."""
+"""A test client that sends one user's token, and the bodies of its tour requests."""
 
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 from tests.support.accounts import create_user
-from tests.tours.landscape import build_plan
+from tests.support.landscape import build_plan
 
 TIMESTAMP = datetime(2026, 5, 1, tzinfo=UTC)
 CONCURRENT_REQUEST_COUNT = 6
