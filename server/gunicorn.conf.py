@@ -12,8 +12,9 @@ from sqlalchemy.exc import OperationalError
 from spokeway import create_app
 from spokeway.database import dispose_engines
 from spokeway.errors import ApiError
-from spokeway.geocoding.service import search
 from spokeway.logs import redact_record
+from spokeway.places.cities import load_cached_city_index
+from spokeway.region.service import get_current_region
 from spokeway.routing.service import warm_up
 
 wsgi_app = "spokeway:create_app()"
@@ -26,6 +27,15 @@ timeout = 120
 accesslog = "-"
 # %(U)s is the path without the query string, which can hold a home address.
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(b)s %(M)sms"
+
+# These requests load the name indexes and the markers, and compile the SQL of the first screens.
+WARM_UP_PATHS = (
+    "/geocode?q=station+a",
+    "/feed",
+    "/tours?kind=official",
+    "/places?category=sight",
+    "/places/markers",
+)
 
 
 def on_starting(arbiter: Arbiter) -> None:
@@ -52,7 +62,9 @@ def warm_up_app(app: Flask, log: Logger) -> None:
     with app.app_context():
         try:
             warm_up()
-            # Any text without a house number loads every name index.
-            search("a", origin=None)
+            load_cached_city_index(get_current_region().import_id)
         except (ApiError, OperationalError) as error:
             log.warning("Starting without a loaded region: %s", type(error).__name__)
+            return
+    for path in WARM_UP_PATHS:
+        app.test_client().get(path)

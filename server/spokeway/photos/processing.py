@@ -1,5 +1,6 @@
 """Conversion of an uploaded image to the JPEG that clients show."""
 
+import math
 from io import BytesIO
 from typing import IO
 
@@ -21,7 +22,9 @@ def convert_photo(file: IO[bytes]) -> bytes:
             # Only the header has been read so far.
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            source.draft(None, (MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+            # A JPEG is then decoded at the smallest fraction of its size that is still enough.
+            scale = MAX_SIDE_PIXELS / max(source.size)
+            source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
             profile = source.info.get("icc_profile") if "RGB" in source.mode else None
             image = convert_to_rgba(ImageOps.exif_transpose(source))
     except Image.DecompressionBombError as error:
