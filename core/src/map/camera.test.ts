@@ -9,6 +9,12 @@ test('the padding is the insets plus a margin', () => {
   expect(padding).toEqual({ top: 132, right: 32, bottom: 332, left: 32 });
 });
 
+test('a narrow strip of map loses its margin, and stays uncovered', () => {
+  const padding = getFitPadding({ top: 20, right: 0, bottom: 696, left: 0 }, SIZE);
+
+  expect(padding).toMatchObject({ top: 30, bottom: 706 });
+});
+
 test('the padding leaves room when the insets cover the whole map', () => {
   const { top, bottom } = getFitPadding({ top: 200, right: 0, bottom: 700, left: 0 }, SIZE);
 

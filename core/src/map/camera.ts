@@ -15,7 +15,7 @@ export interface MapSize {
   height: number;
 }
 
-/** The padding for fitting a box. It shrinks when `insets` would leave no room in `size`. */
+/** The padding for fitting a box. Without room in `size`, the margin shrinks, then the `insets`. */
 export function getFitPadding(insets: MapInsets, size: MapSize): MapInsets {
   const [left, right] = getAxisPadding(insets.left, insets.right, size.width);
   const [top, bottom] = getAxisPadding(insets.top, insets.bottom, size.height);
@@ -24,8 +24,12 @@ export function getFitPadding(insets: MapInsets, size: MapSize): MapInsets {
 
 function getAxisPadding(startPx: number, endPx: number, lengthPx: number): [number, number] {
   const availablePx = Math.max(lengthPx - MIN_FIT_AREA_PX, 0);
-  const scale = Math.min(availablePx / (startPx + endPx + 2 * FIT_MARGIN_PX), 1);
-  return [(startPx + FIT_MARGIN_PX) * scale, (endPx + FIT_MARGIN_PX) * scale];
+  const insetsPx = startPx + endPx;
+  if (insetsPx > availablePx) {
+    return [(startPx * availablePx) / insetsPx, (endPx * availablePx) / insetsPx];
+  }
+  const marginPx = Math.min((availablePx - insetsPx) / 2, FIT_MARGIN_PX);
+  return [startPx + marginPx, endPx + marginPx];
 }
 
 /** The `[lon, lat]` corners to fit, widened so that a single point shows its surroundings. */

@@ -44,6 +44,24 @@ test('waypoints read A, 1, B, and a node waypoint reads its number', () => {
   expect(getValues(features, 'text')).toEqual(['A', '1', '85', 'B']);
 });
 
+test('a stopover at a node beside another waypoint appears only when zoomed in', () => {
+  const { features } = markers.buildWaypointFeatures([
+    { ...POSITION, role: 'start', nodeNumber: 4 },
+    { ...NEARBY, role: 'stop', nodeNumber: 5 },
+  ]);
+
+  expect(features.at(-1).properties.minZoom).toBe(14);
+});
+
+test.each([
+  [41, 1],
+  [null, 0],
+])('a start with nodeNumber %s has %d start marks', (nodeNumber, expectedCount) => {
+  const { features } = markers.buildStartNodeFeatures([{ ...POSITION, role: 'start', nodeNumber }]);
+
+  expect(features).toHaveLength(expectedCount);
+});
+
 test('of two neighbouring places, the one with the lower rank appears only when zoomed in', () => {
   const places = [{ ...PLACE, ...NEARBY, id: 'minor', rank: 10 }, PLACE];
 

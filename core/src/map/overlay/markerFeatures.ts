@@ -85,16 +85,28 @@ export function buildWaypointFeatures(
   waypoints: MapWaypoint[] = [],
   dragged?: DraggedWaypoint | null,
 ): FeatureCollection {
+  const positions = waypoints.map((waypoint, index) =>
+    dragged?.index === index ? dragged.position : waypoint,
+  );
+  const minZooms = getMinZooms(positions, ROUTE_NODE_THINNING);
   return collectFeatures(
-    waypoints.flatMap((waypoint, index) =>
+    waypoints.flatMap(({ nodeNumber, role }, index) =>
       createBadge({
-        position: dragged?.index === index ? dragged.position : waypoint,
-        image: waypoint.nodeNumber === null ? 'waypoint' : 'route-node',
-        text: String(waypoint.nodeNumber ?? getWaypointMarkerText(waypoint.role, index)),
-        minZoom: 0,
+        position: positions[index]!,
+        image: nodeNumber === null ? 'waypoint' : 'route-node',
+        text: String(nodeNumber ?? getWaypointMarkerText(role, index)),
+        // A stopover at a node thins out like the route's other nodes.
+        minZoom: nodeNumber !== null && role === 'stop' ? minZooms[index]! : 0,
         featureRef: { kind: 'waypoint', index },
       }),
     ),
+  );
+}
+
+/** A start at a node shows its number instead of "A", so it needs another mark. */
+export function buildStartNodeFeatures(waypoints: MapWaypoint[] = []): FeatureCollection {
+  return buildPositionFeatures(
+    waypoints.find(({ role, nodeNumber }) => role === 'start' && nodeNumber !== null),
   );
 }
 

@@ -29,6 +29,7 @@ export function createOverlayDataSelector() {
   const getNodes = lruMemoize(markers.buildNodeFeatures);
   const getRouteMarkers = lruMemoize(markers.buildRouteMarkerFeatures);
   const getRouteNodes = lruMemoize(markers.buildRouteNodeFeatures);
+  const getStartNode = lruMemoize(markers.buildStartNodeFeatures);
   const getWaypoints = lruMemoize(markers.buildWaypointFeatures);
   const getHighlight = lruMemoize(markers.buildPositionFeatures);
   const getRider = lruMemoize(markers.buildRiderFeatures);
@@ -47,6 +48,7 @@ export function createOverlayDataSelector() {
       nodes: getNodes(state.nodes, state.routeNodes),
       routeMarkers: getRouteMarkers(state.routeMarkers),
       routeNodes: getRouteNodes(state.routeNodes),
+      startNode: getStartNode(state.waypoints),
       waypoints: getWaypoints(state.waypoints, state.draggedWaypoint),
       highlight: getHighlight(state.highlight),
       rider: getRider(state.rider),

@@ -45,7 +45,10 @@ export function buildOverlayLayers(colorScheme: ColorScheme): [OverlayId, Overla
       createLine('closures-casing', routeCasing, ROUTE_CASING_WIDTH),
       createLine('closures', error),
     ],
-    selection: [createHalo('selection', accent, 26)],
+    selection: [
+      createHalo('selection', accent, 26),
+      createDot('selection-dot', accent, routeCasing),
+    ],
     // A source of its own: the native SDK holds back all symbols of a source that lacks glyphs.
     placeLabels: [createPlaceLabels(colorScheme)],
     places: [createIcons('places', { 'icon-size': interpolateByZoom({ 10: 0.8, 15: 1 }) })],
@@ -55,8 +58,12 @@ export function buildOverlayLayers(colorScheme: ColorScheme): [OverlayId, Overla
       createThinnedNodeDots(colorScheme),
       createBadges('route-nodes', [8, 0.7], [13, 1]),
     ],
+    startNode: [createStartRing(accent, routeCasing)],
     waypoints: [createBadges('waypoints', [8, 0.85], [13, 1.1])],
-    highlight: [createHalo('highlight-halo', accent, 15), createDot(accent, routeCasing)],
+    highlight: [
+      createHalo('highlight-halo', accent, 15),
+      createDot('highlight', accent, routeCasing),
+    ],
     rider: [createHalo('rider-halo', accent, 32), createRider()],
   };
   return Object.entries(layersByOverlay) as [OverlayId, OverlayLayer[]][];
@@ -160,15 +167,29 @@ function createHalo(id: string, color: string, radiusPx: number): CircleLayer {
   };
 }
 
-function createDot(color: string, outlineColor: string): CircleLayer {
+function createDot(id: string, color: string, outlineColor: string): CircleLayer {
   return {
-    id: 'highlight',
+    id,
     type: 'circle',
     paint: {
       'circle-color': color,
       'circle-radius': 6,
       'circle-stroke-color': outlineColor,
       'circle-stroke-width': 3,
+    },
+  };
+}
+
+/** Shows around the badge that is drawn over it. */
+function createStartRing(color: string, outlineColor: string): CircleLayer {
+  return {
+    id: 'start-node',
+    type: 'circle',
+    paint: {
+      'circle-color': color,
+      'circle-radius': interpolateByZoom({ 8: 16, 13: 20 }),
+      'circle-stroke-color': outlineColor,
+      'circle-stroke-width': 1.5,
     },
   };
 }
