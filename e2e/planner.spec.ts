@@ -1,5 +1,6 @@
 import { createFormatters } from '@spokeway/core/format/createFormatters';
 import { getDistanceM, METERS_PER_DEGREE, toPosition } from '@spokeway/core/geometry/position';
+import { MAX_WAYPOINT_COUNT } from '@spokeway/core/planner/plan';
 
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -9,6 +10,8 @@ import {
   expandSheet,
   findCentralNodes,
   getWaypointRows,
+  holdWaypointAtBottom,
+  openNodePlan,
   openPlanner,
   planRoute,
   selectPlanMode,
@@ -139,6 +142,18 @@ test('the route and its markers draw when tiles and glyphs fail', async ({ page,
 
   await expect.poll(() => getDrawnFeatures(page, 'route')).not.toEqual([]);
   await expect.poll(() => getDrawnBadges(page, 'waypoints')).toHaveLength(2);
+});
+
+test('a waypoint held at the edge of a long list scrolls to its end', async ({ page, api, t }) => {
+  const nodes = await findCentralNodes(api, MAX_WAYPOINT_COUNT);
+  await openNodePlan(page, t, nodes);
+  await expandSheet(page, t);
+  await holdWaypointAtBottom(page, t, 0);
+  await expect(page.getByRole('switch', { name: 'Round trip' })).toBeInViewport();
+
+  const route = await waitForRoute(page, () => page.mouse.up());
+
+  expect(route.waypoints.at(-1)!.nodeId).toBe(nodes[0].id);
 });
 
 test('the plan survives a restart', async ({ page, api, t }) => {

@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { DepartureBoard, ReachableStationList } from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
@@ -10,7 +10,7 @@ import {
   openPlaces,
 } from '../support/places';
 import { findCentralNodes } from '../support/planner';
-import { changeReplies } from '../support/replies';
+import { changeReplies, interceptRequest } from '../support/replies';
 
 const DEPARTURES_URL = /\/stops\/.+\/departures/;
 const STATIONS_URL = /\/stations\/reachable/;
@@ -22,11 +22,6 @@ function pressButton(page: Page, name: string): Promise<void> {
 
 function waitForText(page: Page, text: string): Promise<void> {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-/** Resolves to the next request to `url`, which stays pending until the caller fulfills it. */
-function interceptRequest(page: Page, url: RegExp): Promise<Route> {
-  return new Promise(resolve => void page.route(url, resolve, { times: 1 }));
 }
 
 test('departure monitor', async ({ page, api, t, captureScreenshot }) => {

@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+
+import type { FileEntries } from '../../core/test/memoryFileSystem';
 import { getButton, getField } from '../support/account';
 import {
   fetchOfficialTours,
@@ -17,6 +20,19 @@ const FOREIGN_LINE = [
   [-4.15, 48.08],
   [-4.08, 48.1],
 ];
+
+/** Cuts each file that `dev/preview/browserFiles.ts` keeps in IndexedDB to one byte. */
+function truncateStoredFiles(page: Page): Promise<unknown> {
+  return page.evaluate(async () => {
+    const getResult = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open('keyval-store'));
+    const openStore = () => database.transaction('keyval', 'readwrite').objectStore('keyval');
+    const entries: FileEntries = await getResult(openStore().get('documents'));
+    entries.forEach((bytes, path) => entries.set(path, bytes && bytes.slice(0, 1)));
+    return getResult(openStore().put(entries, 'documents'));
+  });
+}
 
 test('empty and importing', async ({ api, captureScreenshot, context, page, t }) => {
   const [tour] = await fetchOfficialTours(api);
@@ -79,4 +95,16 @@ test('list and actions', async ({ api, captureScreenshot, page, t }) => {
 
   await selectDownloadAction(page, t, name, t('common.delete'));
   await captureScreenshot('downloads-delete');
+});
+
+test('a damaged file', async ({ captureScreenshot, page, t }) => {
+  await page.goto('/');
+  await openMyDownloads(page, t);
+  await importFile(page, t, 'Sunday ride.gpx', toGpxText(FOREIGN_LINE));
+  await expect(page.getByText('Sunday ride', { exact: true })).toBeVisible();
+  await truncateStoredFiles(page);
+  await page.reload();
+  await openMyDownloads(page, t);
+  await expect(page.getByText(t('downloads.damaged'))).toBeVisible();
+  await captureScreenshot('downloads-damaged');
 });

@@ -19,6 +19,7 @@ import {
   waitForTracking,
 } from '../support/guidance';
 import { waitForMap } from '../support/map';
+import { changeReplies } from '../support/replies';
 import { getHeading, listTours, openTab, openTour } from '../support/tours';
 
 const SPEED_MPS = 4.7;
@@ -35,12 +36,8 @@ async function openOfficialTour(page: Page, t: TFunction, api: APIRequestContext
   return (await api.get(`/tours/${card!.id}`)).json();
 }
 
-/** Replaces fields of the server's reply, for states that the region's content may lack. */
-async function overrideReply(page: Page, path: string, fields: object): Promise<void> {
-  await page.route(`${API_URL}${path}`, async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-  });
+function overrideReply(page: Page, path: string, fields: object) {
+  return changeReplies<object>(page, `${API_URL}${path}`, reply => ({ ...reply, ...fields }));
 }
 
 /** Moves the rider along the tour at cycling speed, by advancing the page's clock with them. */

@@ -6,7 +6,8 @@ import {
   type Position,
   toCoordinate,
 } from '@spokeway/core/geometry/position';
-import type { PlanMode } from '@spokeway/core/planner/plan';
+import { EMPTY_PLAN, type Plan, type PlanMode } from '@spokeway/core/planner/plan';
+import { createNodePoint } from '@spokeway/core/planner/planPoints';
 import type { TFunction } from 'i18next';
 
 import { expect } from './fixtures';
@@ -33,6 +34,29 @@ export async function openPlanner(page: Page, t: TFunction): Promise<void> {
   await page.goto('/');
   await page.getByRole('tab', { name: t('common.tabs.planner') }).click();
   await waitForMap(page);
+}
+
+/** Opens the Planner with a stored plan through `nodes`, which is quicker than pressing each. */
+export async function openNodePlan(page: Page, t: TFunction, nodes: NetworkNode[]): Promise<void> {
+  const waypoints = nodes.map(node => ({ ...createNodePoint(node), key: node.id }));
+  const plan: Plan = { ...EMPTY_PLAN, planMode: 'node', waypoints };
+  await page.addInitScript(
+    state => localStorage.setItem('persist:planner', state),
+    JSON.stringify({ plan: JSON.stringify(plan) }),
+  );
+  await waitForRoute(page, () => openPlanner(page, t));
+  await waitForCamera(page);
+}
+
+/** Picks up the row at `index`, and holds it at the bottom of the sheet. */
+export async function holdWaypointAtBottom(page: Page, t: TFunction, index: number) {
+  const handle = page.getByTestId('drag-handle').nth(index);
+  await handle.hover();
+  const { x, width } = (await handle.boundingBox())!;
+  const { y } = (await page.getByRole('button', { name: t('guidance.navigate') }).boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_START_DELAY_MS);
+  await page.mouse.move(x + width / 2, y, { steps: 12 });
 }
 
 /** Moves the map so that no sheet or control covers `positions`, even once there is a route. */

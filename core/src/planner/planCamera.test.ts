@@ -1,6 +1,6 @@
 import { createPosition } from '../../test/routeBuilders';
 import { getBoundingBox, toCoordinate } from '../geometry/position';
-import { isBoxUncovered } from './planCamera';
+import { addSideClearance, isBoxUncovered } from './planCamera';
 
 const SIZE = { width: 400, height: 800 };
 const INSETS = { top: 100, right: 0, bottom: 100, left: 0 };
@@ -18,4 +18,13 @@ test.each([
   const isUncovered = isBoxUncovered(box, CAMERA, { size: SIZE, insets: { ...INSETS, bottom } });
 
   expect(isUncovered).toBe(isExpectedUncovered);
+});
+
+test('a widened box keeps the clearance on each side of the plan', () => {
+  // The margins leave 336 px, so that 2.4 degrees take 240 px.
+  const box = { west: 5, south: 51, east: 7.4, north: 52 };
+
+  const widened = addSideClearance(box, { size: SIZE, insets: INSETS, sideClearancePx: 48 });
+
+  expect(widened).toEqual({ ...box, west: expect.closeTo(4.52), east: expect.closeTo(7.88) });
 });

@@ -4,7 +4,7 @@ import {
   type Position,
   toCoordinate,
 } from '../geometry/position';
-import type { MapSize } from '../map/camera';
+import { getFitPadding, type MapSize } from '../map/camera';
 import type { MapContent, MapInsets } from '../map/mapViewProps';
 
 const WORLD_SIZE_AT_ZOOM_0_PX = 512;
@@ -16,6 +16,8 @@ const OVERVIEW_FRACTION = 0.32;
 export interface MapViewport {
   size: MapSize;
   insets: MapInsets;
+  /** How much further than its usual margin a fitted plan stays from each side, for buttons. */
+  sideClearancePx?: number;
 }
 
 /** `center` is the centre of the area that `insets` left uncovered at the time. */
@@ -42,6 +44,15 @@ export function getOverviewBox({ west, south, east, north }: BoundingBox): Bound
     east: east - marginLon,
     north: north - marginLat,
   };
+}
+
+/** Widens `box`, so that fitting the result keeps the viewport's `sideClearancePx` free. */
+export function addSideClearance(box: BoundingBox, viewport: MapViewport): BoundingBox {
+  const { size, insets, sideClearancePx = 0 } = viewport;
+  const { left, right } = getFitPadding(insets, size);
+  const planWidthPx = size.width - left - right - 2 * sideClearancePx;
+  const marginLon = planWidthPx > 0 ? ((box.east - box.west) * sideClearancePx) / planWidthPx : 0;
+  return { ...box, west: box.west - marginLon, east: box.east + marginLon };
 }
 
 /** Web Mercator at the scale of the camera's centre, for a map that points north. */

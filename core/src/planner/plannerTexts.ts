@@ -40,7 +40,11 @@ const WAYPOINT_FAILURE_KEYS = {
 export function getFailureText(t: TFunction, plan: Plan, failure: RouteFailure): FailureText {
   const { code, waypointIndex } = failure;
   if (code === 'no_route') {
-    return { message: t('errors.no_route'), canRetry: false };
+    return {
+      message: t('errors.no_route'),
+      detail: t('planner.failure.noRouteHint'),
+      canRetry: false,
+    };
   }
   const message = t('planner.failure.notUpdated');
   const waypoint = waypointIndex === undefined ? undefined : plan.waypoints[waypointIndex];

@@ -2,7 +2,13 @@ import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } 
 
 import type { BoundingBox, Position } from '../geometry/position';
 import type { MapContent, MapViewHandle, MapViewProps } from '../map/mapViewProps';
-import { getContentBox, isBoxUncovered, type MapViewport, type RestingCamera } from './planCamera';
+import {
+  addSideClearance,
+  getContentBox,
+  isBoxUncovered,
+  type MapViewport,
+  type RestingCamera,
+} from './planCamera';
 
 const POINT_ZOOM = 13;
 /** Lets the measurements of a sheet or panel that has just changed arrive before the camera moves. */
@@ -51,7 +57,7 @@ export function usePlanCamera(
       mapRef.current?.moveCamera({ center: { lat: box.north, lon: box.west }, zoom: POINT_ZOOM });
     } else if (box) {
       isFitting.current = true;
-      mapRef.current?.fitBounds(box);
+      mapRef.current?.fitBounds(addSideClearance(box, viewport));
     }
   }
 

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGeocodeQuery } from '../api/generated';
@@ -25,15 +26,18 @@ export function usePlannerSearch(text: string, origin: Position | undefined): Pl
   const { data, error, isFetching, refetch } = useGeocodeQuery(
     query ? { q: query, lat: origin?.lat, lon: origin?.lon } : skipToken,
   );
-  const results = typedQuery && query && !error ? (data?.items ?? []) : [];
-
+  const results = typedQuery && query && !error ? data?.items : undefined;
+  const candidates = useMemo(
+    () => (results ?? []).map(result => createSearchCandidate(t, result)),
+    [results, t],
+  );
   const isStale = isFetching || query !== typedQuery;
 
   function getStatus(): PlannerSearch['status'] {
     if (!typedQuery) {
       return 'idle';
     }
-    if (results.length > 0) {
+    if (candidates.length > 0) {
       return 'results';
     }
     if (isStale) {
@@ -44,7 +48,7 @@ export function usePlannerSearch(text: string, origin: Position | undefined): Pl
 
   return {
     status: getStatus(),
-    candidates: results.map(result => createSearchCandidate(t, result)),
+    candidates,
     isStale,
     error,
     retry: () => void refetch(),

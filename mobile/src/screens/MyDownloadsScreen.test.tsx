@@ -1,5 +1,5 @@
 import { createRouteContent } from '@spokeway/core/downloads/downloadContent';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createGpxText,
@@ -11,6 +11,7 @@ import { createPosition, REGION } from '../../../core/test/routeBuilders';
 import { createFakePlatform } from '../../test/fakePlatform';
 import { pressButton, typeText } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
+import { trackRenders } from '../../test/trackRenders';
 import { DownloadGpxButton } from '../components/downloads/DownloadGpxButton';
 import { MyDownloadsScreen } from './MyDownloadsScreen';
 
@@ -44,6 +45,8 @@ async function importText(text) {
   await pressButton('Import a GPX file');
 }
 
+const getSizeLine = () => screen.getByText(/^1 kB/, { includeHiddenElements: true });
+
 test('a download shows its name, size and date', async () => {
   await addDownload('Loop');
   await renderScreen();
@@ -61,6 +64,48 @@ test('a taken name is previewed with a copy number', async () => {
   await typeText('Name', 'River');
 
   expect(screen.getByText('Will be saved as “River (2).gpx”')).toBeOnTheScreen();
+});
+
+test('typing a name does not render the list', async () => {
+  await addDownload('Loop');
+  await renderScreen();
+  await selectAction('Loop', 'Rename');
+  const hasRendered = trackRenders(getSizeLine);
+
+  await typeText('Name', 'River');
+
+  expect(hasRendered()).toBe(false);
+});
+
+describe('while a large file is read', () => {
+  const getProgress = () => screen.getByRole('progressbar', { name: 'Importing “Ride”' });
+
+  beforeEach(async () => {
+    await addDownload('Loop');
+    await renderScreen();
+    const text = createGpxText(Array(10_000).fill(createPosition(0)));
+    platform.fileExchange.pickGpxFile.mockResolvedValue(createPickedFile(text));
+    // No timer runs, so the import pauses after its first part.
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: 'Import a GPX file' })),
+    );
+  });
+
+  test('the progress grows', async () => {
+    const previousPercent = getProgress().props['aria-valuenow'];
+
+    await act(async () => jest.runOnlyPendingTimers());
+
+    expect(getProgress().props['aria-valuenow']).toBeGreaterThan(previousPercent);
+  });
+
+  test('the list does not render', async () => {
+    const hasRendered = trackRenders(getSizeLine);
+
+    await act(async () => jest.runOnlyPendingTimers());
+
+    expect(hasRendered()).toBe(false);
+  });
 });
 
 test('a blank name is refused', async () => {

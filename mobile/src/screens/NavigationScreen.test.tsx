@@ -11,6 +11,7 @@ import { createNode, createPosition } from '../../../core/test/routeBuilders';
 import { createFakePlatform } from '../../test/fakePlatform';
 import { pressButton } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
+import { trackRenders } from '../../test/trackRenders';
 import { Button } from '../components/common/Button';
 import { RideLayout } from '../components/guidance/RideLayout';
 import { useStartRide } from '../components/guidance/useStartRide';
@@ -107,6 +108,20 @@ test('a fix moves the rider without rendering the map', async () => {
     rider: expect.objectContaining({ headingDeg: expect.closeTo(90) }),
     riddenFraction: expect.closeTo(0.1),
   });
+});
+
+test.each([
+  { part: 'the menu', text: 'Get home by train', isExpectedToRender: false },
+  { part: 'a notice', text: 'Bridge works', isExpectedToRender: false },
+  { part: 'the figures', text: 'Remaining', isExpectedToRender: true },
+])('a fix renders $part: $isExpectedToRender', async ({ text, isExpectedToRender }) => {
+  const { ridePath } = await startRide(undefined, { ...PLAN, warnings: ['Bridge works'] });
+  await ridePath([0, 0], [50, 0]);
+  const hasRendered = trackRenders(() => screen.getByText(text, { includeHiddenElements: true }));
+
+  await ridePath([50, 0], [100, 0]);
+
+  expect(hasRendered()).toBe(isExpectedToRender);
 });
 
 test('the camera stops following after a gesture, until Recentre', async () => {

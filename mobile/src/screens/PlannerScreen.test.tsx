@@ -1,7 +1,10 @@
+import { processFix } from '@spokeway/core/guidance/guidanceActions';
+import { startRide } from '@spokeway/core/guidance/ridePlanSlice';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createPlannerServer, NODES } from '../../../core/test/plannerStore';
+import { simulatePath } from '../../../core/test/rideSimulation';
 import { createPosition, createRoute } from '../../../core/test/routeBuilders';
 import {
   advanceTime,
@@ -12,11 +15,19 @@ import {
   pressMap,
   renderPlanner,
 } from '../../test/renderPlanner';
+import { trackRenders } from '../../test/trackRenders';
 
 const [A, B, C] = [createPosition(0, 500), createPosition(3000, 500), createPosition(5000, 500)];
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const SEARCH_LABEL = 'Address, sight or node number';
 
 const getWaypoints = () => getMap().props.content.waypoints;
+
+async function typeText(text: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await advanceTime(200);
+  await advanceTime(200);
+}
 
 describe('planning on the map', () => {
   test('two long presses show the distance', async () => {
@@ -147,14 +158,14 @@ describe('without dragging', () => {
 });
 
 describe('the camera', () => {
-  test('fits the first route', async () => {
+  test('fits the first route, with room for the buttons beside it', async () => {
     await renderPlanner();
 
     await longPressMap(A, B);
 
-    expect(getMap().props.handle.fitBounds).toHaveBeenLastCalledWith(
-      expect.objectContaining({ west: A.lon, east: B.lon }),
-    );
+    const [{ west, east }] = getMap().props.handle.fitBounds.mock.lastCall;
+    expect(west).toBeLessThan(A.lon);
+    expect(east - B.lon).toBeCloseTo(A.lon - west, 9);
   });
 
   test('stays where the rider has moved it', async () => {
@@ -182,12 +193,6 @@ describe('search', () => {
     return rendered;
   }
 
-  async function typeText(text: string) {
-    fireEvent.changeText(screen.getByRole('searchbox'), text);
-    await advanceTime(200);
-    await advanceTime(200);
-  }
-
   test('a result becomes the waypoint that was being chosen', async () => {
     await openSearch('Choose start');
     await typeText('mill');
@@ -205,13 +210,14 @@ describe('search', () => {
     expect(screen.getByText('Nothing found')).toBeOnTheScreen();
   });
 
-  test('typing does not render the map', async () => {
+  test('a keystroke does not render the previous results', async () => {
     await openSearch(SEARCH_LABEL);
-    const previousProps = getMap().props;
-
     await typeText('mill');
+    const hasRendered = trackRenders(() => screen.getByText('Mill Lane 4'));
 
-    expect(getMap().props).toBe(previousProps);
+    fireEvent.changeText(screen.getByRole('searchbox'), 'mill l');
+
+    expect(hasRendered()).toBe(false);
   });
 
   test('my location becomes the start', async () => {
@@ -233,6 +239,56 @@ test('a plan with only a destination can start at the position of the rider', as
   await pressControl('Start at my location');
 
   expect(getWaypoints()).toMatchObject([A, { placeId: CASTLE.id }]);
+});
+
+describe.each([
+  ['the map', getMap],
+  ['the waypoint list', () => screen.getAllByTestId('waypoint', INCLUDE_HIDDEN)[0]],
+  ['the node sequence', () => screen.getByLabelText(/41, 42, 43/, INCLUDE_HIDDEN)],
+])('%s', (_, query) => {
+  let store;
+
+  beforeEach(async () => {
+    const server = createPlannerServer();
+    server.handlers['GET /geocode'] = () => ({ data: { items: [] } });
+    server.handlers['POST /route'] = ({ body }) => ({
+      data: createRoute(body, { nodes: NODES.map((node, distM) => ({ ...node, distM })) }),
+    });
+    ({ store } = await renderPlanner(server));
+    await longPressMap(A, B);
+  });
+
+  test('renders for a new route', async () => {
+    const hasRendered = trackRenders(query);
+
+    await longPressMap(C);
+
+    expect(hasRendered()).toBe(true);
+  });
+
+  test('does not render while the rider types a search', async () => {
+    await pressControl(SEARCH_LABEL);
+    const hasRendered = trackRenders(query);
+
+    await typeText('mill');
+
+    expect(hasRendered()).toBe(false);
+  });
+
+  test('does not render for the fixes of a ride', async () => {
+    const route = createRoute({ waypoints: [createPosition(0), createPosition(1000)] });
+    await act(async () => store.dispatch(startRide({ title: 'Ride', route })));
+    const hasRendered = trackRenders(query);
+
+    for (const fix of simulatePath([
+      [0, 0],
+      [100, 0],
+    ])) {
+      await act(async () => store.dispatch(processFix(fix)));
+    }
+
+    expect(hasRendered()).toBe(false);
+  });
 });
 
 test('a denied location permission is explained', async () => {

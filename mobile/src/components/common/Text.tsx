@@ -1,7 +1,9 @@
 import type { Palette } from '@spokeway/core/design/colors';
+import { use } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
+import { FontScaleLimitContext } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../../theme/typography';
 
@@ -13,11 +15,12 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
   const { systemText } = usePlatform();
   const { colors } = useTheme();
+  const ownLimit = props.maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
   return (
     <systemText.Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...props}
+      maxFontSizeMultiplier={Math.min(ownLimit, use(FontScaleLimitContext))}
     />
   );
 }

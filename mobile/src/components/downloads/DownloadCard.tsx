@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
+import { useIsLargeText, useLineLimit } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { Card } from '../common/Card';
@@ -30,15 +31,17 @@ export function DownloadCard({ download, onOpenMenu }: DownloadCardProps) {
   const formatters = useFormatters();
   const styles = useThemedStyles(createStyles);
   const { packs } = usePlatform().downloads;
+  const isLargeText = useIsLargeText();
+  const lineLimit = useLineLimit(2);
   const name = removeGpxExtension(fileName);
   const statusColor = summary?.matchStatus === 'full' ? 'accent' : summary ? 'warning' : 'error';
 
   return (
     <Card hasDividers>
       <View style={styles.header}>
-        <Thumbnail download={download} />
+        {!isLargeText && <Thumbnail download={download} />}
         <View style={styles.texts}>
-          <Text variant="subheading" numberOfLines={2} style={styles.name}>
+          <Text variant="subheading" numberOfLines={lineLimit} style={styles.name}>
             {name}
           </Text>
           <Text variant="captionStrong" color={statusColor}>
@@ -58,8 +61,8 @@ export function DownloadCard({ download, onOpenMenu }: DownloadCardProps) {
       </View>
       {summary && (
         // A list recycles its cards, and the key resets their running states.
-        <View key={download.id} style={styles.footer}>
-          <View style={styles.map}>
+        <View key={download.id} style={isLargeText ? styles.stackedFooter : styles.footer}>
+          <View style={!isLargeText && styles.map}>
             {packs && <OfflineMapControl download={download} packs={packs} />}
           </View>
           <NavigateDownloadButton download={download} />
@@ -103,5 +106,6 @@ const createStyles = ({ colors }: Theme) =>
       padding: SPACING.sm,
       paddingLeft: SPACING.md,
     },
+    stackedFooter: { gap: SPACING.sm, padding: 10 },
     map: { flexBasis: 110, flexGrow: 1 },
   });

@@ -6,8 +6,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
 import { Card } from '../common/Card';
+import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
-import { ProgressBar } from './ProgressBar';
 
 /** Selects the progress itself, so that its many updates do not render the list. */
 export function ImportProgressCard() {

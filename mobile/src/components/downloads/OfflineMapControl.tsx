@@ -17,9 +17,9 @@ import { useBanner } from '../../hooks/useBanner';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { ProgressBar } from './ProgressBar';
 import { useDownloadAction } from './useDownloadAction';
 
 /** Offers, tracks or confirms the offline map of a download. */

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { FontScaleLimitContext, MAX_MAP_FONT_SCALE } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { IconButton } from '../common/IconButton';
 import { EndRideDialog } from './EndRideDialog';
@@ -50,7 +51,9 @@ export function ActiveRide() {
           onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
         >
           <InstructionCard />
-          <RideNotices />
+          <FontScaleLimitContext value={MAX_MAP_FONT_SCALE}>
+            <RideNotices />
+          </FontScaleLimitContext>
         </View>
         {isTracking && <RideMapButtons />}
       </View>

@@ -49,7 +49,7 @@ export function GuidanceCard({
   const isCompact = useWindowDimensions().height <= COMPACT_WINDOW_HEIGHT;
   const { background, foreground: color, footer: footerColor } = getCardColors(theme, tone);
   const fontSize = isCompact ? FONT_SIZES.display : FONT_SIZES.maneuver;
-  const textProps = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE, numberOfLines: 3 };
+  const textProps = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE, numberOfLines: 4 };
 
   return (
     <View style={[styles.card, theme.floatingStyle, { backgroundColor: background }]}>

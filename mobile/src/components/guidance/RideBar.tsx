@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -43,12 +44,17 @@ export function RideBar({ onPress }: { onPress(): void }) {
         <Icon name="bike" size={ICON_SIZE} style={{ color }} />
       )}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1} style={{ color }}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={{ color }}
+        >
           {next
             ? `${formatDistance(next.distanceM)} · ${getManeuverText(t, next.maneuver)}`
             : title}
         </Text>
-        <Text variant="label" style={{ color }}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={{ color }}>
           {t('guidance.resume.backToRide')}
         </Text>
       </View>

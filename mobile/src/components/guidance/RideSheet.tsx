@@ -1,19 +1,18 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { RADII, SPACING } from '@spokeway/core/design/dimensions';
-import { useMemo, useState } from 'react';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { SPACING } from '@spokeway/core/design/dimensions';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Theme } from '../../theme/theme';
-import { useThemedStyles } from '../../theme/useThemedStyles';
+import { FontScaleLimitContext, MAX_MAP_FONT_SCALE } from '../../theme/largeText';
+import { ExpandableSheet, SHEET_HANDLE_HEIGHT, SheetGrabber } from '../common/ExpandableSheet';
 import { Touchable } from '../common/Touchable';
 import { RideFigures } from './RideFigures';
 import { RideMenu } from './RideMenu';
 
 /** Close to the menu's height, which replaces it once measured. */
 const ESTIMATED_MENU_HEIGHT = 200;
-const HANDLE_HEIGHT = 22;
 
 interface RideSheetProps {
   collapsedHeight: number;
@@ -28,42 +27,31 @@ interface RideSheetProps {
 export function RideSheet(props: RideSheetProps) {
   const { collapsedHeight, isExpanded, onExpandedChange } = props;
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
   const [menuHeight, setMenuHeight] = useState(ESTIMATED_MENU_HEIGHT);
-  const snapPoints = useMemo(
-    () => [collapsedHeight, collapsedHeight + menuHeight],
-    [collapsedHeight, menuHeight],
-  );
 
   return (
-    <BottomSheet
-      // An accessible container would hide its content from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      index={isExpanded ? 1 : 0}
-      snapPoints={snapPoints}
+    <ExpandableSheet
+      background="raised"
+      collapsedHeight={collapsedHeight}
+      expandedHeight={collapsedHeight + menuHeight}
+      isExpanded={isExpanded}
+      onExpandedChange={onExpandedChange}
       topInset={insets.top}
       animateOnMount={false}
-      enableDynamicSizing={false}
-      backgroundComponent={null}
-      handleComponent={null}
-      onChange={index => onExpandedChange(index === 1)}
-      style={styles.sheet}
     >
       <View
-        style={{ paddingTop: HANDLE_HEIGHT, paddingBottom }}
+        style={{ paddingTop: SHEET_HANDLE_HEIGHT, paddingBottom }}
         onLayout={event => props.onCollapsedHeightChange(event.nativeEvent.layout.height)}
       >
         <Touchable
           aria-label={t(`guidance.menu.${isExpanded ? 'close' : 'open'}`)}
           aria-expanded={isExpanded}
           onPress={() => onExpandedChange(!isExpanded)}
-          style={[StyleSheet.absoluteFill, styles.handle]}
+          style={StyleSheet.absoluteFill}
         >
-          <View style={styles.indicator} />
+          <SheetGrabber />
         </Touchable>
         <RideFigures onEnd={props.onEnd} />
       </View>
@@ -72,26 +60,10 @@ export function RideSheet(props: RideSheetProps) {
         contentContainerStyle={{ paddingBottom }}
         onContentSizeChange={(_width, height) => setMenuHeight(height)}
       >
-        <RideMenu onClose={() => onExpandedChange(false)} onShowRoute={props.onShowRoute} />
+        <FontScaleLimitContext value={MAX_MAP_FONT_SCALE}>
+          <RideMenu onClose={() => onExpandedChange(false)} onShowRoute={props.onShowRoute} />
+        </FontScaleLimitContext>
       </BottomSheetScrollView>
-    </BottomSheet>
+    </ExpandableSheet>
   );
 }
-
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    sheet: {
-      backgroundColor: colors.raised,
-      borderTopLeftRadius: RADII.xl,
-      borderTopRightRadius: RADII.xl,
-      boxShadow: `0 -2px 12px ${colors.shadow}`,
-    },
-    handle: { alignItems: 'center', paddingTop: SPACING.sm },
-    indicator: {
-      backgroundColor: colors.controlOutline,
-      borderRadius: RADII.pill,
-      height: 4,
-      opacity: 0.6,
-      width: 36,
-    },
-  });

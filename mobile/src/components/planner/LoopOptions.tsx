@@ -95,6 +95,7 @@ const createStyles = ({ colors }: Theme) =>
       flex: 1,
       justifyContent: 'center',
       minHeight: OPTION_HEIGHT,
+      paddingVertical: SPACING.xs,
     },
     selectedOption: { backgroundColor: colors.accentContainer, borderColor: colors.accent },
   });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { FontScaleLimitContext, MAX_MAP_FONT_SCALE } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -36,30 +36,32 @@ export function MapCard(props: MapCardProps) {
       onLayout={event => onHeightChange(event.nativeEvent.layout.height + SPACING.md)}
       style={styles.card}
     >
-      <View style={styles.header}>
-        {leading}
-        <View style={styles.texts} aria-live="polite">
-          <Text
-            variant="subheading"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="label" color="textSecondary" numberOfLines={2}>
-              {subtitle}
+      <FontScaleLimitContext value={MAX_MAP_FONT_SCALE}>
+        <View style={styles.header}>
+          {leading}
+          <View style={styles.texts} aria-live="polite">
+            <Text variant="subheading" role="heading" numberOfLines={2}>
+              {title}
             </Text>
-          )}
+            {!!subtitle && (
+              <Text variant="label" color="textSecondary" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+            style={styles.close}
+          />
         </View>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
-      </View>
-      {children && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+        {children && (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </FontScaleLimitContext>
     </Animated.View>
   );
 }

@@ -1,17 +1,15 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
-import { RADII } from '@spokeway/core/design/dimensions';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimitContext, MAX_MAP_FONT_SCALE } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
+import { ExpandableSheet, SHEET_HANDLE_HEIGHT } from '../common/ExpandableSheet';
 import { TOP_BAR_HEIGHT } from './PlannerTopBar';
 import { PlanSheetContent, type PlanSheetContentProps } from './PlanSheetContent';
-import { PlanSheetHandle, SHEET_HANDLE_HEIGHT } from './PlanSheetHandle';
+import { PlanSheetHandle } from './PlanSheetHandle';
+import { PlanSheetScrollView } from './PlanSheetScrollView';
 import { getSheetHeights } from './sheetHeights';
 
 /** Leaves shorter and sideways moves to the chart, the node sequence and the waypoint list. */
@@ -30,47 +28,33 @@ interface PlanSheetProps extends PlanSheetContentProps {
 export function PlanSheet({ screenHeight, actions, onHeightChange, ...props }: PlanSheetProps) {
   const { isExpanded, onExpandedChange } = props;
   const styles = useThemedStyles(createStyles);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const { collapsed, expanded, actionsHeight, setHeight } = useSheetHeights(screenHeight);
-  const snapPoints = useMemo(
-    () => [collapsed - actionsHeight, expanded - actionsHeight],
-    [collapsed, expanded, actionsHeight],
-  );
   const height = isExpanded ? expanded : collapsed;
 
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
-  useEffect(() => {
-    if (!isExpanded) {
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [isExpanded]);
 
   return (
     <>
-      <BottomSheet
-        // An accessible container would hide its content from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        index={isExpanded ? 1 : 0}
-        snapPoints={snapPoints}
+      <ExpandableSheet
+        background="background"
+        collapsedHeight={collapsed - actionsHeight}
+        expandedHeight={expanded - actionsHeight}
+        isExpanded={isExpanded}
+        onExpandedChange={onExpandedChange}
         bottomInset={actionsHeight}
-        enableDynamicSizing={false}
         activeOffsetY={SHEET_PAN_OFFSETS}
         failOffsetX={SHEET_PAN_OFFSETS}
-        backgroundComponent={null}
-        handleComponent={null}
-        onChange={index => onExpandedChange(index === 1)}
-        style={styles.sheet}
       >
         <PlanSheetHandle isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
-        <BottomSheetScrollView
-          ref={scrollRef}
-          onContentSizeChange={(_, contentHeight) => setHeight('content', contentHeight)}
+        <PlanSheetScrollView
+          isExpanded={isExpanded}
+          onContentHeightChange={contentHeight => setHeight('content', contentHeight)}
         >
-          <PlanSheetContent {...props} onBlockLayout={setHeight} />
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <FontScaleLimitContext value={MAX_MAP_FONT_SCALE}>
+            <PlanSheetContent {...props} onBlockLayout={setHeight} />
+          </FontScaleLimitContext>
+        </PlanSheetScrollView>
+      </ExpandableSheet>
       <View
         style={styles.actions}
         onLayout={event => setHeight('actions', event.nativeEvent.layout.height)}
@@ -104,12 +88,6 @@ function useSheetHeights(screenHeight: number) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    sheet: {
-      backgroundColor: colors.background,
-      borderTopLeftRadius: RADII.xl,
-      borderTopRightRadius: RADII.xl,
-      boxShadow: `0 -2px 12px ${colors.shadow}`,
-    },
     actions: {
       backgroundColor: colors.background,
       bottom: 0,

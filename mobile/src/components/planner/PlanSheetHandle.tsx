@@ -1,13 +1,13 @@
-import { RADII, SPACING } from '@spokeway/core/design/dimensions';
+import { SPACING } from '@spokeway/core/design/dimensions';
 import { selectRouteStatus } from '@spokeway/core/planner/plannerSelectors';
 import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
+import { SHEET_HANDLE_HEIGHT, SheetGrabber } from '../common/ExpandableSheet';
 import { Touchable } from '../common/Touchable';
 
-export const SHEET_HANDLE_HEIGHT = 22;
 const HANDLE_HIT_SLOP = { bottom: 22 };
 
 interface PlanSheetHandleProps {
@@ -30,7 +30,7 @@ export function PlanSheetHandle({ isExpanded, onToggle }: PlanSheetHandleProps) 
         onPress={onToggle}
         style={styles.target}
       >
-        <View style={[styles.indicator, { backgroundColor: colors.controlOutline }]} />
+        <SheetGrabber />
       </Touchable>
       {isUpdating && (
         <ActivityIndicator
@@ -45,7 +45,6 @@ export function PlanSheetHandle({ isExpanded, onToggle }: PlanSheetHandleProps) 
 
 const styles = StyleSheet.create({
   row: { height: SHEET_HANDLE_HEIGHT },
-  target: { alignItems: 'center', flex: 1, paddingTop: SPACING.sm },
-  indicator: { borderRadius: RADII.pill, height: 4, opacity: 0.6, width: 36 },
+  target: { flex: 1 },
   spinner: { position: 'absolute', right: SPACING.lg, top: 3, transform: [{ scale: 0.7 }] },
 });

@@ -1,7 +1,6 @@
 import { SPACING } from '@spokeway/core/design/dimensions';
 import type { Position } from '@spokeway/core/geometry/position';
 import { createMapPoint } from '@spokeway/core/planner/planPoints';
-import { getPointName } from '@spokeway/core/planner/plannerTexts';
 import { usePlannerSearch } from '@spokeway/core/planner/usePlannerSearch';
 import type { WaypointCandidate } from '@spokeway/core/planner/waypointCandidates';
 import { useEffect, useRef, useState } from 'react';
@@ -16,17 +15,16 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsLargeText } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
-import { Skeleton } from '../common/Skeleton';
-import { CandidateBadge, IconBadge } from './CandidateBadge';
+import { IconBadge } from './CandidateBadge';
+import { ResultSkeletons, SearchResults } from './SearchResults';
 import { useCurrentLocation } from './useCurrentLocation';
-
-const SKELETON_WIDTHS = ['70%', '55%', '80%', '45%'] as const;
 
 interface PlannerSearchProps {
   /** What the rider is choosing, such as "Add stopover". */
@@ -41,6 +39,7 @@ interface PlannerSearchProps {
 export function PlannerSearch({ title, origin, onSelect, onClose }: PlannerSearchProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const [text, setText] = useState('');
   const { status, candidates, error, retry } = usePlannerSearch(text, origin);
@@ -56,7 +55,8 @@ export function PlannerSearch({ title, origin, onSelect, onClose }: PlannerSearc
         <IconButton icon="arrow-left" label={t('planner.search.close')} onPress={onClose} />
         <SearchField
           autoFocus
-          placeholder={t('planner.search.placeholder')}
+          aria-label={t('planner.search.placeholder')}
+          placeholder={t(`planner.search.${isLargeText ? 'shortPlaceholder' : 'placeholder'}`)}
           value={text}
           onChangeText={setText}
           style={styles.field}
@@ -80,16 +80,7 @@ export function PlannerSearch({ title, origin, onSelect, onClose }: PlannerSearc
             message={t('planner.search.noMatchHint')}
           />
         )}
-        {candidates.map((candidate, index) => (
-          <ListRow
-            key={index}
-            title={getPointName(t, candidate.point)}
-            subtitle={candidate.detail}
-            leading={<CandidateBadge candidate={candidate} />}
-            trailing={null}
-            onPress={() => onSelect(candidate)}
-          />
-        ))}
+        <SearchResults candidates={candidates} onSelect={onSelect} />
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -125,20 +116,6 @@ function MyLocationRow({ onSelect }: Pick<PlannerSearchProps, 'onSelect'>) {
   );
 }
 
-function ResultSkeletons() {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
-      {SKELETON_WIDTHS.map(width => (
-        <View key={width} style={styles.skeletonRow}>
-          <Skeleton width={36} height={36} />
-          <Skeleton width={width} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
@@ -149,11 +126,4 @@ const styles = StyleSheet.create({
   },
   field: { flex: 1 },
   results: { flexGrow: 1 },
-  skeletonRow: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.md,
-    height: 56,
-    paddingHorizontal: SPACING.lg,
-  },
 });

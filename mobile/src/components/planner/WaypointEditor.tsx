@@ -39,6 +39,7 @@ export function WaypointEditor({ onPressWaypoint, onSearchWaypoint }: WaypointEd
           label={t(`planner.choose.${role}`)}
           isDisabled={plan.waypoints.length >= MAX_WAYPOINT_COUNT}
           onPress={() => onSearchWaypoint(role)}
+          style={styles.addButton}
         />
         <Switch
           label={t('planner.roundTrip')}
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
+  addButton: { marginLeft: -SPACING.sm },
 });

@@ -3,6 +3,7 @@ import type { WaypointItem } from '@spokeway/core/planner/useWaypointItems';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useLineLimit } from '../../theme/largeText';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { Icon } from '../common/Icon';
@@ -25,6 +26,7 @@ interface WaypointRowProps {
 export function WaypointRow({ item, isDragged, onDragStart, onPress, onRemove }: WaypointRowProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const lineLimit = useLineLimit(1);
   const { name, detail, nodeNumber, markerText, isRefused } = item;
 
   return (
@@ -50,7 +52,7 @@ export function WaypointRow({ item, isDragged, onDragStart, onPress, onRemove }:
           <NodeBadge number={nodeNumber} size={MARKER_SIZE} />
         )}
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={isRefused ? 'error' : 'text'} numberOfLines={1}>
+          <Text variant="bodyStrong" color={isRefused ? 'error' : 'text'} numberOfLines={lineLimit}>
             {name}
           </Text>
           <Text variant="label" color="textSecondary" numberOfLines={1}>

@@ -10,6 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOP_BAR_HEIGHT } from './PlannerTopBar';
 import type { Panel } from './usePlannerPanel';
 
+/** Keeps a marker clear of the round buttons at the sides of the map. */
+const BUTTON_CLEARANCE_PX = 48;
+
 export type PlannerMapState = ReturnType<typeof usePlannerMap>;
 
 /** What the map draws for `panel`, the part of it that stays uncovered, and its camera. */
@@ -24,8 +27,12 @@ export function usePlannerMap(
   const top = useSafeAreaInsets().top + (hasTopBar ? TOP_BAR_HEIGHT : 0);
   const [panelHeight, setPanelHeight] = useState(size.height / 4);
   const viewport = useMemo(
-    () => ({ size, insets: { top, right: 0, bottom: panelHeight, left: 0 } }),
-    [size, top, panelHeight],
+    () => ({
+      size,
+      insets: { top, right: 0, bottom: panelHeight, left: 0 },
+      sideClearancePx: hasTopBar ? BUTTON_CLEARANCE_PX : 0,
+    }),
+    [size, top, panelHeight, hasTopBar],
   );
 
   const loopSuggestions = useLoopSuggestions(panel.kind === 'loop' ? panel.start : null);

@@ -30,7 +30,7 @@ export const departures: typeof english = {
     title: 'Mit der Bahn heim',
     hint: 'Züge, die du noch schaffst',
     quickest: 'Am schnellsten',
-    arrival: 'an {{time}}',
+    arrival: 'an\u00A0{{time}}',
     rideThere: 'Hinradeln',
     allDepartures: 'Alle Abfahrten ab {{name}}',
     noTrains: 'Nach deiner Ankunft fährt vorerst kein Zug.',

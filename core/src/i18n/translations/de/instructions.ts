@@ -22,7 +22,7 @@ export const instructions: typeof english = {
   },
   goal: { stopover: 'Zwischenziel', arrive: 'Ziel' },
   phrase: {
-    atNode: '{{action}} am Knoten {{number}}',
+    atNode: '{{action}} am Knoten\u00A0{{number}}',
     onto: '{{action}} auf {{street}}',
     then: '{{first}}, dann {{second}}',
   },

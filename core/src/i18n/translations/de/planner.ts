@@ -70,6 +70,7 @@ export const planner: typeof english = {
   },
   failure: {
     notUpdated: 'Route konnte nicht aktualisiert werden',
+    noRouteHint: 'Versetze einen Wegpunkt oder wähle eine andere Routenart.',
     connection: 'Prüfe deine Verbindung.',
   },
   switchMode: {

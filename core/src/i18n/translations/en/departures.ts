@@ -28,7 +28,7 @@ export const departures = {
     title: 'Get home by train',
     hint: 'Trains you can still catch',
     quickest: 'Quickest',
-    arrival: 'arrive {{time}}',
+    arrival: 'arrive\u00A0{{time}}',
     rideThere: 'Ride there',
     allDepartures: 'All departures from {{name}}',
     noTrains: 'No train leaves soon after you arrive.',

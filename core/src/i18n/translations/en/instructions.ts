@@ -21,7 +21,7 @@ export const instructions = {
   },
   goal: { stopover: 'Stopover', arrive: 'Destination' },
   phrase: {
-    atNode: '{{action}} at node {{number}}',
+    atNode: '{{action}} at node\u00A0{{number}}',
     onto: '{{action}} onto {{street}}',
     then: '{{first}}, then {{second}}',
   },

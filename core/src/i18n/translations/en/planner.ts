@@ -68,6 +68,7 @@ export const planner = {
   },
   failure: {
     notUpdated: 'Route could not be updated',
+    noRouteHint: 'Move a waypoint, or try another routing mode.',
     connection: 'Check your connection.',
   },
   switchMode: {
