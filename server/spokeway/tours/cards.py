@@ -6,12 +6,11 @@ from dataclasses import dataclass
 from sqlalchemy import ColumnElement, Select, and_, select, true
 from sqlalchemy.orm import undefer
 
-from spokeway.accounts.models import User
-from spokeway.database import db, is_any_of
+from spokeway.database import db
 from spokeway.pagination import Page, SortKey, fetch_page
+from spokeway.tours.card_values import CardValues, load_card_values
 from spokeway.tours.errors import TourNotFoundError
-from spokeway.tours.models import Favorite, Tour, TourRoute
-from spokeway.tours.ratings import Rating, load_ratings
+from spokeway.tours.models import Tour, TourRoute
 from spokeway.tours.visibility import is_tour_public, is_tour_visible
 
 CardQuery = Select[Tour, TourRoute]
@@ -21,10 +20,8 @@ CardQuery = Select[Tour, TourRoute]
 class TourCard:
     tour: Tour
     tour_route: TourRoute
-    owner_name: str | None
-    rating: Rating
+    values: CardValues
     is_own: bool
-    is_favorite: bool
 
 
 def select_public_cards(viewer_id: str | None) -> CardQuery:
@@ -65,31 +62,11 @@ def fetch_card_page(
 
 
 def build_cards(rows: Sequence[tuple[Tour, TourRoute]], viewer_id: str | None) -> list[TourCard]:
-    """Complete the rows with the values that depend on other tables."""
     if not rows:
         return []
-    tour_ids = [tour.id for tour, _ in rows]
-    ratings = load_ratings(tour_ids, viewer_id)
-    favorite_ids = load_favorite_ids(tour_ids, viewer_id) if viewer_id else set()
-    owner_names = load_display_names([tour.owner_id for tour, _ in rows if tour.owner_id])
+    values = load_card_values([tour.id for tour, _ in rows], viewer_id)
+    # A tour that was deleted after the first query has no values.
     return [
-        TourCard(
-            tour=tour,
-            tour_route=tour_route,
-            owner_name=owner_names.get(tour.owner_id),
-            rating=ratings.get(tour.id, Rating()),
-            is_own=tour.is_owned_by(viewer_id),
-            is_favorite=tour.id in favorite_ids,
-        )
+        TourCard(tour, tour_route, values.get(tour.id, CardValues()), tour.is_owned_by(viewer_id))
         for tour, tour_route in rows
     ]
-
-
-def load_favorite_ids(tour_ids: list[str], user_id: str) -> set[str]:
-    query = select(Favorite.tour_id).filter_by(user_id=user_id)
-    return set(db.session.scalars(query.where(is_any_of(Favorite.tour_id, tour_ids))))
-
-
-def load_display_names(user_ids: list[str]) -> dict[str | None, str]:
-    query = select(User.id, User.display_name).where(is_any_of(User.id, user_ids))
-    return {row.id: row.display_name for row in db.session.execute(query)}
