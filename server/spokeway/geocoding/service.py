@@ -45,7 +45,7 @@ def search(text: str, origin: Position | None) -> list[GeocodeResult]:
     if node_number is not None:
         results += search_nodes(node_number, terms[node_town], town_index)
     if postcode_query and (not postcode_town or town_index.find_matches(terms[postcode_town])):
-        results += search_postcode(region.import_id, postcode_query)
+        results += search_postcode(region.import_id, postcode_query, origin)
     if terms[station_name].key:
         results += search_stations(region, terms[station_name], origin)
     for resolved in resolve_readings(readings, terms, town_index):
