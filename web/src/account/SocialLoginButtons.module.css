@@ -13,3 +13,15 @@
   border-top: 1px solid var(--color-divider);
   content: '';
 }
+
+.apple {
+  font: 500 0.9375rem / 1.2 var(--font-body);
+}
+
+.google {
+  gap: 10px;
+  font:
+    500 0.9375rem / 1.2 'Google Sans',
+    Roboto,
+    var(--font-body);
+}

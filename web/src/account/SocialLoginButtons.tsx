@@ -1,14 +1,14 @@
-import { mdiApple, mdiGoogle } from '@mdi/js';
 import { useSocialSignIn } from '@spokeway/core/account/socialLogin';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../app/services';
-import { Button } from '../components/common/Button';
 import { Stack } from '../components/common/Stack';
 import { useBanner } from '../hooks/useBanner';
+import { AppleButton } from './AppleButton';
+import { GoogleButton } from './GoogleButton';
 import styles from './SocialLoginButtons.module.css';
 
-const PROVIDER_ICONS = { apple: mdiApple, google: mdiGoogle };
+const PROVIDER_BUTTONS = { apple: AppleButton, google: GoogleButton };
 
 /** Renders nothing unless a provider is available. */
 export function SocialLoginButtons() {
@@ -22,18 +22,19 @@ export function SocialLoginButtons() {
   return (
     <Stack gap="md">
       <p className={styles.separator}>{t('account.or')}</p>
-      {providers.map(provider => (
-        <Button
-          key={provider}
-          variant="outlined"
-          icon={PROVIDER_ICONS[provider]}
-          isLoading={pendingProvider === provider}
-          disabled={pendingProvider !== null && pendingProvider !== provider}
-          onClick={() => signIn(provider)}
-        >
-          {t('account.continueWith', { provider: t(`account.providers.${provider}`) })}
-        </Button>
-      ))}
+      {providers.map(provider => {
+        const ProviderButton = PROVIDER_BUTTONS[provider];
+        return (
+          <ProviderButton
+            key={provider}
+            isLoading={pendingProvider === provider}
+            disabled={pendingProvider !== null && pendingProvider !== provider}
+            onClick={() => signIn(provider)}
+          >
+            {t('account.continueWith', { provider: t(`account.providers.${provider}`) })}
+          </ProviderButton>
+        );
+      })}
     </Stack>
   );
 }
