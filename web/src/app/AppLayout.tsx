@@ -6,7 +6,7 @@ import { useAppSelector } from '@spokeway/core/store/hooks';
 import { useSavedToursSync } from '@spokeway/core/tours/useSavedToursSync';
 import { lazy, Suspense, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
+import { type Location, Outlet, ScrollRestoration, useNavigation } from 'react-router';
 
 import { BannerHost } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -16,6 +16,11 @@ import { Header } from './Header';
 
 const AccountSync = lazy(() => import('./AccountSync'));
 const SignInDialog = lazy(() => import('../account/SignInDialog'));
+
+/** Every page that the browser loads anew has the key "default", but not the same position. */
+function getScrollKey({ key, pathname }: Location): string {
+  return key === 'default' ? pathname : key;
+}
 
 export function AppLayout() {
   const { t } = useTranslation();
@@ -42,7 +47,7 @@ export function AppLayout() {
       <Suspense>{signInReason && <SignInDialog reason={signInReason} />}</Suspense>
       <Suspense>{isSignedIn && <AccountSync />}</Suspense>
       <BannerHost />
-      <ScrollRestoration />
+      <ScrollRestoration getKey={getScrollKey} />
     </div>
   );
 }
