@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { findPlace } from './support/places';
 import { createTour, getHeading, listOwnTours, listTours } from './support/tours';
 import { getWaypoints, listSeriousAxeFindings, openSignedIn } from './support/web';
-import { getCardLinks, pressDialogButton, selectMenuItem } from './support/webBrowsing';
+import { getCardLinks, openPage, pressDialogButton, selectMenuItem } from './support/webBrowsing';
 
 const MARKUP = '<img src=x onerror=alert(1)> & <b>tour</b>';
 
@@ -92,4 +92,53 @@ test('a visitor finds a station, sees its departures and plans a ride to it', as
 
   await getButton(page, t('planner.useAs.destination')).click();
   await expect(getWaypoints(page, t).last()).toContainText(station.name);
+});
+
+test("a page does not open at the previous page's scroll position", async ({ page }) => {
+  await page.setViewportSize({ width: 1000, height: 400 });
+  await openPage(page, '/about');
+  await page.evaluate(() => scrollTo(0, 200));
+
+  await openPage(page, '/about/licenses');
+
+  expect(await page.evaluate(() => scrollY)).toBe(0);
+});
+
+test('a tour stays readable in a browser without WebGL', async ({ api, page, t }) => {
+  const [tour] = await listTours(api, 'official');
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+
+  await page.goto(`/tours/${tour.id}`);
+
+  await expect(getHeading(page, t('web.map.unavailable'))).toBeVisible();
+  await expect(getHeading(page, tour.title)).toBeVisible();
+});
+
+test('About leads to the full text of a licence', async ({ page, t }) => {
+  await page.goto('/discover');
+  await page.getByRole('link', { name: t('about.title') }).click();
+  await page.getByRole('link', { name: t('about.libraries') }).click();
+
+  await page.getByText('maplibre-gl', { exact: true }).click();
+
+  await expect(page.locator('details[open]')).toContainText('Redistribution and use');
+});
+
+test('choosing another language translates the open page', async ({ page, t }) => {
+  await page.goto('/discover');
+  await getButton(page, t('account.settings')).click();
+
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await expect(getHeading(page, 'Entdecken')).toBeVisible();
+});
+
+test('a language that fails to load leaves the current one', async ({ page, t }) => {
+  await openPage(page, '/discover');
+  await getButton(page, t('account.settings')).click();
+  await page.route('**/*.js', route => route.abort());
+
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+
+  await expect(page.getByText(t('web.languageNotLoaded'))).toBeVisible();
 });

@@ -181,3 +181,9 @@ test('the Planner and the print view have no serious axe finding', async ({ api,
   await expect(page.getByRole('article')).toBeVisible();
   expect(await listSeriousAxeFindings(page)).toEqual([]);
 });
+
+test('the figures stay in view beside a long list of waypoints', async ({ api, page, t }) => {
+  await openPlan(page, await findCentralNodes(api, 12));
+
+  await expect(page.getByText(t('route.distance'), { exact: true })).toBeInViewport();
+});

@@ -22,7 +22,7 @@
   text-decoration: none;
 }
 
-@media (width < 47.5em) {
+@media (width < 43em) {
   .footer {
     justify-content: center;
     text-align: center;

@@ -26,7 +26,7 @@
   display: flex;
   align-items: center;
   min-height: var(--touch-size);
-  padding: 0 14px;
+  padding: 0 clamp(var(--space-sm), 1.2vw, 14px);
   border-radius: var(--radius-pill);
   color: var(--color-text);
   font-size: 0.9375rem;
@@ -92,7 +92,7 @@
   border-bottom: 1px solid var(--color-divider);
 }
 
-@media (width < 47.5em) {
+@media (width < 43em) {
   .header {
     position: relative;
     flex-wrap: wrap;
@@ -104,10 +104,6 @@
     order: 1;
     justify-content: space-between;
     width: 100%;
-  }
-
-  .link {
-    padding: 0 var(--space-sm);
   }
 }
 

@@ -63,7 +63,8 @@ export default function AboutPage() {
           <AboutRow
             key={subject}
             icon={CREDIT_ICONS[subject]}
-            title={t(`about.${subject}`)}
+            // Unlike the phone app, this client does not draw its map with Mapbox.
+            title={t(subject === 'aerial' ? 'web.map.aerialImagery' : `about.${subject}`)}
             text={text}
             url={url}
           />

@@ -10,7 +10,7 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: clamp(25rem, 22vw, 30rem);
+  width: clamp(min(25rem, 52vw), 22vw, 30rem);
   border-right: 1px solid var(--color-divider);
 }
 
@@ -57,7 +57,7 @@
   pointer-events: auto;
 }
 
-@media (width < 56.25em) {
+@media (width < 43em) {
   .planner {
     flex-direction: column-reverse;
     height: auto;

@@ -27,7 +27,7 @@ export function Planner({ header, actions }: PlannerProps) {
   const mapRef = useRef<MapViewHandle>(null);
   const [observeMap, mapSize] = useElementSize();
   const [observeChart, chartSize] = useElementSize();
-  const isStacked = useMediaQuery('(width < 56.25em)');
+  const isMapSmall = useMediaQuery('(width < 56.25em), (height < 37.5em)');
   const planner = usePlanner(mapRef, mapSize, chartSize.height);
   const { activity, loopSuggestions } = planner;
   const isComplete = useAppSelector(selectRouteStatus) !== 'incomplete';
@@ -36,7 +36,7 @@ export function Planner({ header, actions }: PlannerProps) {
   const chart = route && (
     <ElevationChart elevation={route.elevation} onScrub={planner.highlightDistance} />
   );
-  const sidebarChart = isStacked && chart;
+  const sidebarChart = isMapSmall && chart;
   usePlannerKeys(planner.endActivity);
 
   return (
@@ -63,7 +63,7 @@ export function Planner({ header, actions }: PlannerProps) {
         <Suspense fallback={<MapPlaceholder />}>
           <PlannerMap mapRef={mapRef} planner={planner} />
         </Suspense>
-        {!isStacked && chart && (
+        {!isMapSmall && chart && (
           <div ref={observeChart} className={styles.chartArea}>
             <div className={styles.chartCard}>{chart}</div>
           </div>

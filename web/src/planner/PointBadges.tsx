@@ -10,7 +10,7 @@ import { PlaceBadge } from '../components/route/PlaceBadge';
 export function CandidateBadge({ candidate }: { candidate: WaypointCandidate }) {
   const { point, subcategory } = candidate;
   if (point.nodeNumber !== null) {
-    return <NodeBadge number={point.nodeNumber} size={36} />;
+    return <NodeBadge number={point.nodeNumber} size="36px" />;
   }
   return subcategory === null ? (
     <span className={styles.position}>

@@ -35,7 +35,7 @@ export function RouteSummary({ planner, chart }: { planner: PlannerState; chart:
     <>
       <div aria-busy={isUpdating} className={styles.status}>
         {failure && <RouteFailureNotice failure={failure} />}
-        {!route && isUpdating && <SkeletonList rowCount={1} rowHeight={44} />}
+        {!route && isUpdating && <SkeletonList rowHeight={44} />}
         {route && (
           <div aria-live="polite" aria-atomic>
             <RouteFigures route={route} isStale={status !== 'ready'} />

@@ -9,8 +9,6 @@ import { NodeBadge } from '../components/route/NodeBadge';
 import styles from './NodeStrip.module.css';
 import { getNodeStrips, type StripRow } from './nodeStrips';
 
-const BADGE_SIZE_PX = 36;
-
 /** Strips as wide as a top tube, to cut out. */
 export function NodeStrip({ route }: { route: Route }) {
   const { t } = useTranslation();
@@ -48,7 +46,7 @@ function Row({ label, legDistanceM, distM }: StripRow) {
   return (
     <li className={styles.row}>
       {typeof label === 'number' ? (
-        <NodeBadge number={label} size={BADGE_SIZE_PX} />
+        <NodeBadge number={label} size="36px" />
       ) : (
         <span className={styles.end}>
           <Icon path={label === 'start' ? mdiBike : mdiFlagCheckered} size={22} />

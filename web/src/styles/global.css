@@ -8,7 +8,8 @@
   --shadow-overlay: 0 6px 24px var(--color-shadow);
 }
 
-@media (width < 47.5em) {
+/* Below this width, every page has one column. `em` follows the browser's default font size. */
+@media (width < 43em) {
   :root {
     --header-height: max(96px, 4.5rem);
   }

@@ -60,7 +60,7 @@
 }
 
 /* All tabs fit once only the current one shows its label. */
-@media (width < 43.75em) {
+@media (width < 43em) {
   .tabs {
     justify-content: space-between;
     gap: 0;

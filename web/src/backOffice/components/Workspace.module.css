@@ -47,20 +47,20 @@
 }
 
 /* The sticky footer must not cover the focused field. */
-@media (width < 56.25em) {
+@media (width < 43em) {
   html:has(.footer) {
     scroll-padding-bottom: 140px;
   }
 }
 
-@media (width >= 56.25em) {
+@media (width >= 43em) {
   .workspace {
     height: var(--planner-height);
     display: grid;
     grid-template:
       'header map' auto
       'content map' minmax(0, 1fr)
-      'footer map' auto / clamp(25rem, 32vw, 32.5rem) 1fr;
+      'footer map' auto / clamp(min(25rem, 52vw), 32vw, 32.5rem) 1fr;
   }
 
   .map {

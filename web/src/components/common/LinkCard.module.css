@@ -126,7 +126,7 @@
   font-size: var(--font-size-body);
 }
 
-@media (width >= 47.5em) {
+@media (width >= 43em) {
   .lead {
     flex-direction: row;
     min-height: 320px;

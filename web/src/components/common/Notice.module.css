@@ -55,7 +55,7 @@
 }
 
 /* The middle of a wide header is empty, and a narrow header scrolls away. */
-@media (width >= 85em), (width < 47.5em) {
+@media (width >= 85em), (width < 43em) {
   .banner {
     top: var(--space-sm);
   }

@@ -12,7 +12,7 @@
   color: var(--color-text);
 }
 
-@media (width < 47.5em) {
+@media (width < 43em) {
   .popover {
     right: var(--space-sm);
   }

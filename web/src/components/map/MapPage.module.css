@@ -9,7 +9,7 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: clamp(27.5rem, 36vw, 42.5rem);
+  width: clamp(min(27.5rem, 52vw), 36vw, 42.5rem);
   border-right: 1px solid var(--color-divider);
 }
 
@@ -68,7 +68,7 @@
   border-top: 1px solid var(--color-divider);
 }
 
-@media (width < 56.25em) {
+@media (width < 43em) {
   .page {
     flex-direction: column-reverse;
   }

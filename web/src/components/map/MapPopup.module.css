@@ -42,7 +42,7 @@
 }
 
 /* A narrow map has no room beside the position. MapLibre sets the transform inline. */
-@media (width < 37.5em) {
+@media (width < 56.25em) {
   .popup:global(.maplibregl-popup) {
     top: var(--space-sm);
     left: var(--space-sm);

@@ -28,9 +28,9 @@
 
 .nodeWaypoint {
   composes: node;
-  width: 28px;
-  height: 28px;
-  font-size: 13px;
+  width: 1.75rem;
+  height: 1.75rem;
+  font-size: 0.8125rem;
 }
 
 .waypoint {

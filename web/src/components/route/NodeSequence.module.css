@@ -14,7 +14,7 @@
   display: flex;
   align-items: end;
   min-width: 12px;
-  height: 15px;
+  height: calc(0.875rem + 1px);
   border-bottom: 2px solid var(--color-divider);
 }
 

@@ -29,6 +29,7 @@ export const web: typeof english = {
   map: {
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
+    aerialImagery: 'Luftbilder',
     failed: 'Die Karte lädt nicht',
     unavailable: 'Keine Karte in diesem Browser',
     unavailableMessage:

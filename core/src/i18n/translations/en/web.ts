@@ -25,6 +25,7 @@ export const web = {
   map: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    aerialImagery: 'Aerial imagery',
     failed: 'The map did not load',
     unavailable: 'No map in this browser',
     unavailableMessage: 'Turn on its graphics acceleration (WebGL), or use another browser.',
