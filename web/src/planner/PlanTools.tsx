@@ -17,9 +17,6 @@ export function PlanTools({ planner }: { planner: PlannerState }) {
   const plan = useAppSelector(selectPlan);
   const [start = null] = plan.waypoints;
 
-  if (!canUndo && !start) {
-    return null;
-  }
   return (
     <div className={styles.tools}>
       <IconButton

@@ -3,6 +3,8 @@ import { useGetRegionQuery } from '@spokeway/core/api/generated';
 import type { MapViewHandle } from '@spokeway/core/map/mapViewProps';
 import { useMapStyleState } from '@spokeway/core/map/useMapStyleState';
 import { getContentBox, getOverviewBox } from '@spokeway/core/planner/planCamera';
+import { selectCanUndo, selectPlan } from '@spokeway/core/planner/plannerSelectors';
+import { useAppSelector } from '@spokeway/core/store/hooks';
 import type { MapLibreMap } from 'maplibre-gl';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +14,9 @@ import { Notice } from '../components/common/Notice';
 import { MapControls } from '../components/map/MapControls';
 import { MapPlaceholder } from '../components/map/MapPlaceholder';
 import { MapView } from '../components/map/MapView';
-import { PlannerPopup } from './lazyPlanViews';
+import { PlannerPopup, PlanTools } from './lazyPlanViews';
 import { MyLocationButton } from './MyLocationButton';
 import styles from './PlannerMap.module.css';
-import { PlanTools } from './PlanTools';
 import { useMapHandlers } from './useMapHandlers';
 import type { PlannerState } from './usePlanner';
 
@@ -31,6 +32,9 @@ export default function PlannerMap({ mapRef, planner }: PlannerMapProps) {
   const region = regionQuery.data;
   const [mapStyle, setMapStyle] = useMapStyleState();
   const [map, setMap] = useState<MapLibreMap | null>(null);
+  const isPlanEdited = useAppSelector(
+    state => selectCanUndo(state) || selectPlan(state).waypoints.length > 0,
+  );
   const handlers = useMapHandlers(planner);
   // A stored plan opens without the server.
   const [storedPlanBox] = useState(() => getContentBox(content));
@@ -63,7 +67,9 @@ export default function PlannerMap({ mapRef, planner }: PlannerMapProps) {
           />
         )}
       </MapControls>
-      {activity.kind !== 'move' && activity.kind !== 'loop' && <PlanTools planner={planner} />}
+      {isPlanEdited && activity.kind !== 'move' && activity.kind !== 'loop' && (
+        <PlanTools planner={planner} />
+      )}
       {activity.kind === 'move' && (
         <div className={styles.hint}>
           <Notice tone="info" action={{ label: t('common.cancel'), onPress: planner.endActivity }}>

@@ -21,8 +21,8 @@ import { ListRow, RowContent } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { SearchField } from '../components/common/SearchField';
 import { SkeletonList } from '../components/common/Skeleton';
+import { CandidateBadge } from './lazyPlanViews';
 import styles from './PlannerSearch.module.css';
-import { CandidateBadge } from './PointBadges';
 
 interface PlannerSearchProps {
   ref?: Ref<HTMLInputElement>;

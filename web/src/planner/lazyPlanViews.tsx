@@ -35,9 +35,11 @@ function defineLazyView<Name extends keyof PlanViews>(name: Name) {
   };
 }
 
+export const CandidateBadge = defineLazyView('CandidateBadge');
 export const ElevationChart = defineLazyView('ElevationChart');
 export const LoopPanel = defineLazyView('LoopPanel');
 export const PlanActions = defineLazyView('PlanActions');
 export const PlannerPopup = defineLazyView('PlannerPopup');
+export const PlanTools = defineLazyView('PlanTools');
 export const RouteSummary = defineLazyView('RouteSummary');
 export const WaypointList = defineLazyView('WaypointList');
