@@ -49,6 +49,7 @@ test('empty and importing', async ({ api, captureScreenshot, context, page, t })
   });
   await captureScreenshot('downloads-import-error');
 
+  await expect(page.getByRole('alert')).not.toBeInViewport();
   await page.route('**/route/match', () => {});
   await importFile(page, t, 'Sunday ride.gpx', toGpxText(tour!.geometry.coordinates));
   await expect(page.getByText(t('downloads.importing', { name: 'Sunday ride' }))).toBeVisible();

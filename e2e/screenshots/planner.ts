@@ -57,9 +57,11 @@ test('node tour', async ({ page, api, t, capturePlanner }) => {
   await capturePlanner('one-waypoint');
 
   await page.getByRole('switch', { name: t('planner.roundTrip') }).dispatchEvent('click');
+  await showPositions(page, nodes);
   await pressMap(page, nodes[1]);
   await capturePlanner('round-trip-incomplete');
 
+  await showPositions(page, nodes);
   await waitForRoute(page, () => pressMap(page, nodes[2]));
   await showWholeRoute(page, t);
   await capturePlanner('route');

@@ -65,7 +65,10 @@ export async function showPositions(page: Page, positions: Position[]): Promise<
   await map.evaluate(
     (map, { west, south, east, north }) => {
       const height = map.getContainer().clientHeight;
-      const padding = { top: height * 0.3, bottom: height * 0.5, left: 84, right: 84 };
+      // With large text, the sheet can cover more than half of the map.
+      const sheetTop = document.querySelector('[aria-expanded]')?.getBoundingClientRect().top;
+      const bottom = Math.max(height * 0.5, height - (sheetTop ?? height) + 24);
+      const padding = { top: height * 0.3, bottom, left: 84, right: 84 };
       map.fitBounds([west, south, east, north], { padding, maxZoom: 14, duration: 0 });
     },
     getBoundingBox(positions.map(toCoordinate)),

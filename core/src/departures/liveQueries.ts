@@ -5,7 +5,7 @@ import { api } from '../api/generated';
 import type { Position } from '../geometry/position';
 import { useAppSelector } from '../store/hooks';
 
-export const REFRESH_INTERVAL_MS = 60_000;
+const REFRESH_INTERVAL_MS = 60_000;
 
 /** How long a closed monitor's last list remains available for "Live data unavailable". */
 const BOARD_RETENTION_S = 3600;

@@ -13,7 +13,7 @@ const ROOT_DIRECTORY = 'downloads';
 const STAGING_DIRECTORY = 'downloads-staging';
 const DOWNLOAD_ID = /^\d+-[\w-]+$/;
 // iOS reports every failed write as ENOENT, so the free space has to tell the cause.
-export const LOW_STORAGE_BYTES = 50_000_000;
+const LOW_STORAGE_BYTES = 50_000_000;
 
 /**
  * Keeps each download in its own directory: the GPX file and its records. A directory is written

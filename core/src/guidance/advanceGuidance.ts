@@ -14,7 +14,7 @@ import type { Track } from './track';
 import { findFollowNodeNumber } from './upcoming';
 import { announceManeuver } from './voicePrompts';
 
-export const OFF_ROUTE_DURATION_MS = 10_000;
+const OFF_ROUTE_DURATION_MS = 10_000;
 const ARRIVAL_DISTANCE_M = 15;
 const WRONG_WAY_DISTANCE_M = 60;
 const WRONG_WAY_DURATION_MS = 3000;

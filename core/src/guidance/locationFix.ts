@@ -9,7 +9,7 @@ export interface LocationFix extends Position {
 }
 
 /** A less accurate fix cannot tell whether the rider is within 40 m of the route. */
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 30;
 const MAX_POSITION_ERROR_M = 100;
 

@@ -3,7 +3,7 @@ import { type BoundingBox, getDistanceM, isInsideBox } from '../geometry/positio
 import type { PlanMode, PlanPoint, PlanWaypoint } from './plan';
 import { createNodePoint } from './planPoints';
 
-export const NODE_SNAP_DISTANCE_M = 300;
+const NODE_SNAP_DISTANCE_M = 300;
 
 /** Why a point did not become a waypoint. */
 export type Rejection =

@@ -3,15 +3,13 @@ import type { MapSize } from '@spokeway/core/map/camera';
 import { getContentBox, getOverviewBox } from '@spokeway/core/planner/planCamera';
 import { usePlannerMapContent } from '@spokeway/core/planner/usePlannerMapContent';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ErrorState } from '../components/common/ErrorState';
-import { Skeleton } from '../components/common/Skeleton';
 import { Planner } from '../components/planner/Planner';
+import { PlannerSkeleton } from '../components/planner/PlannerSkeleton';
 
 export function PlannerScreen() {
-  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState<MapSize>({ width, height });
   const { data: region, error, isFetching, refetch } = useGetRegionQuery();
@@ -34,9 +32,7 @@ export function PlannerScreen() {
       ) : error ? (
         <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
       ) : (
-        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.screen}>
-          <Skeleton height="100%" borderRadius={0} />
-        </View>
+        <PlannerSkeleton />
       )}
     </View>
   );

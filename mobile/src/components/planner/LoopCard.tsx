@@ -80,5 +80,5 @@ function DistanceStepper({ distanceM, shorten, lengthen }: LoopSuggestions) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   stepper: { alignItems: 'center', flexDirection: 'row' },
-  distance: { minWidth: 84, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+  distance: { minWidth: 84, paddingHorizontal: SPACING.sm, textAlign: 'center' },
 });

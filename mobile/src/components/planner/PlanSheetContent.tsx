@@ -36,10 +36,10 @@ export function PlanSheetContent(
   props: PlanSheetContentProps & { onBlockLayout(block: SheetBlock, height: number): void },
 ) {
   const { isExpanded, onExpandedChange, onScrub, onSuggestLoop, onBlockLayout } = props;
-  const { t } = useTranslation();
-  const { waypoints, isStartMissing, planMode } = useAppSelector(selectPlan);
+  const { waypoints } = useAppSelector(selectPlan);
   const hasRoute = useAppSelector(selectDisplayedRoute) !== null;
-  const hasSummary = useAppSelector(selectRouteStatus) === 'updating' || hasRoute;
+  const status = useAppSelector(selectRouteStatus);
+  const hasSummary = status === 'updating' || hasRoute;
   const suggestLoop = () => onSuggestLoop(waypoints[0] ?? null);
   const measureBlock = (block: SheetBlock) => (event: LayoutChangeEvent) =>
     onBlockLayout(block, event.nativeEvent.layout.height);
@@ -55,21 +55,13 @@ export function PlanSheetContent(
       <View style={styles.block} onLayout={measureBlock('extras')}>
         {hasSummary ? (
           <RouteOverview isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />
-        ) : isStartMissing && planMode === 'door' ? (
-          <StartAtLocationButton style={styles.button} />
         ) : (
-          <Button
-            variant="tonal"
-            icon="autorenew"
-            label={t('planner.loop.suggest')}
-            onPress={suggestLoop}
-            style={styles.button}
-          />
+          <NextStep onSuggestLoop={suggestLoop} />
         )}
       </View>
       {hasSummary && <WaypointEditor {...props} />}
       <View style={styles.details}>
-        {!hasSummary && <ExplainedRoutingMode />}
+        {status === 'incomplete' && <ExplainedRoutingMode />}
         <PlanTools
           onCleared={() => onExpandedChange(false)}
           onSuggestLoop={hasSummary ? suggestLoop : undefined}
@@ -77,6 +69,33 @@ export function PlanSheetContent(
         <RouteDetails onSelectSight={props.onSelectSight} />
       </View>
     </>
+  );
+}
+
+/** The likeliest way to a route for a plan that has none. */
+function NextStep({ onSuggestLoop }: { onSuggestLoop(): void }) {
+  const { t } = useTranslation();
+  const { isStartMissing, planMode } = useAppSelector(selectPlan);
+  const hasFailed = useAppSelector(selectRouteStatus) === 'failed';
+
+  if (hasFailed) {
+    return (
+      <View style={styles.nextStep}>
+        <RoutingModeControl />
+      </View>
+    );
+  }
+  if (isStartMissing && planMode === 'door') {
+    return <StartAtLocationButton style={styles.nextStep} />;
+  }
+  return (
+    <Button
+      variant="tonal"
+      icon="autorenew"
+      label={t('planner.loop.suggest')}
+      onPress={onSuggestLoop}
+      style={styles.nextStep}
+    />
   );
 }
 
@@ -108,6 +127,6 @@ function RouteDetails({ onSelectSight }: Pick<PlanSheetContentProps, 'onSelectSi
 const styles = StyleSheet.create({
   block: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   details: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
-  button: { marginVertical: SPACING.xs },
+  nextStep: { marginVertical: SPACING.xs },
   routingMode: { gap: SPACING.sm },
 });

@@ -2,6 +2,7 @@ import { SPACING } from '@spokeway/core/design/dimensions';
 import { selectCanUndo, selectPlan } from '@spokeway/core/planner/plannerSelectors';
 import { clearPlan, reversePlan, undoEdit } from '@spokeway/core/planner/plannerSlice';
 import { useAppDispatch, useAppSelector } from '@spokeway/core/store/hooks';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,24 +31,34 @@ export function PlanTools({ onCleared, onSuggestLoop }: PlanToolsProps) {
 
   return (
     <View style={styles.row}>
-      {canUndo && <Chip icon="undo" label={t('planner.undo')} onPress={undo} />}
+      {canUndo && <ToolChip icon="undo" label={t('planner.undo')} onPress={undo} />}
       {waypointCount > 1 && (
-        <Chip
+        <ToolChip
           icon="swap-vertical"
           label={t('planner.reverse')}
           onPress={() => dispatch(reversePlan())}
         />
       )}
       {waypointCount > 0 && (
-        <Chip icon="delete-outline" label={t('planner.clear')} onPress={clear} />
+        <ToolChip icon="delete-outline" label={t('planner.clear')} onPress={clear} />
       )}
       {onSuggestLoop && (
-        <Chip icon="autorenew" label={t('planner.loop.suggest')} onPress={onSuggestLoop} />
+        <ToolChip icon="autorenew" label={t('planner.loop.suggest')} onPress={onSuggestLoop} />
       )}
     </View>
   );
 }
 
+/** Grows, so that each row of chips fills the sheet's width. */
+function ToolChip(props: ComponentProps<typeof Chip>) {
+  return (
+    <View style={styles.tool}>
+      <Chip {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  tool: { flexGrow: 1 },
   row: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -14,3 +14,9 @@ test.each([
 ])('the collapsed sheet shows %s', (_, availableHeight, expectedHeight) => {
   expect(getSheetHeights({ ...LAYOUT, availableHeight }).collapsed).toBe(expectedHeight);
 });
+
+test('a tall screen keeps 30 % of its height for the map', () => {
+  const layout = { ...LAYOUT, availableHeight: 700, requiredHeight: 340 };
+
+  expect(getSheetHeights(layout).collapsed).toBe(390);
+});

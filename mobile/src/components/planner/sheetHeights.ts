@@ -1,5 +1,6 @@
 /** The collapsed sheet leaves this much of the map between itself and the top bar, if it can. */
 const MIN_MAP_HEIGHT = 150;
+const MIN_MAP_FRACTION = 0.3;
 const MAX_COLLAPSED_FRACTION = 0.62;
 const MAX_EXPANDED_FRACTION = 0.81;
 
@@ -16,9 +17,10 @@ export interface SheetLayout {
 
 export function getSheetHeights(layout: SheetLayout): { collapsed: number; expanded: number } {
   const { availableHeight, topBarHeight, requiredHeight, optionalHeights, fullHeight } = layout;
+  const mapHeight = Math.max(MIN_MAP_HEIGHT, availableHeight * MIN_MAP_FRACTION);
   let collapsed = Math.min(requiredHeight, availableHeight * MAX_COLLAPSED_FRACTION);
   for (const height of optionalHeights) {
-    if (collapsed + height > availableHeight - topBarHeight - MIN_MAP_HEIGHT) {
+    if (collapsed + height > availableHeight - topBarHeight - mapHeight) {
       break;
     }
     collapsed += height;
