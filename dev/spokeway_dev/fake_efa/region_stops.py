@@ -4,7 +4,7 @@ from flask import Flask
 from sqlalchemy import select
 
 from spokeway.database import db
-from spokeway.places.distance import build_sql_distance_m
+from spokeway.places.distance import Position, build_sql_distance_m
 from spokeway.places.models import City, Place
 from spokeway.places.service import build_distance_m
 from spokeway.region.service import get_current_region
@@ -15,7 +15,7 @@ def find_region_stop(app: Flask, name_dm: str) -> FakeStop | None:
     query = select(Place).where(Place.stop_id.is_not(None)).limit(1)
     if name_dm.endswith(":WGS84[dd.ddddd]"):
         lon, lat = map(float, name_dm.split(":")[:2])
-        query = query.order_by(build_distance_m(lat=lat, lon=lon))
+        query = query.order_by(build_distance_m(Position(lat, lon)))
     else:
         query = query.where(Place.stop_id == name_dm)
     with app.app_context():

@@ -1,5 +1,5 @@
 from geoalchemy2 import Geography, Geometry, WKBElement
-from sqlalchemy import Computed, Index, Text, false
+from sqlalchemy import Computed, Index, Text, false, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -15,6 +15,7 @@ class Place(Model):
 
     __tablename__ = "places"
     __table_args__ = (
+        Index("ix_places_listing", text("(NOT is_featured)"), text("(-rank)"), "name", "id"),
         Index(
             "ix_places_name_trigrams",
             "search_name",
@@ -29,13 +30,13 @@ class Place(Model):
     # Empty for an unnamed amenity, which clients label by its subcategory.
     name: Mapped[str]
     category: Mapped[str]
-    subcategory: Mapped[str]
+    subcategory: Mapped[str] = mapped_column(index=True)
     # From 0 to 100; higher is more worth a visit.
     rank: Mapped[int] = mapped_column(server_default="50")
     lat: Mapped[float]
     lon: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", srid=4326),
+        Geography("POINT", srid=4326, spatial_index=False),
         Computed("ST_Point(lon, lat)::geography", persisted=True),
         deferred=True,
     )

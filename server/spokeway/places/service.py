@@ -3,12 +3,12 @@ from functools import lru_cache
 from typing import Any
 
 import orjson
-from geoalchemy2 import Geography
-from sqlalchemy import ColumnElement, Float, Row, false, func, null, select, true
+from sqlalchemy import ColumnElement, Float, Row, false, null, select, true
 
 from spokeway.database import db, is_any_of
 from spokeway.pagination import Page, SortKey, fetch_page
 from spokeway.places.categories import Category, Subcategory
+from spokeway.places.distance import Position, Positioned, build_sql_distance_m
 from spokeway.places.errors import PlaceNotFoundError
 from spokeway.places.models import Place
 from spokeway.routing.models import NetworkNode
@@ -34,6 +34,7 @@ PLACE_COLUMNS = (
     Place.stop_id,
     Place.vehicle_types,
 )
+# ix_places_listing has this order.
 BEST_FIRST = SortKey(~Place.is_featured, -Place.rank, Place.name, Place.id)
 
 
@@ -102,7 +103,7 @@ def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Pa
     if place_filter.lat is None or place_filter.lon is None:
         query, sort_key = select(*PLACE_COLUMNS, null().label("distance_m")), BEST_FIRST
     else:
-        distance_m = build_distance_m(lat=place_filter.lat, lon=place_filter.lon)
+        distance_m = build_distance_m(Position(place_filter.lat, place_filter.lon))
         query = select(*PLACE_COLUMNS, distance_m.label("distance_m"))
         sort_key = SortKey(distance_m, Place.id)
     query = query.where(~Place.is_hidden)
@@ -115,10 +116,9 @@ def list_places(place_filter: PlaceFilter, cursor: str | None, limit: int) -> Pa
     return fetch_page(query, sort_key, cursor, limit)
 
 
-def build_distance_m(*, lat: float, lon: float) -> ColumnElement[float]:
-    """The distance from a place to a position. Ordering by it uses the spatial index."""
-    position = func.ST_Point(lon, lat).cast(Geography("POINT", srid=4326))
-    return Place.location.op("<->", return_type=Float)(position)
+def build_distance_m(origin: Positioned) -> ColumnElement[float]:
+    """PostgreSQL 15 uses no spatial index for an order with a tie-breaker, so this is planar."""
+    return build_sql_distance_m(Place.lat, Place.lon, origin)
 
 
 def build_text_condition(search_text: str) -> ColumnElement[bool]:

@@ -98,7 +98,7 @@ def find_nearest_stations(origin: Position) -> list[ReachableStation]:
     candidates = db.session.scalars(
         select(Place)
         .where(Place.subcategory == Subcategory.TRAIN_STATION, ~Place.is_hidden)
-        .order_by(build_distance_m(lat=origin.lat, lon=origin.lon))
+        .order_by(build_distance_m(origin))
         .limit(STATION_CANDIDATE_COUNT)
     ).all()
     stations = [station for stop in candidates if (station := measure_ride(origin, stop))]
