@@ -93,6 +93,8 @@ def search_path(
                 best_cost, best_target = cost + targets.costs[index], index
         for arc in range(graph.vertex_first_arc[vertex], graph.vertex_first_arc[vertex + 1]):
             head = graph.arc_head[arc]
+            if leads_only_to(graph, head, vertex) and head not in targets.vertices:
+                continue
             arc_cost = int(graph.arc_cost[arc] * graph.edge_factor[graph.arc_edge[arc]])
             if follow_signs and graph.arc_network[arc] != Network.TOURIST:
                 arc_cost *= get_off_network_factor(graph, graph.arc_edge[arc])
@@ -118,7 +120,7 @@ def get_off_network_factor(graph: SearchGraph, edge: int) -> int:
 @njit(cache=True)
 def compute_goal_row(graph: SearchGraph, targets: Terminals) -> Integers:
     """Return a landmark row whose bounds hold for whichever target is cheapest."""
-    goal = np.full(graph.vertex_landmarks.shape[1], np.iinfo(np.int32).min, dtype=np.int64)
+    goal = np.full(graph.vertex_landmarks.shape[1], np.iinfo(np.int32).min, dtype=np.int32)
     for index, vertex in enumerate(targets.vertices):
         for column in range(len(goal)):
             bound = graph.vertex_landmarks[vertex, column] - targets.costs[index]
@@ -128,10 +130,18 @@ def compute_goal_row(graph: SearchGraph, targets: Terminals) -> Integers:
 
 @njit(cache=True, inline="always")
 def estimate_cost(vertex_landmarks: Integers, vertex: int, goal: Integers) -> int:
-    estimate = 0
+    # Staying within int32 halves the number of vector instructions.
+    estimate = np.int32(0)
     for column in range(len(goal)):
-        estimate = max(estimate, vertex_landmarks[vertex, column] - goal[column])
-    return estimate
+        estimate = max(estimate, np.int32(vertex_landmarks[vertex, column] - goal[column]))
+    return int(estimate)
+
+
+@njit(cache=True, inline="always")
+def leads_only_to(graph: SearchGraph, vertex: int, neighbor: int) -> bool:
+    first_arc = graph.vertex_first_arc[vertex]
+    has_one_arc = graph.vertex_first_arc[vertex + 1] == first_arc + 1
+    return bool(has_one_arc and graph.arc_head[first_arc] == neighbor)
 
 
 @njit(cache=True, inline="always")
