@@ -117,7 +117,7 @@ def copy_rows(
 ) -> None:
     """Stream `rows` into a table with COPY, in the session's transaction.
 
-    A geometry value is hex-encoded EWKB or EWKT.
+    A geometry value is hex-encoded WKB, and takes its column's SRID.
     """
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_names))
