@@ -3,7 +3,7 @@ from functools import lru_cache
 from typing import Any
 
 import orjson
-from sqlalchemy import ColumnElement, Float, Row, false, null, select, true
+from sqlalchemy import ColumnElement, Float, Row, Text, false, func, null, select, true
 
 from spokeway.database import db, is_any_of
 from spokeway.pagination import Page, SortKey, fetch_page
@@ -128,10 +128,14 @@ def build_text_condition(search_text: str) -> ColumnElement[bool]:
 @lru_cache(maxsize=len(Category) + 1)
 def encode_markers(content_key: str, category: Category | None) -> bytes:
     """Return the marker list as JSON. `content_key` changes whenever a place does."""
-    query = select(
-        Place.id, Place.name, Place.category, Place.subcategory, Place.rank, Place.lat, Place.lon
-    ).where(~Place.is_hidden)
-    if category:
-        query = query.where(Place.category == category)
-    markers = [row._asdict() for row in db.session.execute(query.order_by(Place.id))]
-    return orjson.dumps({"items": markers, "nextCursor": None})
+    markers = (
+        select(Place.id, Place.name, Place.category, Place.subcategory, Place.rank)
+        .add_columns(Place.lat, Place.lon)
+        .where(~Place.is_hidden, Place.category == category if category else true())
+        .order_by(Place.id)
+        .subquery()
+    )
+    # PostgreSQL encodes them, because a worker keeps the memory that Python objects once took.
+    items = func.array_to_json(func.array(select(markers.table_valued()).scalar_subquery()))
+    items_json = db.session.scalars(select(items.cast(Text))).one()
+    return orjson.dumps({"items": orjson.Fragment(items_json), "nextCursor": None})
