@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from threading import Condition
+from typing import Any
 
 from cachetools import LRUCache, cached
-from sqlalchemy import literal, select
+from sqlalchemy import Select, func, literal, select
 
 from spokeway.database import db, is_any_of
 from spokeway.geocoding.models import Address, Street
@@ -54,7 +55,7 @@ def find_places(
 @cached(LRUCache(maxsize=1), condition=Condition())
 def load_street_index(import_id: str) -> NameIndex:
     query = select(Street.id, Street.name, Street.search_name, Street.lat, Street.lon, literal(1))
-    return NameIndex(db.session.execute(query).all())
+    return NameIndex(load_columns(query))
 
 
 # Holds the index of all places and that of the train stations.
@@ -66,7 +67,14 @@ def load_place_index(
     query = select(Place.id, Place.name, Place.search_name, Place.lat, Place.lon, Place.rank + 1)
     if subcategory:
         query = query.where(Place.subcategory == subcategory)
-    return NameIndex(db.session.execute(query.where(~Place.is_hidden)).all())
+    return NameIndex(load_columns(query.where(~Place.is_hidden)))
+
+
+def load_columns(query: Select[*tuple[Any, ...]]) -> list[list[Any]]:
+    """Return a list per column, which takes less time and memory than an object per row."""
+    arrays = [func.array_agg(column) for column in query.selected_columns]
+    columns = db.session.execute(query.with_only_columns(*arrays)).one()
+    return [values or [] for values in columns]
 
 
 def find_addresses(street_ids: list[int], base_number: int) -> dict[int, list[Address]]:

@@ -16,12 +16,11 @@ SIMILAR_NAME_COUNT = 50
 
 
 class NameIndex:
-    def __init__(self, rows: Sequence[Sequence[Any]]) -> None:
-        """A row is (id, name, search key, lat, lon, weight). Its distance counts ÷ weight."""
-        ids, texts, keys, lats, lons, weights = zip(*rows, strict=True) if rows else [()] * 6
+    def __init__(self, columns: Sequence[Sequence[Any]]) -> None:
+        """`columns` are id, name, search key, lat, lon and weight, which divides a distance."""
+        ids, texts, keys, lats, lons, weights = columns
         keys_by_text = dict(zip(texts, keys, strict=True))
-        self.names = [Term(text, key) for text, key in keys_by_text.items()]
-        self.keys = list(keys_by_text.values())
+        self.texts, self.keys = list(keys_by_text), list(keys_by_text.values())
         self.key_array = np.array([key.encode() for key in self.keys], dtype=bytes)
         name_indices = {text: index for index, text in enumerate(keys_by_text)}
         self.row_names = np.array([name_indices[text] for text in texts], dtype=np.intp)
@@ -44,7 +43,7 @@ class NameIndex:
 
     def match_names(self, typed: Term) -> NDArray[np.uint8]:
         """Return each name's `Match`. It favours recall; `ranking` does the precise matching."""
-        matches = np.zeros(len(self.names), dtype=np.uint8)
+        matches = np.zeros(len(self.keys), dtype=np.uint8)
         key = typed.key.encode()
         if len(typed.key) >= MIN_INFIX_LENGTH:
             has_words = [np.strings.find(self.key_array, word) >= 0 for word in key.split()]
@@ -53,5 +52,5 @@ class NameIndex:
         for _, _, index in process.extract(
             typed.key, self.keys, scorer=Indel.normalized_similarity, limit=SIMILAR_NAME_COUNT
         ):
-            matches[index] = match_name(typed, self.names[index])
+            matches[index] = match_name(typed, Term(self.texts[index], self.keys[index]))
         return matches
