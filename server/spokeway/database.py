@@ -81,8 +81,9 @@ def init_database(app: Flask) -> None:
 
 def close_session(_: BaseException | None) -> None:
     """The final rollback fails on a lost connection, which must not replace a finished response."""
-    with suppress(OperationalError):
-        db.session.close()
+    if db.session.registry.has():
+        with suppress(OperationalError):
+            db.session.close()
 
 
 def is_any_of(column: InstrumentedAttribute[Value], values: Sequence[Value]) -> ColumnElement[bool]:

@@ -25,16 +25,14 @@ class Projections(NamedTuple):
     def select_rows(self, rows: Integers | Booleans) -> "Projections":
         return Projections._make(column[rows] for column in self)
 
-    def select_within(self, radius_m: float) -> "Projections":
-        return self.select_rows(self.offsets_m <= radius_m)
-
 
 def project_point(graph: Graph, xy: Floats, radius_m: float) -> Projections:
     """Project one point onto the segments within `radius_m`."""
     samples = np.array(graph.sample_tree.query_ball_point(xy, radius_m + SAMPLE_RADIUS_M), np.intp)
     indices = np.zeros(len(samples), np.intp)
-    projections = project_pairs(graph.streets, graph.samples, xy[np.newaxis], indices, samples)
-    return projections.select_within(radius_m)
+    return project_pairs(
+        graph.streets, graph.samples, xy[np.newaxis], indices, samples, float(radius_m)
+    )
 
 
 def project_points(graph: Graph, xy: Floats, radius_m: float) -> Projections:
@@ -43,8 +41,7 @@ def project_points(graph: Graph, xy: Floats, radius_m: float) -> Projections:
         graph.sample_tree, radius_m + SAMPLE_RADIUS_M, output_type="ndarray"
     )
     indices, samples = pairs["i"].copy(), pairs["j"].copy()
-    projections = project_pairs(graph.streets, graph.samples, xy, indices, samples)
-    return projections.select_within(radius_m)
+    return project_pairs(graph.streets, graph.samples, xy, indices, samples, float(radius_m))
 
 
 @compile_function
@@ -54,8 +51,9 @@ def project_pairs(
     xy: Floats,
     point_indices: Integers,
     sample_indices: Integers,
+    radius_m: float,
 ) -> Projections:
-    segments, edges = samples.sample_point[sample_indices], samples.sample_edge[sample_indices]
+    segments = samples.sample_point[sample_indices]
     measures_m, offsets_m = np.empty(len(segments)), np.empty(len(segments))
     for row, segment in enumerate(segments):
         fraction, offsets_m[row] = project_onto_segment(
@@ -65,4 +63,8 @@ def project_pairs(
         )
         start_m, end_m = streets.point_measure_m[segment], streets.point_measure_m[segment + 1]
         measures_m[row] = start_m + fraction * (end_m - start_m)
-    return Projections(point_indices, segments, edges, measures_m, offsets_m)
+    rows = np.flatnonzero(offsets_m <= radius_m)
+    edges = samples.sample_edge[sample_indices[rows]]
+    return Projections(
+        point_indices[rows], segments[rows], edges, measures_m[rows], offsets_m[rows]
+    )
