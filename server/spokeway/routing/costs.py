@@ -38,6 +38,8 @@ NETWORK_FACTORS = {
 LAST_RESORT_FACTORS = {Access.SIDEPATH: 10.0, Access.CONTRAFLOW: 20.0, Access.PRIVATE: 20.0}
 # Added per edge, so that a gate or a few meters of private way are no shortcut either.
 PRIVATE_SURCHARGE_M = 3000
+# Added per edge, so that shortest rides on a street rather than pushes on a footway drawn over it.
+PUSHING_SURCHARGE_M = 0.1
 
 Attribute = TypeVar("Attribute", bound=int)
 
@@ -53,6 +55,7 @@ def compute_arc_costs(streets: Streets, scenery_scores: Floats, mode: RoutingMod
         factors *= np.interp(scenery_scores[edges], [0, 1], [NO_SCENERY_FACTOR, 1])
     costs_m = streets.edge_length_m[edges] * factors
     costs_m[streets.arc_access == Access.PRIVATE] += PRIVATE_SURCHARGE_M
+    costs_m[streets.edge_way_class[edges] == WayClass.PUSHING] += PUSHING_SURCHARGE_M
     return np.maximum(np.rint(costs_m * COST_UNITS_PER_METER), 1).astype(np.int32)
 
 

@@ -20,6 +20,7 @@ from spokeway.routing.line import RouteLine
 BEARING_DISTANCE_M = 20
 # Vertices closer than this along the route are one junction.
 SAME_JUNCTION_DISTANCE_M = 10
+SAME_LENGTH_TOLERANCE_M = 0.001
 
 
 class Branch(NamedTuple):
@@ -66,14 +67,26 @@ def find_branch_arcs(streets: Streets, line: RouteLine) -> BranchArcs:
             if streets.edge_measures_m[edge, side] != line.end_measures_m[traversal]:
                 continue
             vertex = streets.edge_vertices[edge, side]
-            for arc in range(
-                streets.vertex_first_arc[vertex], streets.vertex_first_arc[vertex + 1]
-            ):
-                is_on_route = streets.arc_edge[arc] in (edge, next_edge)
-                if not is_on_route and get_minor_level(streets, arc) <= route_level:
+            first_arc, stop_arc = streets.vertex_first_arc[vertex : vertex + 2]
+            for arc in range(first_arc, stop_arc):
+                branch_edge = streets.arc_edge[arc]
+                if not (
+                    have_same_line(streets, branch_edge, edge)
+                    or have_same_line(streets, branch_edge, next_edge)
+                    or get_minor_level(streets, arc) > route_level
+                ):
                     arcs.append(arc)
         bounds.append(len(arcs))
     return BranchArcs(np.array(arcs), np.array(bounds))
+
+
+@compile_function
+def have_same_line(streets: Streets, edge: int, other_edge: int) -> bool:
+    """Mappers draw some ways on top of others, such as the outline of a square along a street."""
+    ends = streets.edge_vertices[edge, 0], streets.edge_vertices[edge, 1]
+    other_ends = streets.edge_vertices[other_edge, 0], streets.edge_vertices[other_edge, 1]
+    difference_m = abs(streets.edge_length_m[edge] - streets.edge_length_m[other_edge])
+    return bool(difference_m < SAME_LENGTH_TOLERANCE_M and other_ends in (ends, ends[::-1]))
 
 
 @compile_function

@@ -32,6 +32,21 @@ def test_unnamed_fork_says_which_side_to_keep(osm, plan):
     assert list_instruction_types(plan(SOUTH, get_point(20))) == ["keepRight"]
 
 
+@pytest.mark.parametrize(("side_x", "expected"), [(-2, "keepRight"), (2, "keepLeft")])
+def test_short_branch_that_rejoins_the_route_has_a_side(osm, plan, side_x, expected):
+    osm.add_way([SOUTH, JUNCTION, (0, 15), (0, 300)], CYCLEWAY)
+    osm.add_way([JUNCTION, (side_x, 7), (0, 15)], CYCLEWAY)
+
+    assert list_instruction_types(plan(SOUTH, (0, 300))) == [expected]
+
+
+def test_way_drawn_over_the_route_is_no_fork(osm, plan):
+    osm.add_way([SOUTH, JUNCTION, (0, 50), (0, 300)], CYCLEWAY)
+    osm.add_way([(0, 50), JUNCTION], CYCLEWAY)
+
+    assert list_instruction_types(plan(SOUTH, (0, 300))) == []
+
+
 @pytest.mark.parametrize(
     ("bearing", "expected"),
     [(-150, "sharpLeft"), (-90, "left"), (40, "slightRight"), (90, "right"), (150, "sharpRight")],

@@ -35,6 +35,15 @@ def test_only_shortest_takes_an_unpleasant_way(osm, plan, tags, routing_mode, ex
     assert plan(A, B, routing_mode=routing_mode)["distanceM"] == approx_m(expected_m)
 
 
+def test_shortest_rides_where_a_footway_is_drawn_over_the_street(osm, plan):
+    osm.add_way([(300, 0), (600, 0)], {"highway": "footway"})
+    osm.add_way([A, (300, 0), (600, 0), B], STREET)
+
+    sections = plan(A, B, routing_mode="shortest")["sections"]
+
+    assert [section["wayType"] for section in sections] == ["quietRoad"]
+
+
 def test_beautiful_accepts_a_small_detour_past_a_sight(osm, plan):
     osm.add_way([A, (500, -150), B], STREET)
     osm.add_way([A, (500, 160), B], STREET)
