@@ -2,7 +2,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MAX_EMAIL_LENGTH = 254;
-export const RESET_CODE_LENGTH = 6;
+const RESET_CODE_LENGTH = 6;
 
 export interface AccountFields {
   displayName: string;

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Departure, DepartureBoard, ReachableStation } from '../api/generated';
 import { type Palette, TRANSIT_COLORS } from '../design/colors';
 import type { Formatters } from '../format/createFormatters';
-import { joinFacts } from '../tours/tourTexts';
+import { joinFacts } from '../format/joinFacts';
 
 /** The fields of a reply that its departure times are read against. */
 export type BoardClock = Pick<DepartureBoard, 'timezone' | 'updatedAt'>;

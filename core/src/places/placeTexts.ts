@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { FeedSight } from '../api/generated';
 import type { Formatters } from '../format/createFormatters';
 import { getErrorText } from '../format/getErrorText';
-import { joinFacts } from '../tours/tourTexts';
+import { joinFacts } from '../format/joinFacts';
 import { getPlaceIcon } from './placeIcons';
 import type { RideToPlace } from './useRouteToPlace';
 

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getDistanceM, type Position } from '../geometry/position';
 
 /** A smaller move is treated as receiver noise, so that it causes no new request. */
-export const POSITION_TOLERANCE_M = 25;
+const POSITION_TOLERANCE_M = 25;
 
 export type FixResult = { fix: Position } | { failure: 'denied' | 'unavailable' };
 

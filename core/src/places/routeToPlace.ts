@@ -2,7 +2,7 @@ import type { Place, RouteRequest } from '../api/generated';
 import { getDistanceM, type Position } from '../geometry/position';
 
 /** Within this distance of a place there is nothing left to ride. */
-export const AT_PLACE_DISTANCE_M = 30;
+const AT_PLACE_DISTANCE_M = 30;
 
 export type Destination = Pick<Place, 'id' | 'name' | 'subcategory' | 'lat' | 'lon'>;
 

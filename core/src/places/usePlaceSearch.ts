@@ -5,7 +5,7 @@ import { getDistanceM, type Position } from '../geometry/position';
 import type { PlaceFilter } from './placeFilter';
 
 /** A new order restarts the list at its first page, which a short move does not justify. */
-export const REORDER_DISTANCE_M = 200;
+const REORDER_DISTANCE_M = 200;
 
 function useSortOrigin(position: Position | null): Position | null {
   const [origin, setOrigin] = useState(position);

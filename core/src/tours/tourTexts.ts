@@ -2,10 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { TourCard } from '../api/generated';
 import type { Formatters } from '../format/createFormatters';
-
-export function joinFacts(facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
+import { joinFacts } from '../format/joinFacts';
 
 /** "Official route · Bunnik" */
 export function getKindLine(t: TFunction, { kind, isOwn, city }: TourCard): string {

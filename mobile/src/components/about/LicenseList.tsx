@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { getLicenseText, type LicenseEntry } from '@spokeway/core/about/licenses';
-import { joinFacts } from '@spokeway/core/tours/tourTexts';
+import { joinFacts } from '@spokeway/core/format/joinFacts';
 import { useState } from 'react';
 
 import CATALOG from '../../assets/licenses.json';

@@ -2,10 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { DepartureBoard } from '@spokeway/core/api/generated';
 import { type LiveQuery, useDepartureBoard } from '@spokeway/core/departures/liveQueries';
 import type { Stop } from '@spokeway/core/departures/useStop';
+import { joinFacts } from '@spokeway/core/format/joinFacts';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
 import { getDistanceM, type Position } from '@spokeway/core/geometry/position';
 import { getPlaceName } from '@spokeway/core/places/placeTexts';
-import { joinFacts } from '@spokeway/core/tours/tourTexts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

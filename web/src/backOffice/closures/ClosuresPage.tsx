@@ -3,8 +3,8 @@ import type { EditorClosure } from '@spokeway/core/api/generated';
 import { usePagedList } from '@spokeway/core/api/usePagedList';
 import { useClosuresMapContent } from '@spokeway/core/backOffice/useClosuresMapContent';
 import { getClosureStatus } from '@spokeway/core/closures/closurePeriod';
+import { joinFacts } from '@spokeway/core/format/joinFacts';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { joinFacts } from '@spokeway/core/tours/tourTexts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

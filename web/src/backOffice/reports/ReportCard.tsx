@@ -3,8 +3,8 @@ import {
   type ReportResolution,
   useResolveReportCaseMutation,
 } from '@spokeway/core/api/generated';
+import { joinFacts } from '@spokeway/core/format/joinFacts';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { joinFacts } from '@spokeway/core/tours/tourTexts';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

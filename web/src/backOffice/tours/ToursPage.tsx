@@ -1,8 +1,9 @@
 import { mdiPlus } from '@mdi/js';
 import { type TourCard, useFeatureCommunityTourMutation } from '@spokeway/core/api/generated';
 import { usePagedList } from '@spokeway/core/api/usePagedList';
+import { joinFacts } from '@spokeway/core/format/joinFacts';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { getFiguresLine, joinFacts } from '@spokeway/core/tours/tourTexts';
+import { getFiguresLine } from '@spokeway/core/tours/tourTexts';
 import { PUBLIC_KINDS } from '@spokeway/core/tours/useTourSearch';
 import { useTranslation } from 'react-i18next';
 

@@ -7,7 +7,6 @@ export const common: typeof english = {
   close: 'Schließen',
   crashMessage: 'Deine gespeicherten Touren und Downloads bleiben erhalten.',
   delete: 'Löschen',
-  empty: 'Hier gibt es noch nichts',
   errorTitle: 'Etwas ist schiefgelaufen',
   hidePassword: 'Passwort verbergen',
   loading: 'Wird geladen',

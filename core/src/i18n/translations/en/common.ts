@@ -5,7 +5,6 @@ export const common = {
   close: 'Close',
   crashMessage: 'Your saved tours and downloads are safe.',
   delete: 'Delete',
-  empty: 'Nothing here yet',
   errorTitle: 'Something went wrong',
   hidePassword: 'Hide password',
   loading: 'Loading',
