@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { DepartureBoard, ReachableStationList } from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
@@ -11,18 +10,11 @@ import {
 } from '../support/places';
 import { findCentralNodes } from '../support/planner';
 import { changeReplies, interceptRequest } from '../support/replies';
+import { pressButton, waitForText } from '../support/screen';
 
 const DEPARTURES_URL = /\/stops\/.+\/departures/;
 const STATIONS_URL = /\/stations\/reachable/;
 const LONG_DIRECTION = 'Gelsenkirchen-Buer Nord über Hauptbahnhof und Musiktheater';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function waitForText(page: Page, text: string): Promise<void> {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
 
 test('departure monitor', async ({ page, api, t, captureScreenshot }) => {
   const states = [

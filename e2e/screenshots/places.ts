@@ -1,11 +1,10 @@
-import type { Route } from '@playwright/test';
 import type { PlaceDetail } from '@spokeway/core/api/generated';
 
 import { expect, test } from '../support/fixtures';
 import { pressMap, showOnMap, waitForMap } from '../support/map';
 import { allowLocation, findPlace, getPlaceCards, openPlace, openPlaces } from '../support/places';
 import { findCentralNodes } from '../support/planner';
-import { changeReplies } from '../support/replies';
+import { changeReplies, interceptRequest } from '../support/replies';
 import { pressButton, scrollToEnd, waitForSkeleton, waitForText } from '../support/screen';
 
 const LONG_NAME = 'Industriedenkmal Maschinenhalle der ehemaligen Steinkohlenzeche mit Förderturm';
@@ -109,7 +108,7 @@ test('empty and failed list and map', async ({ page, t, captureScreenshot }) => 
 test('place detail without a place', async ({ page, api, t, captureScreenshot }) => {
   const sight = await findPlace(api, { category: 'sight' });
   const url = new RegExp(`/places/${sight.id}$`);
-  const request = new Promise<Route>(resolve => void page.route(url, resolve));
+  const request = interceptRequest(page, url);
   await openPlaces(page, t);
   await openPlace(page, t, sight);
   await waitForSkeleton(page);

@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import { createAccount, getButton, signIn } from '../support/account';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { interceptRequest } from '../support/replies';
 import { pressButton, scrollToEnd, waitForSkeleton, waitForText } from '../support/screen';
 import {
   createTour,
@@ -90,7 +91,7 @@ test('a next page that fails', async ({ api, captureScreenshot, page, t }) => {
 test('tour detail', async ({ api, captureScreenshot, page, t }) => {
   const [{ id, title }] = await listTours(api, 'official');
   const url = `${API_URL}/tours/${id}`;
-  const request = new Promise<Route>(resolve => void page.route(url, resolve));
+  const request = interceptRequest(page, url);
   await page.goto('/');
   await getTourCard(page, title).click();
   await waitForSkeleton(page);
@@ -112,7 +113,7 @@ test('tour detail', async ({ api, captureScreenshot, page, t }) => {
 test('publication', async ({ api, captureScreenshot, page, t }) => {
   const account = await createAccount(api);
   const { title } = await createTour(api, account, 'Around the block');
-  const request = new Promise<Route>(resolve => void page.route(/\/publication\/preview/, resolve));
+  const request = interceptRequest(page, /\/publication\/preview/);
   await signIn(page, t, account.email);
   await openMyTours(page, t);
   await openTour(page, title);

@@ -82,6 +82,7 @@ test('own tours', async ({ api, captureScreenshot, page, t }) => {
   await expect(page.getByText(t('common.offlineNotice')).last()).toBeVisible();
   await captureScreenshot('my-tours-offline');
   await openTour(page, title);
+  await waitForMap(page);
   await captureScreenshot('tour-detail-offline');
   await getButton(page, t('common.back')).click();
   await getButton(page, t('common.back')).click();
@@ -95,6 +96,7 @@ test('own tours', async ({ api, captureScreenshot, page, t }) => {
   await waitForMap(page);
   await captureScreenshot('tour-detail-own');
   await getButton(page, t('tours.experiences.add')).scrollIntoViewIfNeeded();
+  await expect(page.getByText(title).filter({ visible: true })).toHaveCount(2);
   await captureScreenshot('tour-detail-no-experiences');
   await getButton(page, t('tours.detail.more')).click();
   await captureScreenshot('tour-menu');
@@ -160,5 +162,8 @@ test('community', async ({ api, captureScreenshot, page, t }) => {
   await captureScreenshot('blocked-riders');
   await getButton(page, t('tours.moderation.unblock')).click();
   await expect(getHeading(page, t('tours.moderation.empty'))).toBeVisible();
+  await expect(page.getByText(t('tours.moderation.unblocked', { name }))).toBeInViewport({
+    ratio: 1,
+  });
   await captureScreenshot('blocked-riders-empty');
 });

@@ -13,6 +13,6 @@ export function changeReplies<Reply>(
 }
 
 /** Resolves to the next request to `url`, which stays pending until the caller fulfills it. */
-export function interceptRequest(page: Page, url: RegExp): Promise<Route> {
+export function interceptRequest(page: Page, url: string | RegExp): Promise<Route> {
   return new Promise(resolve => void page.route(url, resolve, { times: 1 }));
 }

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildErrorReply } from '../../../core/test/accountBuilders';
+import { buildErrorReply, buildUser } from '../../../core/test/accountBuilders';
 import { buildOfficialTour, buildPageReply } from '../../../core/test/tourBuilders';
 import { pressButton, pressControl } from '../../test/interactions';
 import { renderApp } from '../../test/renderTours';
@@ -88,4 +88,20 @@ describe('the heart', () => {
 
     expect(countRequests()).toEqual([versionCount + 1, feedCount]);
   });
+});
+
+test('a feed that failed to load leads a signed-in user to the saved tours', async () => {
+  await renderApp({}, buildUser());
+
+  await pressButton('My tours');
+
+  expect(screen.getByRole('heading', { name: 'My tours' })).toBeOnTheScreen();
+});
+
+test('a loaded feed says when the device goes offline', async () => {
+  const { platform } = await renderApp({ 'GET /feed': replyWithFeed });
+
+  await act(async () => platform.connectivity.setIsOnline(false));
+
+  expect(screen.getByText('You are offline. Saved tours still work.')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
 import { FeaturedTourSkeleton } from '../components/tours/FeaturedTourCard';
 import { FeedRowView } from '../components/tours/FeedRowView';
-import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
+import { MyToursButton, OfflineToursNotice } from '../components/tours/OfflineToursNotice';
 import { useTabListRef } from '../hooks/useTabListRef';
 
 export function DiscoverScreen() {
@@ -46,9 +46,10 @@ export function DiscoverScreen() {
           showsFeaturedSkeleton ? (
             <FeaturedTourSkeleton style={styles.header} />
           ) : (
-            <OfflineToursNotice hasItems={source.items !== undefined} />
+            source.items && <OfflineToursNotice />
           )
         }
+        errorAction={<MyToursButton />}
         emptyState={
           <EmptyState title={t('tours.discover.empty')} message={t('tours.discover.emptyMessage')}>
             <Button label={t('common.retry')} onPress={source.refetch} />

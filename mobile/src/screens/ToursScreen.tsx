@@ -8,7 +8,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { PagedList } from '../components/common/PagedList';
 import { Screen } from '../components/common/Screen';
-import { OfflineToursNotice } from '../components/tours/OfflineToursNotice';
+import { MyToursButton, OfflineToursNotice } from '../components/tours/OfflineToursNotice';
 import { TourFilterBar } from '../components/tours/TourFilterBar';
 import { TourRowCard } from '../components/tours/TourRowCard';
 import { useTabListRef } from '../hooks/useTabListRef';
@@ -52,7 +52,8 @@ export function ToursScreen({ navigation, route }: BottomTabScreenProps<TabParam
         source={search.source}
         keyExtractor={tour => tour.id}
         renderItem={({ item }) => <TourRowCard tour={item} />}
-        ListHeaderComponent={<OfflineToursNotice hasItems={search.source.items !== undefined} />}
+        ListHeaderComponent={search.source.items && <OfflineToursNotice />}
+        errorAction={<MyToursButton />}
         emptyState={emptyState}
       />
     </Screen>

@@ -8,7 +8,7 @@ const BRAND_FONT = 'Comfortaa-Bold';
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = StyleSheet.create({
-  display: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.display, lineHeight: 36 },
+  display: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.display, lineHeight: 40 },
   title: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.title, lineHeight: 30 },
   heading: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.heading, lineHeight: 26 },
   subheading: { fontFamily: BRAND_FONT, fontSize: FONT_SIZES.body, lineHeight: 22 },

@@ -16,6 +16,7 @@ export function ActionBar({ children }: PropsWithChildren) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: {
+      alignItems: 'center',
       backgroundColor: colors.background,
       borderTopColor: colors.divider,
       borderTopWidth: 1,

@@ -2,9 +2,9 @@ import { RADII, SPACING } from '@spokeway/core/design/dimensions';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLargeText } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { Icon } from './Icon';
+import { MessageRow } from './MessageRow';
 import { NOTICE_TONES, type NoticeTone } from './Notice';
 import { Text } from './Text';
 
@@ -18,7 +18,6 @@ interface BannerProps {
 export function Banner({ message, tone, actionLabel }: BannerProps) {
   const { colors, floatingStyle } = useTheme();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
   const { foreground, icon } = NOTICE_TONES[tone];
 
   return (
@@ -29,16 +28,13 @@ export function Banner({ message, tone, actionLabel }: BannerProps) {
         style={[styles.banner, floatingStyle, { borderColor: colors[foreground] }]}
       >
         <Icon name={icon} color={foreground} />
-        <View style={[styles.texts, !isLargeText && styles.row]}>
-          <Text variant="labelStrong" style={styles.message}>
-            {message}
-          </Text>
+        <MessageRow message={message}>
           {!!actionLabel && (
             <Text variant="labelStrong" color="accent">
               {actionLabel}
             </Text>
           )}
-        </View>
+        </MessageRow>
       </View>
     </View>
   );
@@ -52,9 +48,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
-  texts: { columnGap: SPACING.md, flex: 1, rowGap: SPACING.xs },
-  row: { alignItems: 'center', flexDirection: 'row' },
-  message: { flexGrow: 1, flexShrink: 1 },
 });

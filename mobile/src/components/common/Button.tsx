@@ -78,7 +78,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg + SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  textButton: { gap: SPACING.xs, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
+  textButton: {
+    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+  },
   compactButton: { paddingHorizontal: SPACING.md + 2 },
   compactLabel: { fontSize: FONT_SIZES.label, lineHeight: 17 },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -10,6 +10,8 @@ import { RouteIllustration } from './RouteIllustration';
 import { Text } from './Text';
 
 const MAX_ILLUSTRATION_SIZE = 148;
+/** In a lower window, the illustration shrinks so that the buttons stay in view. */
+const MIN_SPACIOUS_HEIGHT = 640;
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -23,11 +25,12 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps) 
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
-  const size = Math.min(height / (isLargeText ? 10 : 6), MAX_ILLUSTRATION_SIZE);
+  const isCompact = isLargeText || height < MIN_SPACIOUS_HEIGHT;
+  const size = Math.min(height / (isCompact ? 9 : 6), MAX_ILLUSTRATION_SIZE);
   const textStyle = [styles.text, !isLargeText && styles.narrowText];
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={[styles.circle, { height: size, width: size }]}>
         {icon ? (
           <Icon name={icon} size={size * 0.42} color="accent" />
@@ -57,6 +60,11 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.xl,
+    },
+    compactContainer: {
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.sm,
+      paddingVertical: SPACING.sm,
     },
     circle: {
       alignItems: 'center',

@@ -2,12 +2,11 @@ import { RADII, RIDING_TOUCH_SIZE, SPACING } from '@spokeway/core/design/dimensi
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '../../theme/largeText';
 import { useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MessageRow } from './MessageRow';
 
 export const NOTICE_TONES = {
   info: { background: 'accentContainer', foreground: 'accent', icon: 'information-outline' },
@@ -31,7 +30,6 @@ interface NoticeProps {
 export function Notice({ message, tone = 'warning', icon, action, onClose, style }: NoticeProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
   const { background, foreground, icon: toneIcon } = NOTICE_TONES[tone];
 
   return (
@@ -40,13 +38,9 @@ export function Notice({ message, tone = 'warning', icon, action, onClose, style
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} size={20} color={foreground} />
-      <View style={styles.content}>
-        <Text variant="labelStrong" color={foreground}>
-          {message}
-        </Text>
-        {action && isLargeText && <Button variant="text" style={styles.actionBelow} {...action} />}
-      </View>
-      {action && !isLargeText && <Button variant="text" style={styles.action} {...action} />}
+      <MessageRow message={message} color={foreground}>
+        {action && <Button variant="text" style={styles.action} {...action} />}
+      </MessageRow>
       {onClose && (
         <IconButton
           icon="close"
@@ -68,8 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  content: { flex: 1, paddingVertical: SPACING.md },
-  action: { maxWidth: '40%' },
-  actionBelow: { alignSelf: 'flex-start', marginBottom: -SPACING.sm, paddingHorizontal: 0 },
+  // The touch target extends into the padding.
+  action: { marginVertical: -SPACING.md, paddingHorizontal: 0 },
   close: { height: RIDING_TOUCH_SIZE, marginRight: -SPACING.md, width: RIDING_TOUCH_SIZE },
 });

@@ -28,10 +28,17 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   source: PagedListSource<Item>;
   /** Shown when the list has loaded and holds no item. */
   emptyState: ReactElement;
+  /** A further button of the error state. */
+  errorAction?: ReactElement;
 }
 
 /** A list with pull to refresh, and loading, empty and error states. */
-export function PagedList<Item>({ source, emptyState, ...listProps }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  source,
+  emptyState,
+  errorAction,
+  ...listProps
+}: PagedListProps<Item>) {
   const { items, error, hasNextPage, fetchNextPage } = source;
   const { colors } = useTheme();
   const { showErrorBanner } = useBanner();
@@ -49,7 +56,9 @@ export function PagedList<Item>({ source, emptyState, ...listProps }: PagedListP
   }
 
   const pendingState = error ? (
-    <ErrorState error={error} isRetrying={isRefreshing} onRetry={refreshList} />
+    <ErrorState error={error} isRetrying={isRefreshing} onRetry={refreshList}>
+      {errorAction}
+    </ErrorState>
   ) : (
     <SkeletonList />
   );

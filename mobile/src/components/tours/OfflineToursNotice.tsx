@@ -6,27 +6,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
-/** The header of a list of the server's tours. While offline, it leads to the saved ones. */
-export function OfflineToursNotice({ hasItems }: { hasItems: boolean }) {
+/** Undefined without a user, who could have saved tours. */
+function useMyToursAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasUser = useAppSelector(selectCachedUser) !== null;
-  const action = { label: t('tours.mine.title'), onPress: () => navigation.navigate('MyTours') };
+  return hasUser
+    ? { label: t('tours.mine.title'), onPress: () => navigation.navigate('MyTours') }
+    : undefined;
+}
 
-  // Without items, the list's own error state says that the device is offline.
-  if (useIsOnline() || !(hasItems || hasUser)) {
+/** The header of a loaded list of the server's tours. While offline, it leads to the saved ones. */
+export function OfflineToursNotice() {
+  const { t } = useTranslation();
+  const action = useMyToursAction();
+  if (useIsOnline()) {
     return null;
   }
   return (
     <Notice
       icon="cloud-off-outline"
-      message={t(hasUser ? 'common.offlineTitle' : 'common.offlineNotice')}
-      action={hasUser ? action : undefined}
+      message={t('common.offlineNotice')}
+      action={action}
       style={styles.notice}
     />
   );
+}
+
+/** Leads to the saved tours from a list that failed to load. */
+export function MyToursButton() {
+  const action = useMyToursAction();
+  return action && <Button variant="tonal" {...action} />;
 }
 
 const styles = StyleSheet.create({ notice: { marginBottom: SPACING.md } });
