@@ -44,8 +44,10 @@ def add_security_headers(response: Response) -> Response:
 
 def compress_json(response: Response) -> Response:
     """ISA-L writes gzip 4 times as fast as the zlib that Flask-Compress uses."""
+    if response.content_encoding:
+        return response
     if response.is_json and len(body := response.get_data()) >= MIN_COMPRESSED_BYTES:
-        response.headers.add("Vary", "Accept-Encoding")
+        response.vary.add("Accept-Encoding")
         if request.accept_encodings["gzip"]:
             response.data = igzip.compress(body)
             response.content_encoding = "gzip"

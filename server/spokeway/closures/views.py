@@ -1,13 +1,14 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Response, jsonify, request
+from flask import Response, jsonify
 
 from spokeway.api import Blueprint
 from spokeway.backoffice.blueprint import EditorBlueprint
 from spokeway.closures import schemas, service, tracing
 from spokeway.closures.models import Closure
 from spokeway.pagination import Page
+from spokeway.responses import require_revalidation
 from spokeway.schemas import PageQuerySchema
 
 blueprint = Blueprint("closures", __name__)
@@ -18,11 +19,8 @@ editor_blueprint = EditorBlueprint("editor_closures", __name__, cache_tags=["clo
 @blueprint.response(HTTPStatus.OK, schemas.ClosureListSchema)
 def list_closures() -> Response:
     """Every closure that has not ended, in one page that clients revalidate by its ETag."""
-    response = jsonify(schemas.ClosureListSchema().dump(Page(service.list_current_closures())))
-    response.cache_control.no_cache = True
-    response.add_etag(weak=True)
-    response.make_conditional(request)
-    return response
+    page = Page(service.list_current_closures())
+    return require_revalidation(jsonify(schemas.ClosureListSchema().dump(page)))
 
 
 @editor_blueprint.get("/closures")

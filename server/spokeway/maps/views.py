@@ -1,6 +1,5 @@
 """Resources that map libraries fetch themselves, and that the OpenAPI file therefore omits."""
 
-import gzip
 from http import HTTPStatus
 from pathlib import Path
 
@@ -10,12 +9,14 @@ from werkzeug import Response
 from spokeway.maps import tiles
 from spokeway.maps.models import MAX_TILE_ZOOM, MIN_TILE_ZOOM
 from spokeway.region.service import get_current_region
+from spokeway.responses import build_precompressed_response
 
 STYLES_DIRECTORY = Path(__file__).parent / "styles"
 GLYPHS_DIRECTORY = Path(__file__).parent / "glyphs"
 FONT_NAMES = {path.name for path in GLYPHS_DIRECTORY.iterdir() if path.is_dir()}
 ATTRIBUTION = '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>'
 
+TILE_MIMETYPE = "application/vnd.mapbox-vector-tile"
 TILE_CACHE_CONTROL = "public, max-age=3600"
 GLYPH_CACHE_CONTROL = "public, max-age=604800"
 METADATA_CACHE_CONTROL = "public, max-age=300"
@@ -57,22 +58,10 @@ def get_tile(z: int, x: int, y: int) -> Response:
     region = get_current_region()
     if not tiles.is_on_map(region, tile):
         return Response(status=HTTPStatus.NO_CONTENT)
-    response = build_tile_response(tiles.load_tile(region, tile))
+    response = build_precompressed_response(tiles.load_tile(region, tile), TILE_MIMETYPE)
+    response.headers["Cache-Control"] = TILE_CACHE_CONTROL
     response.set_etag(region.import_id, weak=True)
     return response.make_conditional(request)
-
-
-def build_tile_response(compressed_tile: bytes) -> Response:
-    response = Response(
-        mimetype="application/vnd.mapbox-vector-tile",
-        headers={"Cache-Control": TILE_CACHE_CONTROL, "Vary": "Accept-Encoding"},
-    )
-    if request.accept_encodings["gzip"]:
-        response.content_encoding = "gzip"
-        response.data = compressed_tile
-    else:
-        response.data = gzip.decompress(compressed_tile)
-    return response
 
 
 @blueprint.get("/glyphs/<font_name>/<int(max=65535):first>-<int(max=65535):last>.pbf")

@@ -1,9 +1,7 @@
 from dataclasses import dataclass
-from functools import lru_cache
 from typing import Any
 
-import orjson
-from sqlalchemy import ColumnElement, Float, Row, Text, false, func, null, select, true
+from sqlalchemy import ColumnElement, Float, Row, false, null, select, true
 
 from spokeway.database import db, is_any_of
 from spokeway.pagination import Page, SortKey, fetch_page
@@ -123,19 +121,3 @@ def build_distance_m(origin: Positioned) -> ColumnElement[float]:
 
 def build_text_condition(search_text: str) -> ColumnElement[bool]:
     return build_words_condition(Place.search_name, search_text, fallback=false())
-
-
-@lru_cache(maxsize=len(Category) + 1)
-def encode_markers(content_key: str, category: Category | None) -> bytes:
-    """Return the marker list as JSON. `content_key` changes whenever a place does."""
-    markers = (
-        select(Place.id, Place.name, Place.category, Place.subcategory, Place.rank)
-        .add_columns(Place.lat, Place.lon)
-        .where(~Place.is_hidden, Place.category == category if category else true())
-        .order_by(Place.id)
-        .subquery()
-    )
-    # PostgreSQL encodes them, because a worker keeps the memory that Python objects once took.
-    items = func.array_to_json(func.array(select(markers.table_valued()).scalar_subquery()))
-    items_json = db.session.scalars(select(items.cast(Text))).one()
-    return orjson.dumps({"items": orjson.Fragment(items_json), "nextCursor": None})

@@ -1,13 +1,13 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Response, request
+from flask import Response
 
 from spokeway.api import Blueprint
 from spokeway.pagination import Page
-from spokeway.places import schemas, service
+from spokeway.places import markers, schemas, service
 from spokeway.places.categories import Category
-from spokeway.region.service import get_current_region
+from spokeway.responses import build_precompressed_response, require_revalidation
 
 blueprint = Blueprint("places", __name__)
 
@@ -25,13 +25,8 @@ def list_places(cursor: str | None, limit: int, **filters: Any) -> Page[Any]:
 @blueprint.response(HTTPStatus.OK, schemas.PlaceMarkerListSchema)
 def list_place_markers(category: Category | None = None) -> Response:
     """Every place in one list, for the map. Revalidate it with its ETag."""
-    region = get_current_region()
-    content_key = f"{region.import_id}-{region.content_version}"
-    response = Response(service.encode_markers(content_key, category), mimetype="application/json")
-    response.set_etag(content_key, weak=True)
-    response.cache_control.no_cache = True
-    response.make_conditional(request)
-    return response
+    gzip_body = markers.load_compressed_markers(category)
+    return require_revalidation(build_precompressed_response(gzip_body, "application/json"))
 
 
 @blueprint.get("/places/<place_id>")

@@ -1,9 +1,10 @@
 from http import HTTPStatus
 from typing import Any
 
-from flask import Response, jsonify, request
+from flask import Response, jsonify
 
 from spokeway.api import Blueprint
+from spokeway.responses import require_revalidation
 from spokeway.routing import service
 from spokeway.routing.request import RouteRequest
 from spokeway.routing.schemas import NetworkNodePageSchema, RouteRequestSchema, RouteSchema
@@ -28,8 +29,4 @@ def compute_route(arguments: dict[str, Any]) -> Response:
 @node_blueprint.response(HTTPStatus.OK, NetworkNodePageSchema)
 def list_nodes() -> Response:
     """Every network node, in one page that clients revalidate by its ETag."""
-    response = jsonify(items=service.list_nodes(), nextCursor=None)
-    response.cache_control.no_cache = True
-    response.add_etag(weak=True)
-    response.make_conditional(request)
-    return response
+    return require_revalidation(jsonify(items=service.list_nodes(), nextCursor=None))

@@ -1,3 +1,5 @@
+import gzip
+
 import pytest
 from sqlalchemy import update
 
@@ -99,3 +101,18 @@ def test_markers_follow_an_editors_change(app, client):
     response = client.get("/places/markers?category=sight", headers={"If-None-Match": etag})
 
     assert [marker["name"] for marker in response.json["items"]] == ["Schloß Brück"]
+
+
+def test_markers_are_compressed_once_for_a_client_that_accepts_it(client):
+    response = client.get("/places/markers", headers={"Accept-Encoding": "gzip"})
+
+    assert gzip.decompress(response.data) == client.get("/places/markers").data
+
+
+def test_markers_keep_their_etag_after_an_edit_that_changes_no_marker(app, client):
+    headers = {"Accept-Encoding": "gzip"}
+    etag = client.get("/places/markers", headers=headers).headers["ETag"]
+
+    hide_place(app, "No such place")
+
+    assert client.get("/places/markers", headers=headers).headers["ETag"] == etag
