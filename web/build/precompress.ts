@@ -11,8 +11,8 @@ const TEXT_FILE_PATTERN = /\.(m?js|css|html|svg)$/;
 async function compressFile(filePath: string): Promise<void> {
   const content = await readFile(filePath);
   await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
-  // Zopfli writes ordinary gzip, 4 % smaller than zlib's. Its default of 15 iterations is slower.
-  await writeFile(`${filePath}.gz`, await gzipAsync(content, { numiterations: 5 }));
+  // Zopfli writes ordinary gzip, 4 % smaller than zlib's. More iterations gain under 0.2 %.
+  await writeFile(`${filePath}.gz`, await gzipAsync(content, { numiterations: 1 }));
 }
 
 /** Writes a `.br` and a `.gz` file beside each text file, for the web server to send as they are. */
