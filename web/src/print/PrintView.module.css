@@ -50,9 +50,10 @@
   font: 700 var(--font-size-body) var(--font-display);
 }
 
+/* Its height leaves room on an A4 page for a closure warning and a full strip. */
 .map {
   position: relative;
-  height: 105mm;
+  height: 94mm;
   margin: 3mm 0;
   overflow: hidden;
   border-radius: var(--radius-sm);
@@ -67,7 +68,8 @@
 }
 
 .closures > * {
-  margin-bottom: 3mm;
+  margin-bottom: 2mm;
+  line-height: 1.2;
   break-inside: avoid;
 }
 
