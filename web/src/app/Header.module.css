@@ -97,10 +97,13 @@
     position: relative;
     flex-wrap: wrap;
     align-content: end;
-    padding: 0 var(--space-lg);
+    height: auto;
+    min-height: var(--header-height);
+    padding: var(--space-xs) var(--space-lg) 0;
   }
 
   .navigation {
+    flex-wrap: wrap;
     order: 1;
     justify-content: space-between;
     width: 100%;

@@ -1,5 +1,5 @@
 .button {
   flex: auto;
   padding-inline: var(--space-sm);
-  font-size: 0.9375rem;
+  font-size: min(0.9375rem, 4.4vw);
 }

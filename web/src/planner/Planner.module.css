@@ -29,6 +29,7 @@
 
 .actions {
   display: flex;
+  align-items: center;
   gap: var(--space-sm);
   padding: var(--space-md) var(--sidebar-padding);
   border-top: 1px solid var(--color-divider);

@@ -11,7 +11,7 @@
 /* Below this width, every page has one column. `em` follows the browser's default font size. */
 @media (width < 43em) {
   :root {
-    --header-height: max(96px, 4.5rem);
+    --header-height: 96px;
   }
 }
 

@@ -17,8 +17,8 @@ import { PlannerSearch } from '../../planner/PlannerSearch';
 import styles from './EditorMap.module.css';
 
 const STREET_ZOOM = 15.5;
-/** The search field covers the top. */
-const INSETS = { top: 56, right: 0, bottom: 0, left: 0 };
+/** The search field covers the top, and the buttons cover the right edge. */
+const INSETS = { top: 56, right: 44, bottom: 0, left: 0 };
 
 interface Camera {
   center: Position;

@@ -134,11 +134,12 @@
   }
 
   .lead .picture {
-    width: 56%;
+    flex: 1;
     aspect-ratio: auto;
   }
 
   .lead .texts {
+    flex: 0 0 max(44%, 24rem);
     justify-content: center;
     gap: var(--space-md);
     padding: var(--space-xxl);

@@ -17,7 +17,7 @@
   flex: 1 1 auto;
   place-items: center;
   min-height: 38px;
-  padding: 0 10px;
+  padding: 0 min(10px, 2vw);
   border-radius: var(--radius-pill);
   color: var(--color-text-secondary);
   font-size: var(--font-size-label);

@@ -1,7 +1,7 @@
 .button {
   flex: 1 1 auto;
   padding-inline: 6px;
-  font-size: clamp(var(--font-size-label), 3.5vw, var(--font-size-body));
+  font-size: clamp(var(--font-size-label), 1.6vw, var(--font-size-body));
 }
 
 .iconLink {
