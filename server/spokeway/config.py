@@ -87,7 +87,8 @@ def load_config(overrides: Mapping[str, object]) -> dict[str, Any]:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
-                "options": "-c timezone=UTC -c jit=off",
+                # Starting the JIT compiler or parallel workers takes longer than a request's query.
+                "options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0",
             },
         },
         "TRUSTED_PROXY_COUNT": read_integer(settings, "TRUSTED_PROXY_COUNT", default=0),
