@@ -131,3 +131,13 @@ def test_the_erase_job_is_scheduled_daily(app):
 
     assert entry["task"] == erase_expired_data.name
     assert (len(entry["schedule"].hour), len(entry["schedule"].day_of_week)) == (1, 7)
+
+
+@pytest.mark.parametrize(("answer", "expected_user_count"), [("y", 0), ("n", 1)])
+def test_the_command_deletes_a_suspended_user_once_confirmed(app, answer, expected_user_count):
+    create_user(app, email=EMAIL, suspended_at=datetime.now(UTC))
+
+    app.test_cli_runner().invoke(args=["users", "delete", EMAIL], input=answer)
+    run_job(app, erase_expired_data)
+
+    assert len(list_user_ids(app)) == expected_user_count

@@ -1,7 +1,8 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
-  account_suspended: 'Dieses Konto ist gesperrt.',
+  account_suspended:
+    'Dieses Konto ist gesperrt. Für Einspruch oder Löschung nutze den Kontakt unter „Über Spokeway“.',
   email_taken: 'Für diese E-Mail gibt es schon ein Konto. Melde dich damit an.',
   invalid_credentials: 'E-Mail oder Passwort stimmt nicht.',
   invalid_reset_code: 'Dieser Code stimmt nicht oder ist abgelaufen.',

@@ -1,6 +1,7 @@
 /** Keyed by the `code` of an API error. A code without an entry gets `unknown`. */
 export const errors = {
-  account_suspended: 'This account is suspended.',
+  account_suspended:
+    'This account is suspended. To object, or to have it deleted, use the contact under “About Spokeway”.',
   email_taken: 'This email already has an account. Sign in instead.',
   invalid_credentials: 'The email or password is not correct.',
   invalid_reset_code: 'This code is not correct or has expired.',
