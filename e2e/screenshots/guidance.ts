@@ -169,11 +169,11 @@ test('starting and finishing', async ({ api, context, page, t, captureScreenshot
   await captureScreenshot('guidance-locating');
 
   await moveRiderAlong(page, tour, tour.distanceM / 3);
-  await expect(getButton(page, t('guidance.chooseStart.joinHere'))).toBeVisible();
+  await expect(getButton(page, t('guidance.chooseStart.loopHere'))).toBeVisible();
   await waitForMap(page);
   await captureScreenshot('guidance-choose-start');
 
-  await getButton(page, t('guidance.chooseStart.joinHere')).click();
+  await getButton(page, t('guidance.chooseStart.loopHere')).click();
   await waitForTracking(page, t);
   for (const step of [0, 1, 2]) {
     const fromM = tour.distanceM / 3 + step * 2000;

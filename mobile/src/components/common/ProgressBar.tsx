@@ -10,6 +10,7 @@ const MIN_VISIBLE_PERCENT = 3;
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const styles = useThemedStyles(createStyles);
   const percent = Math.round(fraction * 100);
+  const widthPercent = fraction > 0 ? Math.max(percent, MIN_VISIBLE_PERCENT) : 0;
   return (
     <View
       accessible
@@ -20,7 +21,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${Math.max(percent, MIN_VISIBLE_PERCENT)}%` }]} />
+      <View style={[styles.fill, { width: `${widthPercent}%` }]} />
     </View>
   );
 }

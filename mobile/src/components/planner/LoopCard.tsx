@@ -42,11 +42,15 @@ export function LoopCard({ start, suggestions, onSearchStart, ...frameProps }: L
       {start ? (
         <>
           <LoopOptions {...suggestions} />
-          <Button
-            label={t('planner.loop.adopt')}
-            isDisabled={!suggestions.selectedLoop}
-            onPress={suggestions.adoptSelectedLoop}
-          />
+          {suggestions.error ? (
+            <Button label={t('common.retry')} onPress={suggestions.retry} />
+          ) : (
+            <Button
+              label={t('planner.loop.adopt')}
+              isDisabled={!suggestions.selectedLoop}
+              onPress={suggestions.adoptSelectedLoop}
+            />
+          )}
         </>
       ) : (
         <Button icon="magnify" label={t('planner.choose.start')} onPress={onSearchStart} />

@@ -19,7 +19,7 @@ const OPTION_HEIGHT = 72;
 
 /** The suggested loops side by side, or the reason that there are none. */
 export function LoopOptions(suggestions: LoopSuggestions) {
-  const { loops, selectedLoop, selectLoop, isLoading, error, retry } = suggestions;
+  const { loops, selectedLoop, selectLoop, isLoading, error } = suggestions;
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
 
@@ -33,8 +33,7 @@ export function LoopOptions(suggestions: LoopSuggestions) {
     );
   }
   if (error) {
-    const action = { label: t('common.retry'), onPress: retry };
-    return <Notice tone="error" message={getErrorText(t, error)} action={action} />;
+    return <Notice tone="error" message={getErrorText(t, error)} style={styles.notice} />;
   }
   if (loops.length === 0) {
     return <Notice tone="info" message={t('planner.loop.none')} style={styles.notice} />;
