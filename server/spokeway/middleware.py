@@ -1,5 +1,6 @@
 """Behaviour that applies to every request: JSON encoding, compression, CORS and headers."""
 
+from http import HTTPStatus
 from typing import Any
 
 import orjson
@@ -43,12 +44,13 @@ def add_security_headers(response: Response) -> Response:
 
 
 def compress_json(response: Response) -> Response:
-    """ISA-L writes gzip 4 times as fast as the zlib that Flask-Compress uses."""
-    if response.content_encoding:
+    """Use ISA-L, which writes gzip 4 times as fast as zlib."""
+    if not response.is_json or response.is_streamed or response.content_encoding:
         return response
-    if response.is_json and len(body := response.get_data()) >= MIN_COMPRESSED_BYTES:
+    if len(response.data) >= MIN_COMPRESSED_BYTES:
         response.vary.add("Accept-Encoding")
-        if request.accept_encodings["gzip"]:
-            response.data = igzip.compress(body)
+        # A 304 response still holds its body here, although that is never sent.
+        if request.accept_encodings["gzip"] and response.status_code != HTTPStatus.NOT_MODIFIED:
+            response.data = igzip.compress(response.data)
             response.content_encoding = "gzip"
     return response
