@@ -30,12 +30,13 @@ from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 AUTOCOMMIT_BIND_KEY = "autocommit"
-# Each use of these connections lasts one round trip, so few serve many threads.
+# Each use of these connections lasts one round trip, so few serve many threads. An overflow
+# connection would be closed after each use, so a thread waits for a pooled one instead.
 AUTOCOMMIT_OPTIONS = {
     "isolation_level": "AUTOCOMMIT",
     "pool_pre_ping": False,
-    "pool_size": 2,
-    "max_overflow": 2,
+    "pool_size": 4,
+    "max_overflow": 0,
 }
 
 Value = TypeVar("Value")

@@ -39,7 +39,7 @@ limited_view_names: set[str] = set()
 
 @limiter.request_filter
 def is_unlimited_view() -> bool:
-    """Otherwise any request may wait for the check whether a failed Redis has recovered."""
+    """Exempt views without a limit, which would otherwise wait while Redis is checked."""
     return current_app.view_functions[request.endpoint or ""].__name__ not in limited_view_names
 
 

@@ -1,9 +1,11 @@
 import pytest
 
-from tests.accounts.api_calls import get_error, log_in
+from spokeway.rate_limits import limited_view_names
+from tests.accounts.api_calls import EMAIL, PASSWORD, get_error, log_in
 
 LOGIN_LIMIT_PER_EMAIL = 10
 LOGIN_LIMIT_PER_CLIENT = 30
+HIGHEST_LIMIT = 60
 
 
 def exhaust_client_limit(client, get_forwarded_for):
@@ -48,3 +50,25 @@ def test_an_ipv6_network_is_one_client(proxied_client):
     exhaust_client_limit(proxied_client, lambda index: f"2001:db8::{index}")
 
     assert log_in_from(proxied_client, "2001:db8::ffff").status_code == 429
+
+
+def test_no_limited_view_is_exempted_by_a_decorator_that_renames_it(app):
+    assert limited_view_names <= {view.__name__ for view in app.view_functions.values()}
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/auth/register", {"email": EMAIL, "password": PASSWORD, "displayName": "Alex"}),
+        ("/auth/social", {"provider": "google", "idToken": "invalid"}),
+        ("/auth/password-reset", {"email": EMAIL}),
+        ("/auth/password-reset/confirm", {"email": EMAIL, "code": "1", "password": PASSWORD}),
+        ("/tours/unknown/report", {}),
+        ("/tours/unknown/experience", {}),
+        ("/experiences/unknown/report", {}),
+    ],
+)
+def test_repeated_requests_are_limited(rider, path, body):
+    responses = (rider.request("POST", path, body) for _ in range(HIGHEST_LIMIT + 1))
+
+    assert any(response.status_code == 429 for response in responses)

@@ -10,7 +10,7 @@ SELECT_VERSION = select(Region.import_id, Region.content_version)
 
 
 def get_current_region() -> Region:
-    """Return the committed row, detached and shared by threads.
+    """Return the committed row, detached and shared by threads, so callers must not modify it.
 
     Its version is read on each call, which is how workers notice a new import or an edit.
     """
