@@ -65,4 +65,4 @@ def connect_positions(search: Search, start: EdgePosition, end: EdgePosition) ->
 
 
 def measure_length_m(path: Path) -> float:
-    return float(abs(path.end_measures_m - path.start_measures_m).sum())
+    return float(path.lengths_m.sum())

@@ -9,7 +9,14 @@ from spokeway.routing.line import RouteLine, trace_line
 from spokeway.routing.maneuvers import list_maneuvers
 from spokeway.routing.passes import PassFinder
 from spokeway.routing.path import create_traversal, join_paths, remove_spurs
-from spokeway.routing.route import Route, RouteWaypoint, WaypointRole
+from spokeway.routing.route import (
+    Maneuver,
+    Route,
+    RouteNode,
+    RouteSection,
+    RouteWaypoint,
+    WaypointRole,
+)
 from spokeway.routing.router import Router
 from spokeway.routing.search import Leg
 from spokeway.routing.sections import list_sections
@@ -24,11 +31,24 @@ def assemble_route(router: Router, waypoints: list[ResolvedWaypoint], legs: list
     graph = router.graph
     line, leg_boundaries_m = trace_legs(graph, legs)
     route_waypoints = describe_waypoints(graph, waypoints, legs, leg_boundaries_m)
-    passes = PassFinder(router.content, line.xy, line.point_distances_m)
     visits = zip(leg_boundaries_m, [*waypoints, waypoints[0]], strict=False)
-    nodes = passes.list_nodes([(at_m, waypoint.node) for at_m, waypoint in visits if waypoint.node])
+    waypoint_nodes = [(at_m, waypoint.node) for at_m, waypoint in visits if waypoint.node]
+    nodes = PassFinder(router.content, line).list_nodes(waypoint_nodes)
     sections = list_sections(graph.streets, line)
-    profile = compute_elevation_profile(graph, line)
+    maneuvers = list_maneuvers(graph, line, sections, nodes, route_waypoints)
+    return create_route(router, line, route_waypoints, nodes, maneuvers, sections)
+
+
+def create_route(
+    router: Router,
+    line: RouteLine,
+    waypoints: list[RouteWaypoint],
+    nodes: list[RouteNode],
+    maneuvers: list[Maneuver],
+    sections: list[RouteSection],
+) -> Route:
+    """Add the fields that follow from `line` alone."""
+    profile = compute_elevation_profile(router.graph, line)
     return Route(
         geometry={"type": "LineString", "coordinates": line.coordinates.tolist()},
         distanceM=round(line.length_m),
@@ -36,11 +56,11 @@ def assemble_route(router: Router, waypoints: list[ResolvedWaypoint], legs: list
         ascentM=profile.ascent_m,
         descentM=profile.descent_m,
         elevation=profile.samples,
-        waypoints=route_waypoints,
+        waypoints=waypoints,
         nodes=nodes,
-        maneuvers=list_maneuvers(graph, line, sections, nodes, route_waypoints),
+        maneuvers=maneuvers,
         sections=sections,
-        sights=passes.list_sights(),
+        sights=PassFinder(router.content, line).list_sights(),
     )
 
 

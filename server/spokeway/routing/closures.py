@@ -40,7 +40,7 @@ class EdgeStretch(NamedTuple):
 
 @dataclass(frozen=True)
 class MatchedClosure:
-    """A `Closure` row, detached from the session, with its place on one import's graph."""
+    """A `Closure` row, detached from the session, with its stretches on one import's graph."""
 
     id: str
     note: str
@@ -48,7 +48,7 @@ class MatchedClosure:
     ends_at: datetime
     coordinates: list[list[float]]
     edge_stretches: list[EdgeStretch]
-    # Half the distance to the parallel open way, which clients must tell from the closed one.
+    # Half the distance to the parallel open way, by which clients distinguish the two ways.
     tolerance_m: float
 
 

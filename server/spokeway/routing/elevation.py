@@ -6,6 +6,7 @@ import numpy as np
 from scipy import ndimage
 
 from spokeway.routing.arrays import Booleans, Floats, find_true_runs
+from spokeway.routing.geometry import space_distances_m
 from spokeway.routing.graph import Graph
 from spokeway.routing.line import RouteLine
 from spokeway.routing.route import ElevationSample
@@ -25,8 +26,7 @@ class ElevationProfile(NamedTuple):
 
 
 def compute_elevation_profile(graph: Graph, line: RouteLine) -> ElevationProfile:
-    length_m = round(line.length_m)
-    distances_m = np.append(np.arange(0, length_m, SAMPLE_INTERVAL_M), length_m)
+    distances_m = space_distances_m(round(line.length_m), SAMPLE_INTERVAL_M)
     cells = line.get_xy(distances_m).T[::-1] / TERRAIN_CELL_M
     terrain_m = ndimage.map_coordinates(graph.terrain, cells, float, order=1, cval=np.nan)
     is_known = np.isfinite(terrain_m)
@@ -40,7 +40,7 @@ def compute_elevation_profile(graph: Graph, line: RouteLine) -> ElevationProfile
     rounded_m = elevations_m.round(1).tolist()
     samples: list[ElevationSample] = [
         {"distM": distance_m, "eleM": elevation_m}
-        for distance_m, elevation_m in zip(distances_m.tolist(), rounded_m, strict=True)
+        for distance_m, elevation_m in zip(distances_m.astype(int).tolist(), rounded_m, strict=True)
     ]
     return ElevationProfile(samples, *sum_ascent_and_descent_m(rounded_m))
 

@@ -5,7 +5,7 @@ import math
 import numpy as np
 
 from spokeway.region.bounding_box import METERS_PER_DEGREE, BoundingBox
-from spokeway.routing.arrays import Floats, Integers, expand_ranges
+from spokeway.routing.arrays import Booleans, Floats, Integers, expand_ranges
 from spokeway.routing.compilation import compile_function
 
 EARTH_RADIUS_M = 6_371_008.8
@@ -19,6 +19,14 @@ Point = tuple[float, float]
 def project_coordinates(coordinates: Floats, box: BoundingBox) -> Floats:
     """Equirectangular projection, accurate to about 1 % over a region."""
     return (coordinates - (box.west, box.south)) * (box.meters_per_degree_lon, METERS_PER_DEGREE)
+
+
+def are_inside_box(coordinates: Floats, box: BoundingBox) -> Booleans:
+    lons, lats = coordinates.T
+    is_inside: Booleans = (
+        (box.west <= lons) & (lons <= box.east) & (box.south <= lats) & (lats <= box.north)
+    )
+    return is_inside
 
 
 def measure_distances_m(starts: Floats, ends: Floats) -> Floats:
@@ -36,6 +44,11 @@ def measure_distances_m(starts: Floats, ends: Floats) -> Floats:
 def measure_point_distances_m(coordinates: Floats) -> Floats:
     """The haversine distance of each point along the line through `coordinates`."""
     return np.append(0.0, np.cumsum(measure_distances_m(coordinates[:-1], coordinates[1:])))
+
+
+def space_distances_m(length_m: float, interval_m: float) -> Floats:
+    """Return the multiples of `interval_m` below `length_m`, and `length_m` itself."""
+    return np.append(np.arange(0, length_m, interval_m), length_m)
 
 
 @compile_function
@@ -67,6 +80,11 @@ def interpolate_point(points: Floats, point_distances_m: Floats, distance_m: flo
 
 def interpolate_points(points: Floats, point_distances_m: Floats, distances_m: Floats) -> Floats:
     """Return the points at `distances_m` along a line. Unlike np.interp, never copies the line."""
+    if not 2 <= len(points) == len(point_distances_m):
+        raise ValueError(
+            "Expected 2 or more points with one distance each, "
+            f"got {len(points)} points and {len(point_distances_m)} distances"
+        )
     return interpolate_each_point(points, point_distances_m, np.asarray(distances_m, float))
 
 

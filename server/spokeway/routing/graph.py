@@ -70,9 +70,8 @@ class Streets(NamedTuple):
     def get_arc_measures_m(self, arcs: Integers) -> tuple[Floats, Floats]:
         """Return the measures at which `arcs` start and end."""
         edges, is_backward = self.arc_edge[arcs], self.arc_is_backward[arcs].astype(np.intp)
-        return self.edge_measures_m[edges, is_backward], self.edge_measures_m[
-            edges, 1 - is_backward
-        ]
+        measures_m = self.edge_measures_m
+        return measures_m[edges, is_backward], measures_m[edges, 1 - is_backward]
 
 
 class Profile(NamedTuple):

@@ -56,5 +56,4 @@ def find_signed_leg(
         return None
     streets = search.streets
     is_gap = streets.get_edge_networks(streets.arc_edge[leg.path.arcs]) != Network.TOURIST
-    lengths_m = abs(leg.path.end_measures_m - leg.path.start_measures_m)
-    return leg if lengths_m[is_gap].sum() <= MAX_GAP_LENGTH_M else None
+    return leg if leg.path.lengths_m[is_gap].sum() <= MAX_GAP_LENGTH_M else None

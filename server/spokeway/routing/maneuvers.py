@@ -31,9 +31,7 @@ def list_maneuvers(
     """Every waypoint and every node has a maneuver with its `waypointIndex` or `nodeNumber`."""
     maneuvers = list_instructions(graph, line, sections, waypoints)
     first_name, last_name = (get_street_name(graph, line, index) for index in (0, -1))
-    last_index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
-    depart = create_maneuver("depart", 0, first_name, waypoint_index=0)
-    arrive = create_maneuver("arrive", line.length_m, last_name, waypoint_index=last_index)
+    depart, arrive = create_departure(first_name), create_arrival(line, last_name, waypoints)
     return add_node_numbers([depart, *maneuvers, arrive], nodes, waypoints)
 
 
@@ -53,6 +51,16 @@ def list_instructions(
         *list_way_type_changes(sections),
     ]
     return combine_prompts(sorted(maneuvers, key=get_distance_m))
+
+
+def create_departure(street_name: str) -> Maneuver:
+    return create_maneuver("depart", 0, street_name, waypoint_index=0)
+
+
+def create_arrival(line: RouteLine, street_name: str, waypoints: list[RouteWaypoint]) -> Maneuver:
+    """A round trip arrives at its start."""
+    index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
+    return create_maneuver("arrive", line.length_m, street_name, waypoint_index=index)
 
 
 def list_stopovers(waypoints: list[RouteWaypoint]) -> Iterator[Maneuver]:

@@ -1,11 +1,15 @@
 """The network nodes and sights that a line passes."""
 
+from collections.abc import Sequence
+from typing import NamedTuple
+
 import numpy as np
 
 from spokeway.routing.arrays import Floats
 from spokeway.routing.compilation import compile_function
 from spokeway.routing.content import ContentIndex, Node, SortedPoints
 from spokeway.routing.geometry import get_point, project_onto_segment
+from spokeway.routing.line import RouteLine
 from spokeway.routing.route import RouteNode, RouteSight
 
 NODE_PASS_RADIUS_M = 20
@@ -16,62 +20,54 @@ NODE_REPEAT_DISTANCE_M = 1000
 CHUNK_SIZE = 16
 
 
-class PassFinder:
-    """Takes any line: `xy` in the graph's projection, and each point's distance along it."""
+class NodePass(NamedTuple):
+    distance_m: int
+    node: Node
+    is_waypoint: bool
 
-    def __init__(self, content: ContentIndex, xy: Floats, point_distances_m: Floats) -> None:
+
+class PassFinder:
+    def __init__(self, content: ContentIndex, line: RouteLine) -> None:
         self.content = content
-        self.xy = xy
-        self.point_distances_m = point_distances_m
+        self.line = line
 
     def list_nodes(
         self,
-        waypoint_nodes: list[tuple[int, Node]],
+        waypoint_nodes: Sequence[tuple[int, Node]] = (),
         repeat_distance_m: float = NODE_REPEAT_DISTANCE_M,
     ) -> list[RouteNode]:
         """`waypoint_nodes` holds (distance, node) pairs that are listed exactly as given."""
-        passes = [(distance_m, True, node) for distance_m, node in waypoint_nodes]
-        signposts = self.content.signpost_points
-        for distance_m, signpost in self.find_passes(signposts, NODE_PASS_RADIUS_M):
-            passes.append((distance_m, False, self.content.signpost_nodes[signpost]))
-
-        kept: list[tuple[int, bool, Node]] = []
-        for distance_m, is_waypoint, node in sorted(passes, key=lambda item: item[0]):
-            if kept and kept[-1][2] is node and distance_m - kept[-1][0] < repeat_distance_m:
-                if not is_waypoint:
-                    continue
-                if not kept[-1][1] or kept[-1][0] == distance_m:
-                    kept.pop()
-            kept.append((distance_m, is_waypoint, node))
+        passes = [NodePass(at_m, node, is_waypoint=True) for at_m, node in waypoint_nodes]
+        for at_m, signpost in self.find_passes(self.content.signpost_points, NODE_PASS_RADIUS_M):
+            passes.append(NodePass(at_m, self.content.signpost_nodes[signpost], is_waypoint=False))
         return [
             RouteNode(id=node.id, number=node.number, distM=distance_m, lat=node.lat, lon=node.lon)
-            for distance_m, _, node in kept
+            for distance_m, node, _ in remove_repeated_passes(passes, repeat_distance_m)
         ]
 
     def list_sights(self) -> list[RouteSight]:
         """Return each sight once, at its first pass."""
-        first_passes_m: dict[int, int] = {}
+        sights_by_index: dict[int, RouteSight] = {}
         for distance_m, index in self.find_passes(self.content.sight_points, SIGHT_PASS_RADIUS_M):
-            first_passes_m.setdefault(index, distance_m)
-        return [
-            RouteSight(
-                id=sight.id,
-                name=sight.name,
-                subcategory=sight.subcategory,
-                lat=sight.lat,
-                lon=sight.lon,
-                distM=distance_m,
-            )
-            for index, distance_m in first_passes_m.items()
-            for sight in [self.content.sights[index]]
-        ]
+            if index not in sights_by_index:
+                sight = self.content.sights[index]
+                sights_by_index[index] = RouteSight(
+                    id=sight.id,
+                    name=sight.name,
+                    subcategory=sight.subcategory,
+                    lat=sight.lat,
+                    lon=sight.lon,
+                    distM=distance_m,
+                )
+        return list(sights_by_index.values())
 
     def find_passes(self, points: SortedPoints, radius_m: float) -> list[tuple[int, int]]:
         """Return (distance along the line, point index) of each closest approach, in order."""
         # Each is (offset, distance along the line, point index).
         passes: list[tuple[float, float, int]] = []
         previous_index, previous_m = -1, 0.0
-        approaches = list_approaches(points, self.xy, self.point_distances_m, float(radius_m))
+        line = self.line
+        approaches = list_approaches(points, line.xy, line.point_distances_m, float(radius_m))
         for index, distance_m, offset_m in sorted(approaches):
             if index != previous_index or distance_m - previous_m > 2 * radius_m:
                 passes.append((offset_m, distance_m, index))
@@ -79,6 +75,20 @@ class PassFinder:
                 passes[-1] = (offset_m, distance_m, index)
             previous_index, previous_m = index, distance_m
         return sorted((round(distance_m), index) for _, distance_m, index in passes)
+
+
+def remove_repeated_passes(passes: list[NodePass], repeat_distance_m: float) -> list[NodePass]:
+    """Sort `passes`. Of consecutive ones at one node, keep the waypoints, or else the first."""
+    kept: list[NodePass] = []
+    for current in sorted(passes, key=lambda node_pass: node_pass.distance_m):
+        gap_m = current.distance_m - kept[-1].distance_m if kept else np.inf
+        if gap_m < repeat_distance_m and current.node is kept[-1].node:
+            if not current.is_waypoint:
+                continue
+            if not kept[-1].is_waypoint or gap_m == 0:
+                kept.pop()
+        kept.append(current)
+    return kept
 
 
 @compile_function

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.arrays import Booleans, Floats, Integers
 
 # A stopover this far into a side street is taken to mean the junction.
 MAX_SPUR_LENGTH_M = 30
@@ -29,8 +29,12 @@ class Path:
     def __len__(self) -> int:
         return len(self.arcs)
 
-    def __getitem__(self, rows: slice) -> "Path":
+    def __getitem__(self, rows: slice | Booleans) -> "Path":
         return Path(self.arcs[rows], self.start_measures_m[rows], self.end_measures_m[rows])
+
+    @property
+    def lengths_m(self) -> Floats:
+        return abs(self.end_measures_m - self.start_measures_m)
 
 
 EMPTY_PATH = Path(np.empty(0, dtype=np.int64), np.empty(0), np.empty(0))

@@ -4,6 +4,7 @@ from collections import deque
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from datetime import UTC, datetime
+from itertools import product
 from threading import Lock
 from typing import NamedTuple
 
@@ -79,7 +80,7 @@ class Search:
             self.closed_stretches = {}
 
     def get_closure_factors(self, edges: Integers) -> Floats:
-        """Return the factors that add CLOSURE_COST to each edge's dearer direction."""
+        """Return the factors that add CLOSURE_COST to each edge's more expensive direction."""
         arc_costs = self.search_graph.arc_cost[self.streets.get_edge_arcs(edges)]
         factors: Floats = 1 + CLOSURE_COST / arc_costs.max(axis=1)
         return factors
@@ -95,10 +96,12 @@ class Search:
 
         `follow_signs` makes ways outside the tourist network many times as expensive.
         """
-        direct_legs = [self.find_direct_leg(s, t) for s in sources for t in targets]
-        direct_leg = min(filter(None, direct_legs), key=lambda leg: leg.cost, default=None)
-        starts = [link for source in sources for link in self.list_links(source, is_source=True)]
-        ends = [link for target in targets for link in self.list_links(target, is_source=False)]
+        direct_legs = [
+            self.find_direct_leg(*pair, follow_signs) for pair in product(sources, targets)
+        ]
+        direct_leg = min(filter(None, direct_legs), key=get_cost, default=None)
+        starts = list(self.list_links(sources, follow_signs, are_sources=True))
+        ends = list(self.list_links(targets, follow_signs, are_sources=False))
         if not self.get_components(starts) & self.get_components(ends):
             return None
         with self.pool.workspace_lock:
@@ -112,28 +115,38 @@ class Search:
             )
         if end_index == astar.NONE:
             return direct_leg
-        start = min((s for s in starts if s.vertex == source_vertex), key=lambda link: link.cost)
+        start = min((link for link in starts if link.vertex == source_vertex), key=get_cost)
         end = ends[end_index]
         path = join_paths(
             [start.path, Path(arcs, *self.streets.get_arc_measures_m(arcs)), end.path]
         )
         return Leg(start.position, end.position, path, cost)
 
-    def find_direct_leg(self, source: EdgePosition, target: EdgePosition) -> Leg | None:
+    def find_direct_leg(
+        self, source: EdgePosition, target: EdgePosition, follow_signs: bool
+    ) -> Leg | None:
         if source.edge != target.edge:
             return None
-        traversal = self.traverse_edge(source.edge, source.measure_m, target.measure_m)
+        traversal = self.traverse_edge(
+            source.edge, source.measure_m, target.measure_m, follow_signs
+        )
         return Leg(source, target, *traversal) if traversal else None
 
-    def list_links(self, position: EdgePosition, *, is_source: bool) -> Iterator[Link]:
-        edge, measure_m = position
-        vertices = self.streets.edge_vertices[edge].tolist()
-        for vertex, vertex_m in zip(vertices, self.streets.edge_measures_m[edge], strict=True):
-            start_m, end_m = (measure_m, vertex_m) if is_source else (vertex_m, measure_m)
-            if traversal := self.traverse_edge(edge, start_m, end_m):
-                yield Link(position, vertex, *traversal)
+    def list_links(
+        self, positions: Sequence[EdgePosition], follow_signs: bool, *, are_sources: bool
+    ) -> Iterator[Link]:
+        streets = self.streets
+        for position in positions:
+            edge, measure_m = position
+            vertices = streets.edge_vertices[edge].tolist()
+            for vertex, vertex_m in zip(vertices, streets.edge_measures_m[edge], strict=True):
+                start_m, end_m = (measure_m, vertex_m) if are_sources else (vertex_m, measure_m)
+                if traversal := self.traverse_edge(edge, start_m, end_m, follow_signs):
+                    yield Link(position, vertex, *traversal)
 
-    def traverse_edge(self, edge: int, start_m: float, end_m: float) -> tuple[Path, int] | None:
+    def traverse_edge(
+        self, edge: int, start_m: float, end_m: float, follow_signs: bool
+    ) -> tuple[Path, int] | None:
         """Return path and cost between two measures of `edge`; None in a forbidden direction."""
         if start_m == end_m:
             return EMPTY_PATH, 0
@@ -143,6 +156,8 @@ class Search:
         arc_cost = self.search_graph.arc_cost[arc] * self.search_graph.edge_factor[edge]
         share = abs(end_m - start_m) / self.streets.edge_length_m[edge]
         cost = arc_cost * share
+        if follow_signs:
+            cost *= astar.get_off_network_factor(self.search_graph, arc)
         if edge in self.closed_stretches:
             # The part of the edge before the closed stretch costs no more than usual.
             cost /= self.get_closure_factors(np.array([edge]))[0]
@@ -167,6 +182,10 @@ class Search:
         return {self.streets.vertex_component[link.vertex] for link in links}
 
 
+def get_cost(item: Leg | Link) -> int:
+    return item.cost
+
+
 def create_terminals(links: list[Link]) -> astar.Terminals:
     return astar.Terminals(
         np.array([link.vertex for link in links]), np.array([link.cost for link in links])
@@ -174,7 +193,7 @@ def create_terminals(links: list[Link]) -> astar.Terminals:
 
 
 class SearchPool:
-    """Lends graph-sized arrays to threads, so that no request allocates or clears one."""
+    """Reuses graph-sized arrays across requests, so that no request allocates or clears one."""
 
     def __init__(self, graph: Graph, closures: list[MatchedClosure]) -> None:
         self.graph = graph

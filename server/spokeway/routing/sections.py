@@ -43,6 +43,7 @@ def list_sections(streets: Streets, line: RouteLine) -> list[RouteSection]:
     attributes = np.stack(
         [way_classes, streets.edge_surface[line.edges], streets.arc_network[arcs]]
     )
+    # The product packs each traversal's three uint8 attributes into one integer.
     starts, stops = find_runs(np.array([1 << 16, 1 << 8, 1]) @ attributes)
     boundaries_m = np.rint(line.boundaries_m).astype(int)
 

@@ -12,16 +12,13 @@ LISTED_NODE_FIELDS = ("id", "number", "network", "lat", "lon", "city")
 def compute_route(request: RouteRequest) -> Route:
     router = get_router()
     waypoints = resolve_waypoints(router, request)
-    follow_signs = (request.plan_mode, request.routing_mode) == (
-        PlanMode.NODE,
-        RoutingMode.BEAUTIFUL,
-    )
+    is_node_mode = request.plan_mode is PlanMode.NODE
     return route_through_waypoints(
         router,
         waypoints,
         request.routing_mode,
         round_trip=request.round_trip,
-        follow_signs=follow_signs,
+        follow_signs=is_node_mode and request.routing_mode is RoutingMode.BEAUTIFUL,
     )
 
 
@@ -52,4 +49,5 @@ def warm_up() -> None:
     router = get_router()
     position = snap_coordinate(router.graph, router.graph.streets.point_coordinates[0])
     if position is not None:
-        route_through_waypoints(router, [ResolvedWaypoint((position,))] * 2, RoutingMode.SHORTEST)
+        waypoints = [ResolvedWaypoint((position,))] * 2
+        route_through_waypoints(router, waypoints, RoutingMode.BEAUTIFUL, follow_signs=True)

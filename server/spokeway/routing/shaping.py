@@ -13,8 +13,13 @@ from scipy.spatial import cKDTree
 
 from spokeway.routing.arrays import Booleans, Floats
 from spokeway.routing.assembly import trace_legs
-from spokeway.routing.attributes import Network
-from spokeway.routing.geometry import COORDINATE_DECIMALS, interpolate_points, project_coordinates
+from spokeway.routing.geometry import (
+    COORDINATE_DECIMALS,
+    are_inside_box,
+    interpolate_points,
+    project_coordinates,
+    space_distances_m,
+)
 from spokeway.routing.graph import NO_ARC
 from spokeway.routing.line import RouteLine
 from spokeway.routing.path import EdgePosition
@@ -22,7 +27,7 @@ from spokeway.routing.request import MAX_WAYPOINT_COUNT, PlanMode, RequestedWayp
 from spokeway.routing.route import RouteNode
 from spokeway.routing.router import Router
 from spokeway.routing.search import Search
-from spokeway.routing.snapping import compute_penalties_m
+from spokeway.routing.snapping import are_preferred_edges
 from spokeway.routing.waypoints import MIN_ROUND_TRIP_POINT_COUNT, resolve_waypoint
 
 SAMPLE_INTERVAL_M = 40
@@ -73,18 +78,15 @@ def sample_line(router: Router, line: RouteLine, nodes: Sequence[RouteNode]) -> 
         for node in nodes
         if area.contains(lat=node["lat"], lon=node["lon"])
     }
-    distances_m = np.union1d(
-        np.arange(0, line.length_m, SAMPLE_INTERVAL_M), [*node_ids, line.length_m]
-    )
+    distances_m = np.union1d(space_distances_m(line.length_m, SAMPLE_INTERVAL_M), list(node_ids))
     coordinates = interpolate_points(line.coordinates, line.point_distances_m, distances_m)
     coordinates = coordinates.round(COORDINATE_DECIMALS)
-    is_inside = [area.contains(lon=lon, lat=lat) for lon, lat in coordinates.tolist()]
+    is_inside = are_inside_box(coordinates, area)
     distances_m, coordinates = distances_m[is_inside], coordinates[is_inside]
 
     is_backward = line.end_measures_m < line.start_measures_m
-    is_eligible = (streets.edge_arcs[line.edges, is_backward.astype(int)] != NO_ARC) & (
-        compute_penalties_m(streets, line.edges, Network.NONE.value) == 0
-    )
+    is_permitted = streets.edge_arcs[line.edges, is_backward.astype(int)] != NO_ARC
+    is_eligible = is_permitted & are_preferred_edges(streets, line.edges)
     return LineSamples(
         distances_m,
         coordinates,
@@ -137,12 +139,10 @@ class WaypointFitter:
             return FittedLeg(first, last, missed_m, first + 1 + int(scores.argmax()))
         # Counting samples excludes stretches that have none, such as those outside the area.
         line_length_m = (last - first) * SAMPLE_INTERVAL_M
-        if leg_length_m + 2 * self.tolerance_m < MIN_LEG_LENGTH_SHARE * line_length_m and len(
-            scores
-        ):
-            return FittedLeg(
-                first, last, line_length_m - leg_length_m, self.find_middle(first, last)
-            )
+        is_too_short = leg_length_m + 2 * self.tolerance_m < MIN_LEG_LENGTH_SHARE * line_length_m
+        if is_too_short and last - first > 1:
+            split = self.find_middle(first, last)
+            return FittedLeg(first, last, line_length_m - leg_length_m, split)
         return FittedLeg(first, last, missed_m, None)
 
     def find_middle(self, first: int, last: int) -> int:
@@ -159,8 +159,7 @@ class WaypointFitter:
         if leg is None:
             return self.xy[[first, last]], 0
         line, _ = trace_legs(self.router.graph, [leg])
-        distances_m = np.append(np.arange(0, line.length_m, LEG_SAMPLE_INTERVAL_M), line.length_m)
-        return line.get_xy(distances_m), line.length_m
+        return line.get_xy(space_distances_m(line.length_m, LEG_SAMPLE_INTERVAL_M)), line.length_m
 
     def snap_sample(self, index: int) -> tuple[EdgePosition, ...]:
         if index not in self.positions_by_sample:

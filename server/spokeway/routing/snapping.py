@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from spokeway.routing.arrays import Floats, Integers
+from spokeway.routing.arrays import Booleans, Floats, Integers
 from spokeway.routing.attributes import Access, Network, WayClass
 from spokeway.routing.compilation import compile_function
 from spokeway.routing.costs import create_lookup_table
@@ -63,6 +63,12 @@ def compute_penalties_m(streets: Streets, edges: Integers, preferred_network: in
             + ISOLATED_PENALTY_M * (streets.vertex_component[streets.edge_vertices[edge, 0]] != 0)
         )
     return penalties_m
+
+
+def are_preferred_edges(streets: Streets, edges: Integers) -> Booleans:
+    """Return a mask of the `edges` without a penalty: a point on one snaps to that edge."""
+    is_preferred: Booleans = compute_penalties_m(streets, edges, Network.NONE.value) == 0
+    return is_preferred
 
 
 def create_position(streets: Streets, edge: int, measure_m: float) -> EdgePosition:

@@ -11,7 +11,7 @@ SLIGHT_TURN_ANGLE = 20
 TURN_ANGLE = 45
 SHARP_TURN_ANGLE = 135
 U_TURN_ANGLE = 170
-# The route is the obvious way on when every branch turns by this much more than it does.
+# The route is the obvious continuation if every branch turns by this much more than it does.
 OBVIOUS_MARGIN_ANGLE = 20
 # Two ways ahead that are closer than this form a fork.
 FORK_ANGLE = 55
@@ -32,18 +32,18 @@ def list_turns(
     junctions = list_junctions(streets, line, branch_arcs)
     last_turn_m = line.boundaries_m[-1] - END_TOLERANCE_M
     # The index of the last junction without an instruction since the last one with an instruction.
-    silent = -1
+    skipped_index = -1
     for index, junction in enumerate(junctions):
         is_inner = junction.start_m > END_TOLERANCE_M and junction.end_m < last_turn_m
         if not is_inner or junction.touches_roundabout:
             continue
         maneuver_type = classify_junction(junction)
         if maneuver_type is None:
-            silent = index
+            skipped_index = index
             continue
-        if silent >= 0 and offers_same_turn(junctions[silent], junction):
-            turns.append((name_turn(0.0), junctions[silent].start_m, 0))
-        silent = -1
+        if skipped_index >= 0 and has_similar_turn(junctions[skipped_index], junction):
+            turns.append(("straight", junctions[skipped_index].start_m, 0))
+        skipped_index = -1
         turns.append((maneuver_type, junction.start_m, int(junction.name_after)))
     return turns
 
@@ -53,21 +53,23 @@ def classify_junction(junction: Junction) -> ManeuverType | None:
     """Return None where a rider without instructions would stay on the route."""
     if junction.is_reversal:
         return "uTurn"
-    turn = abs(junction.angle)
-    rivals = [b for b in junction.branches if abs(b.angle) < turn + OBVIOUS_MARGIN_ANGLE]
+    deflection = abs(junction.angle)
+    competing = [b for b in junction.branches if abs(b.angle) < deflection + OBVIOUS_MARGIN_ANGLE]
     changes_name = junction.name_after not in (0, junction.name_before)
-    if turn >= TURN_ANGLE:
-        return name_turn(junction.angle) if rivals or changes_name else None
+    if deflection >= TURN_ANGLE:
+        return classify_angle(junction.angle) if competing or changes_name else None
 
     if junction.name_after == junction.name_before != 0:
-        # The street's own course wins against a side street that is no straighter.
-        rivals = [b for b in rivals if b.name in (0, junction.name_before) or abs(b.angle) < turn]
-    forks = [b for b in rivals if abs(b.angle - junction.angle) < FORK_ANGLE]
+        # A side street that is no straighter does not compete with the street's own course.
+        competing = [
+            b for b in competing if b.name in (0, junction.name_before) or abs(b.angle) < deflection
+        ]
+    forks = [b for b in competing if abs(b.angle - junction.angle) < FORK_ANGLE]
     right_fork_count = len([b for b in forks if b.is_right_of_route])
     if forks and right_fork_count in (0, len(forks)):
         return "keepLeft" if right_fork_count else "keepRight"
-    if rivals or (changes_name and is_street_continued_by_branch(junction)):
-        return name_turn(junction.angle)
+    if competing or (changes_name and is_street_continued_by_branch(junction)):
+        return classify_angle(junction.angle)
     return None
 
 
@@ -78,7 +80,7 @@ def is_street_continued_by_branch(junction: Junction) -> bool:
 
 
 @compile_function
-def offers_same_turn(crossing: Junction, turn: Junction) -> bool:
+def has_similar_turn(crossing: Junction, turn: Junction) -> bool:
     """Whether a rider who is told of `turn` could take a road at `crossing` by mistake."""
     if turn.start_m - crossing.start_m > COMBINED_PROMPT_DISTANCE_M or abs(turn.angle) < TURN_ANGLE:
         return False
@@ -87,7 +89,7 @@ def offers_same_turn(crossing: Junction, turn: Junction) -> bool:
 
 
 @compile_function
-def name_turn(angle: float) -> ManeuverType:
+def classify_angle(angle: float) -> ManeuverType:
     is_right = angle > 0
     if abs(angle) < SLIGHT_TURN_ANGLE:
         return "straight"

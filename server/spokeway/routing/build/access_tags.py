@@ -21,7 +21,7 @@ IMPASSABLE_BARRIERS = {"fence", "full-height_turnstile", "stile", "turnstile", "
 
 
 def parse_access(tags: Tags) -> Access:
-    """The most specific key with a known value decides. Of several values, the mildest does."""
+    """The most specific key with a known value decides. Of several values, the lowest does."""
     for key in ("bicycle", "vehicle", "access"):
         values = [value.strip() for value in tags.get(key, "").split(";")]
         if accesses := [ACCESS_BY_VALUE[value] for value in values if value in ACCESS_BY_VALUE]:
@@ -42,11 +42,9 @@ def parse_directed_access(tags: Tags) -> tuple[Access, Access]:
 
 
 def apply_directed_tag(value: str, access: Access) -> Access:
-    return (
-        Access.ALLOWED
-        if value in PERMITTING_VALUES
-        else max(access, ACCESS_BY_VALUE.get(value, access))
-    )
+    if value in PERMITTING_VALUES:
+        return Access.ALLOWED
+    return max(access, ACCESS_BY_VALUE.get(value, access))
 
 
 def parse_bicycle_oneway(tags: Tags) -> str:

@@ -8,7 +8,7 @@ from scipy.spatial import cKDTree
 from spokeway.region.bounding_box import BoundingBox
 from spokeway.routing.arrays import Booleans, Floats, Integers, expand_ranges, find_runs
 from spokeway.routing.build.osm_reader import OsmData
-from spokeway.routing.geometry import COORDINATE_DECIMALS
+from spokeway.routing.geometry import COORDINATE_DECIMALS, are_inside_box
 
 OSM_UNITS_PER_DEGREE = 1e7
 
@@ -51,9 +51,7 @@ def clip_way_points(data: OsmData, box: BoundingBox) -> WayPoints:
     rows = np.asarray(data.way_points).reshape(-1, 3)
     coordinates = (rows[:, 1:] / OSM_UNITS_PER_DEGREE).round(COORDINATE_DECIMALS)
     ways = np.repeat(np.arange(len(data.way_ids)), data.way_point_counts)
-    is_inside = (
-        (coordinates >= (box.west, box.south)) & (coordinates <= (box.east, box.north))
-    ).all(axis=1)
+    is_inside = are_inside_box(coordinates, box)
     parts = ways + np.cumsum(~is_inside)
     points = WayPoints(rows[:, 0], coordinates, ways, parts, np.zeros(len(rows), dtype=bool))
     part_sizes = np.bincount(parts, weights=is_inside)

@@ -70,15 +70,13 @@ def replace_network_nodes(nodes: list[NetworkNode]) -> None:
 
 def pop_same_node(rows: dict[str, NetworkNode], node: NetworkNode) -> NetworkNode | None:
     """Find the row of a node whose points mappers have redrawn, or that an editor added first."""
+    node_coordinate = np.array([node.lon, node.lat])
     for row in rows.values():
         for signpost in filter(None, [get_signpost(row), row.imported_values]):
             if signpost["number"] != node.number:
                 continue
             coordinate = np.array([signpost["lon"], signpost["lat"]])
-            if (
-                measure_distances_m(np.array([node.lon, node.lat]), coordinate)
-                <= SAME_NODE_DISTANCE_M
-            ):
+            if measure_distances_m(node_coordinate, coordinate) <= SAME_NODE_DISTANCE_M:
                 return rows.pop(row.id)
     return None
 

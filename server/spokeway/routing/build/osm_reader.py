@@ -92,9 +92,8 @@ def read_osm_data(osm_path: Path, clip_box: BoundingBox) -> OsmData:
         processor.with_filter(tag_filter)
     for osm_object in processor:
         if isinstance(osm_object, osmium.osm.Way):
-            if len(osm_object.nodes) > 1 and not is_outside(
-                osm_object.nodes[0].location, start_box
-            ):
+            nodes = osm_object.nodes
+            if len(nodes) > 1 and not is_outside(nodes[0].location, start_box):
                 data.add_way(osm_object)
         elif isinstance(osm_object, osmium.osm.Node):
             if osm_object.location.valid() and not is_outside(osm_object.location, clip_box):

@@ -118,7 +118,5 @@ def parse_surface(tags: Tags, way_class: WayClass) -> Surface:
 
 
 def is_bridge_or_tunnel(tags: Tags) -> bool:
-    return tags.get("bridge", "no") != "no" or tags.get("tunnel", "no") not in (
-        "no",
-        "building_passage",
-    )
+    is_tunnel = tags.get("tunnel", "no") not in ("no", "building_passage")
+    return is_tunnel or tags.get("bridge", "no") != "no"

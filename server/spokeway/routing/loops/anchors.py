@@ -5,11 +5,11 @@ import numpy as np
 from spokeway.routing.arrays import Floats
 from spokeway.routing.attributes import Network
 from spokeway.routing.costs import COST_UNITS_PER_METER
-from spokeway.routing.geometry import project_coordinates
+from spokeway.routing.geometry import are_inside_box, project_coordinates
 from spokeway.routing.path import EdgePosition
 from spokeway.routing.request import RoutingMode
 from spokeway.routing.router import Router
-from spokeway.routing.snapping import compute_penalties_m
+from spokeway.routing.snapping import are_preferred_edges
 
 # Ways are probed on a grid of this many points squared, whatever the size of the graph.
 GRID_SIZE = 48
@@ -43,10 +43,8 @@ class Anchors:
             - SIGHT_BONUS * is_sight[is_found]
         )
         coordinates = streets.get_coordinates(streets.edge_measures_m[edges, 0])
-        is_eligible = (compute_penalties_m(streets, edges, Network.NONE.value) == 0) & np.array(
-            [router.planning_area.contains(lon=lon, lat=lat) for lon, lat in coordinates.tolist()],
-            dtype=bool,
-        )
+        is_eligible = are_preferred_edges(streets, edges)
+        is_eligible &= are_inside_box(coordinates, router.planning_area)
         self.edges = edges[is_eligible]
         self.measures_m = streets.edge_measures_m[self.edges, 0]
         self.xy = project_coordinates(coordinates[is_eligible], graph.box)

@@ -92,7 +92,7 @@ def compute_unit_vector(bearing: float) -> Floats:
 
 def remove_detours(streets: Streets, path: Path) -> Path:
     """Cut off spurs and side loops. Every traversal but the last must end at a vertex."""
-    ends_m = np.cumsum(abs(path.end_measures_m - path.start_measures_m))
+    ends_m = np.cumsum(path.lengths_m)
     vertices = streets.arc_head[path.arcs[:-1]].tolist()
     last_visit_by_vertex = {vertex: index for index, vertex in enumerate(vertices)}
     last_visits = np.array([last_visit_by_vertex[vertex] for vertex in vertices], dtype=int)
@@ -101,4 +101,4 @@ def remove_detours(streets: Streets, path: Path) -> Path:
     for index in np.flatnonzero(detours_m):
         if is_kept[index] and detours_m[index] <= MAX_DETOUR_SHARE * ends_m[-1]:
             is_kept[index + 1 : last_visits[index] + 1] = False
-    return Path(path.arcs[is_kept], path.start_measures_m[is_kept], path.end_measures_m[is_kept])
+    return path[is_kept]

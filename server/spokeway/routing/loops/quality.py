@@ -30,7 +30,7 @@ DISTANCE_ERROR_WEIGHT = 1.0
 REPEATED_SHARE_WEIGHT = 3.0
 ROUNDNESS_WEIGHT = 0.5
 SIGHT_WEIGHT = 0.1
-# A higher density of sights earns nothing more, or every loop would stay in the old town.
+# Without this limit, every loop would stay in the old town.
 MAX_REWARDED_SIGHTS_PER_KM = 1.0
 
 
@@ -75,7 +75,7 @@ def compute_penalty(router: Router, line: RouteLine, shape: LoopShape, distance_
     """Lower is better."""
     # The first and the last traversal are partial, and every loop has the same choice of them.
     cost = router.graph.profiles[RoutingMode.BEAUTIFUL].arc_cost[line.arcs[1:-1]].sum()
-    sights = PassFinder(router.content, line.xy, line.point_distances_m).list_sights()
+    sights = PassFinder(router.content, line).list_sights()
     sights_per_km = len(sights) / shape.length_m * 1000
     return (
         float(cost) / COST_UNITS_PER_METER / shape.length_m

@@ -72,7 +72,7 @@ def is_new(shape: LoopShape, loops: list[Loop]) -> bool:
 
 def fit_waypoints(router: Router, search: Search, line: RouteLine) -> list[RequestedWaypoint]:
     """Return the waypoints after the start."""
-    nodes = PassFinder(router.content, line.xy, line.point_distances_m).list_nodes([])
+    nodes = PassFinder(router.content, line).list_nodes()
     samples = sample_line(router, line, nodes)
     fitter = WaypointFitter(router, search, samples, WAYPOINT_TOLERANCE_M)
     indices = fitter.fit_waypoints(round_trip=True).sample_indices

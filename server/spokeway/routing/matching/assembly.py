@@ -3,14 +3,14 @@
 import numpy as np
 
 from spokeway.routing.arrays import Floats
-from spokeway.routing.assembly import compute_duration_s
-from spokeway.routing.elevation import compute_elevation_profile
+from spokeway.routing.assembly import create_route
 from spokeway.routing.geometry import measure_point_distances_m, project_coordinates
 from spokeway.routing.graph import Graph
 from spokeway.routing.line import RouteLine
 from spokeway.routing.maneuvers import (
     add_node_numbers,
-    create_maneuver,
+    create_arrival,
+    create_departure,
     get_street_name,
     list_instructions,
 )
@@ -29,9 +29,8 @@ def assemble_matched_route(
 ) -> Route:
     graph = router.graph
     line = create_input_line(graph, coordinates, stretches)
-    passes = PassFinder(router.content, line.xy, line.point_distances_m)
     # Noise moves the input line away from a node, and matching can cut a corner that has one.
-    nodes = passes.list_nodes(
+    nodes = PassFinder(router.content, line).list_nodes(
         [
             (stretch.to_input_distance_m(node["distM"]), router.content.nodes_by_id[node["id"]])
             for stretch in stretches
@@ -40,20 +39,9 @@ def assemble_matched_route(
         # Noise also lengthens the input line, so only the matched ways can repeat a node.
         repeat_distance_m=np.inf,
     )
-    profile = compute_elevation_profile(graph, line)
-    return Route(
-        geometry={"type": "LineString", "coordinates": coordinates.tolist()},
-        distanceM=round(line.length_m),
-        durationS=compute_duration_s(round(line.length_m)),
-        ascentM=profile.ascent_m,
-        descentM=profile.descent_m,
-        elevation=profile.samples,
-        waypoints=waypoints,
-        nodes=nodes,
-        maneuvers=add_node_numbers(list_maneuvers(graph, line, stretches, waypoints), nodes, []),
-        sections=[section for s in stretches for section in list_input_sections(graph, s)],
-        sights=passes.list_sights(),
-    )
+    maneuvers = add_node_numbers(list_input_maneuvers(graph, line, stretches, waypoints), nodes, [])
+    sections = [section for stretch in stretches for section in list_input_sections(graph, stretch)]
+    return create_route(router, line, waypoints, nodes, maneuvers, sections)
 
 
 def create_input_line(
@@ -80,20 +68,18 @@ def list_input_sections(graph: Graph, stretch: MatchedStretch) -> list[RouteSect
     return list_sections(graph.streets, line)
 
 
-def list_maneuvers(
+def list_input_maneuvers(
     graph: Graph, line: RouteLine, stretches: list[MatchedStretch], waypoints: list[RouteWaypoint]
 ) -> list[Maneuver]:
     """The inner waypoints only shape the route, so none is announced as a stopover."""
     first_name = get_street_name(graph, line, 0) if stretches[0].start_m == 0 else ""
     ends_on_way = stretches[-1].end_m == round(line.length_m)
     last_name = get_street_name(graph, line, -1) if ends_on_way else ""
-    last_index = len(waypoints) - 1 if waypoints[-1]["role"] == "destination" else 0
 
-    maneuvers = [create_maneuver("depart", 0, first_name, waypoint_index=0)]
+    maneuvers = [create_departure(first_name)]
     for stretch in stretches:
         # Turn angles come from the ways' geometry, which has no noise.
         sections = list_sections(graph.streets, stretch.line)
         for maneuver in list_instructions(graph, stretch.line, sections, []):
             maneuvers.append({**maneuver, "distM": stretch.to_input_distance_m(maneuver["distM"])})
-    maneuvers.append(create_maneuver("arrive", line.length_m, last_name, waypoint_index=last_index))
-    return maneuvers
+    return [*maneuvers, create_arrival(line, last_name, waypoints)]

@@ -121,5 +121,5 @@ def create_stretch(
     return MatchedStretch(
         line,
         np.concatenate([[input_start_m], input_ends_m[:-1], [input_end_m]]),
-        PassFinder(router.content, line.xy, line.point_distances_m).list_nodes([]),
+        PassFinder(router.content, line).list_nodes(),
     )

@@ -1,9 +1,9 @@
 """The most plausible ride behind a line's observations, as a shortest path.
 
 The searched graph has one layer per observation. A layer's states are its candidates, the vertices
-of the edges near it and the next observation, and one off-road state. A path pays for each meter
-ridden and for each candidate's offset, so it is the shortest ride that stays near the line. Edges
-may be ridden in either direction.
+of the edges near it and the next observation, and one off-road state. A path's cost grows with
+each meter ridden and with each candidate's offset, so the cheapest is the shortest ride that stays
+near the line. Edges may be ridden in either direction.
 """
 
 from typing import NamedTuple
@@ -45,7 +45,7 @@ class Moves(NamedTuple):
         return Moves._make(column[rows] for column in self)
 
 
-class Stations(NamedTuple):
+class EdgeStates(NamedTuple):
     """Per candidate: a state, and its measure on the candidate's edge."""
 
     states: Integers
@@ -59,7 +59,7 @@ class Trellis:
         self.streets = graph.streets
         self.layers = observations.candidate_observation
         self.edges = observations.candidate_edge
-        self.candidates = Stations(np.arange(len(self.edges)), observations.candidate_measure_m)
+        self.candidates = EdgeStates(np.arange(len(self.edges)), observations.candidate_measure_m)
         # The first off-road state is the source, and the last one the target.
         self.off_road_states = len(self.edges) + np.arange(len(observations.distances_m) + 2)
         self.offset_costs = (observations.candidate_offset_m / NOISE_SIGMA_M) ** 2 / 2
@@ -88,7 +88,7 @@ class Trellis:
         return ride, np.append(self.layers, -1)[np.minimum(ride.heads, len(self.layers))]
 
     def list_moves(self) -> list[Moves]:
-        first, last, previous_first, previous_last = self.create_vertex_stations()
+        first, last, previous_first, previous_last = self.create_vertex_states()
         return [
             self.create_moves(self.candidates, first),
             self.create_moves(self.candidates, last),
@@ -100,16 +100,18 @@ class Trellis:
             *self.list_off_road_moves(),
         ]
 
-    def create_vertex_stations(self) -> list[Stations]:
+    def create_vertex_states(self) -> list[EdgeStates]:
         """Return the edges' first and last vertices, in their own layer and in the previous one."""
         vertices = self.streets.edge_vertices[self.edges].T
         measures_m = self.streets.edge_measures_m[self.edges].T
         vertex_count = len(self.streets.vertex_component)
         keys = np.concatenate([(self.layers - lag) * vertex_count + vertices for lag in (0, 1)])
         states = np.unique(keys, return_inverse=True)[1] + self.off_road_states[-1] + 1
-        return [Stations(row, measures_m[i % 2]) for i, row in enumerate(states.reshape(4, -1))]
+        return [EdgeStates(row, measures_m[i % 2]) for i, row in enumerate(states.reshape(4, -1))]
 
-    def create_moves(self, tails: Stations, heads: Stations, surcharges: Floats | int = 0) -> Moves:
+    def create_moves(
+        self, tails: EdgeStates, heads: EdgeStates, surcharges: Floats | int = 0
+    ) -> Moves:
         lengths_m = heads.measures_m - tails.measures_m
         costs_per_meter = np.where(lengths_m >= 0, *self.costs_per_meter.T)
         costs = abs(lengths_m) * costs_per_meter + surcharges
@@ -121,7 +123,7 @@ class Trellis:
         edge_count = len(self.streets.edge_arcs)
         keys = self.layers * edge_count + self.edges
         previous = np.searchsorted(keys, keys - edge_count)
-        tails = Stations(previous, self.candidates.measures_m[previous])
+        tails = EdgeStates(previous, self.candidates.measures_m[previous])
         moves = self.create_moves(tails, self.candidates, self.offset_costs)
         return moves.select_rows(np.flatnonzero(keys[previous] == keys - edge_count))
 

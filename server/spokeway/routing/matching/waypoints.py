@@ -40,7 +40,7 @@ def fit_plan(router: Router, stretches: list[MatchedStretch]) -> Plan:
     )
     fits: dict[RoutingMode, WaypointFit] = {}
     for mode in RoutingMode:
-        # The waypoints outlast a closure.
+        # The waypoints are stored, and must still fit after a closure has ended.
         with router.searches.open_search(mode, avoid_closures=False) as search:
             fitter = WaypointFitter(router, search, samples, TOLERANCE_M)
             fits[mode] = fitter.fit_waypoints(round_trip=round_trip)
