@@ -170,4 +170,4 @@ def trace_arcs(workspace: Workspace, vertex: int) -> tuple[int, Integers]:
     while workspace.vertex_parent[vertex] != NONE:
         arcs.append(np.int64(workspace.vertex_parent_arc[vertex]))
         vertex = workspace.vertex_parent[vertex]
-    return vertex, np.array(arcs[::-1])
+    return vertex, np.array(arcs[::-1], dtype=np.int64)

@@ -77,7 +77,7 @@ def find_branch_arcs(streets: Streets, line: RouteLine) -> BranchArcs:
                 ):
                     arcs.append(arc)
         bounds.append(len(arcs))
-    return BranchArcs(np.array(arcs), np.array(bounds))
+    return BranchArcs(np.array(arcs, dtype=np.int64), np.array(bounds))
 
 
 @compile_function
