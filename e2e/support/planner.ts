@@ -65,8 +65,9 @@ export async function showPositions(page: Page, positions: Position[]): Promise<
   await map.evaluate(
     (map, { west, south, east, north }) => {
       const height = map.getContainer().clientHeight;
-      // With large text, the sheet can cover more than half of the map.
-      const sheetTop = document.querySelector('[aria-expanded]')?.getBoundingClientRect().top;
+      // With large text, the phone's sheet can cover more than half of the map.
+      const handle = document.querySelector('[data-testid=plan-sheet-handle]');
+      const sheetTop = handle?.getBoundingClientRect().top;
       const bottom = Math.max(height * 0.5, height - (sheetTop ?? height) + 24);
       const padding = { top: height * 0.3, bottom, left: 84, right: 84 };
       map.fitBounds([west, south, east, north], { padding, maxZoom: 14, duration: 0 });

@@ -22,7 +22,7 @@ export function PlanSheetHandle({ isExpanded, onToggle }: PlanSheetHandleProps) 
   const isUpdating = useAppSelector(selectRouteStatus) === 'updating';
 
   return (
-    <View style={styles.row}>
+    <View testID="plan-sheet-handle" style={styles.row}>
       <Touchable
         aria-label={t(isExpanded ? 'planner.hideDetails' : 'planner.showDetails')}
         aria-expanded={isExpanded}
