@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { NewReport } from '../api/generated';
 import { getErrorText } from '../format/getErrorText';
 
-export const MAX_RATING = 5;
-
 export const MAX_TEXT_LENGTHS = { title: 80, description: 2000, text: 1000, comment: 1000 };
 
 export type TourTextFieldName = keyof typeof MAX_TEXT_LENGTHS;

@@ -1,7 +1,7 @@
 import type { Experience } from '@spokeway/core/api/generated';
 import { SPACING } from '@spokeway/core/design/dimensions';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { MAX_RATING } from '@spokeway/core/tours/useTourForm';
+import { MAX_RATING } from '@spokeway/core/tours/rating';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

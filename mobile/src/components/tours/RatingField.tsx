@@ -1,5 +1,6 @@
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { MAX_RATING, type TourForm, useTourChoiceField } from '@spokeway/core/tours/useTourForm';
+import { MAX_RATING } from '@spokeway/core/tours/rating';
+import { type TourForm, useTourChoiceField } from '@spokeway/core/tours/useTourForm';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { AirbnbRating } from 'react-native-ratings';

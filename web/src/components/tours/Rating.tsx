@@ -1,6 +1,6 @@
 import { mdiStar, mdiStarOutline } from '@mdi/js';
 import { useFormatters } from '@spokeway/core/format/useFormatters';
-import { MAX_RATING } from '@spokeway/core/tours/useTourForm';
+import { MAX_RATING } from '@spokeway/core/tours/rating';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../common/Icon';
