@@ -142,3 +142,13 @@ test('a language that fails to load leaves the current one', async ({ page, t })
 
   await expect(page.getByText(t('web.languageNotLoaded'))).toBeVisible();
 });
+
+test('a first language that fails to load offers a reload', async ({ page }) => {
+  await page.route('**/webTables-*.js', route => route.abort(), { times: 1 });
+  await page.goto('/discover');
+  await expect(getHeading(page, 'Spokeway did not load')).toBeVisible();
+
+  await getButton(page, 'Reload').click();
+
+  await expect(getHeading(page, 'Discover')).toBeVisible();
+});

@@ -21,6 +21,13 @@ test('Planner while it loads, and without the server', async ({ captureScreensho
   await captureScreenshot('planner-error');
 });
 
+test('a language that fails to load', async ({ captureScreenshot, page }) => {
+  await page.route('**/webTables-*.js', route => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('heading')).toBeVisible();
+  await captureScreenshot('language-failed');
+});
+
 test('Planner while a route loads', async ({ api, captureScreenshot, page }) => {
   await page.route(`${API_URL}/route`, () => {});
   await page.goto(`/${getPlanFragment(await findCentralNodes(api, 2))}`);

@@ -11,6 +11,7 @@ import {
 import { I18nextProvider } from 'react-i18next';
 
 import { showBanner } from '../hooks/useBanner';
+import { LanguageErrorPage } from '../pages/LanguageErrorPage';
 import { loadI18n } from './loadI18n';
 
 /**
@@ -21,12 +22,14 @@ export function SettingsProvider({ children }: PropsWithChildren) {
   const settings = useAppSelector(state => state.settings);
   const language = resolveLanguage(settings.language, navigator.languages);
   const [i18n, setI18n] = useState<I18n | null>(null);
+  const [hasFirstLoadFailed, setHasFirstLoadFailed] = useState(false);
 
-  const reportFailure = useEffectEvent((error: unknown) => {
-    if (!i18n) {
-      throw error;
+  const reportFailure = useEffectEvent(() => {
+    if (i18n) {
+      showBanner(i18n.t('web.languageNotLoaded'), { tone: 'warning' });
+    } else {
+      setHasFirstLoadFailed(true);
     }
-    showBanner(i18n.t('web.languageNotLoaded'), { tone: 'warning' });
   });
 
   useEffect(() => {
@@ -38,7 +41,7 @@ export function SettingsProvider({ children }: PropsWithChildren) {
           setI18n(loadedI18n);
         }
       },
-      error => reportFailure(error),
+      () => reportFailure(),
     );
     return () => {
       isCurrent = false;
@@ -49,5 +52,8 @@ export function SettingsProvider({ children }: PropsWithChildren) {
     document.documentElement.dataset.theme = settings.theme;
   }, [settings.theme]);
 
-  return i18n && <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  if (!i18n) {
+    return hasFirstLoadFailed && <LanguageErrorPage language={language} />;
+  }
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 }
