@@ -187,3 +187,17 @@ test('the figures stay in view beside a long list of waypoints', async ({ api, p
 
   await expect(page.getByText(t('route.distance'), { exact: true })).toBeInViewport();
 });
+
+test('a plan opens in a browser that blocks site data', async ({ api, page, t }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'sessionStorage', {
+      get() {
+        throw new DOMException('Access is denied for this document.', 'SecurityError');
+      },
+    }),
+  );
+
+  await openPlan(page, await findCentralNodes(api, 2));
+
+  await expect(getWaypoints(page, t)).toHaveCount(2);
+});
