@@ -7,6 +7,7 @@
   border-radius: var(--radius-md);
   font-size: var(--font-size-label);
   font-weight: 600;
+  text-align: start;
 }
 
 .message {
