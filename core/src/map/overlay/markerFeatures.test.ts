@@ -113,3 +113,21 @@ test('route nodes that are 500 m apart both have a badge at zoom 11', () => {
 
   expect(Math.max(...minZooms)).toBe(11);
 });
+
+test('a route node beside a waypoint has a badge only when zoomed in', () => {
+  const { features } = markers.buildRouteNodeFeatures(
+    [{ ...NEARBY, id: 'a', number: 41 }],
+    [{ ...POSITION, role: 'stop', nodeNumber: null }],
+  );
+
+  expect(features[0].properties.minZoom).toBe(14);
+});
+
+test('a stopover 500 m from another waypoint has a badge from zoom 12', () => {
+  const { features } = markers.buildWaypointFeatures([
+    { ...POSITION, role: 'start', nodeNumber: 4 },
+    { lat: POSITION.lat + 0.0045, lon: POSITION.lon, role: 'stop', nodeNumber: 5 },
+  ]);
+
+  expect(features.at(-1).properties.minZoom).toBe(12);
+});

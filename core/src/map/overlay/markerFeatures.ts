@@ -17,6 +17,7 @@ import { getMinZooms } from './thinning';
 const NODE_THINNING = { spacingPx: 34, firstZoom: 8, lastZoom: 14 };
 /** Filters see whole zooms, so the spacing on the screen is up to twice this. */
 const ROUTE_NODE_THINNING = { spacingPx: 16, firstZoom: 6, lastZoom: 14 };
+const WAYPOINT_THINNING = { ...ROUTE_NODE_THINNING, spacingPx: 26 };
 const ROUTE_MARKER_THINNING = { spacingPx: 48, firstZoom: 9, lastZoom: 16 };
 const PLACE_THINNING = { spacingPx: 64, firstZoom: 6, lastZoom: 16 };
 /** Beside nodes, a place appears one zoom later for each step of rank below the maximum. */
@@ -76,9 +77,15 @@ export function buildNodeFeatures(nodes: MapNode[] = [], routeNodes: MapNode[] =
   );
 }
 
-export function buildRouteNodeFeatures(routeNodes: MapNode[] = []): FeatureCollection {
-  const minZooms = getMinZooms(routeNodes, ROUTE_NODE_THINNING);
-  return collectFeatures(createNodeBadges(routeNodes, 'route-node', minZooms));
+export function buildRouteNodeFeatures(
+  routeNodes: MapNode[] = [],
+  waypoints: MapWaypoint[] = [],
+): FeatureCollection {
+  // The waypoints take precedence, because their badges are drawn on top.
+  const minZooms = getMinZooms([...waypoints, ...routeNodes], ROUTE_NODE_THINNING);
+  return collectFeatures(
+    createNodeBadges(routeNodes, 'route-node', minZooms.slice(waypoints.length)),
+  );
 }
 
 export function buildWaypointFeatures(
@@ -88,7 +95,7 @@ export function buildWaypointFeatures(
   const positions = waypoints.map((waypoint, index) =>
     dragged?.index === index ? dragged.position : waypoint,
   );
-  const minZooms = getMinZooms(positions, ROUTE_NODE_THINNING);
+  const minZooms = getMinZooms(positions, WAYPOINT_THINNING);
   return collectFeatures(
     waypoints.flatMap(({ nodeNumber, role }, index) =>
       createBadge({

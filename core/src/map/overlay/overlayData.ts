@@ -47,7 +47,7 @@ export function createOverlayDataSelector() {
       places,
       nodes: getNodes(state.nodes, state.routeNodes),
       routeMarkers: getRouteMarkers(state.routeMarkers),
-      routeNodes: getRouteNodes(state.routeNodes),
+      routeNodes: getRouteNodes(state.routeNodes, state.waypoints),
       startNode: getStartNode(state.waypoints),
       waypoints: getWaypoints(state.waypoints, state.draggedWaypoint),
       highlight: getHighlight(state.highlight),
