@@ -96,6 +96,16 @@ test('shows the next maneuver, its distance and the next node', async () => {
   expect(screen.getByRole('img', { name: 'Node 40' })).toBeOnTheScreen();
 });
 
+test('the open menu adds to the bottom inset of the map', async () => {
+  const { ridePath } = await startRide();
+  await ridePath([0, 0], [50, 0]);
+  const collapsedInset = screen.getByTestId('map').props.insets.bottom;
+
+  await pressButton('Open the ride menu');
+
+  expect(screen.getByTestId('map').props.insets.bottom).toBeGreaterThan(collapsedInset);
+});
+
 test('a fix moves the rider without rendering the map', async () => {
   const { ridePath } = await startRide();
   await ridePath([0, 0], [50, 0]);

@@ -20,6 +20,7 @@ import { RideSheet } from './RideSheet';
 /** Close to the real heights, which replace these once measured. */
 const ESTIMATED_CARD_HEIGHT = 100;
 const ESTIMATED_SHEET_HEIGHT = 130;
+const ESTIMATED_MENU_HEIGHT = 200;
 
 export function ActiveRide() {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function ActiveRide() {
   const isTracking = useAppSelector(selectIsTracking);
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  const [menuHeight, setMenuHeight] = useState(ESTIMATED_MENU_HEIGHT);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isEnding, setIsEnding] = useState(false);
   const [cameraMode, setCameraMode] = useCameraMode(isTracking);
@@ -41,7 +43,7 @@ export function ActiveRide() {
         covered={{
           top: top + cardHeight,
           right: isTracking ? RIDING_TOUCH_SIZE : 0,
-          bottom: sheetHeight,
+          bottom: isMenuOpen ? sheetHeight + menuHeight : sheetHeight,
         }}
         onCameraGesture={() => setCameraMode('free')}
       />
@@ -55,7 +57,7 @@ export function ActiveRide() {
             <RideNotices />
           </FontScaleLimitContext>
         </View>
-        {isTracking && <RideMapButtons />}
+        {isTracking && !isMenuOpen && <RideMapButtons />}
       </View>
       {isTracking && cameraMode !== 'follow' && (
         <IconButton
@@ -72,8 +74,10 @@ export function ActiveRide() {
       )}
       <RideSheet
         collapsedHeight={sheetHeight}
+        menuHeight={menuHeight}
         isExpanded={isMenuOpen}
         onCollapsedHeightChange={setSheetHeight}
+        onMenuHeightChange={setMenuHeight}
         onExpandedChange={setIsMenuOpen}
         onShowRoute={() => setCameraMode('overview')}
         onEnd={() => setIsEnding(true)}

@@ -1,6 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { SPACING } from '@spokeway/core/design/dimensions';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +10,12 @@ import { Touchable } from '../common/Touchable';
 import { RideFigures } from './RideFigures';
 import { RideMenu } from './RideMenu';
 
-/** Close to the menu's height, which replaces it once measured. */
-const ESTIMATED_MENU_HEIGHT = 200;
-
 interface RideSheetProps {
   collapsedHeight: number;
+  menuHeight: number;
   isExpanded: boolean;
   onCollapsedHeightChange(height: number): void;
+  onMenuHeightChange(height: number): void;
   onExpandedChange(isExpanded: boolean): void;
   onShowRoute(): void;
   onEnd(): void;
@@ -25,11 +23,10 @@ interface RideSheetProps {
 
 /** The ride's figures. A drag, or a press anywhere beside the end button, expands the menu. */
 export function RideSheet(props: RideSheetProps) {
-  const { collapsedHeight, isExpanded, onExpandedChange } = props;
+  const { collapsedHeight, menuHeight, isExpanded, onExpandedChange } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
-  const [menuHeight, setMenuHeight] = useState(ESTIMATED_MENU_HEIGHT);
 
   return (
     <ExpandableSheet
@@ -58,7 +55,7 @@ export function RideSheet(props: RideSheetProps) {
       <BottomSheetScrollView
         aria-hidden={!isExpanded}
         contentContainerStyle={{ paddingBottom }}
-        onContentSizeChange={(_width, height) => setMenuHeight(height)}
+        onContentSizeChange={(_width, height) => props.onMenuHeightChange(height)}
       >
         <FontScaleLimitContext value={MAX_MAP_FONT_SCALE}>
           <RideMenu onClose={() => onExpandedChange(false)} onShowRoute={props.onShowRoute} />
