@@ -77,6 +77,18 @@ describe('planning on the map', () => {
     expect(screen.getByText('Remove 2 waypoints?')).toBeOnTheScreen();
   });
 
+  test('a failed update shows its notice instead of the elevation chart', async () => {
+    const { server } = await renderPlanner();
+    await longPressMap(A, B);
+    expect(screen.getByTestId('elevation-chart', INCLUDE_HIDDEN)).toBeOnTheScreen();
+    delete server.handlers['POST /route'];
+
+    await longPressMap(C);
+
+    expect(screen.getByText('Route could not be updated')).toBeOnTheScreen();
+    expect(screen.queryByTestId('elevation-chart', INCLUDE_HIDDEN)).toBeNull();
+  });
+
   test('a route without elevation data says so', async () => {
     const { server } = await renderPlanner();
     server.handlers['POST /route'] = ({ body }) => ({

@@ -36,7 +36,10 @@ export function PlanHeadline({ onScrub }: { onScrub(distM: number | null): void 
       {!route && status === 'updating' && <SummarySkeleton />}
       {route && <RouteFigures route={route} isStale={status !== 'ready'} />}
       {route && <ClosureNotices geometry={route.geometry} />}
-      {route && <ElevationChart elevation={route.elevation} onScrub={onScrub} />}
+      {/* A small screen has no room for both the failure notice and the chart. */}
+      {route && status !== 'failed' && (
+        <ElevationChart elevation={route.elevation} onScrub={onScrub} />
+      )}
       {route && plan.routingMode === 'shortest' && (
         <View aria-live="polite" style={styles.unpavedNotice}>
           <Icon name="alert-outline" size={18} color="warning" />
