@@ -1,11 +1,9 @@
 import type { Place } from '@spokeway/core/api/generated';
-import { PLACE_TINTS } from '@spokeway/core/design/colors';
-import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../theme/theme';
 import { Icon } from '../common/Icon';
+import { usePlaceAppearance } from '../route/usePlaceAppearance';
 
 const HILL_PATHS = [
   'M0 74 Q22 58 48 74 T100 66 V100 H0 Z',
@@ -20,14 +18,10 @@ interface PlacePictureProps {
 
 /** The subcategory's icon on its tint. A photo hides both once it has loaded. */
 export function PlacePicture({ place, iconSize, style }: PlacePictureProps) {
-  const isDark = useTheme().colorScheme === 'dark';
-  const { icon, tint } = getPlaceIcon(place.subcategory);
-  const { background: lightColor, icon: darkColor } = PLACE_TINTS[tint];
-  const [backgroundColor, color] = isDark ? [darkColor, lightColor] : [lightColor, darkColor];
+  const { icon, backgroundColor, color } = usePlaceAppearance(place.subcategory);
 
   return (
-    <View aria-hidden style={[styles.picture, style]}>
-      <View style={[StyleSheet.absoluteFill, { backgroundColor }, isDark && styles.dimmed]} />
+    <View aria-hidden style={[styles.picture, { backgroundColor }, style]}>
       <Svg
         width="100%"
         height="100%"
@@ -53,5 +47,4 @@ export function PlacePicture({ place, iconSize, style }: PlacePictureProps) {
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  dimmed: { opacity: 0.45 },
 });

@@ -1,14 +1,12 @@
-import { PLACE_TINTS } from '@spokeway/core/design/colors';
 import { RADII } from '@spokeway/core/design/dimensions';
-import { getPlaceIcon } from '@spokeway/core/places/placeIcons';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../common/Icon';
+import { usePlaceAppearance } from './usePlaceAppearance';
 
 /** A subcategory's icon on its tint. */
 export function PlaceBadge({ subcategory, size = 36 }: { subcategory: string; size?: number }) {
-  const { icon, tint } = getPlaceIcon(subcategory);
-  const { background: backgroundColor, icon: color } = PLACE_TINTS[tint];
+  const { icon, backgroundColor, color } = usePlaceAppearance(subcategory);
 
   return (
     <View style={[styles.badge, { backgroundColor, height: size, width: size }]}>
