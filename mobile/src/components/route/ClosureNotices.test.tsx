@@ -5,7 +5,7 @@ import { buildOfficialTour, buildPageReply } from '../../../../core/test/tourBui
 import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderTours';
 
-const WARNING = /^Closed after .*: Bridge works$/;
+const WARNING = /^Closed after .*\. Bridge works$/;
 
 async function openClosedTour() {
   const tour = buildOfficialTour();

@@ -9,8 +9,8 @@ export const route: typeof english = {
   elevationChart: 'Höhenprofil von {{low}} bis {{high}}',
   noElevation: 'Keine Höhendaten für diese Route',
   closure: {
-    active: 'Sperrung nach {{distance}}, bis {{end}}: {{note}}',
-    planned: 'Sperrung nach {{distance}} vom {{start}} bis {{end}}: {{note}}',
+    active: 'Sperrung nach {{distance}}, bis {{end}}. {{note}}',
+    planned: 'Sperrung nach {{distance}} vom {{start}} bis {{end}}. {{note}}',
   },
   unpavedNotice: 'Unbefestigte Abschnitte möglich',
   nodeSequence: 'Knotenpunkte: {{numbers}}',

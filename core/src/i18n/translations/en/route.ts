@@ -7,8 +7,8 @@ export const route = {
   elevationChart: 'Elevation profile from {{low}} to {{high}}',
   noElevation: 'No elevation data for this route',
   closure: {
-    active: 'Closed after {{distance}}, until {{end}}: {{note}}',
-    planned: 'Closed after {{distance}} from {{start}} until {{end}}: {{note}}',
+    active: 'Closed after {{distance}}, until {{end}}. {{note}}',
+    planned: 'Closed after {{distance}} from {{start}} until {{end}}. {{note}}',
   },
   unpavedNotice: 'May include unpaved sections',
   nodeSequence: 'Nodes: {{numbers}}',
