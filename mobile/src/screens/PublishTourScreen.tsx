@@ -19,8 +19,9 @@ export function PublishTourScreen({
 }: NativeStackScreenProps<RootStackParamList, 'PublishTour'>) {
   const { t } = useTranslation();
   const { tourId } = route.params;
+  const closeScreen = useCloseScreen();
   const { preview, error, isFetching, refetch, isTooShort, needsTerms, isPublishing, publish } =
-    usePublication(tourId, useBanner(), useCloseScreen());
+    usePublication(tourId, useBanner(), closeScreen);
 
   const publishButton = preview && (
     <Button
@@ -43,7 +44,9 @@ export function PublishTourScreen({
           icon="shield-home-outline"
           title={t('tours.publication.tooShort')}
           message={t('errors.too_short_to_publish')}
-        />
+        >
+          <Button label={t('common.back')} onPress={closeScreen} />
+        </EmptyState>
       ) : error ? (
         <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
       ) : (

@@ -29,7 +29,7 @@ export const errors: typeof english = {
   not_tour_owner: 'Du kannst nur deine eigenen Touren ändern.',
   terms_not_accepted: 'Bitte akzeptiere zuerst die Nutzungsbedingungen.',
   too_short_to_publish:
-    'Ohne den privaten Start und das private Ziel ist diese Tour zu kurz zum Veröffentlichen.',
+    'Ohne den privaten Start und das private Ziel ist diese Tour zu kurz zum Veröffentlichen. Verlängere sie oder lass sie an öffentlichen Orten beginnen und enden.',
   tour_limit_reached: 'Du kannst bis zu 2.000 Touren speichern. Lösche zuerst eine.',
   tour_not_found: 'Diese Tour gibt es nicht mehr.',
   user_not_found: 'Dieses Konto gibt es nicht mehr.',

@@ -28,7 +28,7 @@ export const errors = {
   not_tour_owner: 'Only its author can change this tour.',
   terms_not_accepted: 'Please accept the terms before you post.',
   too_short_to_publish:
-    'This tour is too short to publish once its private start and destination are hidden.',
+    'This tour is too short to publish once its private start and destination are hidden. Make it longer, or start and end it at public places.',
   tour_limit_reached: 'You can save up to 2,000 tours. Delete one to save another.',
   tour_not_found: 'This tour is no longer available.',
   user_not_found: 'This account no longer exists.',
