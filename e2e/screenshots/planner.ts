@@ -157,6 +157,14 @@ test('search and map styles', async ({ page, api, t, capturePlanner, captureScre
   await captureScreenshot('planner-rejection');
 });
 
+test('searched address', async ({ page, t, capturePlanner }) => {
+  await openPlanner(page, t);
+  await pressButton(page, t('planner.search.placeholder'));
+  await searchFor(page, t, 'Fliederstraße');
+  await page.getByRole('button', { name: 'Fliederstraße' }).first().click();
+  await capturePlanner('address-card');
+});
+
 test('door-to-door route and its failures', async ({ page, api, t, capturePlanner }) => {
   const selectRoutingMode = (mode: 'beautiful' | 'convenient' | 'shortest') =>
     page.getByRole('radio', { name: t(`route.routingMode.${mode}`) }).dispatchEvent('click');
