@@ -14,7 +14,7 @@ export const route: typeof english = {
   },
   unpavedNotice: 'Unbefestigte Abschnitte möglich',
   nodeSequence: 'Knotenpunkte: {{numbers}}',
-  followNumbers: 'Den Zahlen nach',
+  followNumbers: 'Den Nummern nach',
   sightsOnRoute: 'Sehenswertes am Weg',
   showAllSights: 'Alle {{sightCount}} anzeigen',
   wayTypes: 'Wegarten',
