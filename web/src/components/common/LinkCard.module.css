@@ -94,6 +94,11 @@
   right: var(--space-md);
 }
 
+/* The figures of adjacent cards line up, however many lines each title has. */
+:is(.tile, .smallTile) .title {
+  flex: 1;
+}
+
 .smallTile .picture {
   aspect-ratio: 3 / 2;
 }
@@ -120,6 +125,10 @@
 .card:is(.row, .smallTile) .texts {
   gap: 2px;
   padding: var(--space-md);
+}
+
+.card.row:has(.action) .texts {
+  padding-right: 0;
 }
 
 :is(.row, .smallTile) .title {
