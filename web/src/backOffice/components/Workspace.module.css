@@ -46,8 +46,12 @@
   background: var(--color-background);
 }
 
-/* The sticky footer must not cover the focused field. */
 @media (width < 43em) {
+  .content {
+    --state-icon-display: none;
+  }
+
+  /* The sticky footer must not cover the focused field. */
   html:has(.footer) {
     scroll-padding-bottom: 140px;
   }

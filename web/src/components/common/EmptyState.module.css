@@ -11,7 +11,7 @@
 }
 
 .circle {
-  display: grid;
+  display: var(--state-icon-display, grid);
   place-items: center;
   width: 104px;
   height: 104px;

@@ -62,6 +62,13 @@
   }
 }
 
+/* A shorter banner would cover only part of the logo. */
+@media (width < 43em) {
+  .banner {
+    width: 100%;
+  }
+}
+
 @media print {
   .banner {
     display: none;

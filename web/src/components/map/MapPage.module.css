@@ -74,6 +74,9 @@
   }
 
   .column {
+    /* Beneath the map, the icon of an `EmptyState` would push its text out of the window. */
+    --state-icon-display: none;
+
     flex: 1;
     width: auto;
     border: 0;
