@@ -3,15 +3,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import type { Maneuver } from '../api/generated';
 import { measureLine, sliceLine, type Stretch } from '../geometry/line';
 import type { RideRoute } from './ridePlan';
-import {
-  createManeuver,
-  createTrack,
-  getBearingAfter,
-  getBearingBefore,
-  getTurnAngleDeg,
-  getTurnType,
-  type Track,
-} from './track';
+import { createManeuver, createTrack, getJointTurnType, type Track } from './track';
 
 /** A maneuver this close to the rejoin point was computed for another approach. */
 const JOINT_RADIUS_M = 10;
@@ -38,12 +30,7 @@ function listJointManeuvers(planned: Track, inserted: Track, detour: Detour): Ma
   if (original?.type === 'stopover' || original?.type === 'arrive') {
     return [original];
   }
-  const type = getTurnType(
-    getTurnAngleDeg(
-      getBearingBefore(inserted.line, lengthM),
-      getBearingAfter(planned.line, rejoinM),
-    ),
-  );
+  const type = getJointTurnType(inserted.line, lengthM, planned.line, rejoinM);
   if (original) {
     return [{ ...original, type }];
   }

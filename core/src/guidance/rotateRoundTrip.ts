@@ -2,15 +2,7 @@ import type { Maneuver, RouteWaypoint } from '../api/generated';
 import { getPositionAt, measureLine, sliceLine, type Stretch } from '../geometry/line';
 import { getDistanceM } from '../geometry/position';
 import type { RidePlan } from './ridePlan';
-import {
-  createManeuver,
-  createTrack,
-  getBearingAfter,
-  getBearingBefore,
-  getTurnAngleDeg,
-  getTurnType,
-  type Track,
-} from './track';
+import { createManeuver, createTrack, getJointTurnType, type Track } from './track';
 
 /** A recorded track seldom ends exactly where it began. */
 const MAX_END_DISTANCE_M = 50;
@@ -22,9 +14,7 @@ export function isRoundTrip({ line: { positions } }: Track): boolean {
 /** The turn from the end of the line onto its start, which the route does not contain. */
 function listClosingManeuvers({ line, maneuvers }: Track): Maneuver[] {
   const { nodeNumber } = maneuvers.at(-1)!;
-  const type = getTurnType(
-    getTurnAngleDeg(getBearingBefore(line, line.lengthM), getBearingAfter(line, 0)),
-  );
+  const type = getJointTurnType(line, line.lengthM, line, 0);
   const isSilent = type === 'straight' && nodeNumber === null;
   return isSilent ? [] : [{ ...createManeuver(type, line.lengthM), nodeNumber }];
 }

@@ -95,16 +95,20 @@ export function getBearingAfter(line: MeasuredLine, distM: number): number {
   return getBearingDeg(getPositionAt(line, fromM), getPositionAt(line, fromM + BEARING_SPAN_M));
 }
 
-export function getBearingBefore(line: MeasuredLine, distM: number): number {
-  return getBearingAfter(line, Math.max(distM - BEARING_SPAN_M, 0));
-}
-
 /** The turn from one bearing to another in [-180, 180). Right is positive. */
 export function getTurnAngleDeg(fromDeg: number, toDeg: number): number {
   return ((toDeg - fromDeg + 540) % 360) - 180;
 }
 
-export function getTurnType(angleDeg: number): Maneuver['type'] {
+/** The turn from `fromLine` at `fromM` onto `toLine` at `toM`. */
+export function getJointTurnType(
+  fromLine: MeasuredLine,
+  fromM: number,
+  toLine: MeasuredLine,
+  toM: number,
+): Maneuver['type'] {
+  const arrivalDeg = getBearingAfter(fromLine, Math.max(fromM - BEARING_SPAN_M, 0));
+  const angleDeg = getTurnAngleDeg(arrivalDeg, getBearingAfter(toLine, toM));
   if (Math.abs(angleDeg) <= MAX_STRAIGHT_DEG) {
     return 'straight';
   }
